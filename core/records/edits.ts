@@ -1,0 +1,71 @@
+import { live, whole, type RecordReader } from './reader';
+import type { Entity, Fields, FieldsInput } from './types';
+
+/** New values for some fields of a record. `deleted: false` brings it back. */
+export type Patch<E extends Entity> = Partial<Fields<E>> & { deleted?: false };
+
+/** One change to one record. Rules return these, and the sync engine saves them as Outbox entries. */
+export type Edit = { entity: Entity; id: string } & (
+  | { op: 'create'; fields: Record<string, unknown>; chosen?: string[] }
+  | { op: 'update'; fields: Record<string, unknown>; basedOn?: number }
+  | { op: 'delete' }
+);
+
+/** A new record with a random id. */
+export function createRecord<E extends Entity>(
+  entity: E,
+  id: string,
+  fields: FieldsInput<E>,
+): Edit {
+  return { op: 'create', entity, id, fields };
+}
+
+/**
+ * A record with a derived id, which another device may make too. Only the `chosen` fields, those
+ * that the user typed or picked, can overwrite that device's values.
+ */
+export function deriveRecord<E extends Entity>(
+  entity: E,
+  id: string,
+  fields: FieldsInput<E>,
+  chosen: (keyof Fields<E> & string)[],
+): Edit {
+  return { op: 'create', entity, id, fields, chosen };
+}
+
+/** A change to some fields. `basedOn` is the version on screen when typing began, if that is past. */
+export function updateRecord<E extends Entity>(
+  entity: E,
+  id: string,
+  fields: Patch<E>,
+  basedOn?: number,
+): Edit {
+  return { op: 'update', entity, id, fields, basedOn };
+}
+
+/** Moves a record to the trash. */
+export function deleteRecord(entity: Entity, id: string): Edit {
+  return { op: 'delete', entity, id };
+}
+
+/** Brings a record back from the trash. */
+export function restoreRecord(entity: Entity, id: string): Edit {
+  return { op: 'update', entity, id, fields: { deleted: false } };
+}
+
+/** The edits that take `edits` back. Call it before saving them, while `records` is unchanged. */
+export function inverseOf(edits: readonly Edit[], records: RecordReader): Edit[] {
+  return edits.flatMap((edit) => invert(edit, records)).reverse();
+}
+
+function invert(edit: Edit, records: RecordReader): Edit[] {
+  const { entity, id } = edit;
+  const stored = records.get(entity, id);
+  if (edit.op === 'delete') return live(stored) ? [restoreRecord(entity, id)] : [];
+
+  const before: Record<string, unknown> | undefined = live(stored) && { ...whole(stored) };
+  if (!before) return [deleteRecord(entity, id)];
+  const names = edit.op === 'create' && edit.chosen ? edit.chosen : Object.keys(edit.fields);
+  const fields = Object.fromEntries(names.map((name) => [name, before[name]]));
+  return names.length > 0 ? [{ op: 'update', entity, id, fields }] : [];
+}

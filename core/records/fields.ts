@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+
+/** Whether a text has at most `max` Unicode code points. */
+export function fitsLength(text: string, max: number): boolean {
+  if (text.length <= max) return true;
+  return text.length <= max * 2 && Array.from(text).length <= max;
+}
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const tooLong = (label: string, max: number) =>
+  `${label} can have at most ${max.toLocaleString('en-US')} characters.`;
+
+/** A UUID, lower-cased. */
+export const uuid = z.guid('This must be a UUID.').toLowerCase();
+
+/** An instant, brought to UTC with milliseconds so that timestamps compare as strings. */
+export const timestamp = z.iso
+  .datetime({ offset: true, abort: true, error: 'This must be an ISO 8601 date and time.' })
+  .overwrite((at) => (at.length === 24 && at.endsWith('Z') ? at : new Date(at).toISOString()))
+  .refine((at) => at.length === 24, 'The year must be between 0 and 9999.');
+
+/** A day, written YYYY-MM-DD. It never passes through a time zone. */
+export const calendarDate = z.iso.date('This must be a date written YYYY-MM-DD.');
+
+/** An IANA time zone name. */
+export const timeZone = z
+  .string()
+  .trim()
+  .max(64)
+  .refine(isTimeZone, 'This is not a known time zone, such as Europe/Berlin.');
+
+/** A title or name: trimmed, and never blank. */
+export const requiredText = (label: string, max: number) =>
+  z
+    .string(`${label} is missing.`)
+    .trim()
+    .min(1, `${label} can't be empty.`)
+    .refine((text) => fitsLength(text, max), tooLong(label, max));
+
+/** A line that may be left out. */
+export const optionalText = (label: string) =>
+  z
+    .string()
+    .refine((text) => fitsLength(text, LIMITS.shortText), tooLong(label, LIMITS.shortText))
+    .nullable()
+    .default(null);
+
+/** Free text, kept exactly as typed. */
+export const longText = (label: string) =>
+  z
+    .string()
+    .refine((text) => fitsLength(text, LIMITS.longText), tooLong(label, LIMITS.longText))
+    .default('');
+
+/** A whole number within bounds, with one message for every way of missing them. */
+export const wholeNumber = (label: string, min: number, max: number) => {
+  const message = `${label} must be a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+};
+
+/** A field whose empty value is null. */
+export const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);

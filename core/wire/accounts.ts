@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { fitsLength, timeZone } from '../records/fields';
+import { regionSchema } from '../records/schemas';
+import type { User } from '../records/types';
+import { deviceIdSchema } from './sync';
+
+/** What `/health` calls this program, so that the app can tell it from any other server. */
+export const SERVICE_NAME = 'gtd-organizer';
+
+/** The word that confirms an account's deletion. */
+export const DELETION_WORD = 'DELETE';
+
+export const emailSchema = z
+  .string('Enter your e-mail address.')
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your e-mail address.')
+  .max(254, 'This e-mail address is too long.')
+  .regex(z.regexes.html5Email, 'This does not look like an e-mail address.');
+
+const typedPassword = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .refine(
+    (password) => fitsLength(password, LIMITS.passwordMax),
+    `A password can have at most ${LIMITS.passwordMax} characters.`,
+  );
+
+export const newPasswordSchema = typedPassword.refine(
+  (password) => !fitsLength(password, LIMITS.passwordMin - 1),
+  `A password needs at least ${LIMITS.passwordMin} characters.`,
+);
+
+const token = z.string().min(1).max(4096);
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  timezone: timeZone.default('UTC'),
+});
+export const signInSchema = z.object({ email: emailSchema, password: typedPassword });
+export const magicLinkSchema = z.object({ email: emailSchema });
+export const magicLinkVerifySchema = z.object({ token });
+export const refreshSchema = z.object({ refreshToken: token });
+export const deletionSchema = z.object({ confirm: z.literal(DELETION_WORD) });
+
+export const deviceSchema = z.object({
+  id: deviceIdSchema,
+  platform: z.enum(['ios', 'android', 'desktop']),
+  pushToken: z.string().max(4096).nullable().default(null),
+});
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  service: z.literal(SERVICE_NAME),
+  version: z.string(),
+  region: regionSchema,
+  /** `file` where the server has no mail relay, and writes mail to its data folder. */
+  mail: z.enum(['smtp', 'file']).optional(),
+});
+
+export type Health = z.output<typeof healthSchema>;
+export type DeviceRegistration = z.output<typeof deviceSchema>;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+}

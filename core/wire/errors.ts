@@ -1,0 +1,16 @@
+import * as z from 'zod';
+
+/** Why a request or an entry was refused. */
+export const wireErrorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+});
+
+/** The body of every error reply. */
+export const errorReplySchema = z.object({ error: wireErrorSchema });
+
+export type WireError = z.output<typeof wireErrorSchema>;
+
+/** The error codes on which a device acts. */
+export const ERROR_CODES = { rewound: 'rewound', accountDeleted: 'account_deleted' } as const;
