@@ -1,0 +1,29 @@
+import { allLive, type RecordReader } from '../records/reader';
+import type { Item } from '../records/types';
+import { earliestFirst, latestFirst } from './order';
+
+/** The plain lists of items. With the Inbox and Next Actions they hold every item that is not deleted. */
+export type ItemListName = 'waiting' | 'someday' | 'reference' | 'done';
+
+/** Where an item is listed: a finished or cancelled one in Done, any other by its kind. */
+export const listOf = (item: Item) => (item.status === 'open' ? item.kind : 'done');
+
+/** When an item was finished or cancelled. */
+export const closedAt = (item: Item) => item.completedAt ?? item.updatedAt;
+
+const createdAt = (item: Item) => item.createdAt;
+
+// What has waited longest needs chasing first.
+const ORDER = {
+  waiting: earliestFirst(createdAt),
+  someday: latestFirst(createdAt),
+  reference: latestFirst(createdAt),
+  done: latestFirst(closedAt),
+};
+
+/** The items of one list, in its order. */
+export function itemsIn(records: RecordReader, list: ItemListName): Item[] {
+  return allLive(records, 'item')
+    .filter((item) => listOf(item) === list)
+    .sort(ORDER[list]);
+}

@@ -1,0 +1,45 @@
+import { LIMITS } from '../limits';
+import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
+import type { RecordReader } from '../records/reader';
+import type { Item, Stored } from '../records/types';
+import { DAY_MS } from '../time/units';
+import { entriesWhere, type Entry } from './entries';
+import { latestFirst } from './order';
+
+const KEPT_MS = LIMITS.trashDays * DAY_MS;
+
+/** What was deleted in the last 30 days and can be restored, latest first. */
+export function trashEntries(records: RecordReader, now: string): Entry[] {
+  const cutoff = new Date(Date.parse(now) - KEPT_MS).toISOString();
+  const byDeletion = latestFirst((record: Entry['record']) => record.updatedAt);
+  return entriesWhere(records, (record) => record.deleted && record.updatedAt > cutoff)
+    .filter((entry) => entry.entity !== 'item' || !wasConverted(entry.record, records))
+    .sort((a, b) => byDeletion(a.record, b.record));
+}
+
+/** For how many more days, the current one included, a deleted record can be restored. */
+export function daysLeftInTrash(record: Entry['record'], now: string): number {
+  const left = Date.parse(record.updatedAt) + KEPT_MS - Date.parse(now);
+  return Math.min(LIMITS.trashDays, Math.max(1, Math.ceil(left / DAY_MS)));
+}
+
+// Deriving an id hashes, which is too slow to repeat for a full Trash at every change.
+const derivedIds = new WeakMap<Item, { project: string; appointment: string }>();
+
+/**
+ * An item that became a project or appointment is a tombstone too, but it lives on in that record.
+ * If the change was undone and the item deleted afterwards, it does belong in the Trash.
+ */
+function wasConverted(item: Item, records: RecordReader): boolean {
+  let ids = derivedIds.get(item);
+  if (!ids) {
+    ids = { project: projectIdFor(item.id), appointment: appointmentIdFor(item.id) };
+    derivedIds.set(item, ids);
+  }
+  const outlivedItem = (made: Stored | undefined) =>
+    made !== undefined && (!made.deleted || made.updatedAt > item.updatedAt);
+  return (
+    outlivedItem(records.get('project', ids.project)) ||
+    outlivedItem(records.get('appointment', ids.appointment))
+  );
+}
