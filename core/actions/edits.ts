@@ -1,0 +1,96 @@
+import { successorId } from '../records/derivedIds';
+import {
+  createRecord,
+  deleteRecord,
+  deriveRecord,
+  updateRecord,
+  type Edit,
+  type Patch,
+} from '../records/edits';
+import { getLive, type RuleInput } from '../records/reader';
+import type { FieldsInput, Item } from '../records/types';
+import { dateInZone } from '../time/zone';
+import { reorder, sortOrderAt, type Ordered } from './ordering';
+import { caughtUpSchedule, isUntouched, successorOf } from './series';
+
+/** A new open action, at the end of its group. */
+export function newAction({ newId, now }: RuleInput, fields: FieldsInput<'item'>): Edit[] {
+  return [
+    createRecord('item', newId(), { kind: 'action', sortOrder: sortOrderAt(now), ...fields }),
+  ];
+}
+
+/**
+ * Ticks an item off, stops work on it, and makes the next instance if it repeats. An inbox item
+ * becomes a finished action, as the two-minute rule has it.
+ */
+export function finishItem(input: RuleInput, id: string): Edit[] {
+  const { records, user, now } = input;
+  const item = getLive(records, 'item', id);
+  if (item?.status !== 'open') return [];
+
+  const becomes = item.kind === 'inbox' ? ({ kind: 'action' } as const) : {};
+  const edits = [updateRecord('item', id, { ...becomes, status: 'done', completedAt: now })];
+  const successor = successorOf({ ...item, ...becomes }, now, user.timezone);
+  if (successor && !getLive(records, 'item', successorId(id))) {
+    edits.push(deriveRecord('item', successorId(id), successor, []));
+  }
+  return edits;
+}
+
+/** Takes a tick back, and with it the next instance if no one has touched that. */
+export function reopenItem({ records, user }: RuleInput, id: string): Edit[] {
+  const item = getLive(records, 'item', id);
+  if (!item || item.status === 'open') return [];
+
+  const edits = [updateRecord('item', id, { status: 'open', completedAt: null })];
+  const successor = getLive(records, 'item', successorId(id));
+  if (successor?.status === 'open' && isUntouched(successor, item, user.timezone)) {
+    edits.push(deleteRecord('item', successor.id));
+  }
+  return edits;
+}
+
+/** Moves an item to the trash, and stops work on it. */
+export function trashItem(_: RuleInput, id: string): Edit[] {
+  return [deleteRecord('item', id)];
+}
+
+/** Changes fields by hand. A new due date or repeat rule makes the series count from the due date. */
+export function changeItem({ records }: RuleInput, id: string, patch: Patch<'item'>): Edit[] {
+  const item = getLive(records, 'item', id);
+  if (!item) return [];
+
+  const { dueDate, repeatRule } = { ...item, ...patch };
+  const repeatAnchor = repeatRule && dueDate;
+  // A first rule leaves the anchor unset, so it fits a due date that another device picks meanwhile.
+  const restarts =
+    dueDate !== item.dueDate || (repeatRule !== item.repeatRule && item.repeatAnchor);
+  const moves = restarts && repeatAnchor !== item.repeatAnchor;
+  return [updateRecord('item', id, moves ? { ...patch, repeatAnchor } : patch)];
+}
+
+/** Moves an item to another list. One that becomes an action goes to the end of its group. */
+export function moveToKind(input: RuleInput, id: string, kind: Item['kind']): Edit[] {
+  const place = kind === 'action' ? { sortOrder: sortOrderAt(input.now) } : {};
+  return changeItem(input, id, { kind, ...place });
+}
+
+/** Moves an overdue repeating action on to its series' first date from today on. */
+export function skipMissed({ records, user, now }: RuleInput, id: string): Edit[] {
+  const item = getLive(records, 'item', id);
+  const schedule = item && caughtUpSchedule(item, dateInZone(now, user.timezone), user.timezone);
+  return schedule ? [updateRecord('item', id, schedule)] : [];
+}
+
+/** Moves an action or a context to index `to` of its sorted list. */
+export function moveInList(
+  entity: 'item' | 'context',
+  sorted: readonly Ordered[],
+  id: string,
+  to: number,
+): Edit[] {
+  return reorder(sorted, id, to).map(({ id, sortOrder }) =>
+    updateRecord(entity, id, { sortOrder }),
+  );
+}
