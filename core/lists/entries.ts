@@ -18,7 +18,7 @@ export function entriesWhere(
   const entries: Entry[] = [];
   for (const entity of ENTRY_ENTITIES) {
     for (const stored of records.all(entity)) {
-      const record = whole(stored);
+      const record = whole<typeof entity>(stored);
       if (record && test(record)) entries.push({ entity, record } as Entry);
     }
   }
