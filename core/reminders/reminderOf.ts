@@ -1,5 +1,6 @@
 import { live } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
+import { MINUTE_MS } from '../time/units';
 
 /**
  * The instant at which a record reminds, or null. A finished or deleted record never does, so the
@@ -12,7 +13,7 @@ export function reminderOf(entity: Entity, record: Stored | undefined): string |
     return found.status === 'open' ? found.reminderAt : null;
   }
   if (entity === 'appointment' && 'startsAt' in found && found.reminderOffsetMin !== null) {
-    return new Date(Date.parse(found.startsAt) - found.reminderOffsetMin * 60_000).toISOString();
+    return new Date(Date.parse(found.startsAt) - found.reminderOffsetMin * MINUTE_MS).toISOString();
   }
   return null;
 }

@@ -1,0 +1,33 @@
+import type { RecordReader } from '@gtd/core/records/reader';
+import type { Entity, Stored } from '@gtd/core/records/types';
+import { isOvertaken, reminderFor, type Reminder } from '@gtd/core/reminders/agenda';
+import type { RecordChange } from '../sync/contract';
+
+/** The account's reminders, found by one scan and then kept up from changes alone. */
+export function createReminderIndex(records: RecordReader) {
+  const byRecord = new Map<string, Reminder>();
+
+  function update(entity: Entity, id: string, record: Stored | undefined): boolean {
+    if (entity !== 'item' && entity !== 'appointment') return false;
+    const reminder = reminderFor(entity, record);
+    const slot = `${entity}/${id}`;
+    if (!record || !reminder) return byRecord.delete(slot);
+
+    const known = byRecord.get(slot);
+    const isNew = known?.at !== reminder.at;
+    if (isNew && isOvertaken(reminder, record.updatedAt)) return byRecord.delete(slot);
+    byRecord.set(slot, reminder);
+    return JSON.stringify(known) !== JSON.stringify(reminder);
+  }
+
+  for (const entity of ['item', 'appointment'] as const) {
+    for (const record of records.all(entity)) update(entity, record.id, record);
+  }
+
+  return {
+    all: () => byRecord.values(),
+    /** Takes changes in, and tells whether any reminder differs for them. */
+    apply: (changes: readonly RecordChange[]) =>
+      changes.reduce((any, { entity, id, after }) => update(entity, id, after) || any, false),
+  };
+}
