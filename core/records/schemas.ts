@@ -114,7 +114,13 @@ const appointment = z
   });
 
 const workSession = z
-  .object({ itemId: orNull(uuid), startedAt: timestamp, endedAt: orNull(timestamp) })
+  .object({
+    itemId: orNull(uuid),
+    startedAt: timestamp,
+    endedAt: orNull(timestamp),
+    // Ended by Pause, so every device offers to resume it.
+    paused: z.boolean().default(false),
+  })
   .refine(({ startedAt, endedAt }) => !endedAt || endedAt >= startedAt, {
     path: ['endedAt'],
     error: "The end can't be before the start.",

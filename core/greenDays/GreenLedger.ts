@@ -1,0 +1,205 @@
+import { allLive, live, type RecordReader } from '../records/reader';
+import type { DayRecord, Entity, Stored, User, WorkSession } from '../records/types';
+import { addDaysTo, daysBetween } from '../time/dates';
+import { MINUTE_MS } from '../time/units';
+import { countedEnd, unendedSessions, type UnendedSession } from '../workSessions/sessions';
+import { DateIndex } from './DateIndex';
+import { RuleHistory, type DatedSpan } from './history';
+import { decidingRecord, judgeDay, type Day } from './judgeDay';
+import { countStreaks, type Streaks } from './streaks';
+
+/** One record, before and after a change. */
+export interface LedgerChange {
+  entity: Entity;
+  before: Stored | undefined;
+  after: Stored | undefined;
+}
+
+/** A finished action. Its title is gone once the trash has been purged. */
+export interface Completion {
+  id: string;
+  title: string | undefined;
+  completedAt: string;
+}
+
+/** The part of a work session that falls on one date. */
+export interface WorkSpan extends DatedSpan {
+  session: WorkSession;
+  running: boolean;
+}
+
+const dayNumber = (date: string) => daysBetween('1970-01-01', date);
+
+/**
+ * An account's records, filed by date for `judgeDay`. It reads the history once; after that a change
+ * costs only the days that it touches. Build a new one when the user's Green Day settings change.
+ */
+export class GreenLedger {
+  readonly history: RuleHistory;
+  private readonly touched = new Set<string>();
+  private readonly completions = new DateIndex<Completion>(this.touched);
+  private readonly work = new DateIndex<WorkSpan>(this.touched);
+  private readonly dayRecords = new DateIndex<DayRecord>(this.touched);
+  private readonly days = new Map<string, Day>();
+  private readonly green = new Set<number>();
+  private unended: UnendedSession[] = [];
+  private counted: (Streaks & { span: string }) | undefined;
+
+  constructor(
+    private readonly records: RecordReader,
+    user: User,
+    private now: string,
+  ) {
+    this.history = new RuleHistory(user);
+    for (const item of records.all('item')) this.fileItem(item, true);
+    for (const record of allLive(records, 'dayRecord')) this.fileDayRecord(record, true);
+    for (const session of allLive(records, 'workSession')) this.fileEnded(session, true);
+    this.unended = unendedSessions(records);
+    this.fileUnended(true);
+  }
+
+  /** Takes in changes that the records already show. */
+  apply(changes: readonly LedgerChange[]): void {
+    const workChanged = changes.some(({ entity }) => entity === 'workSession');
+    if (workChanged) this.fileUnended(false);
+    for (const { entity, before, after } of changes) {
+      if (before) this.file(entity, before, false);
+      if (after) this.file(entity, after, true);
+    }
+    if (workChanged) {
+      this.unended = unendedSessions(this.records);
+      this.fileUnended(true);
+    }
+  }
+
+  /** Moves the clock, which a running session counts up to. */
+  setNow(now: string): void {
+    if (now === this.now) return;
+    this.fileUnended(false);
+    this.now = now;
+    this.fileUnended(true);
+  }
+
+  /** The date in the account's zone. */
+  get today(): string {
+    return this.history.today(this.now);
+  }
+
+  /** The latest date that can be green. */
+  get lastDate(): string {
+    return this.history.lastDate(this.now);
+  }
+
+  /** One day. It is the same object until something on that date changes. */
+  day(date: string): Day {
+    let day = this.touched.delete(date) ? undefined : this.days.get(date);
+    if (day) return day;
+    day = judgeDay({
+      date,
+      ...this.history.goalOn(date),
+      actions: this.completions.count(date),
+      minutes: minutesCovered(this.work.on(date)),
+      record: decidingRecord(this.dayRecords.on(date)),
+    });
+    if (day.green !== (this.days.get(date)?.green ?? false)) {
+      if (day.green) this.green.add(dayNumber(date));
+      else this.green.delete(dayNumber(date));
+      this.counted = undefined;
+    }
+    this.days.set(date, day);
+    return day;
+  }
+
+  /** `count` days in a row, starting on `first`. */
+  daysFrom(first: string, count: number): Day[] {
+    return Array.from({ length: count }, (_, index) => this.day(addDaysTo(first, index)));
+  }
+
+  /** Every day that is green or has a record, in no order. */
+  markedDays(): Day[] {
+    this.judgeTouched();
+    const { lastDate } = this;
+    return [...this.days.values()].filter(
+      (day) => day.record || (day.green && day.date <= lastDate),
+    );
+  }
+
+  streaks(): Streaks {
+    this.judgeTouched();
+    const { today, lastDate } = this;
+    const span = today + lastDate;
+    if (this.counted?.span !== span) {
+      this.counted = { ...countStreaks(this.green, dayNumber(today), dayNumber(lastDate)), span };
+    }
+    return { current: this.counted.current, best: this.counted.best };
+  }
+
+  /** The actions finished on a date, in the order of finishing. */
+  completionsOn(date: string): Completion[] {
+    return this.completions
+      .on(date)
+      .sort((a, b) => (a.completedAt + a.id < b.completedAt + b.id ? -1 : 1));
+  }
+
+  /** The work done on a date, earliest first. */
+  workOn(date: string): WorkSpan[] {
+    return this.work.on(date).sort(byStart);
+  }
+
+  private judgeTouched(): void {
+    for (const date of this.touched) this.day(date);
+  }
+
+  private file(entity: Entity, record: Stored, present: boolean): void {
+    if (entity === 'item') this.fileItem(record as Stored<'item'>, present);
+    else if (!live(record)) return;
+    else if (entity === 'dayRecord') this.fileDayRecord(record as DayRecord, present);
+    else if (entity === 'workSession') this.fileEnded(record as WorkSession, present);
+  }
+
+  // Deleted and purged actions count too: tidying up never recolours the past.
+  private fileItem(item: Stored<'item'>, present: boolean): void {
+    const { id, kind, status, completedAt } = item;
+    if (kind !== 'action' || status !== 'done' || !completedAt) return;
+    const date = this.history.dateOf(Date.parse(completedAt));
+    const title = 'title' in item ? item.title : undefined;
+    if (present) this.completions.add(date, id, { id, title, completedAt });
+    else this.completions.remove(date, id);
+  }
+
+  private fileDayRecord(record: DayRecord, present: boolean): void {
+    if (present) this.dayRecords.add(record.date, record.id, record);
+    else this.dayRecords.remove(record.date, record.id);
+  }
+
+  private fileEnded(session: WorkSession, present: boolean): void {
+    if (session.endedAt) this.fileWork({ session, replacedAt: session.endedAt }, present);
+  }
+
+  private fileUnended(present: boolean): void {
+    for (const unended of this.unended) this.fileWork(unended, present);
+  }
+
+  private fileWork({ session, replacedAt }: UnendedSession, present: boolean): void {
+    const end = countedEnd(session, replacedAt ?? this.now);
+    for (const span of this.history.split(Date.parse(session.startedAt), end)) {
+      if (present) this.work.add(span.date, session.id, { ...span, session, running: !replacedAt });
+      else this.work.remove(span.date, session.id);
+    }
+  }
+}
+
+function byStart(a: DatedSpan, b: DatedSpan): number {
+  return a.start - b.start;
+}
+
+/** Whole minutes in which any of the spans ran, so that overlapping work counts once. */
+function minutesCovered(spans: DatedSpan[]): number {
+  let total = 0;
+  let reached = -Infinity;
+  for (const { start, end } of spans.sort(byStart)) {
+    total += Math.max(0, end - Math.max(start, reached));
+    reached = Math.max(reached, end);
+  }
+  return Math.floor(total / MINUTE_MS);
+}

@@ -1,0 +1,30 @@
+import { dayRecordId } from '../records/derivedIds';
+import type { RecordReader } from '../records/reader';
+import type { DayRecord, User } from '../records/types';
+import { startOfDate } from '../time/zone';
+import { GreenLedger } from './GreenLedger';
+
+/** The stored day records with their true colours, and one for every other green day, oldest first. */
+export function dayRecordsForExport(records: RecordReader, user: User, now: string): DayRecord[] {
+  return new GreenLedger(records, user, now)
+    .markedDays()
+    .map(({ date, green, record }) => ({ ...(record ?? automaticRecord(user, date)), green }))
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** Version 0 tells that the day was computed, and never stored. */
+function automaticRecord(user: User, date: string): DayRecord {
+  const at = startOfDate(date, user.timezone);
+  return {
+    id: dayRecordId(user.id, date),
+    userId: user.id,
+    date,
+    green: true,
+    source: 'auto',
+    note: '',
+    version: 0,
+    createdAt: at,
+    updatedAt: at,
+    deleted: false,
+  };
+}

@@ -1,0 +1,45 @@
+import type { DayRecord } from '../records/types';
+import type { GreenRule } from './history';
+
+/** All that can bear on a day's colour. The rule and threshold are those in force on that date. */
+export interface DayFacts {
+  date: string;
+  rule: GreenRule;
+  threshold: number;
+  actions: number;
+  minutes: number;
+  record: DayRecord | undefined;
+}
+
+/** A day with its colour. `progress` is what its rule counts: actions, minutes or nothing. */
+export interface Day extends DayFacts {
+  green: boolean;
+  reason: 'setByHand' | 'reached' | 'short' | 'notMarked';
+  progress: number;
+}
+
+/** Gives a day its colour and the reason for it. Nothing else decides, so devices can't disagree. */
+export function judgeDay(facts: DayFacts): Day {
+  const { rule, threshold, record } = facts;
+  const progress = rule === 'manual' ? 0 : facts[rule];
+  if (record?.source === 'manual') {
+    return { ...facts, progress, green: record.green, reason: 'setByHand' };
+  }
+  if (rule === 'manual') return { ...facts, progress, green: false, reason: 'notMarked' };
+  const green = progress >= threshold;
+  return { ...facts, progress, green, reason: green ? 'reached' : 'short' };
+}
+
+/** Whether the user has overruled an automatic rule on this day. */
+export function isOverridden(day: Day): boolean {
+  return day.reason === 'setByHand' && day.rule !== 'manual';
+}
+
+/** The record that speaks for a date. There is one, unless a client ignored the derived id. */
+export function decidingRecord(records: Iterable<DayRecord>): DayRecord | undefined {
+  let newest: DayRecord | undefined;
+  for (const record of records) {
+    if (!newest || record.updatedAt + record.id > newest.updatedAt + newest.id) newest = record;
+  }
+  return newest;
+}
