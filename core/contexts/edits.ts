@@ -1,3 +1,4 @@
+import { sortOrderAt } from '../actions/ordering';
 import { contextIdFor, contextKey } from '../records/derivedIds';
 import {
   createRecord,
@@ -12,11 +13,6 @@ import type { Context } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import { leastUsedColor } from './palette';
 
-/** The order in which contexts are shown: as they were added. */
-export function compareContexts(a: Context, b: Context): number {
-  return a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : Number(a.id > b.id));
-}
-
 /** The live context of this name, whatever its letter case. */
 export function contextNamed(records: RecordReader, name: string): Context | undefined {
   const key = contextKey(name);
@@ -24,13 +20,12 @@ export function contextNamed(records: RecordReader, name: string): Context | und
 }
 
 /** A new context, after the others. Two offline devices that add one name make one context. */
-export function addContext({ records, user, newId }: RuleInput, typedName: string): [Edit] {
+export function addContext({ records, user, now, newId }: RuleInput, typedName: string): [Edit] {
   const name = freeName(records, typedName);
-  const others = allLive(records, 'context');
   const fields = {
     name,
-    color: leastUsedColor(others.map(({ color }) => color)),
-    sortOrder: others.reduce((last, { sortOrder }) => Math.max(last, sortOrder), 0) + 1,
+    color: leastUsedColor(allLive(records, 'context').map(({ color }) => color)),
+    sortOrder: sortOrderAt(now),
   };
   const id = contextIdFor(user.id, name);
   // The derived id is taken when a context of this name was since renamed or deleted.

@@ -1,0 +1,109 @@
+import { changeItem, finishItem, moveToKind, newAction, trashItem } from '../actions/edits';
+import { sortOrderAt } from '../actions/ordering';
+import type { AppointmentTiming } from '../appointments/appointments';
+import { titleAndNotes } from '../capture/capture';
+import { isBlank } from '../capture/lines';
+import { splitText } from '../capture/splitText';
+import { LIMITS } from '../limits';
+import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
+import { deleteRecord, deriveRecord, type Edit } from '../records/edits';
+import { getLive, type RuleInput } from '../records/reader';
+import { FIELD_SCHEMAS } from '../records/schemas';
+import type { Item } from '../records/types';
+import { parseInput } from '../records/validation';
+
+/** What is chosen for a next action. */
+export type ActionChoices = Pick<Item, 'contextId' | 'projectId' | 'dueDate' | 'priority'>;
+
+/** What an inbox item is to become, with all that the user chose for it. */
+export type Outcome =
+  | { to: 'action'; choices: ActionChoices }
+  | { to: 'project'; firstAction: string; contextId: string | null }
+  | { to: 'appointment'; timing: AppointmentTiming }
+  | { to: 'waiting'; waitingOn: string }
+  | { to: 'someday' | 'reference' | 'trash' | 'done' };
+
+/** Takes an item out of the Inbox. Throws InvalidInput, naming the field, if a choice is not valid. */
+export function processItem(input: RuleInput, id: string, outcome: Outcome): Edit[] {
+  const item = getLive(input.records, 'item', id);
+  if (!item) return [];
+
+  switch (outcome.to) {
+    case 'action':
+      return toAction(input, item, outcome.choices);
+    case 'project':
+      return toProject(input, item, outcome.firstAction, outcome.contextId);
+    case 'appointment':
+      return toAppointment(item, outcome.timing);
+    case 'waiting':
+      return changeItem(input, id, {
+        kind: 'waiting',
+        waitingOn: outcome.waitingOn.trim() || null,
+      });
+    case 'someday':
+    case 'reference':
+      return moveToKind(input, id, outcome.to);
+    case 'trash':
+      return trashItem(input, id);
+    case 'done':
+      return finishItem(input, id);
+  }
+}
+
+function toAction(input: RuleInput, item: Item, choices: ActionChoices): Edit[] {
+  // A choice left as it was is not written, so it can't beat what another device picked meanwhile.
+  const picked = Object.entries(choices).filter(
+    ([name, value]) => value !== item[name as keyof ActionChoices],
+  );
+  return changeItem(input, item.id, {
+    ...Object.fromEntries(picked),
+    kind: 'action',
+    sortOrder: sortOrderAt(input.now),
+  });
+}
+
+function toProject(input: RuleInput, item: Item, firstAction: string, contextId: string | null) {
+  const projectId = projectIdFor(item.id);
+  const { head: name, rest } = splitText(item.title, LIMITS.projectName);
+  // A title too long for a name is kept whole, as the outcome.
+  const fields = { name, outcome: rest ? item.title : '', notes: item.notes };
+  return [
+    deleteRecord('item', item.id),
+    deriveRecord('project', projectId, fields, retyped(item, fields, ['name', 'outcome', 'notes'])),
+    ...(isBlank(firstAction)
+      ? []
+      : newAction(input, { ...titleAndNotes(firstAction), projectId, contextId })),
+  ];
+}
+
+function toAppointment(item: Item, timing: AppointmentTiming): Edit[] {
+  const fields = parseInput(FIELD_SCHEMAS.appointment, {
+    ...timing,
+    location: timing.location?.trim() || null,
+    title: item.title,
+    notes: item.notes,
+  });
+  return [
+    deleteRecord('item', item.id),
+    deriveRecord('appointment', appointmentIdFor(item.id), fields, [
+      ...filledIn(fields, ['startsAt', 'endsAt', 'location', 'reminderOffsetMin']),
+      ...retyped(item, fields, ['title', 'notes']),
+    ]),
+  ];
+}
+
+function filledIn<Name extends string>(fields: Record<NoInfer<Name>, unknown>, names: Name[]) {
+  return names.filter((name) => fields[name] !== null && fields[name] !== '');
+}
+
+/**
+ * Words untouched since capture are the same on every device, so they must not overwrite what
+ * another device has since made of them. Words that may have been edited have to reach the server.
+ */
+function retyped<Name extends string>(
+  item: Item,
+  fields: Record<NoInfer<Name>, unknown>,
+  names: Name[],
+) {
+  return item.updatedAt === item.createdAt ? [] : filledIn(fields, names);
+}
