@@ -31,9 +31,9 @@ async function submit(alert: Alert, trigger: Notifications.NotificationTriggerIn
 /** The phone's notifications, which the system shows even when the app is closed. */
 export const notifier: Notifier = {
   async permission() {
-    // Android 13 reports "denied" before it has ever asked, so the status alone won't do.
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return 'granted';
+    // Android 13 reports "denied" before it has ever asked.
     return canAskAgain ? 'askable' : 'denied';
   },
 

@@ -107,8 +107,7 @@ export async function watchReminders(parts: WatchParts) {
     }
     for (const next of upcoming.map(alertFor)) {
       const wording = JSON.stringify(next);
-      const alreadyShown = ledger.alerted.has(next.key) && ledger.dismissed.has(next.key);
-      if (alreadyShown || scheduled.get(next.key) === wording) continue;
+      if (ledger.dismissed.has(next.key) || scheduled.get(next.key) === wording) continue;
       if (!(await notifier.schedule(next).catch(() => false))) continue;
       scheduled.set(next.key, wording);
       ledger.alerted.add(next.key);
