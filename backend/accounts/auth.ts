@@ -1,0 +1,58 @@
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../database/database';
+import { accountDeleted, unauthorized } from '../http/errors';
+import type { Claims, TokenCodec } from './tokenCodec';
+
+/** Who is calling, and until when their token is good, in milliseconds. */
+export interface Session {
+  userId: string;
+  sessionId: string;
+  expiresAt: number;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on routes behind `auth.guard`. */
+    session: Session;
+  }
+}
+
+export interface Auth {
+  /** Checks an access token, and throws a 401 or 410 HttpError if it is not good. */
+  verify(token: string): Promise<Session>;
+  /** An `onRequest` hook that does the same for the bearer token, before the body is read. */
+  guard(request: FastifyRequest): Promise<void>;
+}
+
+/** The session that a token names. It is read on every call, so a sign-out holds on every node. */
+export async function requireSession(db: Database, { sub, sid }: Claims) {
+  const session = await db
+    .selectFrom('accounts')
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', sid))
+    .select(['deletedAt', 'keyHash', 'generation'])
+    .where('accounts.id', '=', sub)
+    .executeTakeFirst();
+  if (session?.deletedAt != null) throw accountDeleted();
+  if (session?.generation == null) throw unauthorized();
+  return { keyHash: session.keyHash, generation: session.generation };
+}
+
+/** The check that stands before every route for signed-in users. */
+export function createAuth(db: Database, tokens: TokenCodec, now: () => number): Auth {
+  async function verify(token: string): Promise<Session> {
+    const claims = await tokens.read(token);
+    if (claims?.use !== 'access') throw unauthorized();
+    await requireSession(db, claims);
+    const expiresAt = claims.exp * 1000;
+    if (expiresAt <= now()) throw unauthorized();
+    return { userId: claims.sub, sessionId: claims.sid, expiresAt };
+  }
+
+  return {
+    verify,
+    async guard(request) {
+      const [, token = ''] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+      request.session = await verify(token);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { createServer as createPlainServer } from 'node:http';
+import { createServer as createTlsServer, type ServerOptions } from 'node:https';
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@gtd/core/limits';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { notFound, sendError } from './http/errors';
+import { healthRoutes } from './http/health';
+import type { App } from './http/routes';
+import type { Services } from './services';
+
+const SOCKET_MESSAGE_BYTES = 16 * 1024;
+// Longer than the usual proxy's, so that the server never closes a connection that is being reused.
+const KEEP_ALIVE_MS = 125_000;
+
+/** The whole HTTP interface, not yet listening. Without `tls` it speaks plain http. */
+export async function buildApp(services: Services, tls?: ServerOptions): Promise<App> {
+  const { TRUST_PROXY } = services.settings;
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const serverOptions = { ...tls, keepAliveTimeout: KEEP_ALIVE_MS };
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.requestBytes,
+    trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
+    frameworkErrors: sendError,
+    serverFactory: (handler) =>
+      tls ? createTlsServer(serverOptions, handler) : createPlainServer(serverOptions, handler),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Response schemas only describe the API; checking our own replies again would slow sync.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(async () => {
+    throw notFound();
+  });
+  app.decorateRequest('session');
+  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+
+  healthRoutes(app, services);
+  return app;
+}

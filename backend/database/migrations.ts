@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import { createAccountTables } from '../accounts/tables';
+import { OperatorError } from '../config/operatorError';
+import { createReminderTables } from '../reminders/tables';
+import type { Database, Dialect } from './database';
+
+/** Applied in this order, each once. Add to the end, and never change one that was released. */
+const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<void>> = {
+  '001-accounts': createAccountTables,
+  '002-reminders': createReminderTables,
+};
+
+const MIGRATION_LOCK = 0x677464;
+
+/**
+ * Brings the tables up to date in one transaction, under a lock, so that nodes may start together.
+ * Kysely's migrator is not used, because on SQLite it takes neither.
+ */
+export async function migrate(db: Database, dialect: Dialect): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    if (dialect === 'postgres')
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+    const { rows } = await sql<{ name: string }>`select name from migrations`.execute(trx);
+    const applied = rows.map(({ name }) => name);
+    if (applied.some((name) => !(name in MIGRATIONS))) {
+      throw new OperatorError('This database was written by a newer version. Upgrade the server.');
+    }
+    for (const [name, apply] of Object.entries(MIGRATIONS)) {
+      if (applied.includes(name)) continue;
+      await apply(trx, dialect);
+      await sql`insert into migrations (name) values (${name})`.execute(trx);
+    }
+  });
+}

@@ -1,0 +1,25 @@
+import { appendFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { prepareDataDir } from '../config/dataDir';
+import { blameSetting } from '../config/operatorError';
+import type { Settings } from '../config/settings';
+import type { Storage } from './database';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+
+/** Where the SQLite database lives. */
+export const sqlitePath = (settings: Settings) => join(settings.DATA_DIR, 'organizer.sqlite');
+
+/** Opens the database that the settings name. */
+export async function openStorage(settings: Settings, log: Logger): Promise<Storage> {
+  const { DATABASE_URL } = settings;
+  if (DATABASE_URL) return blameSetting('DATABASE_URL', () => openPostgres(DATABASE_URL, log));
+
+  return blameSetting('DATA_DIR', async () => {
+    await prepareDataDir(settings.DATA_DIR);
+    // SQLite gives its side files the permissions of this one.
+    await appendFile(sqlitePath(settings), '', { mode: 0o600 });
+    return openSqlite(sqlitePath(settings), log);
+  });
+}

@@ -1,0 +1,45 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { openPostgresBus } from '../events/postgresBus';
+import type { Storage, Tables } from './database';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 10_000;
+// A node that freezes inside a transaction must not hold a user's rows locked for good.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+/** Connects to a PostgreSQL database that any number of nodes may share. */
+export async function openPostgres(connectionString: string, log: Logger): Promise<Storage> {
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  };
+  const events = await openPostgresBus(connection, log);
+
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    ...connection,
+    types,
+    max: POOL_SIZE,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  // Without listeners, a connection that breaks would end the process. Its query fails by itself.
+  pool.on('error', (err) => log.warn({ err }, 'An idle database connection broke'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    db,
+    dialect: 'postgres',
+    events,
+    // Autovacuum and the recycling of the write-ahead log reclaim deleted rows.
+    scrub: async () => undefined,
+    async close() {
+      await events.close();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { LIMITS } from '@gtd/core/limits';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { ERROR_CODES, type WireError } from '@gtd/core/wire/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+
+/** A refusal, as the client gets it. Its message never quotes the request. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+
+  get body(): { error: WireError } {
+    return { error: { code: this.code, message: this.message, field: this.field } };
+  }
+}
+
+/** The answer to a token that is missing, bad, expired or signed out. */
+export const unauthorized = () => new HttpError(401, 'unauthorized', 'Sign in again to continue.');
+
+/** The answer to any call for a deleted account. */
+export const accountDeleted = () =>
+  new HttpError(410, ERROR_CODES.accountDeleted, 'This account has been deleted.');
+
+/** The answer to an address that leads nowhere. */
+export const notFound = () => new HttpError(404, 'not_found', 'There is nothing at this address.');
+
+function toHttpError(error: Error): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof InvalidInput)
+    return new HttpError(400, 'invalid', error.message, error.field);
+  if (hasZodFastifySchemaValidationErrors(error)) return fromSchemaIssue(error.validation[0]);
+  return fromFramework(error);
+}
+
+function fromSchemaIssue(issue?: { instancePath: string; keyword: string; message?: string }) {
+  const field = issue?.instancePath.slice(1).replaceAll('/', '.') || undefined;
+  if (field === 'entries' && issue?.keyword === 'too_big') {
+    const message = `A push can have at most ${LIMITS.entriesPerPush} entries.`;
+    return new HttpError(413, 'too_large', message, field);
+  }
+  return new HttpError(400, 'invalid', issue?.message ?? 'This is not valid.', field);
+}
+
+function fromFramework({ statusCode = 500, code }: Partial<FastifyError>): HttpError {
+  if (code === 'FST_ERR_CTP_INVALID_JSON_BODY' || code === 'FST_ERR_CTP_EMPTY_JSON_BODY') {
+    return new HttpError(400, 'bad_json', 'The request body is not valid JSON.');
+  }
+  if (statusCode === 404) return notFound();
+  if (statusCode === 413) return new HttpError(413, 'too_large', 'The request body is too large.');
+  if (statusCode === 415) {
+    return new HttpError(415, 'unsupported_media_type', 'Send the body as application/json.');
+  }
+  if (statusCode >= 400 && statusCode < 500) {
+    return new HttpError(statusCode, 'bad_request', 'The request could not be understood.');
+  }
+  return new HttpError(500, 'server_error', 'Something went wrong on the server. Try again.');
+}
+
+/** Answers any failure in the one error format. */
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = toHttpError(error);
+  if (status >= 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  void reply.code(status).type('application/json').send(body);
+}
