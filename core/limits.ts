@@ -9,6 +9,7 @@ export const LIMITS = {
   reminderOffsetMin: 525_600,
   entriesPerPush: 500,
   requestBytes: 8 * 1024 * 1024,
+  streamMessageBytes: 64 * 1024,
   recordsPerPage: 5000,
   pageBytes: 4 * 1024 * 1024,
   passwordMin: 8,

@@ -10,7 +10,7 @@ const opaque = z.string().max(128);
 /** A device's id. Any short text serves; the app uses a UUID. */
 export const deviceIdSchema = opaque.min(1);
 
-/** One Outbox entry on the wire. Its payload is checked apart, so that it fails alone. */
+/** One Outbox entry on the wire. */
 export const pushEntrySchema = z.object({
   entryId: uuid,
   entity: entitySchema,
@@ -29,6 +29,12 @@ export const pushRequestSchema = z.object({
   entries: z.array(pushEntrySchema).max(LIMITS.entriesPerPush),
 });
 
+/** A push as the server first reads it. Each entry is checked apart, so that it fails alone. */
+export const pushEnvelopeSchema = pushRequestSchema.extend({
+  sentAt: timestamp.nullish(),
+  entries: z.array(z.unknown()),
+});
+
 export const pullQuerySchema = z.object({
   cursor: opaque.optional(),
   mark: opaque.optional(),
@@ -43,8 +49,15 @@ export const helloSchema = z.object({
   mark: opaque.nullish(),
 });
 
+/** What marks a message on the open stream as a push. The rest of it is the push's body. */
+export const streamPushSchema = z.object({
+  type: z.literal('push'),
+  requestId: z.union([opaque, z.int()]),
+});
+
 export type PushEntry = z.output<typeof pushEntrySchema>;
 export type PushRequest = z.output<typeof pushRequestSchema>;
+export type StreamPush = z.output<typeof streamPushSchema> & PushRequest;
 export type PullQuery = z.output<typeof pullQuerySchema>;
 export type Hello = z.output<typeof helloSchema>;
 
@@ -80,7 +93,12 @@ export interface ReminderMessage {
   at: string;
 }
 
-export type StreamMessage = ({ type: 'changes' } & Page) | ReminderMessage | { type: 'ping' };
+/** The answer to a push over the stream. `status` is the one that HTTP would give. */
+export type StreamPushAnswer = Pick<StreamPush, 'requestId'> &
+  (({ type: 'pushed' } & PushReply) | { type: 'refused'; status: number; error: WireError });
+
+export type StreamMessage =
+  ({ type: 'changes' } & Page) | ReminderMessage | StreamPushAnswer | { type: 'ping' };
 
 /** The stream's close codes on which a device acts. */
 export const CLOSE_CODES = { unauthorized: 4401, rewound: 4409, accountDeleted: 4410 } as const;
