@@ -10,6 +10,7 @@ import {
 import { getLive, type RuleInput } from '../records/reader';
 import type { FieldsInput, Item } from '../records/types';
 import { dateInZone } from '../time/zone';
+import { stopSessionsFor } from '../workSessions/edits';
 import { reorder, sortOrderAt, type Ordered } from './ordering';
 import { caughtUpSchedule, isUntouched, successorOf } from './series';
 
@@ -30,7 +31,10 @@ export function finishItem(input: RuleInput, id: string): Edit[] {
   if (item?.status !== 'open') return [];
 
   const becomes = item.kind === 'inbox' ? ({ kind: 'action' } as const) : {};
-  const edits = [updateRecord('item', id, { ...becomes, status: 'done', completedAt: now })];
+  const edits = [
+    updateRecord('item', id, { ...becomes, status: 'done', completedAt: now }),
+    ...stopSessionsFor(input, id),
+  ];
   const successor = successorOf({ ...item, ...becomes }, now, user.timezone);
   if (successor && !getLive(records, 'item', successorId(id))) {
     edits.push(deriveRecord('item', successorId(id), successor, []));
@@ -52,8 +56,8 @@ export function reopenItem({ records, user }: RuleInput, id: string): Edit[] {
 }
 
 /** Moves an item to the trash, and stops work on it. */
-export function trashItem(_: RuleInput, id: string): Edit[] {
-  return [deleteRecord('item', id)];
+export function trashItem(input: RuleInput, id: string): Edit[] {
+  return [deleteRecord('item', id), ...stopSessionsFor(input, id)];
 }
 
 /** Changes fields by hand. A new due date or repeat rule makes the series count from the due date. */
