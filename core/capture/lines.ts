@@ -8,8 +8,8 @@ const BULLET = /[•◦▪▫‣⁃∙·・●○■□◆◇▶►➢➤→\uf0
 // A dash or star that touches a digit or closes again is text, as in "-5 degrees" or "*urgent*".
 const DASH = /[-–—*+](?=\s|$)|[-–](?=\p{L})|\*(?=\p{L}[^*]*$)/u;
 const CHECKBOX = /\[[ xX]?\](?!\()|[☐☑☒✓✔✅⬜]\ufe0f?/u;
-// "1.5 kg" and "2027. A good year" start with a number, and "J. Smith" with an initial.
-const NUMBER = /\(?\d{1,3}(?:\.\d{1,3})*[.)．、](?=[\s\p{L}]|$)|\d{1,3}(?:\.\d{1,3})+\t/u;
+// When in doubt a line stays whole: "1.5 kg", "24.12. Gifts", "(030) 1234567", "J. Smith".
+const NUMBER = /(?:\d{1,3}[.)．、]|\(\d{1,2}\))(?=[\s\p{L}]|$)|\d{1,2}(?:\.\d)+\.?\t/u;
 const LETTER = /\(?(?:[a-zA-Z]|[ivx]{2,4})\)(?=\s)|(?:[a-z]|[ivx]{2,4})\.(?=\s)|[A-Z]\.\t/;
 
 const MARKER = [BULLET, DASH, NUMBER, LETTER].map(({ source }) => source).join('|');
