@@ -60,7 +60,7 @@ export function parseThreshold(text: string): number {
   const digits = text
     .normalize('NFKC')
     .trim()
-    .replace(/^(\d)[,.\s](?=\d{3}$)/, '$1');
+    .replace(/^([1-9])[,.\s](?=\d{3}$)/, '$1');
   const number = /^\d+$/.test(digits) ? Number(digits) : NaN;
   return parseInput(FIELD_SCHEMAS.user.shape.greenThreshold, number);
 }
