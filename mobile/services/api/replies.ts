@@ -1,0 +1,68 @@
+import { ENTITIES } from '@gtd/core/records/schemas';
+import type { Stored, User } from '@gtd/core/records/types';
+import { wireErrorSchema } from '@gtd/core/wire/errors';
+import type { Change } from '@gtd/core/wire/sync';
+import * as z from 'zod';
+import { CLIENT_CODES, unreachable } from './backendError';
+
+// Only what the engine relies on is checked in a record: the server has validated its fields, and
+// parsing them again would double the time of a first sync.
+function isRecord(value: unknown): boolean {
+  const record = value as Partial<Stored> | null | undefined;
+  return typeof record?.id === 'string' && typeof record.version === 'number';
+}
+
+const isChange = (value: unknown) => isRecord((value as Partial<Change> | null)?.record);
+const KNOWN_ENTITIES = new Set<string>(ENTITIES);
+
+export const pageSchema = z.object({
+  changes: z
+    .custom<Change[]>((changes) => Array.isArray(changes) && changes.every(isChange))
+    // A newer backend may have more kinds of record.
+    .transform((changes) => changes.filter(({ entity }) => KNOWN_ENTITIES.has(entity))),
+  cursor: z.string(),
+  mark: z.string(),
+  more: z.boolean(),
+});
+
+export const pushReplySchema = z.object({
+  mark: z.string(),
+  results: z.array(
+    z.object({
+      entryId: z.string(),
+      status: z.enum(['applied', 'conflict', 'rejected', 'held']),
+      record: z.custom<Stored>(isRecord).optional(),
+      losingFields: z.record(z.string(), z.unknown()).optional(),
+      error: wireErrorSchema.optional(),
+    }),
+  ),
+});
+
+export const streamMessageSchema = z.discriminatedUnion('type', [
+  pageSchema.extend({ type: z.literal('changes') }),
+  z.object({
+    type: z.literal('reminder'),
+    entity: z.enum(['item', 'appointment']),
+    id: z.string(),
+    at: z.string(),
+  }),
+  z.object({ type: z.literal('ping') }),
+]);
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: z.custom<User>(isRecord),
+});
+
+export const exportSchema = z.looseObject({ formatVersion: z.number() });
+
+/** The reply's body in the expected shape. Any other body did not come from this backend. */
+export function readReply<Schema extends z.ZodType>(
+  schema: Schema,
+  reply: { data: unknown },
+): z.output<Schema> {
+  const result = schema.safeParse(reply.data);
+  if (!result.success) throw unreachable(CLIENT_CODES.foreignReply);
+  return result.data;
+}

@@ -1,0 +1,16 @@
+/** How far into the server's history this device has come. */
+export interface Checkpoint {
+  cursor?: string;
+  /** The mark of the page that gave the cursor. */
+  cursorMark?: string;
+  /** The latest mark seen, in a page or in a push's reply. */
+  mark?: string;
+  /** Whether a first sync has ever reached its last page. */
+  hasSynced?: boolean;
+}
+
+/** The later of two marks. A tie keeps the first, which the server has yet to vouch for. */
+export function laterMark(held: string | undefined, seen: string | undefined): string | undefined {
+  if (!held || !seen) return held ?? seen;
+  return parseInt(seen, 10) > parseInt(held, 10) ? seen : held;
+}

@@ -1,0 +1,100 @@
+import type { Entity, Stored } from '@gtd/core/records/types';
+import type { Page } from '@gtd/core/wire/sync';
+import type { FileList, SyncFiles } from './accountStorage';
+import { laterMark, type Checkpoint } from './checkpoint';
+import { createSlot, RecordLog, type RecordsFile, type Slot } from './recordLog';
+import { createTables } from './tables';
+
+/** The records as the server last gave them. Memory changes at once; `store` brings the disk up. */
+export class ConfirmedCopy {
+  checkpoint: Checkpoint;
+  private readonly log: RecordLog;
+  private slots = createTables<Slot>();
+  private unstored: Slot[] = [];
+
+  constructor(files: SyncFiles, stored: FileList<RecordsFile>) {
+    this.log = new RecordLog(files);
+    for (const slot of this.log.load(stored)) {
+      if (this.isNews(slot.entity, slot.record)) this.place(slot);
+      else this.log.retire(slot);
+    }
+    this.checkpoint = this.log.checkpoint;
+  }
+
+  get(entity: Entity, id: string): Stored | undefined {
+    return this.slots[entity].get(id)?.record;
+  }
+
+  all(): { entity: Entity; record: Stored }[] {
+    return Object.values(this.slots).flatMap((table) => [...table.values()]);
+  }
+
+  /** Takes a record if its version is higher than the one held, and says whether it did. */
+  accept(entity: Entity, record: Stored): boolean {
+    if (!this.isNews(entity, record)) return false;
+    const slot = createSlot(entity, record);
+    this.place(slot);
+    this.unstored.push(slot);
+    return true;
+  }
+
+  seeMark(seen: string | undefined): void {
+    const mark = laterMark(this.checkpoint.mark, seen);
+    if (mark !== this.checkpoint.mark) this.checkpoint = { ...this.checkpoint, mark };
+  }
+
+  /** Moves the cursor past a page whose records have been accepted. */
+  passPage({ cursor, mark: cursorMark, more }: Page): void {
+    this.seeMark(cursorMark);
+    const held = this.checkpoint;
+    const hasSynced = held.hasSynced || !more;
+    if (cursor !== held.cursor || cursorMark !== held.cursorMark || hasSynced !== held.hasSynced) {
+      this.checkpoint = { ...held, cursor, cursorMark, hasSynced };
+    }
+  }
+
+  get isStored(): boolean {
+    return this.unstored.length === 0 && this.checkpoint === this.log.checkpoint;
+  }
+
+  /** Writes all that was accepted before the call. After a failure, the next call makes up for it. */
+  async store(): Promise<void> {
+    if (this.isStored) return;
+    const slots = this.unstored.filter((slot) => !slot.replaced);
+    this.unstored = [];
+    try {
+      await this.log.append(slots, this.checkpoint);
+    } catch (error) {
+      this.unstored = slots.filter((slot) => !slot.file).concat(this.unstored);
+      throw error;
+    }
+  }
+
+  /** Frees the space of replaced records, for as long as nothing new comes in. */
+  async tidy(): Promise<void> {
+    while (this.isStored && this.log.needsFolding) await this.log.fold();
+  }
+
+  /** Empties the copy in memory, with its cursor and mark. */
+  forget(): void {
+    this.slots = createTables();
+    this.unstored = [];
+    this.checkpoint = { hasSynced: this.checkpoint.hasSynced };
+  }
+
+  eraseFiles(): Promise<void> {
+    return this.log.erase();
+  }
+
+  private isNews(entity: Entity, record: Stored): boolean {
+    const held = this.get(entity, record.id);
+    return !held || record.version > held.version;
+  }
+
+  private place(slot: Slot): void {
+    const table = this.slots[slot.entity];
+    const held = table.get(slot.record.id);
+    if (held) this.log.retire(held);
+    table.set(slot.record.id, slot);
+  }
+}

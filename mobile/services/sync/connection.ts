@@ -1,0 +1,36 @@
+import { ERROR_CODES } from '@gtd/core/wire/errors';
+import type { BackendClient } from '../api/backendClient';
+import { BackendError, CLIENT_CODES } from '../api/backendError';
+import type { SyncEvent } from './contract';
+
+/** The calls that syncing needs. */
+export type SyncClient = Pick<BackendClient, 'health' | 'push' | 'pull' | 'openStream'>;
+
+export type SignOutReason = Extract<SyncEvent, { type: 'signedOut' }>['reason'];
+
+/** Thrown in place of a call's outcome once nobody wants it. */
+export class Interrupted extends Error {}
+
+/** The call's outcome, unless `signal` fires first. A reply that comes later is never acted on. */
+export function unlessInterrupted<Result>(signal: AbortSignal, call: () => Promise<Result>) {
+  return new Promise<Result>((resolve, reject) => {
+    const interrupt = () => reject(new Interrupted());
+    if (signal.aborted) return interrupt();
+    signal.addEventListener('abort', interrupt);
+    call()
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', interrupt));
+  });
+}
+
+/** Why this failure ends the session, if it does. */
+export function signOutReason({ status, code }: BackendError): SignOutReason | undefined {
+  if (status === 410) return code === ERROR_CODES.accountDeleted ? 'accountDeleted' : 'gone';
+  return code === CLIENT_CODES.sessionExpired ? 'expired' : undefined;
+}
+
+/** Whether a push may have failed because of its entries, and not of the session or the history. */
+export function mayBeEntriesFault(error: unknown): error is BackendError {
+  if (!(error instanceof BackendError) || error.code === ERROR_CODES.rewound) return false;
+  return error.status !== 401 && error.status !== 410 && error.status !== 429;
+}
