@@ -1,6 +1,5 @@
 import { createServer as createPlainServer } from 'node:http';
 import { createServer as createTlsServer, type ServerOptions } from 'node:https';
-import websocket from '@fastify/websocket';
 import { LIMITS } from '@gtd/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -8,8 +7,8 @@ import { notFound, sendError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { App } from './http/routes';
 import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
 
-const SOCKET_MESSAGE_BYTES = 16 * 1024;
 // Longer than the usual proxy's, so that the server never closes a connection that is being reused.
 const KEEP_ALIVE_MS = 125_000;
 
@@ -37,7 +36,7 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
     throw notFound();
   });
   app.decorateRequest('session');
-  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  await syncRoutes(app, services);
 
   healthRoutes(app, services);
   return app;

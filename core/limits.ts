@@ -6,6 +6,7 @@ export const LIMITS = {
   shortText: 1000,
   longText: 100_000,
   greenThreshold: 1440,
+  greenHistory: 10_000,
   reminderOffsetMin: 525_600,
   entriesPerPush: 500,
   requestBytes: 8 * 1024 * 1024,

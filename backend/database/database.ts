@@ -2,9 +2,10 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { EventBus } from '../events/eventBus';
 import type { ReminderTables } from '../reminders/tables';
+import type { SyncTables } from '../sync/tables';
 
 /** Every table. Each feature declares its own. */
-export type Tables = AccountTables & ReminderTables;
+export type Tables = AccountTables & ReminderTables & SyncTables;
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;

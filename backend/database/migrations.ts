@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 import { createAccountTables } from '../accounts/tables';
 import { OperatorError } from '../config/operatorError';
 import { createReminderTables } from '../reminders/tables';
+import { createSyncTables } from '../sync/tables';
 import type { Database, Dialect } from './database';
 
 /** Applied in this order, each once. Add to the end, and never change one that was released. */
 const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<void>> = {
   '001-accounts': createAccountTables,
   '002-reminders': createReminderTables,
+  '003-sync': createSyncTables,
 };
 
 const MIGRATION_LOCK = 0x677464;

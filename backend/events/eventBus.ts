@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 /** What open streams need to hear of, on whichever node it happened. */
 export type ServerEvent =
-  | { type: 'changed'; userId: string }
+  | { type: 'changed'; userId: string; mark?: string }
   | { type: 'sessionEnded'; userId: string; sessionId: string }
   | { type: 'accountDeleted'; userId: string }
   | { type: 'reminder'; userId: string; message: ReminderMessage }

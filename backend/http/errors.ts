@@ -30,7 +30,8 @@ export const accountDeleted = () =>
 /** The answer to an address that leads nowhere. */
 export const notFound = () => new HttpError(404, 'not_found', 'There is nothing at this address.');
 
-function toHttpError(error: Error): HttpError {
+/** Any failure, as the client should get it. */
+export function toHttpError(error: Error): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof InvalidInput)
     return new HttpError(400, 'invalid', error.message, error.field);

@@ -57,7 +57,7 @@ const user = z.object({
         timezone: timeZone,
       }),
     )
-    .max(10_000)
+    .max(LIMITS.greenHistory)
     .default([]),
   defaultReminderMin: reminderOffset,
   lastReviewAt: orNull(timestamp),

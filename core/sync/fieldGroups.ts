@@ -16,7 +16,7 @@ const PAIRS: Partial<Record<Entity, string[][]>> = {
   dayRecord: [['green', 'source']],
 };
 
-const NEVER_MISSED = new Set(['sortOrder', 'color', 'lastReviewAt', 'greenHistory']);
+const NEVER_MISSED = new Set(['sortOrder', 'color', 'lastReviewAt', 'greenHistory', 'paused']);
 const OPTIONAL_TEXTS = new Set(['waitingOn', 'location']);
 
 function listGroups(entity: Entity): string[][] {
@@ -54,4 +54,9 @@ export function missedValues(losingFields: Values): Values {
 /** Whether two values of one field are equal. */
 export function sameValue(a: unknown, b: unknown): boolean {
   return a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+}
+
+/** The named fields of a record. */
+export function pick(values: Values, names: readonly string[]): Values {
+  return Object.fromEntries(names.map((name) => [name, values[name]]));
 }

@@ -38,12 +38,13 @@ export const pushEnvelopeSchema = pushRequestSchema.extend({
 export const pullQuerySchema = z.object({
   cursor: opaque.optional(),
   mark: opaque.optional(),
-  limit: z.coerce.number().int().min(1).optional(),
+  limit: z.preprocess((text) => text || undefined, z.coerce.number().int().min(1).optional()),
 });
 
 export const helloSchema = z.object({
   type: z.literal('hello'),
-  token: z.string().max(4096),
+  // A missing token is a bad one, and gets that close code.
+  token: z.string().max(4096).catch(''),
   deviceId: deviceIdSchema,
   cursor: opaque.nullish(),
   mark: opaque.nullish(),
@@ -100,8 +101,18 @@ export type StreamPushAnswer = Pick<StreamPush, 'requestId'> &
 export type StreamMessage =
   ({ type: 'changes' } & Page) | ReminderMessage | StreamPushAnswer | { type: 'ping' };
 
-/** The stream's close codes on which a device acts. */
-export const CLOSE_CODES = { unauthorized: 4401, rewound: 4409, accountDeleted: 4410 } as const;
+/** The stream's close codes. */
+export const CLOSE_CODES = {
+  unauthorized: 4401,
+  rewound: 4409,
+  accountDeleted: 4410,
+  badMessage: 4400,
+  noHello: 4408,
+} as const;
 
-/** How often the server pings, and the silence after which a device gives a link up. */
-export const STREAM_TIMING = { pingMs: 15_000, deadAfterMs: 35_000 } as const;
+/** How often the server pings, the silence that ends a link, and how long a hello may take. */
+export const STREAM_TIMING = {
+  pingMs: 15_000,
+  deadAfterMs: 35_000,
+  helloWithinMs: 10_000,
+} as const;

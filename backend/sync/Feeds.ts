@@ -1,0 +1,62 @@
+import type { ServerEvent } from '../events/eventBus';
+import { accountDeleted, unauthorized } from '../http/errors';
+import { changesMessage, type Feed } from './Feed';
+import type { Commit } from './push';
+
+// Checking every stream at once would leave no database connection for pushes.
+const CHECKS_AT_ONCE = 4;
+
+/** This node's open streams, by user. */
+export class Feeds {
+  private readonly byUser = new Map<string, Set<Feed>>();
+  private readonly unchecked = new Set<Feed>();
+  private checkers = 0;
+
+  /** Keeps a feed until its socket closes. */
+  add(feed: Feed) {
+    const { userId } = feed.session;
+    const feeds = this.byUser.get(userId) ?? new Set();
+    this.byUser.set(userId, feeds.add(feed));
+    feed.socket.onClose(() => {
+      this.unchecked.delete(feed);
+      feeds.delete(feed);
+      if (feeds.size === 0) this.byUser.delete(userId);
+    });
+  }
+
+  /** Hands a commit on this node to the streams that are caught up. Its event reaches the rest. */
+  readonly deliver = ({ userId, follows, page }: Commit) => {
+    let message: Buffer | undefined;
+    const encode = () => (message ??= Buffer.from(changesMessage(page)));
+    for (const feed of this.byUser.get(userId) ?? []) feed.hand(follows, page, encode);
+  };
+
+  /** Acts on an event from any node. */
+  readonly hear = (event: ServerEvent) => {
+    if (event.type === 'resync') return this.checkAll();
+    for (const feed of this.byUser.get(event.userId) ?? []) {
+      if (event.type === 'changed') void feed.catchUp(event.mark);
+      else if (event.type === 'reminder') feed.socket.offer(event.message);
+      else if (event.type === 'accountDeleted') feed.socket.fail(accountDeleted());
+      else if (event.sessionId === feed.session.sessionId) feed.socket.fail(unauthorized());
+    }
+  };
+
+  private checkAll() {
+    for (const feeds of this.byUser.values()) for (const feed of feeds) this.unchecked.add(feed);
+    for (let free = CHECKS_AT_ONCE - this.checkers; free > 0; free--) void this.check();
+  }
+
+  private async check() {
+    this.checkers++;
+    for (const feed of this.unchecked) {
+      this.unchecked.delete(feed);
+      // Catching up is not awaited, as it lasts for as long as the client takes to read.
+      await feed.verify().then(
+        () => void feed.catchUp(),
+        (error: unknown) => feed.socket.fail(error),
+      );
+    }
+    this.checkers--;
+  }
+}

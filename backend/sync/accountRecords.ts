@@ -1,0 +1,58 @@
+import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
+import type { User } from '@gtd/core/records/types';
+import { NO_HISTORY } from '@gtd/core/sync/history';
+import type { Change } from '@gtd/core/wire/sync';
+import type { Database, Dialect } from '../database/database';
+import { accountDeleted } from '../http/errors';
+import { advanceHead, lockUser } from './marks';
+import { toRow, writeRows } from './rows';
+
+/** Starts a new account's history with its user record. */
+export async function createUserRecord(
+  trx: Database,
+  {
+    id,
+    email,
+    region,
+    ...fields
+  }: Pick<User, 'id' | 'email' | 'region' | 'backendUrl' | 'timezone'>,
+  now: number,
+): Promise<User> {
+  const createdAt = new Date(now).toISOString();
+  const meta = { id, version: 1, createdAt, updatedAt: createdAt, deleted: false };
+  const own = { email, region, deletionRequestedAt: null };
+  const record = { ...FIELD_SCHEMAS.user.parse(fields), ...own, ...meta };
+  await writeRows(trx, [toRow(id, 'user', { record, history: NO_HISTORY }, 1)]);
+  await advanceHead(trx, id, 1);
+  return record;
+}
+
+/** The user record as it now stands. */
+export async function readUserRecord(db: Database, userId: string): Promise<User> {
+  const { body } = await db
+    .selectFrom('records')
+    .select('body')
+    .where('userId', '=', userId)
+    .where('entity', '=', 'user')
+    .executeTakeFirstOrThrow(accountDeleted);
+  return JSON.parse(body);
+}
+
+/** Every record of a user at one moment, tombstones and stubs too. */
+export async function readAllRecords(db: Database, userId: string): Promise<Change[]> {
+  const rows = await db
+    .selectFrom('records')
+    .select(['entity', 'body'])
+    .where('userId', '=', userId)
+    .orderBy('seq')
+    .execute();
+  return rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
+}
+
+/** Removes every sync row of a user. A push that was waiting then finds no head, and gets 410. */
+export async function eraseUserRecords(trx: Database, dialect: Dialect, userId: string) {
+  await lockUser(trx, dialect, userId);
+  for (const table of ['records', 'syncMarks', 'syncEntries'] as const) {
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}

@@ -1,0 +1,75 @@
+import { LIMITS } from '@gtd/core/limits';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+import type { Services } from '../services';
+import { readHead, rewound } from './marks';
+import { pageMembers, toPage, type TextPage } from './pages';
+import type { Row } from './rows';
+
+/** Where a device stands, and how much it wants. */
+export interface Position {
+  cursor?: string | null;
+  mark?: string | null;
+  limit?: number;
+}
+
+// So few records fit a page however large they are, and need no measuring.
+const ALWAYS_FIT = 2;
+
+/** The reply to a pull, as JSON text. */
+export async function pull({ db }: Pick<Services, 'db'>, userId: string, position: Position) {
+  return `{${pageMembers(await readPage(db, userId, position))}}`;
+}
+
+/**
+ * The records changed since a cursor. It needs no transaction: it reads the head first and nothing
+ * past it, so a record that changes meanwhile moves to a later page, and the mark covers the rest.
+ */
+export async function readPage(
+  db: Database,
+  userId: string,
+  { cursor, mark, limit = Infinity }: Position,
+  maxBytes: number = LIMITS.pageBytes,
+): Promise<TextPage> {
+  const after = readCursor(cursor);
+  const head = await readHead(db, userId, mark);
+  if (after > head.seq) throw rewound();
+  if (after === head.seq) return toPage([], head);
+
+  const maxRecords = Math.min(limit, LIMITS.recordsPerPage);
+  const fits = head.seq - after <= Math.min(ALWAYS_FIT, maxRecords);
+  const range = { userId, after, upTo: head.seq };
+  const upTo = fits ? head.seq : await findPageEnd(db, range, maxRecords, maxBytes);
+  const { rows } = await sql<Pick<Row, 'entity' | 'body'>>`
+    select entity, body from records where ${within({ ...range, upTo })} order by seq
+  `.execute(db);
+  return toPage(rows, head, upTo);
+}
+
+function readCursor(cursor: Position['cursor']): number {
+  if (!cursor) return 0;
+  if (/^\d{1,15}$/.test(cursor)) return Number(cursor);
+  throw new InvalidInput('This is not a cursor from this server.', 'cursor');
+}
+
+interface Range {
+  userId: string;
+  after: number;
+  upTo: number;
+}
+
+const within = ({ userId, after, upTo }: Range) =>
+  sql`"userId" = ${userId} and seq > ${after} and seq <= ${upTo}`;
+
+/** The last `seq` that fits, found from the index alone so that no body is read in vain. */
+async function findPageEnd(db: Database, range: Range, maxRecords: number, maxBytes: number) {
+  const { rows } = await sql<Pick<Row, 'seq' | 'size'>>`
+    select seq, size from records where ${within(range)} order by seq limit ${maxRecords + 1}
+  `.execute(db);
+  let bytes = 0;
+  const firstLeftOut = rows.find(
+    ({ size }, index) => ((bytes += size) > maxBytes && index > 0) || index === maxRecords,
+  );
+  return firstLeftOut ? firstLeftOut.seq - 1 : range.upTo;
+}

@@ -1,0 +1,64 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LIMITS } from '@gtd/core/limits';
+import { purged } from '@gtd/core/sync/stubs';
+import { DAY_MS } from '@gtd/core/time/units';
+import type { Database } from '../database/database';
+import type { Services } from '../services';
+import { lockUser } from './marks';
+import { fromRow, toRow, writeRows } from './rows';
+
+// Bounds both the memory and the time for which a user's pushes wait.
+const BATCH = 50;
+
+/**
+ * Turns old tombstones into stubs, and resolves to their number. Versions and the counter stay as
+ * they are, so no device is sent anything. Several nodes may run it at once.
+ */
+export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' | 'now'>) {
+  const { db, dialect } = services;
+  const cutoff = services.now() - LIMITS.trashDays * DAY_MS;
+  const owners = await purgeable(db, cutoff).select('userId').distinct().execute();
+
+  let total = 0;
+  for (const { userId } of owners) {
+    for (let count = BATCH; count === BATCH; total += count) {
+      count = await db.transaction().execute(async (trx) => {
+        await lockUser(trx, dialect, userId);
+        return purgeBatch(trx, userId, cutoff);
+      });
+      // SQLite answers without yielding, so a long purge would otherwise stall every request.
+      if (count === BATCH || owners.length > 1) await nextTurn();
+    }
+  }
+  return total;
+}
+
+async function purgeBatch(trx: Database, userId: string, cutoff: number): Promise<number> {
+  const rows = await purgeable(trx, cutoff)
+    .select(['entity', 'seq', 'body', 'history'])
+    .where('userId', '=', userId)
+    .limit(BATCH)
+    .execute();
+  const stubs = rows.map((row) =>
+    toRow(userId, row.entity, purged(row.entity, fromRow(row)), row.seq),
+  );
+  await writeRows(trx, stubs);
+  return stubs.length;
+}
+
+/** Old tombstones that no live conflict names. */
+function purgeable(db: Database, cutoff: number) {
+  return db
+    .selectFrom('records')
+    .where('deletedAt', '<', cutoff)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('records as conflict')
+            .select('conflict.id')
+            .whereRef('conflict.userId', '=', 'records.userId')
+            .whereRef('conflict.subjectId', '=', 'records.id'),
+        ),
+      ),
+    );
+}

@@ -1,0 +1,55 @@
+import { LIMITS } from '@gtd/core/limits';
+import { InvalidInput, parseInput } from '@gtd/core/records/validation';
+import type { Values } from '@gtd/core/sync/fieldGroups';
+import { pushEntrySchema, pushEnvelopeSchema, type PushEntry } from '@gtd/core/wire/sync';
+import * as z from 'zod';
+import { HttpError } from '../http/errors';
+
+/** One entry of a push, readable or not. */
+export interface Received {
+  /** As it was sent, so that the client finds its result. */
+  entryId: string;
+  /** Equal for the entries of one record. */
+  recordKey: string;
+  entry: PushEntry | InvalidInput;
+}
+
+const isObject = (value: unknown) => typeof value === 'object' && !Array.isArray(value);
+
+// What has an obvious meaning may be null or left out. The merge checks the payload.
+const { version, changed, recover } = pushEntrySchema.shape;
+const entrySchema = pushEntrySchema.extend({
+  version: version.nullish().transform((value) => value ?? 0),
+  changed: changed.nullish().transform((value) => value ?? undefined),
+  recover: recover.nullish().transform((value) => value ?? undefined),
+  payload: z
+    .custom<Values>(isObject, 'The payload must be an object.')
+    .nullish()
+    .transform((value) => value ?? {}),
+});
+
+const label = z.string().max(128).catch('');
+const labelsSchema = z
+  .object({ entryId: label, entity: label, id: label })
+  .catch({ entryId: '', entity: '', id: '' });
+
+/** Reads a push. A bad envelope is refused; a bad entry is kept as its error, to fail alone. */
+export function readPush(body: unknown) {
+  const { entries, ...envelope } = parseInput(pushEnvelopeSchema, body);
+  if (entries.length > LIMITS.entriesPerPush) {
+    const message = `A push can have at most ${LIMITS.entriesPerPush} entries.`;
+    throw new HttpError(413, 'too_large', message, 'entries');
+  }
+  return { ...envelope, entries: entries.map(receive) };
+}
+
+function receive(sent: unknown): Received {
+  const { entryId, entity, id } = labelsSchema.parse(sent);
+  const recordKey = entity + id.toLowerCase();
+  try {
+    return { entryId, recordKey, entry: parseInput(entrySchema, sent) };
+  } catch (error) {
+    if (!(error instanceof InvalidInput)) throw error;
+    return { entryId, recordKey, entry: error };
+  }
+}

@@ -1,0 +1,61 @@
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@gtd/core/limits';
+import { pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
+import { HttpError } from '../http/errors';
+import { BEARER, type App } from '../http/routes';
+import type { Services } from '../services';
+import { Feeds } from './Feeds';
+import { pull } from './pull';
+import { push } from './push';
+import { serveStream } from './stream';
+
+/** Push, pull and the live stream. */
+export async function syncRoutes(app: App, services: Services): Promise<void> {
+  const feeds = new Feeds();
+  const unsubscribe = services.events.subscribe(feeds.hear);
+  app.addHook('onClose', async () => unsubscribe());
+  await app.register(websocket, {
+    // The stream answers pings itself, so that a client that never reads can't pile up pongs.
+    options: { maxPayload: LIMITS.streamMessageBytes, autoPong: false },
+    // An oversized or broken frame has already started a close with the code that says so.
+    errorHandler: (_error, socket) => socket.close(),
+  });
+
+  app.post(
+    '/sync/push',
+    {
+      onRequest: services.auth.guard,
+      schema: { summary: 'Send Outbox entries', body: pushRequestSchema, security: BEARER },
+      // `push` checks the body itself, entry by entry.
+      validatorCompiler: () => (value) => ({ value }),
+    },
+    async ({ session, body }, reply) => {
+      const text = await push(services, session.userId, body, feeds.deliver);
+      return reply.type('application/json').send(text);
+    },
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      onRequest: services.auth.guard,
+      schema: {
+        summary: 'Fetch the records changed since a cursor',
+        querystring: pullQuerySchema,
+        security: BEARER,
+      },
+    },
+    async ({ session, query }, reply) =>
+      reply.type('application/json').send(await pull(services, session.userId, query)),
+  );
+
+  app.route({
+    method: 'GET',
+    url: '/sync/stream',
+    schema: { summary: 'Receive changes as they happen, over a WebSocket' },
+    wsHandler: (socket) => serveStream(socket, services, feeds),
+    async handler() {
+      throw new HttpError(426, 'upgrade_required', 'Open this address as a WebSocket.');
+    },
+  });
+}

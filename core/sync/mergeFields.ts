@@ -1,0 +1,42 @@
+import { LIMITS } from '../limits';
+import type { Draft } from './Draft';
+import { pick, type Values } from './fieldGroups';
+import { isNewer } from './history';
+
+/** Merges each field group that the write sets. The newer write wins all that it contests. */
+export function mergeFields(draft: Draft) {
+  for (const group of draft.write.groups) mergeGroup(draft, group);
+}
+
+function mergeGroup(draft: Draft, group: readonly string[]) {
+  const { write } = draft;
+  const incoming = pick(write.values, group);
+  const rival = draft.rivalFor(group);
+  const wins = !rival || isNewer(write, rival);
+  // A recovered value may be older or newer than the server's, whoever wrote that.
+  const contested = rival !== undefined || write.recover;
+
+  if (!draft.differs(group)) {
+    if (!write.recover) draft.take(incoming, rival);
+  } else if ('greenHistory' in incoming) {
+    const [weaker, stronger] = wins ? [draft.values, incoming] : [incoming, draft.values];
+    draft.take({ greenHistory: unionBySince(weaker.greenHistory, stronger.greenHistory) }, rival);
+  } else if (contested && isFinished(incoming) && isFinished(draft.values)) {
+    const times = [incoming.completedAt, draft.values.completedAt].filter((at) => at !== null);
+    draft.take({ ...incoming, completedAt: times.sort()[0] ?? null }, rival);
+  } else if (wins) {
+    if (contested) draft.beat(group, rival);
+    draft.take(incoming);
+  } else {
+    draft.lose(incoming, rival);
+  }
+}
+
+const isFinished = (values: Values) => values.status === 'done' && 'completedAt' in values;
+
+function unionBySince(...lists: unknown[]) {
+  const entries = lists.flat() as { since: string }[];
+  return [...new Map(entries.map((entry) => [entry.since, entry])).values()]
+    .sort((a, b) => (a.since < b.since ? -1 : 1))
+    .slice(-LIMITS.greenHistory);
+}

@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { timestamp } from '../records/fields';
+import { FIELD_SCHEMAS } from '../records/schemas';
+import type { Entity } from '../records/types';
+import { InvalidInput, parseInput } from '../records/validation';
+import type { PushEntry } from '../wire/sync';
+import { writeTime } from './clocks';
+import { fieldGroups, groupsOf, type Values } from './fieldGroups';
+import type { Tracked } from './history';
+import { completionOf } from './stubs';
+
+/** Who sent an entry, and when it arrived. */
+export interface Sender {
+  userId: string;
+  device: string;
+  now: number;
+  clockShift: number;
+}
+
+/** An entry, checked and put in the terms in which the merge thinks. */
+export interface Write {
+  entity: Entity;
+  id: string;
+  device: string;
+  at: number;
+  createdAt: string | undefined;
+  /** The version that the device had seen. */
+  base: number;
+  recover: boolean;
+  deletes: boolean;
+  /** The entry sets `deleted`, either way. */
+  setsDeleted: boolean;
+  createIfAbsent: boolean;
+  /** The field groups that it sets. */
+  groups: readonly (readonly string[])[];
+  /** All of the record's fields if `whole`. A delete may bring none. */
+  values: Values;
+  whole: boolean;
+}
+
+const metaSchema = z.object({
+  updatedAt: timestamp.nullish(),
+  createdAt: timestamp.nullish(),
+  deleted: z.boolean().nullish(),
+});
+
+/** Reads an entry, or throws InvalidInput. */
+export function readEntry(entry: PushEntry, sender: Sender, current: Tracked | undefined): Write {
+  const { entity, id, op, payload, recover = false } = entry;
+  const changed = recover ? undefined : entry.changed;
+  const meta = op === 'delete' ? readLeniently(payload) : parseInput(metaSchema, payload);
+  const setsDeleted = op === 'delete' || !changed || changed.includes('deleted');
+  const deletes = op === 'delete' || (meta.deleted === true && (setsDeleted || !current));
+  if (entity === 'user') checkUserEntry(id, deletes, sender);
+
+  const { values, whole } = readValues(entry, deletes, current);
+  const named = op === 'delete' && !recover ? [] : whole ? changed : Object.keys(values);
+  // A version that the record has not reached belongs to a history that a restore undid.
+  const known = !recover && entry.version <= (current?.record.version ?? 0);
+  return {
+    entity,
+    id,
+    device: sender.device,
+    at: writeTime(meta.updatedAt, recover ? 0 : sender.clockShift, sender.now),
+    createdAt: meta.createdAt ?? undefined,
+    base: known ? entry.version : 0,
+    recover,
+    deletes,
+    setsDeleted,
+    createIfAbsent: !deletes && changed?.length === 0,
+    groups: named ? groupsOf(entity, named) : fieldGroups(entity),
+    values,
+    whole,
+  };
+}
+
+function readLeniently({ updatedAt, createdAt }: Values): z.output<typeof metaSchema> {
+  return {
+    updatedAt: timestamp.safeParse(updatedAt).data,
+    createdAt: timestamp.safeParse(createdAt).data,
+  };
+}
+
+function checkUserEntry(id: string, deletes: boolean, { userId }: Sender) {
+  if (id !== userId) throw new InvalidInput("The user record's id is the user's id.", 'id');
+  if (deletes) {
+    throw new InvalidInput("The user record can't be deleted. Delete the account instead.", 'op');
+  }
+}
+
+function readValues(entry: PushEntry, deletes: boolean, current: Tracked | undefined) {
+  const { entity, op, payload, changed, recover } = entry;
+  const schema: z.ZodType<Values> = FIELD_SCHEMAS[entity];
+  const values = schema.safeParse(payload).data;
+  if (values) return { values, whole: true };
+  if (op === 'delete' || (recover && deletes)) {
+    return { values: completionOf(entity, payload), whole: false };
+  }
+
+  // A field that the entry does not set may be missing even without a default: the server has it.
+  const unset: Values = changed && !recover ? { ...current?.record } : {};
+  for (const name of groupsOf(entity, changed ?? []).flat()) unset[name] = undefined;
+  return { values: parseInput(schema, { ...unset, ...payload }), whole: true };
+}
