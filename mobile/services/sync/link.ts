@@ -1,6 +1,7 @@
 import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { CLOSE_CODES, type StreamMessage } from '@gtd/core/wire/sync';
 import { BackendError } from '../api/backendError';
+import { Acceptances } from './acceptances';
 import { Alarm, type Clock } from './clock';
 import {
   Interrupted,
@@ -37,6 +38,7 @@ export class Link {
   state: SyncStatus['link'] = 'connecting';
   readonly puller: Puller;
   private readonly pusher: Pusher;
+  private readonly acceptances: Acceptances;
   private readonly stream: Stream;
   private readonly nextRound: Alarm;
   private conditions: Conditions | undefined;
@@ -49,9 +51,13 @@ export class Link {
   private stopped = false;
 
   constructor(private readonly options: LinkOptions) {
-    const { local, client, clock, onChange } = options;
-    this.puller = new Puller(local, client, onChange);
-    this.pusher = new Pusher({ ...options, onDue: () => this.wake() });
+    const { local, client, clock, emit, onChange } = options;
+    const acceptances = (this.acceptances = new Acceptances(local, emit));
+    this.puller = new Puller(local, client, ({ mark, more }) => {
+      if (!more && acceptances.catchUp(mark) && local.outbox.recordCount > 0) this.wake();
+      onChange();
+    });
+    this.pusher = new Pusher({ ...options, acceptances, onDue: () => this.wake() });
     this.nextRound = new Alarm(clock, () => void this.work());
     this.stream = new Stream({
       client,
@@ -170,7 +176,9 @@ export class Link {
     if (!(error instanceof BackendError)) return this.pause(AFTER_FAILED_RECOVERY_MS, true);
     const reason = signOutReason(error);
     if (reason) return this.signOut(reason);
-    if (error.code === ERROR_CODES.rewound) return this.onRewound();
+    // With no mark there is no history to disagree on, and recovering again would never end.
+    const { mark } = this.options.local.confirmed.checkpoint;
+    if (error.code === ERROR_CODES.rewound && mark) return this.onRewound();
 
     const backoff = reconnectDelay(++this.failures, conditions);
     if (error.status === 429) {
@@ -199,6 +207,7 @@ export class Link {
 
   private onRewound(): void {
     this.options.recovery.begin();
+    this.acceptances.forget();
     this.interrupt();
     this.setState('connecting');
     void this.work();

@@ -109,8 +109,7 @@ export class LocalCopy {
     this.options.onChange();
   }
 
-  takeConfirmations(confirmations: Confirmation[], mark: string): void {
-    this.confirmed.seeMark(mark);
+  takeConfirmations(confirmations: Confirmation[]): void {
     for (const { entry, record } of confirmations) {
       this.confirmed.accept(entry.entity, record);
       this.accepted.push(entry);

@@ -14,7 +14,7 @@ export class Puller {
   constructor(
     private readonly local: LocalCopy,
     private readonly client: SyncClient,
-    private readonly onPage: () => void,
+    private readonly onPage: (page: Page) => void,
   ) {}
 
   /**
@@ -47,7 +47,7 @@ export class Puller {
   private take(page: Page): void {
     this.received += page.changes.length;
     this.local.takePage(page);
-    this.onPage();
+    this.onPage(page);
   }
 
   private async fetch(query: PullQuery, signal: AbortSignal): Promise<Page> {

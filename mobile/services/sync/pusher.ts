@@ -1,14 +1,13 @@
 import { LIMITS } from '@gtd/core/limits';
-import { missedValues } from '@gtd/core/sync/fieldGroups';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { PushReply } from '@gtd/core/wire/sync';
 import type { BackendError } from '../api/backendError';
+import type { Acceptance, Acceptances } from './acceptances';
 import { weigh } from './chunks';
 import { Alarm, type Clock } from './clock';
 import { unlessInterrupted, type SyncClient } from './connection';
-import type { SyncEvent } from './contract';
 import { hasFailed, refOf, toPushEntry, type OutboxEntry } from './entry';
-import type { Confirmation, LocalCopy } from './localCopy';
+import type { LocalCopy } from './localCopy';
 import { attemptDelay, pushTimeout } from './pacing';
 import { keyOf } from './tables';
 
@@ -26,7 +25,7 @@ export interface PusherOptions {
   client: SyncClient;
   clock: Clock;
   deviceId: string;
-  emit: (event: SyncEvent) => void;
+  acceptances: Acceptances;
   /** Called when an entry has rested long enough to be sent again. */
   onDue: () => void;
 }
@@ -44,9 +43,13 @@ export class Pusher {
 
   /** The oldest entries that can go now. One that can't holds back only those for its record. */
   nextBatch(): Batch | undefined {
+    const { local, acceptances } = this.options;
+    // Each batch has to step over these, so a pull clears them first.
+    if (acceptances.waitingCount >= LIMITS.recordsPerPage) return undefined;
     const batch: Batch = { entries: [], weight: 0 };
     const blocked = new Set<string>();
-    for (const entry of this.options.local.outbox.entries()) {
+    for (const entry of local.outbox.entries()) {
+      if (acceptances.isWaiting(entry)) continue;
       if (!this.isDue(entry) || (blocked.size > 0 && blocked.has(keyOf(refOf(entry))))) {
         blocked.add(keyOf(refOf(entry)));
         continue;
@@ -104,28 +107,21 @@ export class Pusher {
   }
 
   private settle(entries: OutboxEntry[], { results, mark }: PushReply): void {
-    const confirmations: Confirmation[] = [];
-    const notices: SyncEvent[] = [];
+    const accepted: Acceptance[] = [];
     const unsettled = new Set<string>();
     entries.forEach((entry, index) => {
-      const { status, record, error = NO_REASON, losingFields = {} } = results[index] ?? {};
-      const ref = refOf(entry);
+      const { status, record, losingFields, error = NO_REASON } = results[index] ?? {};
       const isAccepted = status === 'applied' || status === 'conflict';
       // A very large reply leaves records out. Sending the entry again fetches its record.
-      if (!isAccepted || !record || (unsettled.size > 0 && unsettled.has(keyOf(ref)))) {
-        unsettled.add(keyOf(ref));
-        if (status === 'rejected') this.charge(entry, { rejected: true, error });
-        else if (index === 0) this.rest(entry);
+      if (isAccepted && record && !(unsettled.size > 0 && unsettled.has(keyOf(refOf(entry))))) {
+        accepted.push({ entry, record, status, losingFields });
         return;
       }
-      confirmations.push({ entry, record });
-      if (status === 'conflict' && !entry.recover && entry.entity !== 'conflict') {
-        const lostSomething = Object.keys(missedValues(losingFields)).length > 0;
-        notices.push({ type: 'staleWrite', ...ref, lostSomething });
-      }
+      unsettled.add(keyOf(refOf(entry)));
+      if (status === 'rejected') this.charge(entry, { rejected: true, error });
+      else if (index === 0) this.rest(entry);
     });
-    this.options.local.takeConfirmations(confirmations, mark);
-    for (const notice of notices) this.options.emit(notice);
+    this.options.acceptances.take(accepted, mark);
   }
 
   private charge(entry: OutboxEntry, failure: OutboxEntry['failure']): void {

@@ -1,0 +1,84 @@
+import { missedValues } from '@gtd/core/sync/fieldGroups';
+import type { PushResult } from '@gtd/core/wire/sync';
+import { laterMark } from './checkpoint';
+import type { SyncEvent } from './contract';
+import { refOf, type OutboxEntry } from './entry';
+import type { Confirmation, LocalCopy } from './localCopy';
+import { keyOf } from './tables';
+
+/** The server's answer for an entry that it took. */
+export type Acceptance = Confirmation & Pick<PushResult, 'status' | 'losingFields'>;
+
+/**
+ * Takes accepted entries out of the Outbox. Where another device had a hand in the record, a value
+ * may have moved to a conflict record, which only a page brings. Such an entry stays until that
+ * page is here, or a server restored in between would take the only copy with it.
+ */
+export class Acceptances {
+  private readonly waiting = new Map<OutboxEntry, Acceptance & { mark: string }>();
+  private waitingRecords = new Set<string>();
+  private caughtUpTo: string | undefined;
+
+  constructor(
+    private readonly local: LocalCopy,
+    private readonly emit: (event: SyncEvent) => void,
+  ) {}
+
+  get waitingCount(): number {
+    return this.waiting.size;
+  }
+
+  isWaiting(entry: OutboxEntry): boolean {
+    return this.waiting.has(entry);
+  }
+
+  /** Takes what one reply accepted. */
+  take(acceptances: Acceptance[], mark: string): void {
+    this.local.confirmed.seeMark(mark);
+    const isCaughtUp = this.covers(mark);
+    const ready = acceptances.filter((acceptance) => {
+      if (isCaughtUp || !this.needsPage(acceptance)) return true;
+      this.waiting.set(acceptance.entry, { ...acceptance, mark });
+      this.waitingRecords.add(keyOf(refOf(acceptance.entry)));
+      return false;
+    });
+    this.confirm(ready);
+  }
+
+  /** Every change up to `mark` has arrived. Says whether that freed any entry. */
+  catchUp(mark: string): boolean {
+    this.caughtUpTo = mark;
+    const ready = [...this.waiting.values()].filter((waiting) => this.covers(waiting.mark));
+    if (ready.length === 0) return false;
+    for (const { entry } of ready) this.waiting.delete(entry);
+    this.waitingRecords = new Set([...this.waiting.keys()].map((entry) => keyOf(refOf(entry))));
+    this.confirm(ready);
+    return true;
+  }
+
+  /** The server has lost what it accepted, so waiting entries are sent again. */
+  forget(): void {
+    this.waiting.clear();
+    this.waitingRecords.clear();
+    this.caughtUpTo = undefined;
+  }
+
+  private covers(mark: string): boolean {
+    return laterMark(this.caughtUpTo, mark) === this.caughtUpTo;
+  }
+
+  private needsPage({ entry, record, status }: Acceptance): boolean {
+    const held = this.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
+    if (status === 'conflict' || record.version > held + 1) return true;
+    return this.waitingRecords.size > 0 && this.waitingRecords.has(keyOf(refOf(entry)));
+  }
+
+  private confirm(acceptances: Acceptance[]): void {
+    this.local.takeConfirmations(acceptances);
+    for (const { entry, status, losingFields = {} } of acceptances) {
+      if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
+      const lostSomething = Object.keys(missedValues(losingFields)).length > 0;
+      this.emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
+    }
+  }
+}
