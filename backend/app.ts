@@ -3,9 +3,14 @@ import { createServer as createTlsServer, type ServerOptions } from 'node:https'
 import { LIMITS } from '@gtd/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { notFound, sendError } from './http/errors';
+import { accountRoutes } from './accounts/accountRoutes';
+import { authRoutes } from './accounts/authRoutes';
+import { exportRoutes } from './export/routes';
+import { applyBrowserPolicy } from './http/browserPolicy';
+import { sendError, sendProtocolError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { App } from './http/routes';
+import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -23,6 +28,9 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
     bodyLimit: LIMITS.requestBytes,
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,
     frameworkErrors: sendError,
+    clientErrorHandler: sendProtocolError,
+    // A call that arrives during shutdown is still answered, and its connection then closed.
+    return503OnClosing: false,
     serverFactory: (handler) =>
       tls ? createTlsServer(serverOptions, handler) : createPlainServer(serverOptions, handler),
   }).withTypeProvider<ZodTypeProvider>();
@@ -32,12 +40,17 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
   app.setSerializerCompiler(() => JSON.stringify);
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(async () => {
-    throw notFound();
-  });
   app.decorateRequest('session');
-  await syncRoutes(app, services);
 
-  healthRoutes(app, services);
+  await applyBrowserPolicy(app, services.settings);
+  await addApiRoutes(app, services);
+  await serveWebApp(app, services.settings.WEB_DIR);
   return app;
+}
+
+/** Every route of the API. */
+export async function addApiRoutes(app: App, services: Services): Promise<void> {
+  await syncRoutes(app, services);
+  for (const addRoutes of [healthRoutes, authRoutes, accountRoutes, exportRoutes])
+    addRoutes(app, services);
 }

@@ -5,6 +5,7 @@ import { createTokenCodec, type TokenCodec } from './accounts/tokenCodec';
 import type { Settings } from './config/settings';
 import type { Storage } from './database/database';
 import { migrate } from './database/migrations';
+import { createMailer, type Mailer } from './mail/mailer';
 
 /** What the server takes from the outside world. */
 export interface Surroundings {
@@ -19,6 +20,7 @@ export interface Surroundings {
 export interface Services extends Storage, Omit<Surroundings, 'storage'> {
   auth: Auth;
   tokens: TokenCodec;
+  mailer: Mailer;
   /** A keyed hash, by which an address can be recognised without being stored. */
   fingerprint(text: string): string;
 }
@@ -36,6 +38,7 @@ export async function createServices({
     ...storage,
     ...surroundings,
     tokens,
+    mailer: createMailer(surroundings.settings, surroundings.log),
     auth: createAuth(db, tokens, surroundings.now),
     fingerprint: (text) => keyedHash(hashingSecret, text),
   };

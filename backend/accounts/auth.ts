@@ -24,17 +24,21 @@ export interface Auth {
   guard(request: FastifyRequest): Promise<void>;
 }
 
-/** The session that a token names. It is read on every call, so a sign-out holds on every node. */
-export async function requireSession(db: Database, { sub, sid }: Claims) {
-  const session = await db
+/** The state of the account and session that a token names. */
+export function findSession(db: Database, { sub, sid }: Claims) {
+  return db
     .selectFrom('accounts')
     .leftJoin('sessions', (join) => join.on('sessions.id', '=', sid))
-    .select(['deletedAt', 'keyHash', 'generation'])
+    .select(['deletedAt', 'sessions.id'])
     .where('accounts.id', '=', sub)
     .executeTakeFirst();
+}
+
+/** Throws unless both are live. It reads them on every call, so a sign-out holds on every node. */
+export async function requireSession(db: Database, claims: Claims): Promise<void> {
+  const session = await findSession(db, claims);
   if (session?.deletedAt != null) throw accountDeleted();
-  if (session?.generation == null) throw unauthorized();
-  return { keyHash: session.keyHash, generation: session.generation };
+  if (!session?.id) throw unauthorized();
 }
 
 /** The check that stands before every route for signed-in users. */

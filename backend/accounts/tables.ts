@@ -12,6 +12,8 @@ export interface AccountTables {
     email: string | null;
     passwordHash: string | null;
     deletedAt: number | null;
+    /** When the purge finished with a deleted account. */
+    purgedAt: number | null;
   };
   sessions: {
     id: string;
@@ -49,6 +51,7 @@ export async function createAccountTables({ schema }: Database): Promise<void> {
     .addColumn('email', 'text', (column) => column.unique())
     .addColumn('passwordHash', 'text')
     .addColumn('deletedAt', 'bigint')
+    .addColumn('purgedAt', 'bigint')
     .execute();
   await schema.createIndex('accountsByEmailHash').on('accounts').column('emailHash').execute();
 

@@ -21,15 +21,14 @@ function isOrigin(address: string): boolean {
 
 const path = z.string().transform((given) => resolve(given));
 const word = z.string().toLowerCase();
-const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
+
+function wholeNumber(min: number, max: number) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
 
 const environmentSchema = z.object({
-  PORT: z.coerce
-    .number(PORT_MESSAGE)
-    .int(PORT_MESSAGE)
-    .min(0, PORT_MESSAGE)
-    .max(65_535, PORT_MESSAGE)
-    .default(8443),
+  PORT: wholeNumber(0, 65_535).default(8443),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: path.default(() => envPaths(SERVICE_NAME, { suffix: '' }).data),
   WEB_DIR: path.optional(),
@@ -64,6 +63,7 @@ const environmentSchema = z.object({
     .optional(),
   SIGNUP: word.pipe(z.enum(['open', 'closed'], 'must be open or closed')).default('open'),
   REGION: word.pipe(z.enum(regionSchema.options, 'must be eu, na or custom')).default('custom'),
+  AUTH_CALLS_PER_MINUTE: wholeNumber(1, 1_000_000).default(120),
   LOG_LEVEL: word
     .pipe(
       z.enum(
@@ -92,3 +92,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   if (data.TLS_KEY && !data.TLS_CERT) throw new OperatorError('TLS_CERT must be set with TLS_KEY.');
   return { ...data, PUBLIC_URL: data.PUBLIC_URL ?? `https://localhost:${data.PORT}` };
 }
+
+/** Whether a URL's host name means this machine. */
+export const isLoopback = (hostname: string) =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(hostname);

@@ -17,7 +17,7 @@ export interface Storage {
   db: Database;
   dialect: Dialect;
   events: EventBus;
-  /** Clears what deleted rows have left behind in the database's files. */
-  scrub(): Promise<void>;
+  /** Clears what deleted rows have left behind in the database's files. False if a reader kept it from that. */
+  scrub(): Promise<boolean>;
   close(): Promise<void>;
 }

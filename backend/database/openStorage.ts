@@ -1,15 +1,23 @@
+import { existsSync } from 'node:fs';
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { prepareDataDir } from '../config/dataDir';
-import { blameSetting } from '../config/operatorError';
+import { blameSetting, OperatorError } from '../config/operatorError';
 import type { Settings } from '../config/settings';
 import type { Storage } from './database';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
-/** Where the SQLite database lives. */
-export const sqlitePath = (settings: Settings) => join(settings.DATA_DIR, 'organizer.sqlite');
+const sqlitePath = (settings: Settings) => join(settings.DATA_DIR, 'organizer.sqlite');
+
+/** The SQLite file, for commands that make no sense on a new, empty one. */
+export function existingSqlitePath(settings: Settings): string {
+  if (existsSync(sqlitePath(settings))) return sqlitePath(settings);
+  throw new OperatorError(
+    `There is no database in ${settings.DATA_DIR}. Set DATA_DIR as for the server.`,
+  );
+}
 
 /** Opens the database that the settings name. */
 export async function openStorage(settings: Settings, log: Logger): Promise<Storage> {

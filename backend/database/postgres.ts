@@ -36,7 +36,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     dialect: 'postgres',
     events,
     // Autovacuum and the recycling of the write-ahead log reclaim deleted rows.
-    scrub: async () => undefined,
+    scrub: async () => true,
     async close() {
       await events.close();
       await db.destroy();

@@ -33,7 +33,10 @@ export function openSqlite(path: string, log: Logger): Storage {
     dialect: 'sqlite',
     events,
     async scrub() {
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      // secure_delete misses the copies that a row leaves behind when it moves between pages.
+      await sql`vacuum`.execute(db);
+      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+      return rows[0]?.busy === 0;
     },
     async close() {
       clearInterval(watch);

@@ -1,4 +1,5 @@
-import { LIMITS } from '@gtd/core/limits';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { InvalidInput } from '@gtd/core/records/validation';
 import { ERROR_CODES, type WireError } from '@gtd/core/wire/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
@@ -17,6 +18,13 @@ export class HttpError extends Error {
 
   get body(): { error: WireError } {
     return { error: { code: this.code, message: this.message, field: this.field } };
+  }
+}
+
+/** A refusal for now, which says in seconds when to try again. */
+export class TooManyCalls extends HttpError {
+  constructor(readonly retryAfter: number) {
+    super(429, 'rate_limited', 'Too many attempts. Wait a minute, then try again.');
   }
 }
 
@@ -39,12 +47,8 @@ export function toHttpError(error: Error): HttpError {
   return fromFramework(error);
 }
 
-function fromSchemaIssue(issue?: { instancePath: string; keyword: string; message?: string }) {
+function fromSchemaIssue(issue?: { instancePath: string; message?: string }) {
   const field = issue?.instancePath.slice(1).replaceAll('/', '.') || undefined;
-  if (field === 'entries' && issue?.keyword === 'too_big') {
-    const message = `A push can have at most ${LIMITS.entriesPerPush} entries.`;
-    return new HttpError(413, 'too_large', message, field);
-  }
   return new HttpError(400, 'invalid', issue?.message ?? 'This is not valid.', field);
 }
 
@@ -68,5 +72,20 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   const { status, body } = toHttpError(error);
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  void reply.code(status).type('application/json').send(body);
+  if (error instanceof TooManyCalls) reply.header('retry-after', error.retryAfter);
+  void reply.code(status).header('cache-control', 'no-store').type('application/json').send(body);
+}
+
+/** The same for bytes that never became a request. */
+export function sendProtocolError({ code }: { code: string }, socket: Socket): void {
+  const statusCode = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 }[code] ?? 400;
+  const body = JSON.stringify(fromFramework({ statusCode }).body);
+  const head = [
+    `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    'Connection: close',
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -1,6 +1,6 @@
 import { healthSchema, SERVICE_NAME, type Health } from '@gtd/core/wire/accounts';
 import { sql } from 'kysely';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { HttpError } from './errors';
 import type { Routes } from './routes';
 

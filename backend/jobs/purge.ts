@@ -1,0 +1,24 @@
+import { purgeDeletedAccounts } from '../accounts/deletion';
+import { purgeMagicLinks } from '../accounts/magicLinks';
+import { purgeRateLimits } from '../accounts/rateLimits';
+import { purgeIdleSessions } from '../accounts/sessions';
+import type { Services } from '../services';
+import { purgeTombstones } from '../sync/purge';
+
+// Accounts go before links, whose step then removes their stored mail.
+const STEPS = {
+  purgeRateLimits,
+  purgeDeletedAccounts,
+  purgeMagicLinks,
+  purgeIdleSessions,
+  purgeTombstones,
+};
+
+/** Erases all that is no longer needed. Nodes may run it at once, and a failed step stops no other. */
+export async function purge(services: Services): Promise<void> {
+  for (const [step, run] of Object.entries(STEPS)) {
+    await run(services).catch((err: unknown) =>
+      services.log.error({ err, step }, 'A purge step failed'),
+    );
+  }
+}

@@ -1,0 +1,32 @@
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+
+/** Bundles the server into one file, which needs only the two packages with native code. */
+export async function buildServer(outfile = join(root, 'dist/server.js')) {
+  const { outputFiles } = await build({
+    absWorkingDir: root,
+    entryPoints: ['backend/main.ts'],
+    bundle: true,
+    write: false,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', '@node-rs/argon2', 'pg-native', 'bufferutil', 'utf-8-validate'],
+    // Bundled CommonJS packages still call require() for Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFor } from 'node:module'; const require = requireFor(import.meta.url);",
+    },
+  });
+  // Renamed into place, as a server may be starting from the old file.
+  const partial = `${outfile}.${process.pid}`;
+  await mkdir(dirname(outfile), { recursive: true });
+  await writeFile(partial, outputFiles[0].contents, { mode: 0o755 });
+  await rename(partial, outfile);
+  return outfile;
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
