@@ -1,7 +1,4 @@
 import * as z from 'zod';
-import type { KeyValueStore } from '../storage/keyValue';
-
-const KEY = 'reminders';
 
 const storedSchema = z.object({
   formatVersion: z.literal(1),
@@ -19,36 +16,23 @@ export interface Ledger {
   dismissed: Set<string>;
 }
 
-/** Reads the ledger. An unreadable one starts afresh: a second alert is better than none. */
-export async function openLedger(store: Pick<KeyValueStore, 'get' | 'set'>) {
-  const stored = await store
-    .get(KEY)
-    .then((text) => storedSchema.parse(JSON.parse(text ?? '')))
-    .catch(() => undefined);
-  const ledger: Ledger = {
+/** Reads a stored ledger. One of another format starts afresh: a second alert is better than none. */
+export function readLedger(text: string): Ledger {
+  const stored = storedSchema.safeParse(JSON.parse(text || 'null')).data;
+  return {
     asked: stored?.asked ?? false,
     alerted: new Set(stored?.alerted),
     dismissed: new Set(stored?.dismissed),
   };
+}
 
-  const serialize = () =>
-    JSON.stringify({
-      formatVersion: 1,
-      asked: ledger.asked,
-      alerted: [...ledger.alerted],
-      dismissed: [...ledger.dismissed],
-    } satisfies z.input<typeof storedSchema>);
-  let onDisk = serialize();
-
-  /** Writes the ledger if it has changed. A full disk must not silence reminders, so it never rejects. */
-  async function saveLedger(): Promise<void> {
-    const text = serialize();
-    if (text === onDisk) return;
-    await store.set(KEY, text).then(
-      () => (onDisk = text),
-      () => {},
-    );
-  }
-
-  return { ledger, saveLedger };
+/** The stored form of a ledger. */
+export function writeLedger({ asked, alerted, dismissed }: Ledger): string {
+  const stored: z.input<typeof storedSchema> = {
+    formatVersion: 1,
+    asked,
+    alerted: [...alerted],
+    dismissed: [...dismissed],
+  };
+  return JSON.stringify(stored);
 }

@@ -9,9 +9,8 @@ import {
 } from '@gtd/core/reminders/agenda';
 import { MINUTE_MS } from '@gtd/core/time/units';
 import type { PushChannel } from '../push/pushChannel';
-import type { KeyValueStore } from '../storage/keyValue';
 import type { RecordView } from '../sync/contract';
-import { openLedger } from './ledger';
+import { readLedger, writeLedger } from './ledger';
 import type { Alert, NotificationPermission, Notifier } from './notifierContract';
 import { createReminderIndex } from './reminderIndex';
 
@@ -19,19 +18,19 @@ interface WatchParts {
   records: RecordView;
   notifier: Notifier;
   channel: Pick<PushChannel, 'onMessage'>;
-  /** The account's own corner of the device's store. */
-  store: Pick<KeyValueStore, 'get' | 'set'>;
+  /** Where this device keeps the account's ledger. */
+  store: { read(): string; write(text: string): void };
   /** The line under an alert's title. */
   describe: (reminder: Reminder) => string;
   onState: (state: { due: Reminder[]; permission: NotificationPermission }) => void;
 }
 
-export type ReminderWatch = Awaited<ReturnType<typeof watchReminders>>;
+export type ReminderWatch = ReturnType<typeof watchReminders>;
 
 /** Keeps the system's schedule and the app's list of due reminders in step with the records. */
-export async function watchReminders(parts: WatchParts) {
-  const { records, notifier, channel, describe, onState } = parts;
-  const { ledger, saveLedger } = await openLedger(parts.store);
+export function watchReminders(parts: WatchParts) {
+  const { records, notifier, channel, store, describe, onState } = parts;
+  const ledger = readLedger(store.read());
   const index = createReminderIndex(records);
   const pushed = new Set<string>();
   /** The alerts handed over since start-up, each with its wording then. */
@@ -63,21 +62,23 @@ export async function watchReminders(parts: WatchParts) {
     const { due: allDue, upcoming } = agendaOf(index.all(), now, pushed);
     const due = allDue.filter((reminder) => !ledger.dismissed.has(reminderKey(reminder)));
     onState({ due, permission });
-    wakeFor(upcoming[0]);
+    wakeAt([upcoming[0]?.at, ...due.map(({ span }) => span?.endsAt)]);
 
     if (permission === 'askable' && upcoming.length > 0 && !ledger.asked) void ask();
     const agenda = { due, upcoming: permission === 'granted' ? upcoming : [] };
     await release(agenda, allDue, now);
     if (permission === 'granted') await alert(agenda, now);
-    await saveLedger();
+    const text = writeLedger(ledger);
+    if (!stopped && text !== store.read()) store.write(text);
   }
 
   // A timer stands still while the device sleeps, so a long wait is checked against the clock.
-  function wakeFor(next: Reminder | undefined) {
+  function wakeAt(moments: (string | undefined)[]) {
     clearTimeout(timer);
+    const [next] = moments.filter(Boolean).sort();
     if (!next) return;
-    const wait = () => Date.parse(next.at) - Date.now();
-    const wake = () => (wait() > 0 ? wakeFor(next) : void refresh());
+    const wait = () => Date.parse(next) - Date.now();
+    const wake = () => (wait() > 0 ? wakeAt([next]) : void refresh());
     timer = setTimeout(wake, Math.min(wait(), MINUTE_MS));
   }
 
@@ -139,7 +140,7 @@ export async function watchReminders(parts: WatchParts) {
     return turns;
   }
 
-  await refresh();
+  void refresh();
   return {
     /** Looks again, as on coming to the foreground, where the permission may have changed. */
     refresh,

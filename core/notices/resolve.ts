@@ -1,0 +1,108 @@
+import { changeItem, finishItem, reopenItem, trashItem } from '../actions/edits';
+import { changeGreenSettings } from '../greenDays/edits';
+import { settingsOf } from '../greenDays/history';
+import { LIMITS } from '../limits';
+import { contextKey } from '../records/derivedIds';
+import { deleteRecord, updateRecord, type Edit } from '../records/edits';
+import { fitsLength } from '../records/fields';
+import { allLive, type RuleInput } from '../records/reader';
+import { FIELD_SCHEMAS } from '../records/schemas';
+import type { Entity } from '../records/types';
+import { InvalidInput, parseInput } from '../records/validation';
+import { freeContextName } from '../sync/contextNames';
+import type { Values } from '../sync/fieldGroups';
+import { deleteSession } from '../workSessions/edits';
+import { readNotice, type Notice } from './notice';
+import { joinTexts } from './textDifference';
+
+const LONG_TEXTS = ['notes', 'note', 'outcome'];
+const SHORT_TEXTS = ['title', 'name', 'waitingOn', 'location'];
+
+const textOf = (value: unknown) => (typeof value === 'string' ? value : '');
+
+/** "Keep this": the record stays as it is, and the notice goes on every device. */
+export function keepThis(conflictId: string): Edit[] {
+  return [deleteRecord('conflict', conflictId)];
+}
+
+/** "Use the other": what lost is put back, be it values or a deletion. */
+export function takeTheOther(input: RuleInput, conflictId: string): Edit[] {
+  const notice = readNotice(input.records, conflictId);
+  if (!notice?.record) return [];
+  const { lostDeletion, replaced } = notice;
+  const restores = !lostDeletion || Object.keys(replaced).length > 0;
+  return [
+    ...(restores ? restoration(input, notice, replaced) : []),
+    ...(lostDeletion ? deletion(input, notice) : []),
+    ...keepThis(conflictId),
+  ];
+}
+
+/** Whether a notice offers "Keep both": notes lost, and the record has notes of its own. */
+export function canKeepBoth({ kept, replaced, lostDeletion }: Notice): boolean {
+  const clashes = (name: string) => kept[name] && replaced[name] && kept[name] !== replaced[name];
+  return !lostDeletion && LONG_TEXTS.some(clashes);
+}
+
+/** "Keep both": the notes are joined, and a title or name that lost goes into them too. */
+export function keepBoth(input: RuleInput, conflictId: string): Edit[] {
+  const notice = readNotice(input.records, conflictId);
+  if (!notice?.record) return [];
+  const { kept, replaced } = notice;
+
+  const texts: Record<string, string> = {};
+  for (const name of LONG_TEXTS) {
+    if (name in replaced) texts[name] = joinTexts(textOf(kept[name]), textOf(replaced[name]));
+  }
+  for (const name of SHORT_TEXTS) {
+    if (!replaced[name] || replaced[name] === kept[name]) continue;
+    const notes = texts.notes ?? textOf(kept.notes);
+    texts.notes = [notes, textOf(replaced[name])].filter(Boolean).join('\n\n');
+  }
+  if (!Object.values(texts).every((text) => fitsLength(text, LIMITS.longText))) {
+    const limit = LIMITS.longText.toLocaleString('en-US');
+    throw new InvalidInput(`Together the texts have over ${limit} characters. Shorten one first.`);
+  }
+  return [...restoration(input, notice, texts), ...keepThis(conflictId)];
+}
+
+function deletion(input: RuleInput, { conflict: { entity, recordId } }: Notice): Edit[] {
+  if (entity === 'item') return trashItem(input, recordId);
+  if (entity === 'workSession') return deleteSession(input, recordId);
+  return [deleteRecord(entity, recordId)];
+}
+
+/** Writes values back through the rules that an edit by hand would meet. */
+function restoration(input: RuleInput, notice: Notice, values: Values): Edit[] {
+  const { entity, recordId: id } = notice.conflict;
+  if (entity === 'user') return restoreSettings(input, values);
+
+  const fields = entity === 'context' ? withFreeName(input, notice, values) : values;
+  if (notice.record?.deleted)
+    return [updateRecord<Entity>(entity, id, { ...fields, deleted: false })];
+  if (entity !== 'item') return [updateRecord<Entity>(entity, id, fields)];
+
+  // A tick brings the next instance with it, and taking one back removes that.
+  const tick = fields.status === 'done' ? finishItem(input, id) : [];
+  const untick = fields.status === 'open' ? reopenItem(input, id) : [];
+  const effects = [...tick, ...untick].filter((edit) => edit.id !== id);
+  return [...changeItem(input, id, fields), ...effects];
+}
+
+// The rule, threshold and zone go through the history, so that the past keeps its colours.
+function restoreSettings(input: RuleInput, values: Values): Edit[] {
+  const { user } = input;
+  const { greenRule, greenThreshold, timezone, greenHistory, ...plain } = values;
+  const restored = { ...user, ...parseInput(FIELD_SCHEMAS.user, { ...user, ...values }) };
+  return [
+    ...changeGreenSettings(input, settingsOf(restored)),
+    ...(Object.keys(plain).length > 0 ? [updateRecord('user', user.id, plain)] : []),
+  ];
+}
+
+// Another context may have taken the name since.
+function withFreeName({ records }: RuleInput, { conflict, kept }: Notice, values: Values): Values {
+  const taken = new Map(allLive(records, 'context').map(({ id, name }) => [contextKey(name), id]));
+  const name = freeContextName(textOf(values.name ?? kept.name), conflict.recordId, taken);
+  return { ...values, name };
+}
