@@ -91,8 +91,9 @@ export class Draft {
 
   /** The time at which the write is stored: never before a write that it replaces. */
   storedTime(): number {
-    const { at, recover } = this.write;
-    if (!this.stale && !recover) return Math.max(at, Date.parse(this.current.record.updatedAt));
+    const { at, deletes, recover } = this.write;
+    if (deletes && !this.stale && !recover)
+      return Math.max(at, Date.parse(this.current.record.updatedAt));
     const replaced = this.before.stamps.filter((stamp) =>
       stamp.fields.some((name) => this.taken.has(name) && this.taken.get(name) !== stamp),
     );
