@@ -59,8 +59,8 @@ export interface SyncEngine {
    */
   save(edits: readonly Edit[]): Promise<void>;
 
-  /** The server version that an edit begun now would be based on. */
-  versionOf(entity: Entity, id: string): number;
+  /** The `basedOn` for an edit of `field`, or of any field, that is begun now. */
+  versionOf(entity: Entity, id: string, field?: string): number;
 
   retry(entryId: string): Promise<void>;
   discard(entryId: string): Promise<void>;

@@ -1,7 +1,8 @@
 import type { Edit } from '@gtd/core/records/edits';
-import type { Entity, User } from '@gtd/core/records/types';
+import type { User } from '@gtd/core/records/types';
 import type { KeyValueStore } from '../storage/keyValue';
 import { SyncFiles, type StoredFiles } from './accountStorage';
+import { versionFor } from './basis';
 import { systemClock, type Clock } from './clock';
 import type { SyncClient } from './connection';
 import type { RecordView, SyncEngine, SyncEvent, SyncStatus } from './contract';
@@ -11,7 +12,9 @@ import { LocalCopy } from './localCopy';
 import type { Conditions } from './pacing';
 import { Recovery } from './recovery';
 import { Saver } from './saver';
-import { keyOf } from './tables';
+
+/** Added to `versionOf` for each recovery, so that a version from before one can be told. */
+const VERSIONS_PER_HISTORY = 2 ** 32;
 
 export interface SyncEngineOptions {
   storage: KeyValueStore;
@@ -47,8 +50,6 @@ function createEngine(
 
   let status = readStatus();
   let closing: Promise<void> | undefined;
-  /** For each record whose version was asked for, how many recoveries had then been. */
-  const askedAt = new Map<string, number>();
 
   function readStatus(): SyncStatus {
     const inFirstSync = !local.confirmed.checkpoint.hasSynced && link.state !== 'offline';
@@ -72,8 +73,7 @@ function createEngine(
   // Typing that began before a recovery is based on a version that the server never had.
   function rebased(edit: Edit): Edit {
     if (edit.op !== 'update' || edit.basedOn === undefined) return edit;
-    const isVoid = (askedAt.get(keyOf(edit)) ?? recovery.count) < recovery.count;
-    return isVoid ? { ...edit, basedOn: 0 } : edit;
+    return { ...edit, basedOn: Math.max(0, edit.basedOn - recovery.count * VERSIONS_PER_HISTORY) };
   }
 
   function assertOpen(): void {
@@ -90,9 +90,9 @@ function createEngine(
       return saver.save(edits.map(rebased));
     },
 
-    versionOf(entity: Entity, id: string) {
-      askedAt.set(keyOf({ entity, id }), recovery.count);
-      return local.baseOf({ entity, id }).version;
+    versionOf(entity, id, field) {
+      const version = versionFor(local.baseOf({ entity, id }).basis, field ? [field] : undefined);
+      return recovery.count * VERSIONS_PER_HISTORY + version;
     },
 
     async retry(entryId) {

@@ -2,6 +2,7 @@ import { LIMITS } from '@gtd/core/limits';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { PushEntry } from '@gtd/core/wire/sync';
+import type { Basis } from './basis';
 
 /** One change that waits for the server, as it is stored. */
 export interface OutboxEntry {
@@ -13,6 +14,8 @@ export interface OutboxEntry {
   payload: Stored;
   /** The server version that the change is based on. */
   version: number;
+  /** What the payload is built on, where that is more than `version` says. */
+  basis?: Basis;
   /** The fields that the user set; all of them when left out. */
   changed?: string[];
   recover?: true;
@@ -25,6 +28,18 @@ export interface OutboxEntry {
 }
 
 export const refOf = ({ entity, entityId }: OutboxEntry) => ({ entity, id: entityId });
+
+/** A record as the user sees it, and what that is built on. */
+export interface Base {
+  record: Stored | undefined;
+  basis: Basis;
+}
+
+/** What a further edit of the entry's record starts from. */
+export const baseAfter = ({ payload, version, basis = { version } }: OutboxEntry): Base => ({
+  record: payload,
+  basis,
+});
 
 /** Whether the entry has used up its attempts. */
 export const hasFailed = (entry: OutboxEntry) => entry.attempts >= LIMITS.attempts;

@@ -5,15 +5,10 @@ import type { Entity, Stored } from '@gtd/core/records/types';
 import { InvalidInput, parseInput } from '@gtd/core/records/validation';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { sameValue, type Values } from '@gtd/core/sync/fieldGroups';
-import type { OutboxEntry } from './entry';
+import { typedAt, versionFor } from './basis';
+import type { Base, OutboxEntry } from './entry';
 
-type Write = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'changed'>;
-
-/** The record as the user sees it, and the server version behind that. */
-export interface Base {
-  record: Stored | undefined;
-  version: number;
-}
+type Write = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'basis' | 'changed'>;
 
 interface Stamp {
   userId: string;
@@ -31,7 +26,8 @@ export function entryFor(edit: Edit, base: Base, stamp: Stamp): OutboxEntry | un
 
 function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undefined {
   const { entity, id } = edit;
-  const { record, version } = base;
+  const { record, basis } = base;
+  const version = versionFor(basis);
 
   if (edit.op === 'delete') {
     if (!record || record.deleted) return undefined;
@@ -39,10 +35,7 @@ function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undef
     return { op: 'delete', payload, version, changed: ['deleted'] };
   }
 
-  if (edit.op === 'update') {
-    const seen = Math.min(version, edit.basedOn ?? version);
-    return update(entity, { record, version: seen }, edit.fields, now);
-  }
+  if (edit.op === 'update') return update(entity, base, edit.fields, now, edit.basedOn);
 
   if (live(record)) {
     const chosen = edit.chosen?.map((name) => [name, edit.fields[name]]);
@@ -55,7 +48,13 @@ function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undef
   return { op: 'upsert', payload, version, changed: record ? undefined : edit.chosen };
 }
 
-function update(entity: Entity, base: Base, patch: Values, now: string): Write | undefined {
+function update(
+  entity: Entity,
+  base: Base,
+  patch: Values,
+  now: string,
+  basedOn = Infinity,
+): Write | undefined {
   const before: Values | undefined = whole(base.record) && { ...base.record };
   if (!before) throw new InvalidInput('This has been deleted for good.');
 
@@ -70,7 +69,9 @@ function update(entity: Entity, base: Base, patch: Values, now: string): Write |
 
   // Any other edit of a tombstone brings the record back, here as on the server.
   const payload = { ...base.record, ...after, deleted: false, updatedAt: now } as Stored;
-  return { op: 'upsert', payload, version: base.version, changed };
+  const version = Math.min(basedOn, versionFor(base.basis, changed));
+  const basis = typedAt(base.basis, entity, changed, version);
+  return { op: 'upsert', payload, version, basis: basis.older && basis, changed };
 }
 
 function checked(entity: Entity, fields: Values): Values {

@@ -57,7 +57,12 @@ export class Link {
       if (!more && acceptances.catchUp(mark) && local.outbox.recordCount > 0) this.wake();
       onChange();
     });
-    this.pusher = new Pusher({ ...options, acceptances, onDue: () => this.wake() });
+    this.pusher = new Pusher({
+      ...options,
+      acceptances,
+      senderId: () => options.recovery.senderId(options.deviceId),
+      onDue: () => this.wake(),
+    });
     this.nextRound = new Alarm(clock, () => void this.work());
     this.stream = new Stream({
       client,

@@ -3,8 +3,7 @@ import type { Page } from '@gtd/core/wire/sync';
 import type { StoredFiles, SyncFiles } from './accountStorage';
 import { Alarm, type Clock } from './clock';
 import { ConfirmedCopy } from './confirmedCopy';
-import { refOf, type OutboxEntry } from './entry';
-import type { Base } from './entryFor';
+import { baseAfter, refOf, type Base, type OutboxEntry } from './entry';
 import { Outbox } from './outbox';
 import { OutboxFiles } from './outboxFiles';
 import type { RecordRef } from './tables';
@@ -64,12 +63,12 @@ export class LocalCopy {
   /** The last Outbox entry's payload and version, or else the confirmed record's. */
   baseOf(ref: RecordRef): Base {
     const entry = this.outbox.entriesFor(ref).at(-1);
-    if (entry) return { record: entry.payload, version: entry.version };
+    if (entry) return baseAfter(entry);
     const { user } = this.options;
     const record =
       this.confirmed.get(ref.entity, ref.id) ??
       (ref.entity === 'user' && ref.id === user.id ? user : undefined);
-    return { record, version: record?.version ?? 0 };
+    return { record, basis: { version: record?.version ?? 0 } };
   }
 
   /** Whether the entry is on disk, and so may be sent. */

@@ -24,7 +24,7 @@ export interface PusherOptions {
   local: LocalCopy;
   client: SyncClient;
   clock: Clock;
-  deviceId: string;
+  senderId: () => string;
   acceptances: Acceptances;
   /** Called when an entry has rested long enough to be sent again. */
   onDue: () => void;
@@ -66,9 +66,9 @@ export class Pusher {
   }
 
   async send({ entries, weight }: Batch, signal: AbortSignal): Promise<void> {
-    const { local, client, clock, deviceId } = this.options;
+    const { local, client, clock, senderId } = this.options;
     const request = {
-      deviceId,
+      deviceId: senderId(),
       sentAt: clock.now().toISOString(),
       mark: local.confirmed.checkpoint.mark,
       entries: entries.map(toPushEntry),

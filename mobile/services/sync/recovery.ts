@@ -7,6 +7,11 @@ import type { Saver } from './saver';
 /** `queue` until every confirmed record is safe in the Outbox; `clear` while their files go. */
 type Stage = 'queue' | 'clear';
 
+interface RecoveryFile {
+  count: number;
+  stage?: Stage;
+}
+
 export interface RecoveryOptions {
   files: SyncFiles;
   stored: StoredFiles;
@@ -20,18 +25,28 @@ export interface RecoveryOptions {
  * holds again, and starts afresh. Each step can be repeated after a kill or a failed write.
  */
 export class Recovery {
-  /** How many times the versions on screen have lost their meaning since the app started. */
-  count = 0;
+  /** How many recoveries this device has been through. */
+  count: number;
   private stage: Stage | undefined;
 
   constructor(private readonly options: RecoveryOptions) {
-    this.stage = options.stored<{ stage: Stage }>('recovery')[0]?.[1].stage;
+    const [, file] = options.stored<RecoveryFile>('recovery')[0] ?? [];
+    this.count = file?.count ?? 0;
+    this.stage = file?.stage;
     // What is left of the files may be older copies, which must not be offered as current.
     if (this.stage === 'clear') options.local.confirmed.forget();
   }
 
   get isDue(): boolean {
     return this.stage !== undefined;
+  }
+
+  /**
+   * The name under which the device pushes. It changes with each recovery, so that a request from
+   * before, which the restored server gets late, is judged like another device's and not obeyed.
+   */
+  senderId(deviceId: string): string {
+    return this.count > 0 ? `${deviceId}~${this.count}` : deviceId;
   }
 
   /** Notes that the server has answered `rewound`. */
@@ -41,19 +56,23 @@ export class Recovery {
 
   /** Must finish before anything more is sent or received. */
   run(): Promise<void> {
-    const { files, local } = this.options;
+    const { local } = this.options;
     return local.onDisk(async () => {
       if (this.stage === 'queue') {
-        await files.write('recovery', 0, { stage: 'queue' });
+        await this.enter('queue');
         await local.releaseAccepted(() => this.queueConfirmed());
         await this.forgetVersions();
-        await files.write('recovery', 0, { stage: 'clear' });
-        this.stage = 'clear';
+        await this.enter('clear');
       }
       await local.confirmed.eraseFiles();
-      await files.remove('recovery', 0);
-      this.stage = undefined;
+      await this.enter(undefined);
     });
+  }
+
+  private async enter(stage: Stage | undefined): Promise<void> {
+    const file: RecoveryFile = { count: this.count, stage };
+    await this.options.files.write('recovery', 0, file);
+    this.stage = stage;
   }
 
   private async queueConfirmed(): Promise<void> {
@@ -66,7 +85,8 @@ export class Recovery {
 
   private async forgetVersions(): Promise<void> {
     const { local, saver } = this.options;
-    for (const entry of local.outbox.entries()) entry.version = 0;
+    for (const entry of local.outbox.entries())
+      Object.assign(entry, { version: 0, basis: undefined });
     local.confirmed.forget();
     this.count++;
     await saver.finish();

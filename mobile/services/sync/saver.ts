@@ -1,5 +1,5 @@
 import type { Edit } from '@gtd/core/records/edits';
-import { refOf, replacementFor, type OutboxEntry } from './entry';
+import { baseAfter, refOf, replacementFor, type OutboxEntry } from './entry';
 import { entryFor } from './entryFor';
 import type { LocalCopy } from './localCopy';
 import { keyOf } from './tables';
@@ -49,9 +49,7 @@ export class Saver {
     const latest = new Map<string, OutboxEntry>();
     return edits.flatMap((edit) => {
       const earlier = latest.get(keyOf(edit));
-      const base = earlier
-        ? { record: earlier.payload, version: earlier.version }
-        : this.local.baseOf(edit);
+      const base = earlier ? baseAfter(earlier) : this.local.baseOf(edit);
       const entry = entryFor(edit, base, stamp);
       if (!entry) return [];
       latest.set(keyOf(edit), entry);

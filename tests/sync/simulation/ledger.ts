@@ -22,8 +22,8 @@ export interface Deed {
   deleted: string[];
   revived: string[];
   remade: string[];
-  /** Whether the server had confirmed the record to this device by then. */
-  onKnownRecord: boolean;
+  /** The server had confirmed the record to this device, which knew of no notice on it. */
+  isRedraft: boolean;
 }
 
 /** All that happened in a run, kept apart from the engine and the server. */
@@ -44,7 +44,7 @@ export class Ledger {
 
   begin(device: string, details: Partial<Deed>): Deed {
     const values = { typed: [], replaced: [], dismissed: [], trashed: [] };
-    const records = { deleted: [], revived: [], remade: [], onKnownRecord: false };
+    const records = { deleted: [], revived: [], remade: [], isRedraft: false };
     const deed: Deed = { device, outcome: 'unknown', ...values, ...records, ...details };
     this.deeds.push(deed);
     return deed;

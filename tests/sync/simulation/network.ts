@@ -25,7 +25,12 @@ export class SimulatedNetwork {
   /** A client for one run of the app. It hears nothing once `isAlive` turns false. */
   client(isAlive: () => boolean): SyncClient {
     const { server } = this.world;
-    const health = { status: 'ok', service: 'gtd-organizer', version: '', region: 'custom' } as const;
+    const health = {
+      status: 'ok',
+      service: 'gtd-organizer',
+      version: '',
+      region: 'custom',
+    } as const;
     return {
       health: () => this.call(isAlive, async () => health),
       pull: (query, limits) => this.call(isAlive, () => server.pull(query), limits?.timeout),
@@ -71,7 +76,8 @@ export class SimulatedNetwork {
 
       if (fault === 'duplicated' || fault === 'late') time.after(dice.between(1, 20_000), handle);
       if (fault === 'dropped' || fault === 'late') return void answer(unreachable());
-      if (fault === 'refused') return void answer(new BackendError(500, { code: 'x', message: '' }));
+      if (fault === 'refused')
+        return void answer(new BackendError(500, { code: 'x', message: '' }));
       time.after(this.latency(), async () => {
         const outcome = await handle();
         if (fault !== 'hung') answer(fault === 'replyLost' ? unreachable() : outcome);
@@ -108,9 +114,11 @@ export class SimulatedNetwork {
       });
     };
     const sendPages = async (evenIfEmpty: boolean) => {
-      for (let more = true; more && position && !broken; ) {
+      for (let more = true; more && position && !broken;) {
         const limit = dice.chance(0.1) ? 3 : undefined;
-        const page: Page | BackendError = await server.pull({ ...position, limit }).catch(asBackendError);
+        const page: Page | BackendError = await server
+          .pull({ ...position, limit })
+          .catch(asBackendError);
         if (page instanceof BackendError) return end(CLOSE_CODES.rewound);
         if (evenIfEmpty || page.changes.length > 0) {
           deliver(() => handlers.onMessage({ type: 'changes', ...page }));

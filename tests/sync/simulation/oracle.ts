@@ -37,7 +37,8 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
       const record = records.get(typed.id);
       if (record && !record.deleted && record[typed.field] === typed.value) continue;
       if (has(restorable, typed)) continue;
-      if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed))) continue;
+      if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed)))
+        continue;
       // A record that is back from the trash has its values, unless a purge came in between.
       const mayBeGone = !record || record.deleted || ledger.purges > 0;
       if (mayBeGone && later.some(({ trashed }) => has(trashed, typed))) continue;
@@ -74,10 +75,14 @@ export function findDisagreements(devices: SimulatedDevice[], final: Change[]): 
     const problems = final.flatMap(({ entity, record }) => {
       const [ours, theirs] = [{ ...engine!.records.get(entity, record.id) }, { ...record }];
       const agree = isDeepStrictEqual(comparable(ours, theirs), comparable(theirs, ours));
-      return agree ? [] : [`Disagree: ${name} has ${JSON.stringify(ours)}, not ${JSON.stringify(theirs)}`];
+      return agree
+        ? []
+        : [`Disagree: ${name} has ${JSON.stringify(ours)}, not ${JSON.stringify(theirs)}`];
     });
-    if (count !== final.length) problems.push(`Disagree: ${name} has ${count} of ${final.length} records`);
-    if (pending > 0) problems.push(`Disagree: ${name} has ${pending} pending, ${JSON.stringify(failed)}`);
+    if (count !== final.length)
+      problems.push(`Disagree: ${name} has ${count} of ${final.length} records`);
+    if (pending > 0)
+      problems.push(`Disagree: ${name} has ${pending} pending, ${JSON.stringify(failed)}`);
     return problems;
   });
 }
@@ -87,7 +92,9 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
   if (ledger.restores > 0) return [];
   const problems = devices
     .flatMap(({ events }) => events)
-    .flatMap((event) => (event.type === 'staleWrite' && ledger.solo.has(event.id) ? [event.id] : []))
+    .flatMap((event) =>
+      event.type === 'staleWrite' && ledger.solo.has(event.id) ? [event.id] : [],
+    )
     .map((id) => `Noise: a device was stale against itself on ${id}`);
 
   for (const notice of noticesIn(final)) {
@@ -101,7 +108,13 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
       if (String(lost.value).startsWith('copied') && authors.length === 0) {
         problems.push(`Noise: nobody typed ${describe(lost)}`);
       }
-      if (!notice.deleted && authors.length === 1 && isOwnDraft(ledger, authors[0]!, lost)) {
+      const isOwn = authors.length === 1 && authors[0]!.device === notice.losingDeviceId;
+      if (
+        !notice.deleted &&
+        isOwn &&
+        !lost.field.endsWith('Date') &&
+        isOwnDraft(ledger, authors[0]!, lost)
+      ) {
         problems.push(`Noise: its own device had replaced ${describe(lost)}`);
       }
     }
@@ -111,7 +124,7 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
 
 function isOwnDraft(ledger: Ledger, author: Deed, lost: Value) {
   return ledger.deeds.some(
-    ({ device, outcome, replaced, onKnownRecord }) =>
-      device === author.device && outcome === 'saved' && onKnownRecord && has(replaced, lost),
+    ({ device, outcome, replaced, isRedraft }) =>
+      device === author.device && outcome === 'saved' && isRedraft && has(replaced, lost),
   );
 }

@@ -40,7 +40,8 @@ const valuesOf = (id: string, fields: object, names = Object.keys(fields)): Valu
 
 /** Someone at one device, who does random things and writes each into the ledger. */
 export class Person {
-  private draft: { run: number; id: string; field: string; basedOn: number; over: Value[] } | undefined;
+  private draft:
+    { run: number; id: string; field: string; basedOn: number; over: Value[] } | undefined;
   private readonly soloId: string;
 
   constructor(
@@ -77,16 +78,27 @@ export class Person {
       const item = this.anyItem();
       if (!item) return;
       const field = this.world.dice.pick(TEXTS);
-      const basedOn = this.engine.versionOf('item', item.id);
-      this.draft = { run: this.device.run, id: item.id, field, basedOn, over: valuesOf(item.id, item, [field]) };
+      const basedOn = this.engine.versionOf('item', item.id, field);
+      this.draft = {
+        run: this.device.run,
+        id: item.id,
+        field,
+        basedOn,
+        over: valuesOf(item.id, item, [field]),
+      };
       return;
     }
-    const { id, field, basedOn, over } = this.draft;
+    const { id, field, over } = this.draft;
+    // Like the app's fields, it may move on to the current version while only its own text is there.
+    if (this.shown('item', id)?.[field] === over.at(-1)!.value && this.world.dice.chance(0.5)) {
+      this.draft.basedOn = this.engine.versionOf('item', id, field);
+    }
+    const { basedOn } = this.draft;
     const fields = { [field]: this.text() };
     const typed = valuesOf(id, fields);
-    const onKnownRecord = basedOn > 0 && this.engine.records.get('item', id) !== undefined;
+    const isRedraft = basedOn > 0 && !this.seesNoticeOn(id);
     this.draft.over = [...over, ...typed];
-    this.save([updateRecord('item', id, fields, basedOn)], { typed, replaced: over, onKnownRecord });
+    this.save([updateRecord('item', id, fields, basedOn)], { typed, replaced: over, isRedraft });
   }
 
   editOwnField() {
@@ -113,8 +125,11 @@ export class Person {
   finish() {
     const item = this.anyItem();
     if (!item) return;
-    const completedAt = item.status === 'open' ? new Date(this.world.time.now()).toISOString() : null;
-    this.save([updateRecord('item', item.id, { status: completedAt ? 'done' : 'open', completedAt })]);
+    const completedAt =
+      item.status === 'open' ? new Date(this.world.time.now()).toISOString() : null;
+    this.save([
+      updateRecord('item', item.id, { status: completedAt ? 'done' : 'open', completedAt }),
+    ]);
   }
 
   reorder() {
@@ -138,7 +153,10 @@ export class Person {
     const id = successorId(dice.pick([server.userId, successorId(server.userId)]));
     const held = this.engine.records.get('item', id);
     const chosen = dice.pick<'notes'[]>([[], [], ['notes']]);
-    const fields = { title: this.text(held ? 'typed' : 'copied'), notes: chosen.length > 0 ? this.text() : '' };
+    const fields = {
+      title: this.text(held ? 'typed' : 'copied'),
+      notes: chosen.length > 0 ? this.text() : '',
+    };
     const names = held?.deleted ? ['title', ...chosen] : chosen;
     this.save([deriveRecord('item', id, fields, chosen)], {
       typed: valuesOf(id, fields, names),
@@ -165,7 +183,9 @@ export class Person {
     const record = this.shown(entity, recordId);
     const dismissal = deleteRecord('conflict', id);
     const dismissed = valuesOf(recordId, losingFields);
-    const isText = dismissed.every(({ field, value }) => value && [...TEXTS, 'note'].includes(field));
+    const isText = dismissed.every(
+      ({ field, value }) => value && [...TEXTS, 'note'].includes(field),
+    );
     const differs = dismissed.every(({ field, value }) => record?.[field] !== value);
     if (record && isText && differs && this.world.dice.chance(0.5)) {
       this.set(entity, record, losingFields, [dismissal], { dismissed });
@@ -194,13 +214,20 @@ export class Person {
     return whole(this.engine.records.get(entity, id)) as Shown | undefined;
   }
 
+  private seesNoticeOn(id: string) {
+    return allLive(this.engine.records, 'conflict').some(({ recordId }) => recordId === id);
+  }
+
   private anyItem(deleted = false) {
     const { solo, divided } = this.ledger;
     const items = [...this.engine.records.all('item')].filter(
-      (item) => whole(item) && item.deleted === deleted && !solo.has(item.id) && !divided.has(item.id),
+      (item) =>
+        whole(item) && item.deleted === deleted && !solo.has(item.id) && !divided.has(item.id),
     );
     // Favouring a few records makes clashes common.
-    const few = items.sort((a, b) => a.id.localeCompare(b.id)).slice(0, this.world.dice.between(2, 8));
+    const few = items
+      .sort((a, b) => a.id.localeCompare(b.id))
+      .slice(0, this.world.dice.between(2, 8));
     return this.world.dice.pick(few) as Shown | undefined;
   }
 
@@ -208,7 +235,7 @@ export class Person {
     this.save([updateRecord(entity, record.id, fields), ...more], {
       typed: valuesOf(record.id, fields),
       replaced: valuesOf(record.id, record, Object.keys(fields)),
-      onKnownRecord: this.engine.versionOf(entity, record.id) > 0,
+      isRedraft: this.engine.versionOf(entity, record.id) > 0 && !this.seesNoticeOn(record.id),
       ...deed,
     });
   }

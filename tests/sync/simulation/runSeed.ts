@@ -104,7 +104,9 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
     device.kill();
   }
   await time.run(1500);
-  problems.push(...findDisagreements(devices, final).map((problem) => `${problem}, after a restart`));
+  problems.push(
+    ...findDisagreements(devices, final).map((problem) => `${problem}, after a restart`),
+  );
 
   trace?.(`final ${final.map((change) => JSON.stringify(change.record)).join('\n')}`);
   return { problems, final, ledger };

@@ -13,11 +13,17 @@ const { values: options } = parseArgs({
   },
 });
 
-const { services, close } = await startTestServices({ database: options.postgres ? 'postgres' : 'memory' });
+const { services, close } = await startTestServices({
+  database: options.postgres ? 'postgres' : 'memory',
+});
 const totals = { seeds: 0, failed: 0, saves: 0, notices: 0, restores: 0, purges: 0 };
 while (totals.seeds < Number(options.seeds) && !(totals.failed && options['first-failure'])) {
   const seed = Number(options.from) + totals.seeds++;
-  const { problems, final, ledger } = await runSeed(services, seed, options.trace ? console.log : undefined);
+  const { problems, final, ledger } = await runSeed(
+    services,
+    seed,
+    options.trace ? console.log : undefined,
+  );
   totals.saves += ledger.deeds.filter(({ outcome }) => outcome === 'saved').length;
   totals.notices += final.filter(({ entity }) => entity === 'conflict').length;
   totals.restores += ledger.restores;
@@ -27,5 +33,9 @@ while (totals.seeds < Number(options.seeds) && !(totals.failed && options['first
   console.log(`Seed ${seed}: ${problems[0]}`);
 }
 await close();
-console.log(Object.entries(totals).map(([name, count]) => `${count} ${name}`).join(', '));
+console.log(
+  Object.entries(totals)
+    .map(([name, count]) => `${count} ${name}`)
+    .join(', '),
+);
 process.exitCode = totals.failed > 0 ? 1 : 0;

@@ -14,7 +14,10 @@ export class World {
 
   constructor(services: Services, seed: number, log?: (line: string) => void) {
     this.dice = new Dice(seed);
-    this.server = new SimulatedServer({ ...services, now: () => this.time.now() }, this.dice.uuid());
+    this.server = new SimulatedServer(
+      { ...services, now: () => this.time.now() },
+      this.dice.uuid(),
+    );
     this.faultRate = this.dice.pick([0, 0.03, 0.1, 0.25]);
     this.trace = log && ((line) => log(`${this.time.elapsed} ${line}`));
   }
