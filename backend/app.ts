@@ -7,6 +7,7 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { authRoutes } from './accounts/authRoutes';
 import { exportRoutes } from './export/routes';
 import { applyBrowserPolicy } from './http/browserPolicy';
+import { compressLargeReplies } from './http/compression';
 import { sendError, sendProtocolError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { App } from './http/routes';
@@ -36,13 +37,12 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  // Response schemas only describe the API; checking our own replies again would slow sync.
-  app.setSerializerCompiler(() => JSON.stringify);
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);
   app.decorateRequest('session');
 
   await applyBrowserPolicy(app, services.settings);
+  compressLargeReplies(app);
   await addApiRoutes(app, services);
   await serveWebApp(app, services.settings.WEB_DIR);
   return app;

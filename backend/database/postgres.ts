@@ -15,6 +15,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
   };
   const events = await openPostgresBus(connection, log);
 

@@ -1,4 +1,4 @@
-import { healthSchema, SERVICE_NAME, type Health } from '@gtd/core/wire/accounts';
+import { SERVICE_NAME, type Health } from '@gtd/core/wire/accounts';
 import { sql } from 'kysely';
 import manifest from '../../package.json' with { type: 'json' };
 import { HttpError } from './errors';
@@ -17,7 +17,7 @@ export const healthRoutes: Routes = (app, { db, settings }) => {
   app.get(
     '/health',
     {
-      schema: { summary: 'Check that this is a working backend', response: { 200: healthSchema } },
+      schema: { summary: 'Check that this is a working backend' },
     },
     async () => {
       await sql`select 1`.execute(db).catch(() => {

@@ -1,11 +1,12 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { brotliCompressSync } from 'node:zlib';
+import { brotliCompressSync, gunzipSync } from 'node:zlib';
 import { errorReplySchema } from '@gtd/core/wire/errors';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { openTestApp } from '../testing/eachDatabase';
+import { pushOf, upsert } from '../testing/entries';
 import { startTestApp, type TestApp } from '../testing/testApp';
 
 const HASH = '0123456789abcdef0123456789abcdef';
@@ -117,6 +118,24 @@ describe('Errors', () => {
     expect(server.logLines.filter((line) => /23505.*http\.test\.ts/.test(line))).toHaveLength(3);
     expect(reply.body + server.logLines.join()).not.toMatch(/private|at home|eyJ/);
   });
+});
+
+test('a large reply is compressed for a distant client that accepts it', async () => {
+  const { accessToken } = await server.signUp();
+  await server.post(
+    '/sync/push',
+    pushOf(upsert('item', { title: 'Long', notes: 'ü'.repeat(9000) })),
+    accessToken,
+  );
+  const pull = (remoteAddress: string, accepted: string) =>
+    server.app.inject({
+      url: '/sync/pull',
+      remoteAddress,
+      headers: { authorization: `Bearer ${accessToken}`, 'accept-encoding': accepted },
+    });
+  const { body } = await pull('127.0.0.1', 'gzip');
+  expect(gunzipSync((await pull('192.0.2.1', 'br, gzip;q=0.8')).rawPayload).toString()).toBe(body);
+  expect((await pull('192.0.2.1', 'gzip;q=0, br')).body).toBe(body);
 });
 
 describe('The desktop app', () => {
