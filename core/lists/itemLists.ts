@@ -1,4 +1,3 @@
-import { allLive, type RecordReader } from '../records/reader';
 import type { Item } from '../records/types';
 import { earliestFirst, latestFirst } from './order';
 
@@ -13,17 +12,10 @@ export const closedAt = (item: Item) => item.completedAt ?? item.updatedAt;
 
 const createdAt = (item: Item) => item.createdAt;
 
-// What has waited longest needs chasing first.
-const ORDER = {
+/** Each list's order. What has waited longest needs chasing first. */
+export const LIST_ORDER = {
   waiting: earliestFirst(createdAt),
   someday: latestFirst(createdAt),
   reference: latestFirst(createdAt),
   done: latestFirst(closedAt),
 };
-
-/** The items of one list, in its order. */
-export function itemsIn(records: RecordReader, list: ItemListName): Item[] {
-  return allLive(records, 'item')
-    .filter((item) => listOf(item) === list)
-    .sort(ORDER[list]);
-}
