@@ -1,4 +1,4 @@
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -7,11 +7,12 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 
 /** Bundles the server into one file, which needs only the two packages with native code. */
 export async function buildServer(outfile = join(root, 'dist/server.js')) {
-  const { outputFiles } = await build({
+  const { outputFiles, metafile } = await build({
     absWorkingDir: root,
     entryPoints: ['backend/main.ts'],
     bundle: true,
     write: false,
+    metafile: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
@@ -26,7 +27,23 @@ export async function buildServer(outfile = join(root, 'dist/server.js')) {
   await mkdir(dirname(outfile), { recursive: true });
   await writeFile(partial, outputFiles[0].contents, { mode: 0o755 });
   await rename(partial, outfile);
+  await writeFile(`${outfile}.LICENSES.txt`, await licencesOf(Object.keys(metafile.inputs)));
   return outfile;
+}
+
+/** The licence texts of the bundled packages, which must travel with their code. */
+async function licencesOf(files) {
+  const folders = new Set(
+    files.flatMap((file) => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(file) ?? []),
+  );
+  const texts = [];
+  for (const folder of [...folders].sort()) {
+    const name = (await readdir(join(root, folder))).find((file) => /^licen[cs]e/i.test(file));
+    const manifest = JSON.parse(await readFile(join(root, folder, 'package.json'), 'utf8'));
+    const text = name ? await readFile(join(root, folder, name), 'utf8') : manifest.license;
+    texts.push(`== ${manifest.name} ==\n\n${text}`);
+  }
+  return texts.join('\n\n');
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
