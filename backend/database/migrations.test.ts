@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase, onPostgres, TEST_DATABASE_URL } from '../../tests/support/postgres';
+import { createLog } from '../config/log';
 import { describeEachDatabase, openTestApp } from '../testing/eachDatabase';
 import { migrate } from './migrations';
+import { openPostgres } from './postgres';
 
 describeEachDatabase('Migrations', (open) => {
   test('a second run changes nothing, and a database from a newer version is refused', async () => {
@@ -33,5 +35,19 @@ test.skipIf(!TEST_DATABASE_URL)(
     );
     const { accessToken } = await nodes[0].signUp();
     for (const node of nodes) expect((await node.get('/export', accessToken)).statusCode).toBe(200);
+  },
+);
+
+test.skipIf(!TEST_DATABASE_URL)(
+  onPostgres("A database that can't hold every character is refused"),
+  async () => {
+    const { url, drop } = await createTestDatabase(
+      undefined,
+      "encoding 'LATIN1' locale 'C' template template0",
+    );
+    onTestFinished(drop);
+    const { db, close } = await openPostgres(url, createLog('silent'));
+    onTestFinished(close);
+    await expect(migrate(db, 'postgres')).rejects.toThrow('UTF8');
   },
 );

@@ -19,6 +19,7 @@ const MIGRATION_LOCK = 0x677464;
  * Kysely's migrator is not used, because on SQLite it takes neither.
  */
 export async function migrate(db: Database, dialect: Dialect): Promise<void> {
+  if (dialect === 'postgres') await requireUtf8(db);
   await db.transaction().execute(async (trx) => {
     if (dialect === 'postgres')
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
@@ -34,4 +35,12 @@ export async function migrate(db: Database, dialect: Dialect): Promise<void> {
       await sql`insert into migrations (name) values (${name})`.execute(trx);
     }
   });
+}
+
+/** In any other encoding, the first note with an emoji in it would fail to sync. */
+async function requireUtf8(db: Database): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  if (!['UTF8', 'SQL_ASCII'].includes(rows[0]?.server_encoding ?? '')) {
+    throw new OperatorError('DATABASE_URL must name a database whose encoding is UTF8.');
+  }
 }

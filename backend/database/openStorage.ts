@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { appendFile } from 'node:fs/promises';
+import { appendFile, chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { prepareDataDir } from '../config/dataDir';
@@ -26,8 +26,9 @@ export async function openStorage(settings: Settings, log: Logger): Promise<Stor
 
   return blameSetting('DATA_DIR', async () => {
     await prepareDataDir(settings.DATA_DIR);
-    // SQLite gives its side files the permissions of this one.
+    // SQLite gives its side files the permissions of this one, which a restore may have loosened.
     await appendFile(sqlitePath(settings), '', { mode: 0o600 });
+    await chmod(sqlitePath(settings), 0o600);
     return openSqlite(sqlitePath(settings), log);
   });
 }

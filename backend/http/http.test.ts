@@ -139,17 +139,21 @@ test('a large reply is compressed for a distant client that accepts it', async (
 });
 
 describe('The desktop app', () => {
-  test.each(['/', '/inbox', '/projects/42?tab=a.b', '/sign-in-link', '/index.html'])(
-    '%s is its page, never cached blindly',
-    async (url) => {
-      const { statusCode, body, headers } = await open(url);
-      expect([statusCode, body, headers['cache-control']]).toEqual([
-        200,
-        FILES['/index.html'],
-        'no-cache',
-      ]);
-    },
-  );
+  test.each([
+    '/',
+    '/inbox',
+    '/projects/42?tab=a.b',
+    '/sign-in-link',
+    '/sync-status',
+    '/index.html',
+  ])('%s is its page, never cached blindly', async (url) => {
+    const { statusCode, body, headers } = await open(url);
+    expect([statusCode, body, headers['cache-control']]).toEqual([
+      200,
+      FILES['/index.html'],
+      'no-cache',
+    ]);
+  });
 
   test('hashed files are cached for good, and the service worker is not', async () => {
     expect((await open(FONT)).headers['cache-control']).toContain('immutable');

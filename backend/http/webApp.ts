@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { HttpError, notFound } from './errors';
 import type { App } from './routes';
 
-const API_PATH = /^\/(auth|sync|account|devices)\b/;
+const API_PATH = /^\/(auth|sync|account|devices)(\/|$)/;
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 const pathOf = (request: FastifyRequest) => request.url.replace(/\?.*/, '');

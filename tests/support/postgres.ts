@@ -27,9 +27,9 @@ export async function runSql(url: string, statement: string) {
 }
 
 /** A new, empty database. */
-export async function createTestDatabase(serverUrl = TEST_DATABASE_URL!) {
+export async function createTestDatabase(serverUrl = TEST_DATABASE_URL!, options = '') {
   const name = `gtd_test_${randomUUID().replaceAll('-', '')}`;
-  await runSql(serverUrl, `create database ${name}`);
+  await runSql(serverUrl, `create database ${name} ${options}`);
   const url = new URL(serverUrl);
   url.pathname = name;
   return {
