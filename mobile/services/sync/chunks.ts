@@ -14,17 +14,18 @@ export function weigh(value: unknown): number {
 }
 
 /** Splits things, in order, into runs that each fit one stored value. There is always one run. */
-export function splitIntoFiles<Thing extends { weight: number }>(things: Thing[]): Thing[][] {
+export function splitIntoFiles<Thing>(things: Thing[], weightOf: (thing: Thing) => number) {
   let run: Thing[] = [];
   const runs = [run];
   let weight = 0;
   for (const thing of things) {
-    if (run.length > 0 && weight + thing.weight > FILE_WEIGHT) {
+    const own = weightOf(thing);
+    if (run.length > 0 && weight + own > FILE_WEIGHT) {
       runs.push((run = []));
       weight = 0;
     }
     run.push(thing);
-    weight += thing.weight;
+    weight += own;
   }
   return runs;
 }

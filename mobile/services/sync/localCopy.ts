@@ -9,8 +9,8 @@ import { OutboxFiles } from './outboxFiles';
 import type { RecordRef } from './tables';
 import { View } from './view';
 
-/** Long enough to gather a burst of incoming changes into one write. */
-const STORE_DELAY_MS = 50;
+/** While more pages are coming, fetching them goes first. */
+const STORE_DELAY_MS = 250;
 const STORE_RETRY_MS = 5000;
 
 /** An entry that the server has accepted, with the record as it then stood. */
@@ -125,7 +125,8 @@ export class LocalCopy {
       if (this.confirmed.accept(entity, record)) news.push({ entity, id: record.id });
     }
     this.confirmed.passPage(page);
-    if (!this.confirmed.isStored) this.storeSoon();
+    if (page.more) this.storeSoon(STORE_DELAY_MS);
+    else if (!this.confirmed.isStored) this.storeSoon();
     this.view.refresh(news);
   }
 
@@ -161,8 +162,9 @@ export class LocalCopy {
     this.storeAlarm.clear();
   }
 
-  private storeSoon(): void {
-    if (!this.storeAlarm.isSet) this.storeAlarm.set(STORE_DELAY_MS);
+  private storeSoon(delayMs = 0): void {
+    const hurries = delayMs === 0 && !this.storageFull;
+    if (hurries || !this.storeAlarm.isSet) this.storeAlarm.set(delayMs);
   }
 
   private storeInBackground(): Promise<void> {

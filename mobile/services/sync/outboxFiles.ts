@@ -53,9 +53,7 @@ export class OutboxFiles {
 
   /** Stores entries, all or none, behind or ahead of the rest. */
   async add(entries: OutboxEntry[], place: 'behind' | 'ahead'): Promise<void> {
-    const runs = splitIntoFiles(entries.map((entry) => ({ entry, weight: weigh(entry) }))).map(
-      (run) => run.map(({ entry }) => entry),
-    );
+    const runs = splitIntoFiles(entries, weigh);
     const first = place === 'behind' ? this.last + 1 : this.first - runs.length;
     const range = { last: first + runs.length - 1 };
     this.reserve(first, range.last);

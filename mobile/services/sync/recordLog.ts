@@ -11,7 +11,8 @@ const FILES_PER_FOLD = 16;
 export interface Slot {
   entity: Entity;
   record: Stored;
-  weight: number;
+  /** Found only when it is stored, so that showing a page does not wait for it. */
+  weight: number | undefined;
   replaced: boolean;
   file: LogFile | undefined;
 }
@@ -29,8 +30,10 @@ export interface RecordsFile {
 }
 
 export function createSlot(entity: Entity, record: Stored): Slot {
-  return { entity, record, weight: weigh(record), replaced: false, file: undefined };
+  return { entity, record, weight: undefined, replaced: false, file: undefined };
 }
+
+const weightOf = (slot: Slot) => (slot.weight ??= weigh(slot.record));
 
 /**
  * Confirmed records on disk, as files that are written once and never changed, so that storing a
@@ -60,13 +63,13 @@ export class RecordLog {
   retire(slot: Slot): void {
     slot.replaced = true;
     if (!slot.file) return;
-    slot.file.currentWeight -= slot.weight;
+    slot.file.currentWeight -= weightOf(slot);
     if (slot.file.currentWeight < THIN_WEIGHT) this.thin.add(slot.file);
   }
 
   /** Every file gets the mark that covers its records, but only the last gets their cursor. */
   async append(slots: Slot[], checkpoint: Checkpoint): Promise<void> {
-    const runs = splitIntoFiles(slots);
+    const runs = splitIntoFiles(slots, weightOf);
     const partway = { ...this.checkpoint, mark: checkpoint.mark };
     for (const run of runs) {
       const content: RecordsFile = {
@@ -101,7 +104,7 @@ export class RecordLog {
     const file = { number, slots, currentWeight: 0 };
     for (const slot of slots) {
       slot.file = file;
-      if (!slot.replaced) file.currentWeight += slot.weight;
+      if (!slot.replaced) file.currentWeight += weightOf(slot);
     }
     this.all.add(file);
     if (file.currentWeight < THIN_WEIGHT) this.thin.add(file);
