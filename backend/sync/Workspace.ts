@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { trackReminders, type RecordWrite } from '../reminders/queries';
 import { advanceHead, type Head } from './marks';
-import { toPage, type TextPage } from './pages';
+import { changesOf, toPage, type TextPage } from './pages';
 import { fromRow, toRow, writeRows, type Row } from './rows';
 
 interface Key {
@@ -59,9 +59,10 @@ export class Workspace {
         and id in (${sql.join(keys.map(({ id }) => id))})
     `.execute(this.trx);
     for (const key of keys) this.held.set(keyOf(key), null);
-    for (const { body, history, ...row } of rows) {
+    for (const row of rows) {
+      const { body, history, seq } = row;
       if (body === null) this.held.delete(keyOf(row));
-      else this.hold(row, { ...fromRow({ body, history }), body, seq: row.seq });
+      else this.hold(row, fromRow({ body, history }), body, seq);
     }
   }
 
@@ -77,7 +78,7 @@ export class Workspace {
     const seq = changed ? ++this.seq : before.seq;
     const row = toRow(this.userId, entity, { record, history }, seq);
     this.unwritten.set(keyOf(row), row);
-    this.hold(row, { record, history, body: row.body, seq });
+    this.hold(row, { record, history }, row.body, seq);
     if (changed) this.writes.push({ entity, before: before?.record, after: record });
     if (entity === 'context') this.rename(before?.record, record);
     return row.body;
@@ -114,21 +115,13 @@ export class Workspace {
     await this.flush();
     if (this.seq === this.head.seq) return { head: this.head };
     const head = await advanceHead(this.trx, this.userId, this.seq);
-    const fits = !this.spilled && changed.length <= LIMITS.recordsPerPage;
-    return fits
-      ? {
-          head,
-          page: toPage(
-            changed.sort((a, b) => a.seq - b.seq),
-            head,
-          ),
-        }
-      : { head };
+    if (this.spilled || changed.length > LIMITS.recordsPerPage) return { head };
+    return { head, page: toPage(changesOf(changed.sort((a, b) => a.seq - b.seq)), head) };
   }
 
-  private hold(key: Key, held: Held) {
-    this.held.set(keyOf(key), held);
-    this.heldBytes += Buffer.byteLength(held.body);
+  private hold(key: Key, { record, history }: Tracked, body: string, seq: number) {
+    this.held.set(keyOf(key), { record, history, body, seq });
+    this.heldBytes += Buffer.byteLength(body);
   }
 
   private rename(before: Stored | undefined, after: Stored) {

@@ -25,7 +25,7 @@ export async function applyEntry(
 ): Promise<Accepted> {
   const current = await workspace.get(entry.entity, entry.id);
   const scene = {
-    ...sender,
+    sender,
     noticeId: entry.entryId,
     conflicts: current?.history.losses ? await conflictsOf(workspace, current, sender) : NONE,
     contextNames: entry.entity === 'context' ? await workspace.contextNames() : NONE,

@@ -9,10 +9,14 @@ export interface TextPage {
   more: boolean;
 }
 
-/** The page of these rows, which reaches the head unless it stops at `cursor`. */
-export function toPage(rows: Pick<Row, 'entity' | 'body'>[], head: Head, cursor = head.seq) {
-  const changes = rows.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`).join();
-  return { changes, cursor, mark: head.mark, more: cursor < head.seq } satisfies TextPage;
+/** The page of these changes, which reaches the head unless it stops at `cursor`. */
+export function toPage(changes: string, head: Head, cursor = head.seq): TextPage {
+  return { changes, cursor, mark: head.mark, more: cursor < head.seq };
+}
+
+/** Rows as a page's changes. */
+export function changesOf(rows: Pick<Row, 'entity' | 'body'>[]): string {
+  return rows.map(({ entity, body }) => `{"entity":"${entity}","record":${body}}`).join();
 }
 
 /** A page's members as JSON, without the braces, so that the stream can add its own. */

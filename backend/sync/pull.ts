@@ -35,16 +35,18 @@ export async function readPage(
   const after = readCursor(cursor);
   const head = await readHead(db, userId, mark);
   if (after > head.seq) throw rewound();
-  if (after === head.seq) return toPage([], head);
+  if (after === head.seq) return toPage('', head);
 
   const maxRecords = Math.min(limit, LIMITS.recordsPerPage);
   const fits = head.seq - after <= Math.min(ALWAYS_FIT, maxRecords);
   const range = { userId, after, upTo: head.seq };
   const upTo = fits ? head.seq : await findPageEnd(db, range, maxRecords, maxBytes);
-  const { rows } = await sql<Pick<Row, 'entity' | 'body'>>`
-    select entity, body from records where ${within({ ...range, upTo })} order by seq
+  // The database joins the text faster than thousands of rows could be fetched.
+  const { rows } = await sql<{ changes: string | null }>`
+    select string_agg('{"entity":"' || entity || '","record":' || body || '}', ',') as changes
+    from (select entity, body from records where ${within({ ...range, upTo })} order by seq) as page
   `.execute(db);
-  return toPage(rows, head, upTo);
+  return toPage(rows[0]?.changes ?? '', head, upTo);
 }
 
 function readCursor(cursor: Position['cursor']): number {
@@ -64,12 +66,17 @@ const within = ({ userId, after, upTo }: Range) =>
 
 /** The last `seq` that fits, found from the index alone so that no body is read in vain. */
 async function findPageEnd(db: Database, range: Range, maxRecords: number, maxBytes: number) {
-  const { rows } = await sql<Pick<Row, 'seq' | 'size'>>`
-    select seq, size from records where ${within(range)} order by seq limit ${maxRecords + 1}
+  const candidates = sql`
+    select seq, size from records where ${within(range)} order by seq limit ${maxRecords}
+  `;
+  const totals = await sql<{ count: number; bytes: number | null; last: number }>`
+    select count(*) as count, sum(size) as bytes, max(seq) as last from (${candidates}) as page
   `.execute(db);
-  let bytes = 0;
-  const firstLeftOut = rows.find(
-    ({ size }, index) => ((bytes += size) > maxBytes && index > 0) || index === maxRecords,
-  );
-  return firstLeftOut ? firstLeftOut.seq - 1 : range.upTo;
+  const { count = 0, bytes, last = range.upTo } = totals.rows[0] ?? {};
+  if ((bytes ?? 0) <= maxBytes) return count < maxRecords ? range.upTo : last;
+
+  const { rows } = await sql<Pick<Row, 'seq' | 'size'>>`${candidates}`.execute(db);
+  let sum = 0;
+  const firstLeftOut = rows.find(({ size }, index) => (sum += size) > maxBytes && index > 0);
+  return firstLeftOut ? firstLeftOut.seq - 1 : (rows.at(-1)?.seq ?? range.upTo);
 }

@@ -5,6 +5,9 @@ import type { FieldStamp, History, Stamp, Tracked } from './history';
 import type { Write } from './readEntry';
 import { completionOf } from './stubs';
 
+/** `deleted`, which is merged as a group of its own. */
+export const DELETED = ['deleted'];
+
 /** Values that lost, and the write that they came from. */
 export interface Beaten {
   values: Values;
@@ -16,7 +19,7 @@ export interface Beaten {
 
 /** A record while one write is merged into it: its values, who set them, and what has lost. */
 export class Draft {
-  readonly values: Values;
+  values: Values;
   readonly beaten: Beaten[] = [];
   readonly stale: boolean;
   /** Whether the record has content, as opposed to being a stub. */
@@ -62,10 +65,17 @@ export class Draft {
     return group.some((name) => !sameValue(this.values[name], this.write.values[name]));
   }
 
-  /** Gives the write these fields. A rival that wanted the same keeps its say in later clashes. */
-  take(values: Values, sharedWith?: FieldStamp) {
-    Object.assign(this.values, values);
-    for (const name of Object.keys(values)) this.taken.set(name, sharedWith);
+  /** Gives the write a group. A rival that wanted the same keeps its say in later clashes. */
+  take(group: readonly string[], sharedWith?: FieldStamp, values = this.write.values) {
+    for (const name of group) {
+      this.values[name] = values[name];
+      this.taken.set(name, sharedWith);
+    }
+  }
+
+  /** Deletes or revives the record, as the write asks. */
+  takeDeleted(sharedWith?: FieldStamp) {
+    this.take(DELETED, sharedWith, { deleted: this.write.deletes });
   }
 
   /** Notes that the write's values lost to a rival. */
@@ -85,8 +95,16 @@ export class Draft {
   supplyContent() {
     const { entity, values, whole } = this.write;
     if (this.whole) return;
-    Object.assign(this.values, values, completionOf(entity, this.values));
+    const completion = completionOf(entity, this.values);
+    this.values = Object.assign({}, values, completion, { deleted: this.values.deleted });
     this.whole = whole;
+  }
+
+  /** Whether any value now differs from the stored record's. */
+  hasChanged(): boolean {
+    if (this.whole && isStub(this.current.record)) return true;
+    const stored: Values = { ...this.current.record };
+    return Object.keys(this.values).some((name) => !sameValue(this.values[name], stored[name]));
   }
 
   /** The time at which the write is stored: never before a write that it replaces. */
@@ -123,8 +141,9 @@ export class Draft {
   private survivingStamps(): FieldStamp[] {
     const holds = (stamp: FieldStamp, name: string) =>
       !this.taken.has(name) || this.taken.get(name) === stamp;
-    return this.before.stamps
-      .map((stamp) => ({ ...stamp, fields: stamp.fields.filter((name) => holds(stamp, name)) }))
-      .filter(({ fields }) => fields.length > 0);
+    return this.before.stamps.flatMap((stamp) => {
+      const fields = stamp.fields.filter((name) => holds(stamp, name));
+      return fields.length > 0 ? { ...stamp, fields } : [];
+    });
   }
 }

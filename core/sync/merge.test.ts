@@ -46,7 +46,7 @@ class Server {
     });
     const sender = { userId: uuid(0), device, now: NOW, clockShift: 0 };
     const scene = {
-      ...sender,
+      sender,
       noticeId: entryId,
       conflicts: this.conflicts,
       contextNames: new Map(),

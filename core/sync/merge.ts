@@ -1,10 +1,10 @@
 import { isStub } from '../records/reader';
-import type { Conflict, Stored } from '../records/types';
+import type { Conflict, Stored, Stub } from '../records/types';
 import type { PushEntry } from '../wire/sync';
-import { buildRecord } from './buildRecord';
 import { freeContextName, type ContextNames } from './contextNames';
+import { derivedFields } from './derivedFields';
 import { Draft } from './Draft';
-import { pick, sameValue, type Values } from './fieldGroups';
+import type { Values } from './fieldGroups';
 import { NO_HISTORY, type Tracked } from './history';
 import { mergeConflict } from './mergeConflict';
 import { deleteAgain, deleteLive, editDeleted, editLive } from './mergeDeletion';
@@ -32,7 +32,7 @@ export interface Outcome extends Tracked {
  * It changes none of its arguments, and throws InvalidInput for an entry that must be rejected.
  */
 export function merge(entry: PushEntry, current: Tracked | undefined, scene: Scene): Outcome {
-  const write = readEntry(entry, scene, current);
+  const write = readEntry(entry, scene.sender, current);
   if (write.entity === 'conflict') {
     const stored = current?.record as Stored<'conflict'> | undefined;
     return { status: 'applied', history: NO_HISTORY, ...mergeConflict(write, stored, scene) };
@@ -42,13 +42,13 @@ export function merge(entry: PushEntry, current: Tracked | undefined, scene: Sce
 
 /** Stores the whole payload. Fields that the entry does not name count as written by no one. */
 function create(write: Write, scene: Scene): Outcome {
-  const blank = { id: write.id, version: 0, updatedAt: new Date(write.at).toISOString() };
-  const current = { record: toStub(write.entity, blank), history: NO_HISTORY };
-  const draft = new Draft(write, current);
+  const updatedAt = new Date(write.at).toISOString();
+  const blank: Stub = { id: write.id, version: 0, updatedAt, deleted: true, purged: true };
+  const draft = new Draft(write, { record: blank, history: NO_HISTORY });
   draft.supplyContent();
   draft.values.deleted = write.deletes;
-  draft.take(pick(write.values, write.groups.flat()));
-  if (write.setsDeleted || write.deletes) draft.take({ deleted: write.deletes });
+  for (const group of write.groups) draft.take(group);
+  if (write.setsDeleted || write.deletes) draft.takeDeleted();
   keepNamesApart(draft, scene);
   return { status: 'applied', record: nextVersion(draft, scene, blank), history: draft.history(1) };
 }
@@ -60,7 +60,7 @@ function update(write: Write, current: Tracked, scene: Scene): Outcome {
   else (before.deleted ? editDeleted : editLive)(draft);
   keepNamesApart(draft, scene);
 
-  const record = hasChanged(draft, before) ? nextVersion(draft, scene, before) : before;
+  const record = draft.hasChanged() ? nextVersion(draft, scene, before) : before;
   const history = draft.history(record.version);
   const { amended, remaining } = withdrawDrafts(write, history, scene);
   const missed = draft.quiet ? [] : draft.beaten;
@@ -78,23 +78,14 @@ function keepNamesApart({ write, values }: Draft, { contextNames }: Scene) {
   values.name = freeContextName(values.name, write.id, contextNames);
 }
 
-function hasChanged({ values, whole }: Draft, before: Stored): boolean {
-  if (whole && isStub(before)) return true;
-  const old: Values = { ...before };
-  return Object.keys(values).some((name) => !sameValue(values[name], old[name]));
-}
-
-function nextVersion(
-  draft: Draft,
-  { userId }: Scene,
-  before: Pick<Stored, 'version' | 'updatedAt'> & { createdAt?: string },
-): Stored {
-  const { write, values } = draft;
+/** The draft as the record's next version, with what the server sets. */
+function nextVersion(draft: Draft, { sender: { userId } }: Scene, before: Stored): Stored {
+  const { entity, id, createdAt } = draft.write;
   const at = Math.max(draft.storedTime(), Date.parse(before.updatedAt));
   const updatedAt = new Date(at).toISOString();
-  const meta = { id: write.id, version: before.version + 1, updatedAt };
-  if (!draft.whole) return toStub(write.entity, { ...values, ...meta });
-  const createdAt = before.createdAt ?? write.createdAt ?? updatedAt;
-  const deleted = values.deleted === true;
-  return buildRecord(write.entity, userId, values, { ...meta, createdAt, deleted });
+  const record = Object.assign(draft.values, { id, version: before.version + 1, updatedAt });
+  if (!draft.whole) return toStub(entity, record);
+  if (isStub(before)) Object.assign(record, { userId, createdAt: createdAt ?? updatedAt });
+  // Its fields were each checked by the entity's schema, on the way in.
+  return Object.assign(record, derivedFields(entity, record)) as unknown as Stored;
 }

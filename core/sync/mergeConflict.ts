@@ -50,8 +50,9 @@ function withDeleted(conflict: Conflict, { deletes, at }: Write): Conflict {
 }
 
 function restored(write: Write, fields: Fields<'conflict'>, scene: NoticeScene): Conflict {
-  const made = newNotice(fields, { ...scene, noticeId: write.id, now: write.at });
-  return { ...made, createdAt: write.createdAt ?? made.createdAt, deleted: write.deletes };
+  const updatedAt = new Date(write.at).toISOString();
+  const { id, createdAt = updatedAt, deletes: deleted } = write;
+  return { ...newNotice(fields, scene), id, createdAt, updatedAt, deleted };
 }
 
 function stubFor({ id, at }: Write) {

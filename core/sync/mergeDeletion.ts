@@ -1,9 +1,8 @@
-import type { Draft } from './Draft';
+import { DELETED, type Draft } from './Draft';
 import { fieldGroups, missedValues, pick } from './fieldGroups';
 import { isNewer, newest } from './history';
 import { mergeFields } from './mergeFields';
 
-const DELETED = ['deleted'];
 const isOrder = ([name]: readonly string[]) => name === 'sortOrder';
 
 /** A delete of a live record. It gives way to a newer edit that its device had not seen. */
@@ -25,7 +24,7 @@ export function deleteLive(draft: Draft) {
     for (const { group, rival } of edits) {
       if (group !== DELETED && !write.groups.includes(group)) draft.beat(group, rival);
     }
-    draft.take({ deleted: true });
+    draft.takeDeleted();
   }
   mergeFields(draft);
 }
@@ -34,7 +33,7 @@ export function deleteLive(draft: Draft) {
 export function deleteAgain(draft: Draft) {
   const { recover } = draft.write;
   const rival = draft.rivalFor(DELETED);
-  if (!recover || !rival || isNewer(draft.write, rival)) draft.take({ deleted: true }, rival);
+  if (!recover || !rival || isNewer(draft.write, rival)) draft.takeDeleted(rival);
   if (draft.whole) mergeFields(draft);
   // A recovered conflict may name this record, and can be restored only from its content.
   else if (recover) draft.supplyContent();
@@ -55,7 +54,7 @@ export function editDeleted(draft: Draft) {
 
   if (deletion) draft.beat(DELETED, deletion);
   draft.quiet = write.createIfAbsent;
-  draft.take({ deleted: false });
+  draft.takeDeleted();
   draft.supplyContent();
   mergeFields(draft);
 }
@@ -63,6 +62,6 @@ export function editDeleted(draft: Draft) {
 /** An edit of a live record. An Undo that finds it alive still counts against an older delete. */
 export function editLive(draft: Draft) {
   const { setsDeleted, recover } = draft.write;
-  if (setsDeleted && !recover) draft.take({ deleted: false }, draft.rivalFor(DELETED));
+  if (setsDeleted && !recover) draft.takeDeleted(draft.rivalFor(DELETED));
   mergeFields(draft);
 }

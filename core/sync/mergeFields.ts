@@ -17,16 +17,17 @@ function mergeGroup(draft: Draft, group: readonly string[]) {
   const contested = rival !== undefined || write.recover;
 
   if (!draft.differs(group)) {
-    if (!write.recover) draft.take(incoming, rival);
+    if (!write.recover) draft.take(group, rival);
   } else if ('greenHistory' in incoming) {
     const [weaker, stronger] = wins ? [draft.values, incoming] : [incoming, draft.values];
-    draft.take({ greenHistory: unionBySince(weaker.greenHistory, stronger.greenHistory) }, rival);
+    const greenHistory = unionBySince(weaker.greenHistory, stronger.greenHistory);
+    draft.take(group, rival, { greenHistory });
   } else if (contested && isFinished(incoming) && isFinished(draft.values)) {
     const times = [incoming.completedAt, draft.values.completedAt].filter((at) => at !== null);
-    draft.take({ ...incoming, completedAt: times.sort()[0] ?? null }, rival);
+    draft.take(group, rival, { status: 'done', completedAt: times.sort()[0] ?? null });
   } else if (wins) {
     if (contested) draft.beat(group, rival);
-    draft.take(incoming);
+    draft.take(group);
   } else {
     draft.lose(incoming, rival);
   }

@@ -9,7 +9,8 @@ import type { Sender, Write } from './readEntry';
 const REMEMBERED_LOSSES = 64;
 
 /** What the merge needs to know of conflict records. */
-export interface NoticeScene extends Sender {
+export interface NoticeScene {
+  sender: Sender;
   /** The id for a new conflict record: the entry's, unless that is taken. */
   noticeId: string;
   /** The records that the history's losses name. */
@@ -18,8 +19,9 @@ export interface NoticeScene extends Sender {
 
 /** A new conflict record. */
 export function newNotice(fields: Fields<'conflict'>, scene: NoticeScene): Conflict {
-  const { noticeId: id, userId } = scene;
-  const createdAt = new Date(scene.now).toISOString();
+  const { noticeId: id, sender } = scene;
+  const { userId } = sender;
+  const createdAt = new Date(sender.now).toISOString();
   return { ...fields, id, userId, version: 1, createdAt, updatedAt: createdAt, deleted: false };
 }
 
@@ -65,7 +67,7 @@ export function withdrawDrafts(write: Write, { losses = [] }: History, scene: No
     const losingFields = Object.fromEntries(kept);
     amended.set(
       conflictId,
-      revised(stored, { losingFields, deleted: kept.length === 0 }, scene.now),
+      revised(stored, { losingFields, deleted: kept.length === 0 }, scene.sender.now),
     );
   }
 }
