@@ -1,0 +1,10 @@
+import EmptyState from '@/components/EmptyState';
+import Screen from '@/components/Screen';
+
+export default function Route() {
+  return (
+    <Screen title="Inbox">
+      <EmptyState icon="inbox" title="Nothing here" />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import AppRoot from '@/components/shell/AppRoot';
+import Trouble from '@/components/shell/Trouble';
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <Trouble
+      title="Something went wrong"
+      hint="Everything that you saved is still on this device."
+      onRetry={() => void retry()}
+    />
+  );
+}
+
+export default AppRoot;

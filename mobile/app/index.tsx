@@ -1,0 +1,7 @@
+import { Redirect } from 'expo-router';
+import { useSession } from '@/stores/session';
+
+export default function StartRoute() {
+  const { phase, backend } = useSession();
+  return <Redirect href={phase === 'signedIn' ? '/inbox' : backend ? '/sign-in' : '/backend'} />;
+}

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import MagicLinkLanding from '@/components/auth/MagicLinkLanding';
+import { useSession } from '@/stores/session';
+import { servingOrigin } from '@/stores/signIn';
+
+export default function SignInLinkRoute() {
+  const params = useLocalSearchParams<{ backend?: string; '#'?: string }>();
+  const chosen = useSession(({ backend }) => backend?.url);
+  const backendUrl = servingOrigin ?? params.backend ?? '';
+  const token = new URLSearchParams(params['#']).get('token') ?? '';
+  const trusted = backendUrl === (chosen ?? servingOrigin);
+  return <MagicLinkLanding key={token} backendUrl={backendUrl} token={token} trusted={trusted} />;
+}

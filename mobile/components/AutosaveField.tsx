@@ -1,0 +1,16 @@
+import { useAutosave } from '@/hooks/useAutosave';
+import type { DraftTarget, DraftWriter } from '@/stores/fieldDraft';
+import TextField, { type TextFieldProps } from './TextField';
+
+interface AutosaveFieldProps extends Omit<TextFieldProps, 'id'>, DraftTarget {
+  /** Replaces the plain update of this one field. */
+  write?: DraftWriter;
+}
+
+/** A record's text field, saved on a pause in typing and on leaving. */
+export default function AutosaveField({ entity, id, field, write, ...rest }: AutosaveFieldProps) {
+  const update: DraftWriter = (_input, text, basedOn) => [
+    { op: 'update', entity, id, fields: { [field]: text }, basedOn },
+  ];
+  return <TextField {...rest} {...useAutosave({ entity, id, field }, write ?? update)} />;
+}

@@ -1,0 +1,70 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useInputStyle } from '@/hooks/useInputStyle';
+import { useScheme } from '@/stores/appearance';
+import { formatDate, formatTime } from '@/utils/format';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+export interface DateInputProps {
+  label: string;
+  /** `date` is YYYY-MM-DD, and `datetime` the wall-clock time YYYY-MM-DDTHH:mm. */
+  mode: 'date' | 'datetime';
+  value: string | null;
+  /** Where a phone's picker starts when there is no value. */
+  suggestion: string;
+  onChange(value: string | null): void;
+  invalid: boolean;
+}
+
+/** The phone's own date picker. It runs in UTC, so that no zone can shift what is picked. */
+export default function DateInput(props: DateInputProps) {
+  const { label, mode, value, suggestion, onChange, invalid } = props;
+  const box = useInputStyle(invalid);
+  const scheme = useScheme();
+  const shown = value ?? suggestion;
+  const date = new Date(mode === 'date' ? `${shown}T12:00:00Z` : `${shown}:00Z`);
+  const pick = (picked: Date) => onChange(picked.toISOString().slice(0, mode === 'date' ? 10 : 16));
+
+  if (Platform.OS === 'ios' && value) {
+    return (
+      <View style={[box, styles.input]}>
+        <DateTimePicker
+          accessibilityLabel={label}
+          display="compact"
+          mode={mode}
+          value={date}
+          timeZoneName="UTC"
+          themeVariant={scheme}
+          onValueChange={(_event, picked) => pick(picked)}
+        />
+      </View>
+    );
+  }
+
+  const ask = (part: 'date' | 'time', from: Date) =>
+    DateTimePickerAndroid.open({
+      mode: part,
+      value: from,
+      timeZoneName: 'UTC',
+      onValueChange: (_event, picked) =>
+        part === 'date' && mode === 'datetime' ? ask('time', picked) : pick(picked),
+    });
+  const time = mode === 'datetime' ? `, ${formatTime(date.toISOString(), 'UTC')}` : '';
+  const text = value ? formatDate(value.slice(0, 10)) + time : 'Not set';
+
+  return (
+    <Tappable
+      aria-label={label}
+      aria-valuetext={text}
+      onPress={() => (Platform.OS === 'ios' ? onChange(suggestion) : ask('date', date))}
+      style={[box, styles.input]}
+    >
+      <AppText color={value ? 'text' : 'secondary'}>{text}</AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, justifyContent: 'center', alignItems: 'flex-start' },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import AppText from './AppText';
+
+interface FormFieldProps {
+  label?: string;
+  error?: string | null;
+  /** Lets the control name its error as its description. */
+  errorId?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A control with its label above and its error below. */
+export default function FormField({ label, error, errorId, style, children }: FormFieldProps) {
+  return (
+    <View style={[styles.field, style]}>
+      {label ? (
+        <AppText variant="label" color="secondary">
+          {label}
+        </AppText>
+      ) : null}
+      {children}
+      {error ? (
+        <AppText variant="small" color="redText" role="alert" id={errorId}>
+          {error}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import type { KeyBindings } from '@/utils/keys';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+interface ListRowProps {
+  id: string;
+  title: string;
+  onPress(): void;
+  /** A line of small facts under the title. */
+  meta?: ReactNode;
+  /** A checkbox or a time column. */
+  leading?: ReactNode;
+  /** Buttons or a drag handle. */
+  trailing?: ReactNode;
+  /** A control under the row's text, such as a conflict notice. */
+  below?: ReactNode;
+  /** The colour of the left edge. */
+  edge?: string;
+  selected?: boolean;
+  finished?: boolean;
+  /** Keys that act while the row has the focus. */
+  keys?: KeyBindings;
+}
+
+/** A row of any list. On the web its main button carries `data-row`, by which keys move the focus. */
+export default function ListRow(props: ListRowProps) {
+  const { id, title, onPress, meta, leading, trailing, below, edge, selected, finished } = props;
+  const colors = useColors();
+  const border = selected ? colors.accent : colors.border;
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: selected ? colors.accentTint : colors.surface, borderColor: border },
+      ]}
+    >
+      {edge ? <View style={[styles.edge, { backgroundColor: edge }]} /> : null}
+      <View style={styles.line}>
+        {leading}
+        <Tappable
+          onPress={onPress}
+          keys={props.keys}
+          dataSet={{ row: id }}
+          style={[styles.main, !leading && styles.unled]}
+        >
+          <AppText
+            variant="row"
+            color={finished ? 'secondary' : 'text'}
+            numberOfLines={2}
+            style={finished && styles.finished}
+          >
+            {title}
+          </AppText>
+          {meta ? <View style={styles.meta}>{meta}</View> : null}
+        </Tappable>
+        {trailing}
+      </View>
+      {below}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 8, borderRadius: 8, borderWidth: 1, overflow: 'hidden' },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  line: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  main: {
+    flex: 1,
+    minHeight: 54,
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: 8,
+  },
+  unled: { paddingLeft: 10 },
+  meta: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
+  finished: { textDecorationLine: 'line-through' },
+});

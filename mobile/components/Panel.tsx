@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+interface PanelProps {
+  title: string;
+  onClose(): void;
+  /** Stands between the title and the close button. */
+  accessory?: ReactNode;
+  /** Buttons that stay in view while the body scrolls. */
+  footer?: ReactNode;
+  /** For a body that is a list with its own scrolling. */
+  scrollsItself?: boolean;
+  children: ReactNode;
+}
+
+/** The inside of a sheet or of the detail pane: a title bar, a scrolling form and a footer. */
+export default function Panel(props: PanelProps) {
+  const { title, onClose, accessory, footer, scrollsItself, children } = props;
+  const { border } = useColors();
+  return (
+    <View style={styles.grow}>
+      <View style={styles.header}>
+        <AppText variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        {accessory}
+        <IconButton icon="times" label="Close" onPress={onClose} />
+      </View>
+      {scrollsItself ? (
+        <View style={styles.grow}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={[styles.footer, { borderColor: border }]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1, flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 8, paddingLeft: 16 },
+  title: { flex: 1 },
+  body: { padding: 16, paddingTop: 4, gap: 16 },
+  footer: { paddingHorizontal: 16, paddingVertical: 12, gap: 8, borderTopWidth: 1 },
+});

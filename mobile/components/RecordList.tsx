@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { columnStyle } from './Screen';
+
+type ListProps = Omit<FlatListProps<string>, 'data' | 'renderItem' | 'keyExtractor'>;
+
+interface RecordListProps extends ListProps {
+  ids: readonly string[];
+  /** Draws a memoised row that reads its own record. Keep this function's identity stable. */
+  renderRow(row: { item: string; index: number }): ReactElement | null;
+}
+
+const idOf = (id: string) => id;
+
+/** A virtualised list of rows, in the page's column. */
+export default function RecordList({ ids, renderRow, ...rest }: RecordListProps) {
+  return (
+    <FlatList data={ids} renderItem={renderRow} keyExtractor={idOf} {...listProps} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: 4, paddingBottom: 72 },
+});
+
+/** How every long list draws: about a screenful at first, and little beyond the window. */
+export const listProps = {
+  initialNumToRender: 12,
+  maxToRenderPerBatch: 8,
+  windowSize: 5,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: [columnStyle, styles.content],
+} satisfies ListProps;

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SIZES } from '@/utils/theme';
+import AppText from './AppText';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A button at the right of the title. */
+  accessory?: ReactNode;
+  /** Stays in view under the title, such as the capture field or filters. */
+  pinned?: ReactNode;
+  /** For a body that is a list with its own scrolling, such as RecordList. */
+  scrollsItself?: boolean;
+  children: ReactNode;
+}
+
+/** A page: its title, and a column of readable width. */
+export default function Screen(props: ScreenProps) {
+  const { title, subtitle, accessory, pinned, scrollsItself, children } = props;
+  return (
+    <View style={styles.fill}>
+      <View style={[columnStyle, styles.top]}>
+        <View style={styles.titleLine}>
+          <View style={styles.fill}>
+            <AppText variant="title">{title}</AppText>
+            {subtitle ? (
+              <AppText variant="small" color="secondary">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {accessory}
+        </View>
+        {pinned}
+      </View>
+      {scrollsItself ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[columnStyle, styles.body]}
+        >
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', paddingHorizontal: 16 },
+  top: { paddingTop: 12, paddingBottom: 8, gap: 8 },
+  titleLine: { minHeight: SIZES.touch, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  body: { paddingTop: 4, paddingBottom: 72, gap: 16 },
+});
+
+/** Centres content in the page's column. */
+export const columnStyle = styles.column;

@@ -1,0 +1,82 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/hooks/useColors';
+import { LayerContext } from '@/hooks/useLayer';
+import { useWide } from '@/hooks/useWide';
+import { openLayer } from '@/stores/layers';
+import { SIZES } from '@/utils/theme';
+import ToastHost from './ToastHost';
+
+interface SheetProps {
+  /** The dialog's accessible name. */
+  label: string;
+  /** Called by Esc, Android's Back button and a tap on the backdrop. */
+  onClose(): void;
+  /** `fit` is as tall as its content, `tall` keeps one height, `confirmation` is small and centred. */
+  size?: 'fit' | 'tall' | 'confirmation';
+  /** Usually a Panel. */
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone, and a centred panel on the desktop. It is open while it is mounted. */
+export default function Sheet({ label, onClose, size = 'fit', children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const centred = useWide() || size === 'confirmation';
+  const layer = useId();
+  useEffect(() => openLayer(layer), [layer]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <LayerContext value={layer}>
+        <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View style={[styles.stage, centred && styles.centre, { marginTop: insets.top + 24 }]}>
+              <View
+                style={[
+                  styles.panel,
+                  centred ? styles.floating : { paddingBottom: insets.bottom },
+                  size === 'tall' && (centred ? styles.tall : styles.fill),
+                  size === 'confirmation' && styles.confirmation,
+                  { backgroundColor: colors.surface, borderColor: colors.border },
+                ]}
+              >
+                {children}
+              </View>
+              <Pressable onPress={onClose} tabIndex={-1} aria-hidden style={styles.backdrop} />
+              <ToastHost atTop />
+            </View>
+          </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+      </LayerContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centre: { justifyContent: 'center', paddingHorizontal: 20, paddingBottom: 24 },
+  backdrop: { position: 'absolute', inset: 0, cursor: 'auto' },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: SIZES.form,
+    flexShrink: 1,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    overflow: 'hidden',
+  },
+  floating: { borderRadius: 16, borderWidth: 1 },
+  tall: { height: 780 },
+  confirmation: { maxWidth: SIZES.confirmation },
+});

@@ -1,0 +1,50 @@
+import { useId, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { useInputStyle } from '@/hooks/useInputStyle';
+import FormField from './FormField';
+
+export interface TextFieldProps extends TextInputProps {
+  /** The visible label and the accessible name. */
+  label: string;
+  hideLabel?: boolean;
+  error?: string | null;
+  /** A button beside the field. */
+  trailing?: ReactNode;
+  /** One line of text that wraps as it grows, such as a title. Enter leaves it. */
+  wraps?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export default function TextField(props: TextFieldProps) {
+  const { label, hideLabel, error, trailing, wraps, style, ...rest } = props;
+  const colors = useColors();
+  const box = useInputStyle(Boolean(error));
+  const errorId = useId();
+  return (
+    <FormField label={hideLabel ? undefined : label} error={error} errorId={errorId}>
+      <View style={styles.line}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error ? errorId : undefined}
+          placeholderTextColor={colors.secondary}
+          multiline={wraps}
+          blurOnSubmit={wraps ?? false}
+          returnKeyType={wraps ? 'done' : undefined}
+          // The web only swallows Enter in a multi-line field that has a handler for it.
+          onSubmitEditing={wraps ? () => undefined : undefined}
+          {...rest}
+          style={[box, styles.input, rest.multiline && styles.tall, style]}
+        />
+        {trailing}
+      </View>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  input: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  tall: { minHeight: 88, maxHeight: 360, textAlignVertical: 'top' },
+});

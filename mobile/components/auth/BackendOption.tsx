@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+
+interface BackendOptionProps {
+  label: string;
+  hint: string;
+  chosen: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export default function BackendOption(props: BackendOptionProps) {
+  const { label, hint, chosen, disabled, onPress } = props;
+  const colors = useColors();
+  const look = chosen
+    ? { borderColor: colors.accent, backgroundColor: colors.accentTint }
+    : { borderColor: colors.border };
+  return (
+    <Tappable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.option, look]}
+    >
+      <Icon
+        name={chosen ? 'dot-circle-o' : 'circle-thin'}
+        size={22}
+        color={chosen ? 'accentText' : 'outline'}
+      />
+      <View style={styles.words}>
+        <AppText variant="row">{label}</AppText>
+        <AppText variant="small" color="secondary">
+          {hint}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    padding: 12,
+    gap: 12,
+    borderRadius: 8,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useSession } from '@/stores/session';
+import { signInByLink } from '@/stores/signIn';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Button from '../Button';
+import AuthFrame from './AuthFrame';
+
+interface MagicLinkLandingProps {
+  backendUrl: string;
+  token: string;
+  /** Whether the link's backend served this page, or is the one that the user chose. */
+  trusted: boolean;
+}
+
+/** Signs in by a magic link. A link that would change the account or the backend asks first. */
+export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLinkLandingProps) {
+  const [wasSignedIn] = useState(() => useSession.getState().phase === 'signedIn');
+  const { busy, refusal, attempt } = useAttempt();
+  const whole = Boolean(token && backendUrl);
+
+  const follow = () =>
+    attempt('link', async () => {
+      await signInByLink(backendUrl, token);
+      router.replace('/inbox');
+    });
+  const followIfSafe = useEffectEvent(() => void (whole && trusted && !wasSignedIn && follow()));
+  useEffect(() => followIfSafe(), []);
+
+  const problem = whole ? refusal?.message : 'This link is incomplete. Ask for a new one.';
+  return (
+    <AuthFrame title="Magic link" subtitle={backendUrl}>
+      {problem ? <Banner hue="red" icon="exclamation-circle" text={problem} /> : null}
+      {whole && !problem && (
+        <AppText>
+          {wasSignedIn ? 'This link replaces the account that is signed in here. ' : ''}
+          Go on only if you asked for it yourself.
+        </AppText>
+      )}
+      {whole && <Button label="Continue" look="filled" busy={busy !== null} onPress={follow} />}
+      <Button label="Cancel" look="plain" onPress={() => router.replace('/')} />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import { Slot } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColors } from '@/hooks/useColors';
+import { useStartup } from '@/hooks/useStartup';
+import { useScheme } from '@/stores/appearance';
+import { reloadSession, useSession } from '@/stores/session';
+import Trouble from './Trouble';
+
+/** What stands above every route: start-up, the page colour and the status bar. */
+export default function AppRoot() {
+  const started = useStartup();
+  const unreadable = useSession(({ phase }) => phase === 'unreadable');
+  const scheme = useScheme();
+  const { page } = useColors();
+
+  useEffect(() => {
+    // The browser draws scroll bars and date pickers by this.
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
+  }, [scheme]);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: page }]}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {unreadable && (
+        <Trouble
+          title="Your lists could not be opened"
+          hint="This device's storage could not be read, or a newer version of the app wrote it. Nothing has been erased."
+          onRetry={() => void reloadSession()}
+        />
+      )}
+      {started && !unreadable && <Slot />}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

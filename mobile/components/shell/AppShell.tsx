@@ -1,0 +1,52 @@
+import { Navigator, useGlobalSearchParams } from 'expo-router';
+import { useLayoutEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '@/hooks/useWide';
+import { followAddress } from '@/stores/detail';
+import ToastHost from '../ToastHost';
+import DetailHost from './DetailHost';
+import { placeRouter } from './placeRouter';
+import Sidebar from './Sidebar';
+import SyncBanner from './SyncBanner';
+import TabBar from './TabBar';
+import TopBar from './TopBar';
+
+function FollowAddress() {
+  const { open } = useGlobalSearchParams<{ open?: string }>();
+  useLayoutEffect(() => followAddress(open), [open]);
+  return null;
+}
+
+/** The frame around every screen behind sign-in. Only the screen in view is mounted. */
+export default function AppShell() {
+  const wide = useWide();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const margins = { paddingLeft: left, paddingRight: right, paddingBottom: wide ? bottom : 0 };
+
+  return (
+    <Navigator router={placeRouter}>
+      <View style={[styles.fill, margins]}>
+        <TopBar />
+        <SyncBanner />
+        <KeyboardAvoidingView behavior="padding" style={styles.columns}>
+          {wide && <Sidebar />}
+          <View role="main" style={styles.fill}>
+            <View style={styles.fill}>
+              <Navigator.Slot />
+              <ToastHost />
+            </View>
+          </View>
+          <DetailHost />
+        </KeyboardAvoidingView>
+        {!wide && <TabBar />}
+      </View>
+      <FollowAddress />
+    </Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { useKeys } from '@/hooks/useKeys';
+import { useWide } from '@/hooks/useWide';
+import { closeDetail, useDetailStore } from '@/stores/detail';
+import Sheet from '../Sheet';
+import { DETAILS } from './details';
+
+/** Shows the open record: beside its list on the desktop, in a sheet on a phone. */
+export default function DetailHost() {
+  const { surface, border } = useColors();
+  const wide = useWide();
+  const detail = useDetailStore((state) => state.detail);
+  useKeys({ Escape: detail ? closeDetail : undefined });
+
+  const known = detail && DETAILS[detail.entity];
+  if (!known) return null;
+  const content = <known.Detail key={detail.id} id={detail.id} />;
+
+  return wide ? (
+    <View
+      role="complementary"
+      aria-label={known.label}
+      style={[styles.pane, { backgroundColor: surface, borderColor: border }]}
+    >
+      {content}
+    </View>
+  ) : (
+    <Sheet label={known.label} size="tall" onClose={closeDetail}>
+      {content}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: '36%', minWidth: 360, maxWidth: 520, borderLeftWidth: 1 },
+});

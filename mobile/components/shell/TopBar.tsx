@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/hooks/useColors';
+import { useWide } from '@/hooks/useWide';
+import { flipScheme, useScheme } from '@/stores/appearance';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import Logo from '../Logo';
+import SyncState from './SyncState';
+
+/** The bar over every screen: the sync state in the middle, and the tools at the right. */
+export default function TopBar() {
+  const { surface, border } = useColors();
+  const { top } = useSafeAreaInsets();
+  const dark = useScheme() === 'dark';
+  const wide = useWide();
+
+  return (
+    <View
+      role="banner"
+      style={[styles.bar, { backgroundColor: surface, borderColor: border, paddingTop: top + 4 }]}
+    >
+      <View style={[styles.side, styles.brand]}>
+        <Logo size={28} />
+        {wide && <AppText variant="strong">GTD Organizer</AppText>}
+      </View>
+      <View style={styles.middle}>
+        <SyncState />
+      </View>
+      <View style={[styles.side, styles.tools]}>
+        <IconButton
+          icon={dark ? 'sun-o' : 'moon-o'}
+          label={dark ? 'Light mode' : 'Dark mode'}
+          size={20}
+          onPress={flipScheme}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingBottom: 4,
+    borderBottomWidth: 1,
+  },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  brand: { gap: 10, paddingLeft: 8 },
+  middle: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  tools: { justifyContent: 'flex-end', minWidth: 88 },
+});

@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1c1c1e" media="(prefers-color-scheme: dark)" />
+    <title>GTD Organizer</title>
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#f5f5f5, #000000);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#0060c9, #52a6ff) !important;
+        outline-offset: -2px;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='radio']):not([aria-disabled='true']):hover {
+          background-image: linear-gradient(#8080801a, #8080801a);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>GTD Organizer needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,41 @@
+import type { WriterHooks, WriterLock } from './writerLock';
+
+const NAME = 'gtd-organizer-writer';
+
+/** One tab writes at a time. A tab takes over when the user turns to it. */
+export function createWriterLock({ gained, losing }: WriterHooks): WriterLock {
+  const requests = new BroadcastChannel(NAME);
+  let claimed: Promise<void> | undefined;
+
+  async function othersAreWaiting() {
+    const { pending = [] } = await navigator.locks.query();
+    return pending.some((lock) => lock.name === NAME);
+  }
+
+  function untilWanted() {
+    return new Promise<void>((resolve) => {
+      requests.onmessage = () => resolve();
+      void othersAreWaiting().then((waiting) => waiting && resolve());
+    });
+  }
+
+  function claim() {
+    return (claimed ??= new Promise<void>((resolve) => {
+      void navigator.locks.request(NAME, async () => {
+        await gained();
+        resolve();
+        await untilWanted();
+        claimed = undefined;
+        await losing();
+      });
+      // The answer to a query comes after the request is queued, so no holder can miss both.
+      void navigator.locks.query().then(() => requests.postMessage('wanted'));
+    }));
+  }
+
+  const claimIfSeen = () => void (document.hidden || claim());
+  for (const event of ['focus', 'visibilitychange', 'pointerdown', 'keydown']) {
+    window.addEventListener(event, claimIfSeen, { capture: true });
+  }
+  return { claim };
+}

@@ -1,0 +1,62 @@
+import type { Region, User } from '@gtd/core/records/types';
+import type { Health, Tokens } from '@gtd/core/wire/accounts';
+import { randomUUID } from 'expo-crypto';
+import { deviceStore } from '../storage/deviceStore';
+import { secrets } from '../storage/secrets';
+
+const FORMAT = 1;
+const SESSION = 'session';
+const TOKENS = 'tokens';
+const DEVICE_ID = 'deviceId';
+
+export interface Backend {
+  url: string;
+  region: Region;
+  mail: Health['mail'];
+}
+
+export type TokenPair = Omit<Tokens, 'user'>;
+
+/** The chosen backend, and who is signed in to it. */
+export interface SavedSession {
+  backend: Backend | null;
+  signedIn: { user: User; tokens: TokenPair } | null;
+}
+
+interface StoredSession {
+  format: number;
+  backend: Backend | null;
+  user: User | null;
+}
+
+/** Reads the session. A read error is thrown, never taken for being signed out. */
+export async function loadSession(): Promise<SavedSession> {
+  const [stored, storedTokens] = await Promise.all([deviceStore.get(SESSION), secrets.get(TOKENS)]);
+  if (stored === null) return { backend: null, signedIn: null };
+
+  const { format, backend, user }: StoredSession = JSON.parse(stored);
+  if (format !== FORMAT) throw new Error('The session was stored by a newer version of the app.');
+  const tokens: TokenPair | null = JSON.parse(storedTokens ?? 'null');
+  return { backend, signedIn: user && tokens && { user, tokens } };
+}
+
+/** Replaces the session, in an order that never pairs one account with another's tokens. */
+export async function saveSession({ backend, signedIn }: SavedSession): Promise<void> {
+  await secrets.remove(TOKENS);
+  const stored: StoredSession = { format: FORMAT, backend, user: signedIn?.user ?? null };
+  await deviceStore.set(SESSION, JSON.stringify(stored));
+  if (signedIn) await saveTokens(signedIn.tokens);
+}
+
+export function saveTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
+  return secrets.set(TOKENS, JSON.stringify({ accessToken, refreshToken }));
+}
+
+/** This device's id, made on first use. */
+export async function loadDeviceId(): Promise<string> {
+  const known = await secrets.get(DEVICE_ID);
+  if (known) return known;
+  const id = randomUUID();
+  await secrets.set(DEVICE_ID, id);
+  return id;
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { createBackendClient } from '@/services/api/backendClient';
+import { watchConditions } from '@/services/platform/conditions';
+import { loadDeviceId, saveTokens } from '@/services/session/savedSession';
+import type { SavedSession, TokenPair } from '@/services/session/savedSession';
+import { deviceStore } from '@/services/storage/deviceStore';
+import { accountPrefix } from '@/services/sync/accountStorage';
+import type { SyncEvent } from '@/services/sync/contract';
+import { openSyncEngine } from '@/services/sync/engine';
+import { useAccountStore, type Account } from './account';
+import { loadLocalValues } from './localValues';
+
+export type SignOutReason = Extract<SyncEvent, { type: 'signedOut' }>['reason'];
+
+interface Opening {
+  backendUrl: string;
+  signedIn: NonNullable<SavedSession['signedIn']>;
+  claim(): Promise<void>;
+  onSignedOut(reason: SignOutReason): void;
+}
+
+let stopAccount: (() => Promise<void>) | undefined;
+
+/** Loads an account from storage and starts syncing it. It never waits for the network. */
+export async function openAccount({ backendUrl, signedIn, claim, onSignedOut }: Opening) {
+  const { user } = signedIn;
+  let { tokens } = signedIn;
+  let open = true;
+  const client = createBackendClient({
+    baseUrl: backendUrl,
+    tokens: {
+      read: () => tokens,
+      async write(renewed: TokenPair) {
+        // Unstored tokens must stay unused: using them would retire the stored ones.
+        if (!open) throw new Error('The account was closed.');
+        await saveTokens(renewed);
+        tokens = renewed;
+      },
+    },
+  });
+
+  const deviceId = await loadDeviceId();
+  const [engine] = await Promise.all([
+    openSyncEngine({ storage: deviceStore, client, backendUrl, user, deviceId, newId: randomUUID }),
+    loadLocalValues(accountPrefix(backendUrl, user.id)),
+  ]);
+  const account: Account = { engine, client, deviceId, signedInUser: user, claim };
+  useAccountStore.setState({ account, running: true, status: engine.status() });
+
+  const register = registrar(account);
+  const stopListening = engine.subscribe((event) => {
+    if (event.type === 'signedOut') onSignedOut(event.reason);
+    if (event.type !== 'status') return;
+    useAccountStore.setState({ status: event.status });
+    if (event.status.link === 'live' || event.status.link === 'polling') register();
+  });
+  const stopWatching = watchConditions((conditions) => engine.setConditions(conditions));
+
+  stopAccount = async () => {
+    open = false;
+    stopWatching();
+    stopListening();
+    useAccountStore.setState({ running: false });
+    await engine.close();
+  };
+}
+
+/** Stops the open account, if there is one, and waits for its writes. */
+export async function closeAccount(): Promise<void> {
+  const stop = stopAccount;
+  stopAccount = undefined;
+  await stop?.();
+}
+
+/** Registers the device once each start. The local push channel is addressed by the device's id. */
+function registrar({ client, deviceId }: Account) {
+  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'desktop';
+  let registered = false;
+  return () => {
+    if (registered) return;
+    registered = true;
+    client.registerDevice({ id: deviceId, platform, pushToken: deviceId }).catch(() => {
+      registered = false;
+    });
+  };
+}

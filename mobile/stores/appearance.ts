@@ -1,0 +1,31 @@
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
+import { deviceStore } from '@/services/storage/deviceStore';
+
+type Scheme = 'light' | 'dark';
+
+const KEY = 'appearance';
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+const useAppearance = create<{ system: Scheme; chosen: Scheme | null }>(() => ({
+  system: systemScheme(),
+  chosen: null,
+}));
+
+Appearance.addChangeListener(() => useAppearance.setState({ system: systemScheme() }));
+
+/** Light or dark: the system's, unless the user chose the other. */
+export const useScheme = () => useAppearance(({ system, chosen }) => chosen ?? system);
+
+export async function loadAppearance(): Promise<void> {
+  const stored = await deviceStore.get(KEY);
+  useAppearance.setState({ chosen: stored === 'light' || stored === 'dark' ? stored : null });
+}
+
+/** Switches between light and dark. Switching back to the system's follows the system again. */
+export function flipScheme(): void {
+  const { system, chosen } = useAppearance.getState();
+  const next = (chosen ?? system) === 'dark' ? 'light' : 'dark';
+  useAppearance.setState({ chosen: next === system ? null : next });
+  deviceStore.set(KEY, next === system ? 'system' : next).catch(() => undefined);
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+const DETAIL_ENTITIES = ['item', 'project', 'appointment'] as const;
+
+/** The record whose detail is open. It lives in the address, as `?open=item:<id>`. */
+export interface Detail {
+  entity: (typeof DETAIL_ENTITIES)[number];
+  id: string;
+}
+
+// A copy of the address, so that a row can ask about itself without redrawing on each navigation.
+export const useDetailStore = create<{ detail: Detail | null }>(() => ({ detail: null }));
+
+/** Takes the open detail from the address's `open` parameter. */
+export function followAddress(open: string | undefined): void {
+  const [name, id] = open?.split(':') ?? [];
+  const entity = DETAIL_ENTITIES.find((known) => known === name);
+  useDetailStore.setState({ detail: entity && id ? { entity, id } : null });
+}
+
+/** Opens a record beside its list, or over it on a phone. Back closes it. */
+export function openDetail(entity: Detail['entity'], id: string): void {
+  const params = { open: `${entity}:${id}` };
+  const stepsSideways = useDetailStore.getState().detail?.entity === entity;
+  if (stepsSideways) router.setParams(params);
+  else router.navigate(`?open=${params.open}`);
+}
+
+export function closeDetail(): void {
+  if (!useDetailStore.getState().detail) return;
+  if (router.canGoBack()) router.back();
+  else router.setParams({ open: undefined });
+}
+
+export const useIsOpen = (id: string) => useDetailStore(({ detail }) => detail?.id === id);

@@ -1,0 +1,43 @@
+import { daysBetween } from '@gtd/core/time/dates';
+import { wallClock } from '@gtd/core/time/zone';
+
+// Wall-clock values are formatted as if in UTC, so that the device's zone cannot shift them.
+function formatter(options: Intl.DateTimeFormatOptions) {
+  let format: Intl.DateTimeFormat | undefined;
+  return (date: string, time = '12:00') => {
+    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    return format.format(new Date(`${date}T${time}:00Z`));
+  };
+}
+
+const thisYear = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
+const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** A date such as "Jan 11, 2027", in the device's locale. */
+export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
+
+/** A date such as "Monday, January 11". */
+export const formatLongDay = formatter({ weekday: 'long', month: 'long', day: 'numeric' });
+
+/** A date as short as it can be said: "Today", "Mon, Jan 11", or with its year. */
+export function formatDay(date: string, today: string): string {
+  const sameYear = date.slice(0, 4) === today.slice(0, 4);
+  return NEAR_DAYS[daysBetween(today, date)] ?? (sameYear ? thisYear(date) : formatDate(date));
+}
+
+/** The time of day of an instant, in a zone. */
+export function formatTime(at: string, zone: string): string {
+  const { date, time } = wallClock(at, zone);
+  return clockTime(date, time);
+}
+
+/** The day and time of an instant, in a zone. */
+export function formatMoment(at: string, zone: string, today: string): string {
+  return `${formatDay(wallClock(at, zone).date, today)}, ${formatTime(at, zone)}`;
+}
+
+/** A count with its noun: "1 action", "3 actions". */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,28 @@
+import type { KeyPress } from './keys';
+
+// Props that react-native-web adds, and that a phone ignores.
+declare module 'react-native' {
+  interface ViewProps {
+    dataSet?: Record<string, string | undefined>;
+    'aria-current'?: 'page' | boolean;
+    'aria-pressed'?: boolean;
+  }
+  interface PressableProps {
+    href?: string;
+  }
+  interface PressableStateCallbackType {
+    readonly hovered: boolean;
+  }
+  interface TextProps {
+    'aria-level'?: number;
+  }
+  interface TextInputProps {
+    'aria-invalid'?: boolean;
+    'aria-describedby'?: string;
+  }
+}
+
+/** The browser's key handler, for spreading onto a view. */
+export interface KeyDownProps {
+  onKeyDown?: (press: KeyPress) => void;
+}

@@ -1,0 +1,5 @@
+import { buildWebIfStale } from './buildWeb.js';
+import { installIfMissing } from './install.js';
+
+installIfMissing();
+await buildWebIfStale();

@@ -1,0 +1,3 @@
+import { buildWebIfStale } from '../../../scripts/buildWeb.js';
+
+export default () => buildWebIfStale();
