@@ -13,6 +13,9 @@ import type { Context } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import { leastUsedColor } from './palette';
 
+/** Why a second context of one name is refused. */
+export const NAME_TAKEN = 'A context with this name already exists.';
+
 /** The live context of this name, whatever its letter case. */
 export function contextNamed(records: RecordReader, name: string): Context | undefined {
   const key = contextKey(name);
@@ -53,7 +56,7 @@ function freeName(records: RecordReader, typedName: string, ownId?: string): str
   const { name } = parseInput(FIELD_SCHEMAS.context, { name: typedName });
   const holder = contextNamed(records, name);
   if (holder && holder.id !== ownId) {
-    throw new InvalidInput('A context with this name already exists.', 'name');
+    throw new InvalidInput(NAME_TAKEN, 'name');
   }
   return name;
 }

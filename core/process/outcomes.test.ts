@@ -158,6 +158,7 @@ describe('suggestions', () => {
     const names = ['New café roof', 'Garden', 'Roof terrace'];
     expect(matching(names, String, ' ROOF')).toEqual(['Roof terrace', 'New café roof']);
     expect(matching(names, String, 'roof cafe')).toEqual(['New café roof']);
+    expect(matching([...names, 'Roof'], String, 'roof')[0]).toBe('Roof');
     expect(matching(names, String, '')).toEqual(names);
   });
 });

@@ -25,8 +25,8 @@ export function namesWaitedOn(records: RecordReader): string[] {
 }
 
 /**
- * The options whose name holds every typed word, without case or accents. Names that begin with
- * what was typed come first; otherwise the order stays.
+ * The options whose name holds every typed word, without case or accents. The very name comes first,
+ * then names that begin with it; otherwise the order stays.
  */
 export function matching<Option>(
   options: readonly Option[],
@@ -35,12 +35,17 @@ export function matching<Option>(
 ): Option[] {
   const wanted = fold(typed.trim());
   const words = wanted.split(/\s+/);
+  const exact: Option[] = [];
   const leading: Option[] = [];
   const others: Option[] = [];
   for (const option of options) {
     const name = fold(nameOf(option));
-    if (name.startsWith(wanted)) leading.push(option);
+    if (name === wanted) exact.push(option);
+    else if (name.startsWith(wanted)) leading.push(option);
     else if (words.every((word) => name.includes(word))) others.push(option);
   }
-  return [...leading, ...others];
+  return [...exact, ...leading, ...others];
 }
+
+/** The words for priorities 0 to 3. */
+export const PRIORITY_NAMES = ['None', 'Low', 'Medium', 'High'] as const;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { columnStyle } from './Screen';
 
@@ -8,6 +8,7 @@ interface RecordListProps extends ListProps {
   ids: readonly string[];
   /** Draws a memoised row that reads its own record. Keep this function's identity stable. */
   renderRow(row: { item: string; index: number }): ReactElement | null;
+  ref?: Ref<FlatList<string>>;
 }
 
 const idOf = (id: string) => id;

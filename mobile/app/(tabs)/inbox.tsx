@@ -1,10 +1,1 @@
-import EmptyState from '@/components/EmptyState';
-import Screen from '@/components/Screen';
-
-export default function Route() {
-  return (
-    <Screen title="Inbox">
-      <EmptyState icon="inbox" title="Nothing here" />
-    </Screen>
-  );
-}
+export { default } from '@/components/inbox/InboxScreen';

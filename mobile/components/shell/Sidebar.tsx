@@ -2,24 +2,18 @@ import { usePathname } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useCount } from '@/hooks/useRecords';
-import { defineList } from '@/stores/liveIndex';
+import { inboxList } from '@/stores/inbox';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import PlaceLink from './PlaceLink';
 import { MAIN_PLACES, MORE_PLACES, type Place } from './places';
 
-const unprocessed = defineList({
-  entity: 'item',
-  where: (item) => item.kind === 'inbox' && item.status === 'open',
-  order: () => 0,
-});
-
 /** The desktop's list of every screen. */
 export default function Sidebar() {
   const colors = useColors();
   const path = usePathname();
-  const inboxCount = useCount(unprocessed);
+  const inboxCount = useCount(inboxList);
 
   function entry(place: Place) {
     const current = place.path === path;

@@ -4,7 +4,9 @@ import { useColors } from '@/hooks/useColors';
 import { useWide } from '@/hooks/useWide';
 import { flipScheme, useScheme } from '@/stores/appearance';
 import AppText from '../AppText';
+import QuickCapture from '../capture/QuickCapture';
 import IconButton from '../IconButton';
+import Shortcuts from '../keys/Shortcuts';
 import Logo from '../Logo';
 import SyncState from './SyncState';
 
@@ -28,12 +30,14 @@ export default function TopBar() {
         <SyncState />
       </View>
       <View style={[styles.side, styles.tools]}>
+        <Shortcuts />
         <IconButton
           icon={dark ? 'sun-o' : 'moon-o'}
           label={dark ? 'Light mode' : 'Dark mode'}
           size={20}
           onPress={flipScheme}
         />
+        <QuickCapture />
       </View>
     </View>
   );

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useKeyFilter } from '@/hooks/useKeyFilter';
+import { useKeys } from '@/hooks/useKeys';
+import { useRowFocus } from '@/hooks/useRowFocus';
+import { useWide } from '@/hooks/useWide';
+import IconButton from '../IconButton';
+import Sheet from '../Sheet';
+import KeyHelp from './KeyHelp';
+import { KEYED_PLACES } from './keyMap';
+
+const AFTER_G = Object.fromEntries(
+  KEYED_PLACES.map(({ key, path }) => [key, () => router.navigate(path)]),
+);
+
+function editOpenDetail() {
+  const field = document.querySelector('aside')?.querySelector('textarea, input');
+  if (field instanceof HTMLElement) field.focus();
+}
+
+/** The keys that work on every screen, and the button that lists all keys. */
+export default function Shortcuts() {
+  const wide = useWide();
+  const [helpOpen, setHelpOpen] = useState(false);
+  const openHelp = () => setHelpOpen(true);
+  const closeHelp = () => setHelpOpen(false);
+
+  useKeyFilter(AFTER_G);
+  useRowFocus();
+  useKeys({ '?': openHelp, '/': () => router.navigate('/search'), e: editOpenDetail });
+
+  return (
+    <>
+      {wide && (
+        <IconButton icon="keyboard-o" label="Keyboard shortcuts" size={20} onPress={openHelp} />
+      )}
+      {helpOpen && (
+        <Sheet label="Keys" onClose={closeHelp}>
+          <KeyHelp onClose={closeHelp} />
+        </Sheet>
+      )}
+    </>
+  );
+}

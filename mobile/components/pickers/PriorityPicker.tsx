@@ -1,0 +1,13 @@
+import { PRIORITY_NAMES } from '@gtd/core/process/suggestions';
+import ChoiceChips from '../ChoiceChips';
+
+interface PriorityPickerProps {
+  value: number;
+  onChange(priority: number): void;
+}
+
+const CHOICES = PRIORITY_NAMES.map((label, value) => ({ label, value }));
+
+export default function PriorityPicker(props: PriorityPickerProps) {
+  return <ChoiceChips label="Priority" choices={CHOICES} {...props} />;
+}

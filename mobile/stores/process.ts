@@ -1,0 +1,81 @@
+import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
+import { processItem, type ActionChoices, type Outcome } from '@gtd/core/process/outcomes';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { create } from 'zustand';
+import { currentAccount } from './account';
+import { act, commit, saveErrorText } from './edits';
+import { inboxList } from './inbox';
+import { indexOf } from './liveIndex';
+
+/** The outcomes that ask for more than one tap. */
+export type FormName = 'action' | 'project' | 'appointment' | 'waiting';
+
+/** What has been picked or typed for one item so far. */
+export interface ProcessForm extends Partial<ActionChoices> {
+  to?: FormName;
+  firstAction?: string;
+  timing?: AppointmentTiming;
+  waitingOn?: string;
+  refusal?: { field?: string; message: string };
+}
+
+interface ProcessState {
+  /** The item in the sheet; null while it is closed. */
+  itemId: string | null;
+  /** By item, so that skipping, closing, undoing or a failed save loses no choice. */
+  forms: Record<string, ProcessForm>;
+}
+
+export const useProcess = create<ProcessState>(() => ({ itemId: null, forms: {} }));
+
+const SAVED: Record<Outcome['to'], string> = {
+  action: 'Added to Next Actions',
+  project: 'Made a project',
+  appointment: 'Made an appointment',
+  waiting: 'Moved to Waiting',
+  someday: 'Moved to Someday',
+  reference: 'Moved to Reference',
+  trash: 'Moved to Trash',
+  done: 'Marked done',
+};
+
+/** Opens the Process sheet, on any screen: at an inbox item, or at the first if there is one. */
+export function openProcess(id?: string): void {
+  const { ids } = indexOf(currentAccount().engine.records, inboxList).group();
+  useProcess.setState({ itemId: id ?? ids[0] ?? null });
+}
+
+export const closeProcess = () => useProcess.setState({ itemId: null });
+
+function setForm(id: string, form: ProcessForm | undefined) {
+  const { [id]: replaced, ...others } = useProcess.getState().forms;
+  useProcess.setState({ forms: form ? { ...others, [id]: form } : others });
+}
+
+export function changeForm(id: string, change: ProcessForm): void {
+  setForm(id, { ...useProcess.getState().forms[id], refusal: undefined, ...change });
+}
+
+/** Saves the sheet's outcome. A refusal, a failed write or Undo brings the item back into the sheet. */
+export async function decide(id: string, outcome: Outcome): Promise<void> {
+  const form = useProcess.getState().forms[id];
+  try {
+    await commit((input) => processItem(input, id, outcome), {
+      undo: SAVED[outcome.to],
+      onUndo() {
+        changeForm(id, { ...form, refusal: undefined });
+        if (useProcess.getState().itemId) openProcess(id);
+      },
+    });
+    setForm(id, undefined);
+  } catch (error) {
+    const field = error instanceof InvalidInput ? error.field : undefined;
+    changeForm(id, { ...form, refusal: { field, message: saveErrorText(error) } });
+    openProcess(id);
+  }
+}
+
+/** Deletes or finishes an item from its row, without the sheet. */
+export function settleFromList(id: string, to: 'trash' | 'done'): void {
+  void act((input) => processItem(input, id, { to }), { undo: SAVED[to] });
+}
