@@ -1,3 +1,4 @@
+import { titleAndNotes } from '../capture/capture';
 import { successorId } from '../records/derivedIds';
 import {
   createRecord,
@@ -11,7 +12,8 @@ import { getLive, type RuleInput } from '../records/reader';
 import type { FieldsInput, Item } from '../records/types';
 import { dateInZone } from '../time/zone';
 import { stopSessionsFor } from '../workSessions/edits';
-import { reorder, sortOrderAt, type Ordered } from './ordering';
+import type { ActionGroup } from './nextActions';
+import { reorder, sortOrderAt, sortOrderBefore, type Ordered } from './ordering';
 import { caughtUpSchedule, isUntouched, successorOf } from './series';
 
 /** A new open action, at the end of its group. */
@@ -19,6 +21,17 @@ export function newAction({ newId, now }: RuleInput, fields: FieldsInput<'item'>
   return [
     createRecord('item', newId(), { kind: 'action', sortOrder: sortOrderAt(now), ...fields }),
   ];
+}
+
+/** A typed action at the top of a group, right under the field that it was typed into. */
+export function addToGroup(
+  input: RuleInput,
+  group: Pick<ActionGroup, 'context' | 'actions'>,
+  text: string,
+): Edit[] {
+  const [first] = group.actions;
+  const place = first && { sortOrder: sortOrderBefore(first) };
+  return newAction(input, { ...titleAndNotes(text), contextId: group.context?.id, ...place });
 }
 
 /**
@@ -87,14 +100,9 @@ export function skipMissed({ records, user, now }: RuleInput, id: string): Edit[
   return schedule ? [updateRecord('item', id, schedule)] : [];
 }
 
-/** Moves an action or a context to index `to` of its sorted list. */
-export function moveInList(
-  entity: 'item' | 'context',
-  sorted: readonly Ordered[],
-  id: string,
-  to: number,
-): Edit[] {
+/** Moves an action to index `to` of its sorted group. */
+export function moveInGroup(sorted: readonly Ordered[], id: string, to: number): Edit[] {
   return reorder(sorted, id, to).map(({ id, sortOrder }) =>
-    updateRecord(entity, id, { sortOrder }),
+    updateRecord('item', id, { sortOrder }),
   );
 }

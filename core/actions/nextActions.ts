@@ -1,3 +1,4 @@
+import { compareText } from '../records/order';
 import type { Context, Item, Project } from '../records/types';
 import { byOrder } from './ordering';
 
@@ -53,7 +54,7 @@ export function groupActions(
     const group = isScheduled(action, today) ? scheduled : byContext.get(action.contextId);
     (group ?? unfiled).actions.push(action);
   }
-  scheduled.actions.sort((a, b) => compareDates(a.startDate, b.startDate));
+  scheduled.actions.sort((a, b) => compareText(a.startDate ?? '', b.startDate ?? ''));
   return [...byContext.values(), unfiled, scheduled];
 }
 
@@ -74,10 +75,5 @@ export function isDueBy(item: Item, today: string): boolean {
 
 /** Today's order: the longest overdue first, then by priority, then as in Next Actions. */
 export function byUrgency(a: Item, b: Item): number {
-  return compareDates(a.dueDate, b.dueDate) || b.priority - a.priority || byOrder(a, b);
-}
-
-function compareDates(a: string | null, b: string | null): number {
-  if (a === b) return 0;
-  return (a ?? '') < (b ?? '') ? -1 : 1;
+  return compareText(a.dueDate ?? '', b.dueDate ?? '') || b.priority - a.priority || byOrder(a, b);
 }

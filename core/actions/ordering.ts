@@ -1,3 +1,5 @@
+import { compareText } from '../records/order';
+
 /** Anything that the user puts in order by hand. */
 export interface Ordered {
   id: string;
@@ -10,7 +12,7 @@ const STEPS_PER_MILLISECOND = 1024;
 
 /** Sorts by `sortOrder`. Ties break by id, so every device shows one order. */
 export function byOrder(a: Ordered, b: Ordered): number {
-  return a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : Number(a.id > b.id));
+  return a.sortOrder - b.sortOrder || compareText(a.id, b.id);
 }
 
 /**
@@ -19,6 +21,11 @@ export function byOrder(a: Ordered, b: Ordered): number {
  */
 export function sortOrderAt(now: string): number {
   return Date.parse(now) * STEPS_PER_MILLISECOND;
+}
+
+/** The `sortOrder` that puts a new record ahead of a list's first. */
+export function sortOrderBefore(first: Ordered): number {
+  return Math.max(first.sortOrder - GAP, Number.MIN_SAFE_INTEGER);
 }
 
 /**

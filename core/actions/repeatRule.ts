@@ -1,3 +1,5 @@
+import { wholeNumber } from '../records/fields';
+import { parseInput } from '../records/validation';
 import { addDaysTo, addMonthsTo, daysBetween } from '../time/dates';
 
 export const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY'] as const;
@@ -21,6 +23,14 @@ export function parseRepeat(rule: string | null): Repeat | null {
 /** The stored text of a rule. */
 export function writeRepeat({ frequency, interval }: Repeat): string {
   return interval === 1 ? `FREQ=${frequency}` : `FREQ=${frequency};INTERVAL=${interval}`;
+}
+
+const intervalSchema = wholeNumber('The interval', 1, 999);
+
+/** Reads a typed interval, or throws an InvalidInput that says what is allowed. */
+export function readInterval(text: string): number {
+  const digits = text.normalize('NFKC').trim();
+  return parseInput(intervalSchema, /^\d+$/.test(digits) ? Number(digits) : NaN);
 }
 
 /** A rule in words, such as "Every 2 weeks". */

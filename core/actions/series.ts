@@ -1,6 +1,7 @@
 import type { Fields, Item } from '../records/types';
 import { addDaysTo, daysBetween } from '../time/dates';
 import { dateInZone, instantAt, wallClock } from '../time/zone';
+import { isOverdue } from './nextActions';
 import { nextInSeries, parseRepeat } from './repeatRule';
 
 type Schedule = Pick<Item, 'startDate' | 'dueDate' | 'reminderAt' | 'repeatRule' | 'repeatAnchor'>;
@@ -8,6 +9,11 @@ type Schedule = Pick<Item, 'startDate' | 'dueDate' | 'reminderAt' | 'repeatRule'
 /** The dates of the instance that follows one finished today; null if the action does not repeat. */
 export function nextSchedule(item: Schedule, today: string, zone: string) {
   return scheduleAfter(item, item.dueDate ?? today, zone);
+}
+
+/** Whether an item repeats and is overdue, so that its missed dates can be skipped. */
+export function hasMissedDates(item: Item, today: string): boolean {
+  return item.repeatRule !== null && isOverdue(item, today);
 }
 
 /** The dates that catch an overdue series up, to today at the earliest; null if nothing was missed. */

@@ -1,0 +1,58 @@
+import type { Item } from '@gtd/core/records/types';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import type { KeyBindings } from '@/utils/keys';
+import { SIZES } from '@/utils/theme';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+
+interface DoneCheckboxProps {
+  item: Item;
+  onPress(): void;
+  keys: KeyBindings;
+}
+
+/** A row's round checkbox, named by the item's title. */
+export default function DoneCheckbox({ item, onPress, keys }: DoneCheckboxProps) {
+  const colors = useColors();
+  const checked = item.status !== 'open';
+  const fill = item.status === 'done' ? colors.greenFill : colors.outline;
+  const look = checked
+    ? { backgroundColor: fill, borderColor: fill }
+    : { borderColor: colors.outline };
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={item.title}
+      aria-checked={checked}
+      onPress={onPress}
+      keys={keys}
+      style={styles.target}
+    >
+      <View style={[styles.ring, look]}>
+        {checked && (
+          <Icon name={item.status === 'done' ? 'check' : 'minus'} size={12} color="onFill" />
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: SIZES.touch,
+    minHeight: SIZES.touch,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
+  ring: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,65 @@
+import { isOverdue, isScheduled } from '@gtd/core/actions/nextActions';
+import { describeRepeat, parseRepeat } from '@gtd/core/actions/repeatRule';
+import { closedAt } from '@gtd/core/lists/itemLists';
+import type { Item } from '@gtd/core/records/types';
+import { dateInZone } from '@gtd/core/time/zone';
+import { useZone } from '@/hooks/useRecords';
+import { formatDay, formatMoment } from '@/utils/format';
+import Fact from '../Fact';
+
+interface ItemFactsProps {
+  item: Item;
+  today: string;
+  contextName?: string;
+  projectName?: string;
+}
+
+const PRIORITIES = [
+  undefined,
+  { text: 'Low' },
+  { text: 'Medium', hue: 'amber' },
+  { text: 'High', hue: 'red' },
+] as const;
+
+/** The small print under an item's title. A finished item keeps only what still matters. */
+export default function ItemFacts({ item, today, contextName, projectName }: ItemFactsProps) {
+  const zone = useZone();
+  const { status, dueDate, startDate, reminderAt, waitingOn } = item;
+  const filing = (
+    <>
+      {contextName ? <Fact icon="at" text={contextName} /> : null}
+      {projectName ? <Fact icon="folder-o" text={projectName} /> : null}
+      {item.notes ? <Fact icon="align-left" text="Note" /> : null}
+    </>
+  );
+
+  if (status !== 'open') {
+    const day = formatDay(dateInZone(closedAt(item), zone), today);
+    return (
+      <>
+        <Fact text={`${status === 'done' ? 'Finished' : 'Cancelled'}: ${day}`} />
+        {filing}
+      </>
+    );
+  }
+
+  const repeat = parseRepeat(item.repeatRule);
+  const priority = PRIORITIES[item.priority];
+  const due = dueDate && formatDay(dueDate, today);
+  return (
+    <>
+      {item.kind === 'waiting' && waitingOn ? <Fact icon="user-o" text={waitingOn} /> : null}
+      {startDate && isScheduled(item, today) ? (
+        <Fact icon="hourglass-start" text={`Starts ${formatDay(startDate, today)}`} />
+      ) : null}
+      {due && isOverdue(item, today) ? <Fact hue="red" text={`Overdue: ${due}`} /> : null}
+      {due && !isOverdue(item, today) ? (
+        <Fact icon="calendar-o" text={due} hue={dueDate === today ? 'accent' : undefined} />
+      ) : null}
+      {priority && <Fact icon="flag" {...priority} />}
+      {repeat && <Fact icon="repeat" text={describeRepeat(repeat)} />}
+      {reminderAt ? <Fact icon="bell-o" text={formatMoment(reminderAt, zone, today)} /> : null}
+      {filing}
+    </>
+  );
+}
