@@ -1,6 +1,7 @@
+import { compareText } from '../records/order';
 import { allLive, live, type RecordReader } from '../records/reader';
 import type { DayRecord, Entity, Stored, User, WorkSession } from '../records/types';
-import { addDaysTo, daysBetween } from '../time/dates';
+import { addDaysTo, addMonthsTo, daysBetween, monthLength } from '../time/dates';
 import { MINUTE_MS } from '../time/units';
 import { countedEnd, unendedSessions, type UnendedSession } from '../workSessions/sessions';
 import { DateIndex } from './DateIndex';
@@ -25,6 +26,8 @@ export interface Completion {
 /** The part of a work session that falls on one date. */
 export interface WorkSpan extends DatedSpan {
   session: WorkSession;
+  /** The session's end, or what stands in for it. */
+  until: string;
   running: boolean;
 }
 
@@ -115,6 +118,23 @@ export class GreenLedger {
     return Array.from({ length: count }, (_, index) => this.day(addDaysTo(first, index)));
   }
 
+  /** Whether each day of a month is green, up to the last one that has begun. */
+  monthColours(month: string): boolean[] {
+    this.judgeTouched();
+    const begun = Math.min(monthLength(month), daysBetween(month, this.lastDate) + 1);
+    const first = dayNumber(month);
+    return Array.from({ length: begun }, (_, day) => this.green.has(first + day));
+  }
+
+  /** How many days are green in `months` months, the first of which begins on `month`. */
+  greenCount(month: string, months = 1): number {
+    this.judgeTouched();
+    const end = Math.min(dayNumber(addMonthsTo(month, months)), dayNumber(this.lastDate) + 1);
+    let count = 0;
+    for (let day = dayNumber(month); day < end; day++) if (this.green.has(day)) count++;
+    return count;
+  }
+
   /** Every day that is green or has a record, in no order. */
   markedDays(): Day[] {
     this.judgeTouched();
@@ -138,7 +158,7 @@ export class GreenLedger {
   completionsOn(date: string): Completion[] {
     return this.completions
       .on(date)
-      .sort((a, b) => (a.completedAt + a.id < b.completedAt + b.id ? -1 : 1));
+      .sort((a, b) => compareText(a.completedAt + a.id, b.completedAt + b.id));
   }
 
   /** The work done on a date, earliest first. */
@@ -181,10 +201,12 @@ export class GreenLedger {
   }
 
   private fileWork({ session, replacedAt }: UnendedSession, present: boolean): void {
-    const end = countedEnd(session, replacedAt ?? this.now);
-    for (const span of this.history.split(Date.parse(session.startedAt), end)) {
-      if (present) this.work.add(span.date, session.id, { ...span, session, running: !replacedAt });
-      else this.work.remove(span.date, session.id);
+    const until = replacedAt ?? this.now;
+    const running = !replacedAt;
+    const spans = this.history.split(Date.parse(session.startedAt), countedEnd(session, until));
+    for (const { date, start, end } of spans) {
+      if (present) this.work.add(date, session.id, { date, start, end, session, until, running });
+      else this.work.remove(date, session.id);
     }
   }
 }

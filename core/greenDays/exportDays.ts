@@ -1,4 +1,5 @@
 import { dayRecordId } from '../records/derivedIds';
+import { compareText } from '../records/order';
 import type { RecordReader } from '../records/reader';
 import type { DayRecord, User } from '../records/types';
 import { startOfDate } from '../time/zone';
@@ -9,7 +10,7 @@ export function dayRecordsForExport(records: RecordReader, user: User, now: stri
   return new GreenLedger(records, user, now)
     .markedDays()
     .map(({ date, green, record }) => ({ ...(record ?? automaticRecord(user, date)), green }))
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
+    .sort((a, b) => compareText(a.date, b.date));
 }
 
 /** Version 0 tells that the day was computed, and never stored. */

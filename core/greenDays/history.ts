@@ -1,3 +1,4 @@
+import { compareText } from '../records/order';
 import type { User } from '../records/types';
 import { dateAt, dateInZone, nextDateBoundary } from '../time/zone';
 
@@ -25,7 +26,7 @@ export function sameGoal(a: GreenSettings, b: GreenSettings): boolean {
 
 /** The user's stored history, oldest first. */
 export function sortedHistory(user: User): HistoryEntry[] {
-  return [...user.greenHistory].sort((a, b) => (a.since < b.since ? -1 : 1));
+  return [...user.greenHistory].sort((a, b) => compareText(a.since, b.since));
 }
 
 /** Which rule held on each date, and which time zone at each instant. */
@@ -53,6 +54,12 @@ export class RuleHistory {
     }
   }
 
+  /** Whether a later copy of the user record still has this history. */
+  matches(user: User): boolean {
+    const written = (of: User) => JSON.stringify([settingsOf(of), of.greenHistory]);
+    return user === this.user || written(user) === written(this.user);
+  }
+
   /** The rule and threshold for a date. A change applies from the day on which it was made. */
   goalOn(date: string): { rule: GreenRule; threshold: number } {
     const { rule, threshold } =
@@ -70,7 +77,7 @@ export class RuleHistory {
     return dateAt(instant, this.zoneAt(instant));
   }
 
-  /** Cuts a stretch of time wherever the date may change. An empty stretch still has its date. */
+  /** Cuts a stretch of time wherever the date changes. An empty stretch still has its date. */
   split(start: number, end: number): DatedSpan[] {
     const spans: DatedSpan[] = [];
     let from = start;
@@ -78,7 +85,10 @@ export class RuleHistory {
       const zone = this.zoneAt(from);
       const nextMove = this.moves.find(({ at }) => at > from)?.at ?? Infinity;
       const to = Math.min(end, nextMove, nextDateBoundary(from, zone));
-      spans.push({ date: dateAt(from, zone), start: from, end: to });
+      const date = dateAt(from, zone);
+      const last = spans.at(-1);
+      if (last?.date === date) last.end = to;
+      else spans.push({ date, start: from, end: to });
       from = to;
     } while (from < end);
     return spans;
@@ -92,8 +102,7 @@ export class RuleHistory {
   /** The latest date that has begun: today, or tomorrow just after moving west. */
   lastDate(now: string): string {
     return this.moves
-      .filter(({ at }) => at <= Date.parse(now))
-      .map(({ at, from }) => dateAt(at, from))
+      .map(({ at, from }) => dateAt(Math.min(at, Date.parse(now)), from))
       .reduce((a, b) => (a > b ? a : b), this.today(now));
   }
 }

@@ -14,9 +14,24 @@ export function addDaysTo(date: string, days: number): string {
 export function addMonthsTo(date: string, months: number): string {
   const moved = new Date(date);
   const day = moved.getUTCDate();
-  moved.setUTCMonth(moved.getUTCMonth() + months, 15);
-  const length = getDaysInMonth(toLocalDate(moved.toISOString().slice(0, 10)));
-  return addDaysTo(moved.toISOString().slice(0, 10), Math.min(day, length) - 15);
+  moved.setUTCMonth(moved.getUTCMonth() + months, 1);
+  const first = moved.toISOString().slice(0, 10);
+  return addDaysTo(first, Math.min(day, monthLength(first)) - 1);
+}
+
+/** The first date of a date's month. */
+export function monthOf(date: string): string {
+  return `${date.slice(0, 8)}01`;
+}
+
+/** How many days a date's month has. */
+export function monthLength(date: string): number {
+  return getDaysInMonth(toLocalDate(date));
+}
+
+/** A date's place in its week, from 0 to 6, where weeks start on `weekStart` (Sunday is 0). */
+export function columnOf(date: string, weekStart: number): number {
+  return (new Date(date).getUTCDay() - weekStart + 7) % 7;
 }
 
 /** How many days `to` is after `from`; negative if it is before. */

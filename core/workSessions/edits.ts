@@ -7,6 +7,7 @@ import {
   countedEnd,
   currentWork,
   latestBefore,
+  latestSession,
   unendedSessions,
   type UnendedSession,
 } from './sessions';
@@ -18,7 +19,7 @@ export function startWork(input: RuleInput, itemId: string | null): Edit[] {
   if (sameAction && work.state === 'running') return [];
 
   // Another device's clock may be ahead, and the new session must still be the latest.
-  const latest = latestBefore(allLive(input.records, 'workSession'));
+  const latest = latestSession(input.records);
   const startedAt = latest ? justAfter(latest.startedAt, input.now) : input.now;
   return [
     ...(sameAction ? endReplaced(input) : stopWork(input)),

@@ -22,7 +22,7 @@ export interface CurrentWork {
 }
 
 /** Whether `a` began after `b`. Ties go by id, so that devices agree. */
-export function beganAfter(a: WorkSession, b: WorkSession): boolean {
+function beganAfter(a: WorkSession, b: WorkSession): boolean {
   return a.startedAt === b.startedAt ? a.id > b.id : a.startedAt > b.startedAt;
 }
 
@@ -79,6 +79,11 @@ export function latestBefore(sessions: WorkSession[], limit?: WorkSession) {
     if (!latest || beganAfter(session, latest)) latest = session;
   }
   return latest;
+}
+
+/** The session that began last of all. */
+export function latestSession(records: RecordReader): WorkSession | undefined {
+  return latestBefore(allLive(records, 'workSession'));
 }
 
 function canResume({ paused, itemId }: WorkSession, records: RecordReader): boolean {

@@ -1,8 +1,8 @@
 import { daysBetween } from '@gtd/core/time/dates';
 import { wallClock } from '@gtd/core/time/zone';
 
-// Wall-clock values are formatted as if in UTC, so that the device's zone cannot shift them.
-function formatter(options: Intl.DateTimeFormatOptions) {
+/** Formats wall-clock values as if in UTC, so that the device's zone cannot shift them. */
+export function formatter(options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
   return (date: string, time = '12:00') => {
     format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });

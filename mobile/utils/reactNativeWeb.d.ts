@@ -4,7 +4,7 @@ import type { KeyPress } from './keys';
 declare module 'react-native' {
   interface ViewProps {
     dataSet?: Record<string, string | undefined>;
-    'aria-current'?: 'page' | boolean;
+    'aria-current'?: 'page' | boolean | 'date';
     'aria-pressed'?: boolean;
   }
   interface PressableProps {

@@ -4,7 +4,9 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
 import { followAddress } from '@/stores/detail';
+import ZoneOffer from '../greenDays/ZoneOffer';
 import ToastHost from '../ToastHost';
+import WorkBar from '../work/WorkBar';
 import DetailHost from './DetailHost';
 import { placeRouter } from './placeRouter';
 import Sidebar from './Sidebar';
@@ -29,6 +31,7 @@ export default function AppShell() {
       <View style={[styles.fill, margins]}>
         <TopBar />
         <SyncBanner />
+        <ZoneOffer />
         <KeyboardAvoidingView behavior="padding" style={styles.columns}>
           {wide && <Sidebar />}
           <View role="main" style={styles.fill}>
@@ -36,6 +39,7 @@ export default function AppShell() {
               <Navigator.Slot />
               <ToastHost />
             </View>
+            <WorkBar />
           </View>
           <DetailHost />
         </KeyboardAvoidingView>

@@ -1,0 +1,46 @@
+import { timeZone } from '../records/fields';
+import { InvalidInput, parseInput } from '../records/validation';
+import { DAY_MS } from './units';
+import { wallClock } from './zone';
+
+const spelling = (text: string) =>
+  text
+    .trim()
+    .replace(/\s*\/\s*/g, '/')
+    .replace(/\s+/g, '_');
+
+/** The place that a zone is named for: "Los Angeles". */
+export function zoneCity(zone: string): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** The zones whose name holds this text. Hermes can't list zones, and finds none. */
+export function findZones(text: string): string[] {
+  const wanted = spelling(text).toLowerCase();
+  const zones = 'supportedValuesOf' in Intl ? Intl.supportedValuesOf('timeZone') : [];
+  return wanted ? zones.filter((zone) => zone.toLowerCase().includes(wanted)) : [];
+}
+
+/** Reads a zone as typed, in any letter case and perhaps as its city alone. */
+export function parseZone(text: string): string {
+  const typed = spelling(text);
+  const named = findZones(typed).find((zone) =>
+    `/${zone}`.toLowerCase().endsWith(`/${typed.toLowerCase()}`),
+  );
+  // Newer engines take an offset for a zone, but the user's other devices may not.
+  if (/^[+-]/.test(typed)) {
+    throw new InvalidInput(
+      'Name a place, such as Europe/Berlin, in place of an offset.',
+      'timezone',
+    );
+  }
+  return named ?? parseInput(timeZone, typed.toLowerCase() === 'utc' ? 'UTC' : typed);
+}
+
+/** Whether two zones show the same time in every month of the coming year, as two names for one do. */
+export function keepSameTime(a: string, b: string, now: string): boolean {
+  if (a === b) return true;
+  return Array.from({ length: 12 }, (_, month) => Date.parse(now) + month * 30 * DAY_MS)
+    .map((instant) => new Date(instant).toISOString())
+    .every((at) => JSON.stringify(wallClock(at, a)) === JSON.stringify(wallClock(at, b)));
+}

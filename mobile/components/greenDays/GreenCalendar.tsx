@@ -1,0 +1,56 @@
+import { monthOf } from '@gtd/core/time/dates';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLedger } from '@/hooks/useGreenDays';
+import { useWide } from '@/hooks/useWide';
+import Section from '../Section';
+import DaySheet from './DaySheet';
+import DaySummary from './DaySummary';
+import MonthCard from './MonthCard';
+import { dayTitle } from './words';
+import YearCard from './YearCard';
+
+/** The month, the year, and a day's summary: beside the month on the desktop, in a sheet on a phone. */
+export default function GreenCalendar() {
+  const wide = useWide();
+  const { today, lastDate } = useLedger(({ today, lastDate }) => ({ today, lastDate }));
+  // Null until the user moves, so that an untouched calendar follows today over midnight.
+  const [moved, setMoved] = useState<string | null>(null);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const cursor = moved === null || moved > lastDate ? today : moved;
+
+  function open(date: string) {
+    setMoved(date);
+    setSheetOpen(!wide);
+  }
+
+  return (
+    <>
+      <View style={wide && styles.columns}>
+        <MonthCard
+          cursor={cursor}
+          selected={wide ? cursor : null}
+          onMove={setMoved}
+          onOpen={open}
+          style={wide && styles.month}
+        />
+        {wide && (
+          <View role="region" aria-label="Day summary" style={styles.summary}>
+            <Section title={dayTitle(cursor, today)} style={styles.summaryCard}>
+              <DaySummary key={cursor} date={cursor} />
+            </Section>
+          </View>
+        )}
+      </View>
+      <YearCard month={monthOf(cursor)} onShow={setMoved} />
+      {sheetOpen && !wide && <DaySheet date={cursor} onClose={() => setSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+  month: { flexGrow: 1, flexBasis: 330 },
+  summary: { flexGrow: 1, flexBasis: 270 },
+  summaryCard: { flexGrow: 1, gap: 16 },
+});

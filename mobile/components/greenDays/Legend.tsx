@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText';
+import DayMark from './DayMark';
+
+const KEYS = [
+  { name: 'Goal met', green: true, reason: 'reached' },
+  { name: 'Part way', green: false, reason: 'short' },
+  { name: 'Marked', green: true, reason: 'setByHand' },
+  { name: 'Turned off', green: false, reason: 'setByHand' },
+] as const;
+
+/** What the calendar's shapes mean. */
+export default function Legend() {
+  return (
+    <View style={styles.legend} aria-hidden>
+      {KEYS.map(({ name, ...day }) => (
+        <View key={name} style={styles.key}>
+          <DayMark day={{ ...day, progress: 2, threshold: 3 }} size={13} />
+          <AppText variant="caption" color="secondary">
+            {name}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

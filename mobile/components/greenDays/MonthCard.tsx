@@ -1,0 +1,69 @@
+import { addMonthsTo, monthOf } from '@gtd/core/time/dates';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLedger } from '@/hooks/useGreenDays';
+import { countOf } from '@/utils/format';
+import IconButton from '../IconButton';
+import Section from '../Section';
+import Legend from './Legend';
+import MonthGrid from './MonthGrid';
+import Pager from './Pager';
+import { formatMonth } from './words';
+
+interface MonthCardProps {
+  cursor: string;
+  selected: string | null;
+  onMove(date: string): void;
+  onOpen(date: string): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const SWIPE_PX = 32;
+
+/** The calendar: one month, turned by its arrows or by a swipe. */
+export default function MonthCard({ style, ...grid }: MonthCardProps) {
+  const { cursor, onMove } = grid;
+  const month = monthOf(cursor);
+  const { today, isLast, greenDays } = useLedger((ledger) => ({
+    today: ledger.today,
+    isLast: month >= monthOf(ledger.lastDate),
+    greenDays: ledger.greenCount(month),
+  }));
+  const turn = (step: number) => onMove(addMonthsTo(cursor, step));
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_PX, SWIPE_PX])
+    .failOffsetY([-SWIPE_PX, SWIPE_PX])
+    .onStart(({ velocityX }) => (velocityX > 0 ? turn(-1) : isLast || turn(1)));
+
+  return (
+    <Section style={[styles.card, style]}>
+      <Pager
+        title={formatMonth(month)}
+        subtitle={countOf(greenDays, 'green day')}
+        unit="month"
+        isLast={isLast}
+        onTurn={turn}
+      >
+        {month !== monthOf(today) && (
+          <IconButton
+            icon="dot-circle-o"
+            color="accentText"
+            label="Back to this month"
+            onPress={() => onMove(today)}
+          />
+        )}
+      </Pager>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>
+          <MonthGrid {...grid} />
+        </View>
+      </GestureDetector>
+      <Legend />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 8 },
+});

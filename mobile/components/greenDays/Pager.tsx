@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+
+interface PagerProps {
+  title: string;
+  subtitle: string;
+  unit: 'month' | 'year';
+  isLast: boolean;
+  onTurn(step: -1 | 1): void;
+  /** Stands before the arrows. */
+  children?: ReactNode;
+}
+
+/** The head of a month or a year, with arrows to the one before and after. */
+export default function Pager({ title, subtitle, unit, isLast, onTurn, children }: PagerProps) {
+  return (
+    <View style={styles.pager}>
+      <View style={styles.words} aria-live="polite">
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="small" color="secondary">
+          {subtitle}
+        </AppText>
+      </View>
+      {children}
+      <IconButton
+        icon="chevron-left"
+        size={14}
+        color="accentText"
+        label={`Previous ${unit}`}
+        onPress={() => onTurn(-1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        size={14}
+        color={isLast ? 'secondary' : 'accentText'}
+        label={`Next ${unit}`}
+        disabled={isLast}
+        onPress={() => onTurn(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', paddingLeft: 8 },
+  words: { flex: 1 },
+});

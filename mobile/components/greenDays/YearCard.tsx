@@ -1,0 +1,57 @@
+import { addMonthsTo } from '@gtd/core/time/dates';
+import { StyleSheet, View } from 'react-native';
+import { useLedger, useWeekStart } from '@/hooks/useGreenDays';
+import { useWide } from '@/hooks/useWide';
+import { countOf } from '@/utils/format';
+import Section from '../Section';
+import MiniMonth from './MiniMonth';
+import Pager from './Pager';
+
+interface YearCardProps {
+  /** The month that the calendar shows. */
+  month: string;
+  onShow(month: string): void;
+}
+
+/** The shown month's year at a glance, and the quick way to a distant month. */
+export default function YearCard({ month, onShow }: YearCardProps) {
+  const weekStart = useWeekStart();
+  const width = useWide() ? '16.66%' : '25%';
+  const year = month.slice(0, 4);
+  const january = `${year}-01-01`;
+  const { greenDays, isLast } = useLedger((ledger) => ({
+    greenDays: ledger.greenCount(january, 12),
+    isLast: year >= ledger.lastDate.slice(0, 4),
+  }));
+
+  return (
+    <Section style={styles.card}>
+      <Pager
+        title={year}
+        subtitle={countOf(greenDays, 'green day')}
+        unit="year"
+        isLast={isLast}
+        onTurn={(step) => onShow(addMonthsTo(month, 12 * step))}
+      />
+      <View style={styles.months}>
+        {Array.from({ length: 12 }, (_, index) => addMonthsTo(january, index)).map(
+          (each, index) => (
+            <View key={index} style={{ width }}>
+              <MiniMonth
+                month={each}
+                weekStart={weekStart}
+                shown={each === month}
+                onShow={onShow}
+              />
+            </View>
+          ),
+        )}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 8, paddingBottom: 8, gap: 8 },
+  months: { flexDirection: 'row', flexWrap: 'wrap' },
+});
