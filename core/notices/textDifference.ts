@@ -32,3 +32,22 @@ export function joinTexts(kept: string, other: string): string {
   const gap = before || after ? '' : '\n';
   return (before + middles.filter(Boolean).join(gap) + after).slice(0, -1);
 }
+
+const SHARED_SHOWN = 60;
+const MIDDLE_SHOWN = 240;
+
+/** The part of two long texts around their difference; null where they are short enough to show whole. */
+export function excerptOf({ before, middles, after }: TextDifference): TextDifference | null {
+  const head = (text: string, max: number) => {
+    const points = Array.from(text);
+    return points.length > max * 1.5 ? `${points.slice(0, max).join('')}…` : text;
+  };
+  const reversed = (text: string) => Array.from(text).reverse().join('');
+  const excerpt: TextDifference = {
+    before: reversed(head(reversed(before), SHARED_SHOWN)),
+    middles: [head(middles[0], MIDDLE_SHOWN), head(middles[1], MIDDLE_SHOWN)],
+    after: head(after, SHARED_SHOWN),
+  };
+  const length = (cut: TextDifference) => (cut.before + cut.middles.join('') + cut.after).length;
+  return length(excerpt) < length({ before, middles, after }) ? excerpt : null;
+}

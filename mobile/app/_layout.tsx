@@ -1,8 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import AppRoot from '@/components/shell/AppRoot';
 import Trouble from '@/components/shell/Trouble';
+import { useCrashReport } from '@/hooks/useCrashReport';
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useCrashReport(error);
   return (
     <Trouble
       title="Something went wrong"

@@ -5,7 +5,9 @@ import FontAwesome from '@expo/vector-icons/FontAwesome';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { startCrashReports } from '@/services/crashReports/crashReports';
 import { keepAvailableOffline } from '@/services/platform/installation';
+import { runAccountCompanions } from '@/stores/accountCompanions';
 import { runClock } from '@/stores/clock';
 import { startSession, useSession } from '@/stores/session';
 
@@ -16,7 +18,9 @@ export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const sessionLoaded = useSession(({ phase }) => phase !== 'starting');
 
+  useEffect(runAccountCompanions, []);
   useEffect(() => {
+    startCrashReports();
     void startSession();
     keepAvailableOffline();
     return runClock();

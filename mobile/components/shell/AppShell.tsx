@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '@/hooks/useWide';
 import { followAddress } from '@/stores/detail';
 import ZoneOffer from '../greenDays/ZoneOffer';
+import ReminderStrip from '../reminders/ReminderStrip';
 import ToastHost from '../ToastHost';
 import WorkBar from '../work/WorkBar';
 import DetailHost from './DetailHost';
@@ -32,6 +33,7 @@ export default function AppShell() {
         <TopBar />
         <SyncBanner />
         <ZoneOffer />
+        <ReminderStrip />
         <KeyboardAvoidingView behavior="padding" style={styles.columns}>
           {wide && <Sidebar />}
           <View role="main" style={styles.fill}>

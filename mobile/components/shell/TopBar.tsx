@@ -8,6 +8,7 @@ import QuickCapture from '../capture/QuickCapture';
 import IconButton from '../IconButton';
 import Shortcuts from '../keys/Shortcuts';
 import Logo from '../Logo';
+import NoticeCount from '../notices/NoticeCount';
 import SyncState from './SyncState';
 
 /** The bar over every screen: the sync state in the middle, and the tools at the right. */
@@ -28,6 +29,7 @@ export default function TopBar() {
       </View>
       <View style={styles.middle}>
         <SyncState />
+        <NoticeCount />
       </View>
       <View style={[styles.side, styles.tools]}>
         <Shortcuts />

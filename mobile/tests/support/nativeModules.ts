@@ -19,3 +19,26 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+
+// The system's notifications: tests read `system`, and set its permission.
+jest.mock('expo-notifications', () => {
+  const system = { permission: { status: 'granted', canAskAgain: true }, scheduled: new Map() };
+  const subscribe = () => ({ remove() {} });
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    system,
+    getPermissionsAsync: async () => system.permission,
+    requestPermissionsAsync: jest.fn(async () => system.permission),
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    scheduleNotificationAsync: async (request) => system.scheduled.set(request.identifier, request),
+    getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
+    cancelScheduledNotificationAsync: async (identifier) => system.scheduled.delete(identifier),
+    getPresentedNotificationsAsync: async () => [],
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationReceivedListener: subscribe,
+    addNotificationResponseReceivedListener: jest.fn(subscribe),
+  };
+});

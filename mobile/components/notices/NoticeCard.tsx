@@ -1,0 +1,72 @@
+import { compareNotice, describeSubject } from '@gtd/core/notices/describe';
+import { canKeepBoth, keepBoth, keepThis, takeTheOther } from '@gtd/core/notices/resolve';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { useNotice } from '@/hooks/useNotice';
+import { useWording } from '@/hooks/useWording';
+import { act } from '@/stores/edits';
+import AppText from '../AppText';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import SideBySide from './SideBySide';
+
+interface NoticeCardProps {
+  conflictId: string;
+  /** Sets it off from a notice above. */
+  ruled: boolean;
+}
+
+/** One notice: which record, what differs, and the choice. Each button stands under its side. */
+export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
+  const borderColor = useColors().border;
+  const wording = useWording();
+  const notice = useNotice(conflictId);
+  if (!notice) return null;
+
+  const { conflict, record, kept, replaced } = notice;
+  const { kind, name } = describeSubject(conflict.entity, { ...replaced, ...kept }, wording);
+
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      style={[styles.card, ruled && styles.ruled, { borderColor }]}
+    >
+      <View>
+        <AppText variant="caption" color="secondary">
+          {kind} · {wording.moment(conflict.createdAt)}
+        </AppText>
+        <AppText variant="strong" numberOfLines={2}>
+          {name}
+        </AppText>
+      </View>
+      {compareNotice(notice, wording).map((comparison) => (
+        <SideBySide key={comparison.label} comparison={comparison} />
+      ))}
+      <ButtonRow>
+        <Button
+          label="Keep this"
+          look="filled"
+          onPress={() => void act(() => keepThis(conflictId), { undo: 'Kept as it is' })}
+        />
+        <Button
+          label="Use the other"
+          hue="amber"
+          disabled={!record}
+          onPress={() => void act((input) => takeTheOther(input, conflictId), { undo: 'Restored' })}
+        />
+      </ButtonRow>
+      {canKeepBoth(notice) && (
+        <Button
+          label="Keep both"
+          onPress={() => void act((input) => keepBoth(input, conflictId), { undo: 'Both kept' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  ruled: { borderTopWidth: 1, paddingTop: 16 },
+});

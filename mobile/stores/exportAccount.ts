@@ -1,0 +1,44 @@
+import { buildExport, type ExportedDevice } from '@gtd/core/export/buildExport';
+import { dateInZone } from '@gtd/core/time/zone';
+import { Platform } from 'react-native';
+import { deliverExport } from '@/services/export/deliverFile';
+import { currentAccount, useAccountStore } from './account';
+import { ruleInput } from './edits';
+import { showToast } from './toasts';
+
+const FROM_DEVICE =
+  "Exported from this device's copy. Changes that have not reached it are not in the file.";
+const FAILED = 'The export could not be written. Free some space and try again.';
+
+/**
+ * Hands the user their data. It comes from the backend, unless that is out of reach or lacks
+ * changes that wait here.
+ */
+export async function exportAccount(): Promise<void> {
+  await currentAccount().claim();
+  const account = currentAccount();
+  const { records, user, now } = ruleInput();
+  const { link, pending } = account.engine.status();
+  const inStep = pending === 0 && link !== 'offline';
+  const fetched = inStep ? await account.client.fetchExport().catch(() => null) : null;
+  // The user may have signed out while it came.
+  const { account: open, running } = useAccountStore.getState();
+  if (!running || open !== account) return;
+
+  try {
+    const id = account.deviceId;
+    const platform = Platform.select({
+      ios: 'ios',
+      android: 'android',
+      default: 'desktop',
+    } as const);
+    const devices: ExportedDevice[] = [
+      { id, userId: user.id, platform, pushToken: id, lastSeenAt: now },
+    ];
+    const data = fetched ?? buildExport({ records, user, devices, now });
+    await deliverExport(dateInZone(now, user.timezone), JSON.stringify(data, null, 2));
+    if (!fetched) showToast('note', { message: FROM_DEVICE });
+  } catch {
+    showToast('note', { message: FAILED });
+  }
+}
