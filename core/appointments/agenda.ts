@@ -1,15 +1,15 @@
 import { earliestFirst, latestFirst } from '../lists/order';
+import { compareText } from '../records/order';
 import type { Appointment } from '../records/types';
 import { addDaysTo } from '../time/dates';
 import { dateAt, dateInZone, startOfDate } from '../time/zone';
+import type { Times } from './appointments';
 
 /** One day of a list of appointments. */
 export interface AgendaDay {
   date: string;
   appointments: Appointment[];
 }
-
-type Times = Pick<Appointment, 'startsAt' | 'endsAt'>;
 
 /** An agenda repeats a long appointment on this many days at most, so a mistyped year can't flood it. */
 const MOST_DAYS_LISTED = 31;
@@ -53,7 +53,7 @@ export function agenda(
       date = addDaysTo(date, 1);
     }
   }
-  return toDays(days).sort((a, b) => (a.date < b.date ? -1 : 1));
+  return toDays(days).sort((a, b) => compareText(a.date, b.date));
 }
 
 /** The appointments that were over before `today`, under the day they began, latest first. */

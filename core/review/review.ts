@@ -1,17 +1,15 @@
-import { agenda, type AgendaDay } from '../appointments/agenda';
+import { partKey } from '../projects/projects';
 import { updateRecord, type Edit } from '../records/edits';
-import { allLive, type RecordReader, type RuleInput } from '../records/reader';
+import type { RuleInput } from '../records/reader';
 import { addDaysTo } from '../time/dates';
 
-/** The steps of the weekly review, in order. */
-export const REVIEW_STEPS = ['inbox', 'projects', 'waiting', 'someday', 'appointments'] as const;
-
-export type ReviewStep = (typeof REVIEW_STEPS)[number];
-
-/** The appointments of today and the fourteen days after it. */
-export function comingTwoWeeks(records: RecordReader, today: string, zone: string): AgendaDay[] {
-  return agenda(allLive(records, 'appointment'), zone, today, addDaysTo(today, 14));
+/** The active projects that have no next action. `parts` has the key of each part that holds any item. */
+export function stalledProjects(active: readonly string[], parts: ReadonlyMap<string, unknown>) {
+  return active.filter((id) => !parts.has(partKey(id, 'actions')));
 }
+
+/** The last date of the coming two weeks: the day of the review after next. */
+export const reviewHorizon = (today: string) => addDaysTo(today, 14);
 
 /** Stamps the time of the review. */
 export function finishReview({ user, now }: RuleInput): Edit[] {

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Detail } from '@/stores/detail';
+import AppointmentDetail from '../appointments/AppointmentDetail';
+import ProjectDetail from '../projects/ProjectDetail';
 
 interface DetailView {
   label: string;
@@ -7,4 +9,7 @@ interface DetailView {
 }
 
 /** What draws each kind of record's detail. */
-export const DETAILS: Partial<Record<Detail['entity'], DetailView>> = {};
+export const DETAILS: Partial<Record<Detail['entity'], DetailView>> = {
+  project: { label: 'Project', Detail: ProjectDetail },
+  appointment: { label: 'Appointment', Detail: AppointmentDetail },
+};

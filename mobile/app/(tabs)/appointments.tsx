@@ -1,0 +1,5 @@
+import AppointmentsScreen from '@/components/appointments/AppointmentsScreen';
+
+export default function AppointmentsRoute() {
+  return <AppointmentsScreen />;
+}

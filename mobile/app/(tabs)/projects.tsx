@@ -1,0 +1,5 @@
+import ProjectsScreen from '@/components/projects/ProjectsScreen';
+
+export default function ProjectsRoute() {
+  return <ProjectsScreen />;
+}

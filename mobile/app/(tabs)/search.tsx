@@ -1,0 +1,5 @@
+import SearchScreen from '@/components/lists/SearchScreen';
+
+export default function SearchRoute() {
+  return <SearchScreen />;
+}

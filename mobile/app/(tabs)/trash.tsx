@@ -1,0 +1,5 @@
+import TrashScreen from '@/components/lists/TrashScreen';
+
+export default function TrashRoute() {
+  return <TrashScreen />;
+}

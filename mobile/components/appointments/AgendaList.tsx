@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { useAgenda, type AgendaSpan } from '@/hooks/useAgenda';
+import { useToday } from '@/hooks/useToday';
+import { formatDay } from '@/utils/format';
+import EmptyState from '../EmptyState';
+import GroupHeader from '../GroupHeader';
+import RecordList from '../RecordList';
+import AppointmentRow from './AppointmentRow';
+
+interface AgendaListProps {
+  span: AgendaSpan;
+}
+
+const EMPTY = {
+  upcoming: {
+    title: 'No upcoming appointments',
+    hint: 'Add one with New, or process an inbox item as “Appointment”.',
+  },
+  twoWeeks: { title: 'No appointments in the coming two weeks' },
+  past: { title: 'No past appointments', hint: 'An appointment moves here the day after it ends.' },
+};
+
+/** Appointments under the days that they are on. */
+export default function AgendaList({ span }: AgendaListProps) {
+  const today = useToday();
+  const days = useAgenda(span);
+  const rows = useMemo(
+    () =>
+      days.flatMap(({ date, appointments }) => [
+        date,
+        ...appointments.map(({ id }) => `${date}/${id}`),
+      ]),
+    [days],
+  );
+
+  function renderRow({ item }: { item: string }) {
+    const [date = item, id] = item.split('/');
+    return id ? (
+      <AppointmentRow id={id} date={date} />
+    ) : (
+      <GroupHeader title={formatDay(date, today)} />
+    );
+  }
+
+  return (
+    <RecordList
+      ids={rows}
+      renderRow={renderRow}
+      ListEmptyComponent={<EmptyState icon="calendar" {...EMPTY[span]} />}
+    />
+  );
+}

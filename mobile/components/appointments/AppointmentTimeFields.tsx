@@ -1,0 +1,36 @@
+import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
+import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';
+import TextField from '../TextField';
+import StartAndEnd from './StartAndEnd';
+
+interface AppointmentTimeFieldsProps {
+  value: AppointmentTiming;
+  onChange(value: AppointmentTiming): void;
+  /** Shown beside its field, if that is one of these. */
+  error?: { field?: string; message: string } | null;
+}
+
+/** When and where a new appointment is, and its reminder. */
+export default function AppointmentTimeFields(props: AppointmentTimeFieldsProps) {
+  const { value, onChange, error } = props;
+  const errorOf = (field: string) => (error?.field === field ? error.message : null);
+  return (
+    <>
+      <StartAndEnd
+        value={value}
+        error={errorOf('endsAt')}
+        onChange={(times) => onChange({ ...value, ...times })}
+      />
+      <TextField
+        label="Location"
+        value={value.location ?? ''}
+        error={errorOf('location')}
+        onChangeText={(location) => onChange({ ...value, location: location || null })}
+      />
+      <ReminderOffsetPicker
+        value={value.reminderOffsetMin}
+        onChange={(reminderOffsetMin) => onChange({ ...value, reminderOffsetMin })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { datesOf } from '@gtd/core/appointments/agenda';
+import { newAppointment, type AppointmentDraft } from '@gtd/core/appointments/appointments';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { useRef, useState } from 'react';
+import { useZone } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { dropDraft, keepDraft, openDraft } from '@/stores/appointmentDraft';
+import { commit, saveErrorText } from '@/stores/edits';
+import Banner from '../Banner';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Panel from '../Panel';
+import Sheet from '../Sheet';
+import TextField from '../TextField';
+import AppointmentTimeFields from './AppointmentTimeFields';
+
+interface NewAppointmentSheetProps {
+  onClose(): void;
+  /** Told which list the new appointment is in. */
+  onSaved(span: 'upcoming' | 'past'): void;
+}
+
+/** The editor of a new appointment. Closing it keeps what was typed; only Discard drops it. */
+export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointmentSheetProps) {
+  const zone = useZone();
+  const today = useToday();
+  const [draft, setDraft] = useState(openDraft);
+  const [error, setError] = useState<{ field?: string; message: string } | null>(null);
+  const saving = useRef(false);
+  const errorOf = (field: string) => (error?.field === field ? error.message : null);
+
+  function change(fields: Partial<AppointmentDraft>) {
+    const changed = { ...draft, ...fields };
+    setDraft(changed);
+    keepDraft(changed);
+    setError(null);
+  }
+
+  function discard() {
+    dropDraft();
+    onClose();
+  }
+
+  async function save() {
+    if (saving.current) return;
+    saving.current = true;
+    try {
+      await commit((input) => newAppointment(input, draft));
+      onSaved(datesOf(draft, zone).last < today ? 'past' : 'upcoming');
+      discard();
+    } catch (refusal) {
+      const field = refusal instanceof InvalidInput ? refusal.field : undefined;
+      setError({ field, message: saveErrorText(refusal) });
+      saving.current = false;
+    }
+  }
+
+  const footer = (
+    <>
+      {error && !error.field && <Banner hue="red" icon="exclamation-circle" text={error.message} />}
+      <ButtonRow>
+        <Button label="Discard" look="plain" onPress={discard} />
+        <Button label="Save" look="filled" onPress={save} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet label="New appointment" onClose={onClose}>
+      <Panel title="New appointment" onClose={onClose} footer={footer}>
+        <TextField
+          label="Title"
+          autoFocus
+          value={draft.title}
+          error={errorOf('title')}
+          onChangeText={(title) => change({ title })}
+        />
+        <AppointmentTimeFields value={draft} onChange={change} error={error} />
+        <TextField
+          label="Notes"
+          multiline
+          value={draft.notes}
+          error={errorOf('notes')}
+          onChangeText={(notes) => change({ notes })}
+        />
+      </Panel>
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Edit } from '@gtd/core/records/edits';
+import type { RuleInput } from '@gtd/core/records/reader';
+import { useState } from 'react';
+import { commit, saveErrorText } from '@/stores/edits';
+import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/localValues';
+import Button from '../Button';
+import TextField from '../TextField';
+
+interface AddFieldProps {
+  label: string;
+  /** Where the unsent text is kept, so that it outlives the screen. */
+  draftKey: string;
+  add(input: RuleInput, text: string): readonly Edit[];
+  autoFocus?: boolean;
+}
+
+/** One line that adds a record on Enter and is ready for the next. A refusal gives the text back. */
+export default function AddField({ label, draftKey, add, autoFocus }: AddFieldProps) {
+  const typed = useLocalValue(draftKey);
+  const [error, setError] = useState<string | null>(null);
+
+  function change(text: string) {
+    setLocalValue(draftKey, text);
+    setError(null);
+  }
+
+  async function submit() {
+    const text = getLocalValue(draftKey);
+    change('');
+    try {
+      await commit((input) => add(input, text));
+    } catch (refusal) {
+      setLocalValue(draftKey, [text, getLocalValue(draftKey)].filter(Boolean).join(' '));
+      setError(saveErrorText(refusal));
+    }
+  }
+
+  return (
+    <TextField
+      label={label}
+      hideLabel
+      placeholder={label}
+      autoFocus={autoFocus}
+      returnKeyType="done"
+      value={typed}
+      error={error}
+      onChangeText={change}
+      onSubmitEditing={submit}
+      trailing={<Button label="Add" onPress={submit} />}
+    />
+  );
+}

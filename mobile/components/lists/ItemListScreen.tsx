@@ -1,0 +1,21 @@
+import type { ItemListName } from '@gtd/core/lists/itemLists';
+import { useCount } from '@/hooks/useRecords';
+import { ITEM_LISTS } from '@/stores/listQueries';
+import { countOf } from '@/utils/format';
+import Screen from '../Screen';
+import ItemList from './ItemList';
+
+interface ItemListScreenProps {
+  title: string;
+  list: ItemListName;
+}
+
+/** Waiting, Someday, Reference or Done, as a page. */
+export default function ItemListScreen({ title, list }: ItemListScreenProps) {
+  const count = useCount(ITEM_LISTS[list]);
+  return (
+    <Screen title={title} subtitle={count > 0 ? countOf(count, 'item') : undefined} scrollsItself>
+      <ItemList list={list} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { titleOf, type Entry } from '@gtd/core/lists/entries';
+import { daysLeftInTrash } from '@gtd/core/lists/trash';
+import { memo } from 'react';
+import { useNow } from '@/hooks/useToday';
+import { openDetail, useIsOpen } from '@/stores/detail';
+import { restoreFromTrash } from '@/stores/trash';
+import { countOf } from '@/utils/format';
+import Button from '../Button';
+import Fact from '../Fact';
+import ListRow from '../ListRow';
+import NoticeMark from '../notices/NoticeMark';
+import { homeOf } from './homeOf';
+
+/** A deleted record: where it came from, how long it stays, and Restore. */
+export default memo(function TrashRow(entry: Entry) {
+  const { entity, record } = entry;
+  const title = titleOf(record);
+  const daysLeft = daysLeftInTrash(record, useNow());
+  return (
+    <ListRow
+      id={record.id}
+      title={title}
+      selected={useIsOpen(record.id)}
+      onPress={() => openDetail(entity, record.id)}
+      below={<NoticeMark entity={entity} id={record.id} flush />}
+      meta={
+        <>
+          <Fact {...homeOf(entry)} />
+          <Fact text={`${countOf(daysLeft, 'day')} left`} />
+        </>
+      }
+      trailing={
+        <Button
+          label="Restore"
+          aria-label={`Restore ${title}`}
+          look="plain"
+          onPress={() => restoreFromTrash(entity, record.id)}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,114 @@
+import { newAction } from '@gtd/core/actions/edits';
+import { partKey } from '@gtd/core/projects/projects';
+import { updateRecord } from '@gtd/core/records/edits';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIds, useRecord } from '@/hooks/useRecords';
+import { useWide } from '@/hooks/useWide';
+import { closeDetail } from '@/stores/detail';
+import { act } from '@/stores/edits';
+import { PROJECT_PARTS } from '@/stores/listQueries';
+import { moveToTrash } from '@/stores/trash';
+import ItemRow from '../actions/ItemRow';
+import AutosaveField from '../AutosaveField';
+import Button from '../Button';
+import ChoiceChips from '../ChoiceChips';
+import GroupHeader from '../GroupHeader';
+import AddField from '../lists/AddField';
+import GoneDetail from '../lists/GoneDetail';
+import NoticeMark from '../notices/NoticeMark';
+import Panel from '../Panel';
+import RecordList from '../RecordList';
+import { PROJECT_STATUSES } from './statuses';
+
+interface ProjectDetailProps {
+  id: string;
+}
+
+/** A project's name, outcome, actions, notes and status. It saves as you go. */
+export default function ProjectDetail({ id }: ProjectDetailProps) {
+  const project = useRecord('project', id);
+  const actions = useIds(PROJECT_PARTS, partKey(id, 'actions'));
+  const others = useIds(PROJECT_PARTS, partKey(id, 'others'));
+  const closed = useIds(PROJECT_PARTS, partKey(id, 'closed'));
+  const wide = useWide();
+  const [showsClosed, setShowsClosed] = useState(false);
+  const rows = useMemo(
+    () => [
+      ...actions,
+      ...(others.length > 0 ? ['others', ...others] : []),
+      ...(closed.length > 0 ? ['closed', ...(showsClosed ? closed : [])] : []),
+    ],
+    [actions, others, closed, showsClosed],
+  );
+  if (!project) return <GoneDetail entity="project" id={id} />;
+
+  function renderRow({ item }: { item: string }) {
+    if (item === 'others') return <GroupHeader title="Other items" count={others.length} />;
+    if (item !== 'closed') return <ItemRow id={item} hideProject />;
+    return (
+      <GroupHeader
+        title="Done"
+        count={closed.length}
+        collapsed={!showsClosed}
+        onToggle={() => setShowsClosed(!showsClosed)}
+      />
+    );
+  }
+
+  const target = { entity: 'project', id } as const;
+  const header = (
+    <View style={styles.header}>
+      <NoticeMark {...target} />
+      <AutosaveField {...target} field="name" label="Name" wraps />
+      <AutosaveField
+        {...target}
+        field="outcome"
+        label="Outcome"
+        placeholder="What will be true when this is finished?"
+        multiline
+        style={styles.outcome}
+      />
+      <View>
+        <GroupHeader title="Actions" count={actions.length} />
+        <AddField
+          label="New action"
+          autoFocus={wide && project.status === 'active' && actions.length === 0}
+          draftKey={`newAction:${id}`}
+          add={(input, title) => newAction(input, { title, projectId: id })}
+        />
+      </View>
+    </View>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      <AutosaveField {...target} field="notes" label="Notes" multiline />
+      <ChoiceChips
+        label="Status"
+        choices={PROJECT_STATUSES}
+        value={project.status}
+        onChange={(status) => void act(() => [updateRecord('project', id, { status })])}
+      />
+      <Button label="Delete" hue="red" icon="trash-o" onPress={() => moveToTrash('project', id)} />
+    </View>
+  );
+
+  return (
+    <Panel title="Project" onClose={closeDetail} scrollsItself>
+      <RecordList
+        ids={rows}
+        renderRow={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        contentContainerStyle={styles.content}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 16, paddingTop: 4 },
+  header: { gap: 16, marginBottom: 8 },
+  outcome: { minHeight: 68 },
+  footer: { gap: 16, marginTop: 8 },
+});

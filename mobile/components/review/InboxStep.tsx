@@ -1,0 +1,18 @@
+import { useIds } from '@/hooks/useRecords';
+import { inboxList } from '@/stores/inbox';
+import EmptyState from '../EmptyState';
+import InboxRow from '../inbox/InboxRow';
+import RecordList from '../RecordList';
+
+const renderRow = ({ item }: { item: string }) => <InboxRow id={item} />;
+
+/** What is left in the inbox. */
+export default function InboxStep() {
+  return (
+    <RecordList
+      ids={useIds(inboxList)}
+      renderRow={renderRow}
+      ListEmptyComponent={<EmptyState icon="inbox" title="Inbox zero" />}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { finishReview } from '@gtd/core/review/review';
+import { act } from './edits';
+import { setLocalValue, useLocalValue } from './localValues';
+import { showToast } from './toasts';
+
+const KEY = 'reviewStep';
+
+/** The step that the review is at on this device, from 1; 0 while none is under way. */
+export const useReviewStep = () => Number(useLocalValue(KEY));
+
+export const goToStep = (step: number) => setLocalValue(KEY, step > 0 ? String(step) : '');
+
+/** Stamps the review as done, and ends it. */
+export async function completeReview(): Promise<void> {
+  if (!(await act(finishReview))) return;
+  goToStep(0);
+  showToast('note', { message: 'Review finished' });
+}
