@@ -48,7 +48,7 @@ export default tseslint.config(
   forbidImports(['mobile/services/**', 'mobile/utils/**'], aboveServices),
   forbidImports(['mobile/services/{sync,api}/**'], [...aboveServices, ...UI_LIBRARIES]),
   {
-    files: [...TESTS, '**/*.cjs', 'mobile/**/*.js'],
+    files: [...TESTS, '**/*.cjs'],
     languageOptions: { globals: globals.jest },
     rules: {
       '@typescript-eslint/no-require-imports': 'off',
