@@ -41,7 +41,12 @@ export class NodeDevice {
   /** Each HTTP call that left the device, as "POST /sync/push". */
   readonly calls: string[] = [];
   clockAheadMs = 0;
+  /** Makes the engine's timers run this many times faster. */
+  haste = 1;
   socketsBlocked = false;
+  /** While set, a captive portal answers every call with its own page. */
+  behindPortal = false;
+  socket: WebSocket | undefined;
   private online = true;
   private readonly agent = new Agent({ keepAlive: true, rejectUnauthorized: false });
 
@@ -60,12 +65,15 @@ export class NodeDevice {
         adapter: (config) => {
           if (!this.online) return Promise.reject(new Error('There is no network.'));
           this.calls.push(`${config.method?.toUpperCase()} ${config.url}`);
-          return overHttp(config);
+          if (!this.behindPortal) return overHttp(config);
+          const page = { status: 200, statusText: 'OK', data: '<html>Hotel Wi-Fi</html>' };
+          return Promise.resolve({ ...page, headers: {}, config });
         },
       },
       openSocket: (address) => {
         if (!this.online || this.socketsBlocked) throw new Error('No socket can be opened.');
-        return new WebSocket(address, { rejectUnauthorized: false }) as unknown as Socket;
+        this.socket = new WebSocket(address, { rejectUnauthorized: false });
+        return this.socket as unknown as Socket;
       },
     });
   }
@@ -170,7 +178,11 @@ export class NodeDevice {
       user: this.session.user,
       deviceId: this.deviceId,
       newId: randomUUID,
-      clock: { ...systemClock, now: () => new Date(Date.now() + this.clockAheadMs) },
+      clock: {
+        ...systemClock,
+        now: () => new Date(Date.now() + this.clockAheadMs),
+        after: (ms, task) => systemClock.after(ms / this.haste, task),
+      },
     });
     this.engine.subscribe((event) => event.type !== 'status' && this.events.push(event));
     this.setOnline(this.online);

@@ -9,6 +9,8 @@ export const CLIENT_CODES = {
   foreignReply: 'foreign_reply',
   /** The backend refused to renew the session. */
   sessionExpired: 'session_expired',
+  /** The session could not be renewed just now. */
+  renewalFailed: 'renewal_failed',
 } as const;
 
 /** A failed call. It holds nothing of the request, so it is safe in a crash report. */

@@ -1,5 +1,5 @@
 import { create, isAxiosError, type AxiosInstance, type CreateAxiosDefaults } from 'axios';
-import { CLIENT_CODES, sessionExpired, toBackendError, type BackendError } from './backendError';
+import { BackendError, CLIENT_CODES, sessionExpired, toBackendError } from './backendError';
 import { readReply, tokensSchema } from './replies';
 
 export interface TokenPair {
@@ -16,8 +16,14 @@ export interface TokenKeeper {
 const bearer = (accessToken: string) => `Bearer ${accessToken}`;
 const restate = (thrown: unknown) => Promise.reject(toBackendError(thrown));
 
-const isRefusal = ({ status, code }: BackendError) =>
-  status === 401 || ((status === 400 || status === 403) && code !== CLIENT_CODES.foreignReply);
+/** Only a refusal ends the session. Any other failure is marked, so that no entry gets the blame. */
+function renewalFailure(error: BackendError): BackendError {
+  const { status, code, message, retryAfterMs } = error;
+  const isOurs = code !== CLIENT_CODES.foreignReply;
+  if (status === 401 || (isOurs && (status === 400 || status === 403))) return sessionExpired();
+  if (status === 410) return error;
+  return new BackendError(status, { code: CLIENT_CODES.renewalFailed, message }, retryAfterMs);
+}
 
 /** An axios instance for calls that need no token. It fails only with BackendError. */
 export function createPublicHttp(defaults: CreateAxiosDefaults): AxiosInstance {
@@ -38,7 +44,7 @@ export function createAuthorizedHttp(
   async function renew({ refreshToken }: TokenPair): Promise<string> {
     const reply = await publicHttp
       .post('/auth/refresh', { refreshToken })
-      .catch((error: BackendError) => Promise.reject(isRefusal(error) ? sessionExpired() : error));
+      .catch((error: BackendError) => Promise.reject(renewalFailure(error)));
     const { user, ...pair } = readReply(tokensSchema, reply);
     // The user may have signed out meanwhile. A pair that can't be stored is no loss, since the old
     // refresh token stays good until its successor is used.

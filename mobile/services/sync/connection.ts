@@ -31,6 +31,7 @@ export function signOutReason({ status, code }: BackendError): SignOutReason | u
 
 /** Whether a push may have failed because of its entries, and not of the session or the history. */
 export function mayBeEntriesFault(error: unknown): error is BackendError {
-  if (!(error instanceof BackendError) || error.code === ERROR_CODES.rewound) return false;
+  if (!(error instanceof BackendError)) return false;
+  if (error.code === ERROR_CODES.rewound || error.code === CLIENT_CODES.renewalFailed) return false;
   return error.status !== 401 && error.status !== 410 && error.status !== 429;
 }

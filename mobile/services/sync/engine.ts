@@ -7,6 +7,7 @@ import { systemClock, type Clock } from './clock';
 import type { SyncClient } from './connection';
 import type { RecordView, SyncEngine, SyncEvent, SyncStatus } from './contract';
 import { Emitter } from './emitter';
+import { entryIdAt } from './entry';
 import { Link } from './link';
 import { LocalCopy } from './localCopy';
 import type { Conditions } from './pacing';
@@ -38,7 +39,8 @@ function createEngine(
   files: SyncFiles,
   stored: StoredFiles,
 ): SyncEngine {
-  const { client, user, deviceId, newId, clock = systemClock } = options;
+  const { client, user, deviceId, clock = systemClock } = options;
+  const newId = () => entryIdAt(clock.now(), options.newId());
   const events = new Emitter<SyncEvent>();
   const emit = (event: SyncEvent) => events.emit(event);
 

@@ -27,6 +27,15 @@ export interface OutboxEntry {
   replaces?: string[];
 }
 
+/**
+ * A UUIDv7 from a random UUID. The server keeps every entry's id in an index, where ids that rise
+ * with time touch a few pages and random ones hundreds.
+ */
+export function entryIdAt(now: Date, randomId: string): string {
+  const time = Math.max(0, now.getTime()).toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomId.slice(15)}`;
+}
+
 export const refOf = ({ entity, entityId }: OutboxEntry) => ({ entity, id: entityId });
 
 /** A record as the user sees it, and what that is built on. */

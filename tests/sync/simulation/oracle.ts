@@ -27,7 +27,12 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
   const restorable = noticesIn(final)
     .filter(({ deleted, recordId }) => !deleted && records.get(recordId)?.createdAt)
     .flatMap(valuesIn);
-  const deeds = ledger.deeds.filter(({ outcome }) => outcome !== 'refused');
+  // A refused save is on screen for a moment, and counts if someone went on from it.
+  const wasBuiltOn = (value: Value) =>
+    ledger.deeds.some(({ replaced, trashed }) => has([...replaced, ...trashed], value));
+  const deeds = ledger.deeds.filter(
+    ({ outcome, typed }) => outcome !== 'refused' || typed.some(wasBuiltOn),
+  );
   const problems: string[] = [];
 
   deeds.forEach((deed, index) => {

@@ -2,13 +2,14 @@ import { parseArgs } from 'node:util';
 import { startTestServices } from '../../../backend/testing/testApp';
 import { runSeed } from './runSeed';
 
-// npm run simulate -- [--from 1] [--seeds 1000] [--trace] [--first-failure] [--postgres]
+// Run by command.ts, as a bundle.
 const { values: options } = parseArgs({
   options: {
     from: { type: 'string', default: '1' },
     seeds: { type: 'string', default: '1000' },
     trace: { type: 'boolean' },
-    'first-failure': { type: 'boolean' },
+    sabotage: { type: 'boolean' },
+    rule: { type: 'string' },
     postgres: { type: 'boolean' },
   },
 });
@@ -17,7 +18,7 @@ const { services, close } = await startTestServices({
   database: options.postgres ? 'postgres' : 'memory',
 });
 const totals = { seeds: 0, failed: 0, saves: 0, notices: 0, restores: 0, purges: 0 };
-while (totals.seeds < Number(options.seeds) && !(totals.failed && options['first-failure'])) {
+while (totals.seeds < Number(options.seeds) && !(totals.failed && options.sabotage)) {
   const seed = Number(options.from) + totals.seeds++;
   const { problems, final, ledger } = await runSeed(
     services,

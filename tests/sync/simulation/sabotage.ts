@@ -1,0 +1,104 @@
+/** One rule taken out of a copy of the code, by replacing text as it is bundled. */
+export interface Sabotage {
+  rule: string;
+  file: string;
+  find: string;
+  put: string;
+}
+
+const DEVICE = 'mobile/services/sync';
+
+/** Rules that look optional. The simulation must fail without any one of them. */
+export const SABOTAGES: Sabotage[] = [
+  {
+    rule: 'In a new record, fields outside `changed` count as written by no one',
+    file: 'core/sync/merge.ts',
+    find: 'draft.take(pick(write.values, write.groups.flat()));',
+    put: 'write.createIfAbsent = false; draft.take(write.values);',
+  },
+  {
+    rule: 'A derived record names in `changed` only what the user chose',
+    file: `${DEVICE}/entryFor.ts`,
+    find: 'record ? undefined : edit.chosen',
+    put: 'undefined',
+  },
+  {
+    rule: "A device that holds a derived id's tombstone sends all fields",
+    file: `${DEVICE}/entryFor.ts`,
+    find: 'record ? undefined : edit.chosen',
+    put: 'edit.chosen',
+  },
+  {
+    rule: 'An upsert that is not stale revives a tombstone',
+    file: 'core/sync/mergeDeletion.ts',
+    find: 'if (onlyReorders ||',
+    put: 'if (!draft.stale || onlyReorders ||',
+  },
+  {
+    rule: 'A draft that its own device replaced is withdrawn from its notice',
+    file: 'core/sync/notices.ts',
+    find: 'write.base > 0 && write.base < loss.beatenAt',
+    put: 'false',
+  },
+  {
+    rule: 'The purge keeps a stub',
+    file: 'backend/sync/purge.ts',
+    find: 'await writeRows(trx, stubs);',
+    put: `for (const { id } of stubs) await trx.deleteFrom('records').where('id', '=', id).execute();`,
+  },
+  {
+    rule: 'A tombstone that a live conflict names is not purged',
+    file: 'backend/sync/purge.ts',
+    find: `'conflict.subjectId', '=', 'records.id'`,
+    put: `'conflict.subjectId', '=', 'records.entity'`,
+  },
+  {
+    rule: 'The mark is checked on every push, pull and hello',
+    file: 'backend/sync/marks.ts',
+    find: 'if (seen && ',
+    put: 'if (false && ',
+  },
+  {
+    rule: 'Recovery sets the version of waiting entries to 0',
+    file: `${DEVICE}/recovery.ts`,
+    find: '{ version: 0, basis: undefined }',
+    put: '{}',
+  },
+  {
+    rule: 'Every differing field of a recovered record is a clash, whoever wrote it last',
+    file: 'core/sync/mergeFields.ts',
+    find: 'const rival = draft.rivalFor(group);',
+    put: `const rival = draft.rivalFor(group);
+      if (write.recover && rival?.device[0] === write.device[0]) return draft.take(incoming);`,
+  },
+  {
+    rule: "A further edit takes the last entry's version",
+    file: `${DEVICE}/localCopy.ts`,
+    find: 'return baseAfter(entry);',
+    put: 'return { record: entry.payload, basis: { version: this.confirmed.get(ref.entity, ref.id)?.version ?? 0 } };',
+  },
+  {
+    rule: 'A record is stored before the entry that it confirms is removed',
+    file: `${DEVICE}/localCopy.ts`,
+    find: 'await this.releaseAccepted(() => this.confirmed.store());',
+    put: 'await this.releaseAccepted(async () => {}); await this.outboxFiles.update(); await this.confirmed.store();',
+  },
+  {
+    rule: 'A contested entry waits for the page with its conflict record',
+    file: `${DEVICE}/acceptances.ts`,
+    find: 'if (isCaughtUp ||',
+    put: 'if (true ||',
+  },
+  {
+    rule: "A draft's older version holds for its own field only",
+    file: `${DEVICE}/entryFor.ts`,
+    find: 'basis: basis.older && basis,',
+    put: '',
+  },
+  {
+    rule: 'A device pushes under a new name after a recovery',
+    file: `${DEVICE}/recovery.ts`,
+    find: 'this.count > 0 ?',
+    put: 'false ?',
+  },
+];
