@@ -6,6 +6,7 @@ import Button from '../Button';
 import Fact from '../Fact';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
+import NoticeMark from '../notices/NoticeMark';
 import SwipeActions from './SwipeActions';
 
 interface InboxRowProps {
@@ -50,6 +51,7 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
               <Icon name="angle-right" color="outline" />
             </View>
           }
+          below={<NoticeMark entity="item" id={id} flush />}
           onPress={() => unlessSwiped(() => openProcess(id))}
           keys={{
             Enter: () => openProcess(id),

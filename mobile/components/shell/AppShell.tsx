@@ -6,6 +6,7 @@ import { useWide } from '@/hooks/useWide';
 import { followAddress } from '@/stores/detail';
 import ZoneOffer from '../greenDays/ZoneOffer';
 import ReminderStrip from '../reminders/ReminderStrip';
+import ProcessHost from '../process/ProcessHost';
 import ToastHost from '../ToastHost';
 import WorkBar from '../work/WorkBar';
 import DetailHost from './DetailHost';
@@ -48,6 +49,7 @@ export default function AppShell() {
         {!wide && <TabBar />}
       </View>
       <FollowAddress />
+      <ProcessHost />
     </Navigator>
   );
 }

@@ -1,0 +1,23 @@
+import { suggestedTiming } from '@gtd/core/appointments/appointments';
+import { useImperativeHandle, useState } from 'react';
+import { ruleInput } from '@/stores/edits';
+import AppointmentTimeFields from '../appointments/AppointmentTimeFields';
+import type { FormProps } from './formProps';
+
+/** When and where the appointment is. */
+export default function AppointmentForm({ form, onChange, ref }: FormProps) {
+  const [suggested] = useState(() => {
+    const { user, now } = ruleInput();
+    return suggestedTiming(user, now);
+  });
+  const timing = form.timing ?? suggested;
+  useImperativeHandle(ref, () => ({ outcome: async () => ({ to: 'appointment', timing }) }));
+
+  return (
+    <AppointmentTimeFields
+      value={timing}
+      error={form.refusal}
+      onChange={(changed) => onChange({ timing: changed })}
+    />
+  );
+}

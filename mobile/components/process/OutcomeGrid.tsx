@@ -1,0 +1,82 @@
+import type { Outcome } from '@gtd/core/process/outcomes';
+import { useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { useKeys } from '@/hooks/useKeys';
+import { useWide } from '@/hooks/useWide';
+import type { FormName } from '@/stores/process';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+import { OUTCOME_CHOICES } from './outcomeChoices';
+
+interface OutcomeGridProps {
+  selected: FormName;
+  onPick(to: Outcome['to']): void;
+  onSave(): void;
+}
+
+/** The outcomes as tiles. The selected one holds the focus, so that its keys work and Enter saves. */
+export default function OutcomeGrid({ selected, onPick, onSave }: OutcomeGridProps) {
+  const colors = useColors();
+  const wide = useWide();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < 350 ? '40%' : '20%';
+  const selectedTile = useRef<View>(null);
+
+  useKeys(Object.fromEntries(OUTCOME_CHOICES.map(({ key, to }) => [key, () => onPick(to)])));
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') selectedTile.current?.focus();
+  }, [selected]);
+
+  return (
+    <View style={styles.grid}>
+      {OUTCOME_CHOICES.map(({ to, label, key, icon, hue }, place) => {
+        const chosen = to === selected;
+        const hasForm = place < 4;
+        const ink = chosen ? 'accentText' : hue ? (`${hue}Text` as const) : 'text';
+        const look = chosen
+          ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
+          : { backgroundColor: hasForm ? undefined : colors.raised, borderColor: colors.border };
+        return (
+          <Tappable
+            key={to}
+            ref={chosen ? selectedTile : undefined}
+            aria-label={label}
+            aria-pressed={hasForm ? chosen : undefined}
+            accessibilityState={{ selected: chosen }}
+            keys={chosen ? { Enter: onSave } : undefined}
+            onPress={() => onPick(to)}
+            style={[styles.tile, look, { flexBasis }]}
+          >
+            <Icon name={icon} color={ink} />
+            <AppText variant="caption" color={ink} style={styles.label}>
+              {label}
+            </AppText>
+            {wide && (
+              <AppText variant="caption" color="secondary" aria-hidden style={styles.key}>
+                {key.toUpperCase()}
+              </AppText>
+            )}
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 56,
+    paddingVertical: 6,
+    borderRadius: 8,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
+  label: { textAlign: 'center', letterSpacing: -0.2 },
+  key: { position: 'absolute', top: 4, left: 8 },
+});

@@ -1,0 +1,26 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useItemInProcess } from '@/hooks/useItemInProcess';
+import { useKeys } from '@/hooks/useKeys';
+import { closeProcess, openProcess, useProcess } from '@/stores/process';
+import Sheet from '../Sheet';
+import ProcessPanel from './ProcessPanel';
+
+function ProcessSheet({ wanted }: { wanted: string }) {
+  const { id, inbox } = useItemInProcess(wanted);
+  if (!id) return null;
+  return (
+    <Sheet label="Process" size="tall" onClose={closeProcess}>
+      <ProcessPanel key={id} id={id} inbox={inbox} />
+    </Sheet>
+  );
+}
+
+/** Shows the Process sheet over whichever screen opened it. */
+export default function ProcessHost() {
+  const itemId = useProcess((state) => state.itemId);
+  const path = usePathname();
+  useKeys({ p: () => openProcess() });
+  useEffect(() => closeProcess, [path]);
+  return itemId && <ProcessSheet wanted={itemId} />;
+}

@@ -1,0 +1,38 @@
+import { useImperativeHandle, useRef } from 'react';
+import type { PickerHandle } from '@/hooks/useNameField';
+import ContextPicker from '../pickers/ContextPicker';
+import TextField from '../TextField';
+import type { FormProps } from './formProps';
+
+/** Asks for a new project's first action, so that it does not start stalled. */
+export default function ProjectForm({ item, form, onChange, onSave, ref }: FormProps) {
+  const { firstAction = '', contextId = item.contextId } = form;
+  const context = useRef<PickerHandle>(null);
+
+  useImperativeHandle(ref, () => ({
+    async outcome() {
+      const contextId = await context.current?.settle();
+      return contextId === undefined ? undefined : { to: 'project', firstAction, contextId };
+    },
+  }));
+
+  return (
+    <>
+      <TextField
+        label="First action"
+        placeholder="What is the very next step?"
+        autoFocus
+        autoComplete="off"
+        returnKeyType="done"
+        value={firstAction}
+        onChangeText={(text) => onChange({ firstAction: text })}
+        onSubmitEditing={onSave}
+      />
+      <ContextPicker
+        ref={context}
+        value={contextId}
+        onChange={(id) => onChange({ contextId: id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { useImperativeHandle } from 'react';
+import WaitingOnField from '../pickers/WaitingOnField';
+import { refusalAt, type FormProps } from './formProps';
+
+/** Whom the item waits on. */
+export default function WaitingForm({ item, form, onChange, onSave, ref }: FormProps) {
+  const waitingOn = form.waitingOn ?? item.waitingOn ?? '';
+  useImperativeHandle(ref, () => ({ outcome: async () => ({ to: 'waiting', waitingOn }) }));
+
+  return (
+    <WaitingOnField
+      autoFocus
+      returnKeyType="done"
+      value={waitingOn}
+      error={refusalAt(form, 'waitingOn')}
+      onChangeText={(name) => onChange({ waitingOn: name })}
+      onSubmitEditing={onSave}
+    />
+  );
+}

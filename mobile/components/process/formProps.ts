@@ -1,0 +1,23 @@
+import type { Outcome } from '@gtd/core/process/outcomes';
+import type { Item } from '@gtd/core/records/types';
+import type { Ref } from 'react';
+import type { ProcessForm } from '@/stores/process';
+
+/** What Save asks of the form in view. */
+export interface FormHandle {
+  /** Undefined if the form has refused something, and says so. */
+  outcome(): Promise<Outcome | undefined>;
+}
+
+/** The props of each outcome's form. */
+export interface FormProps {
+  item: Item;
+  form: ProcessForm;
+  onChange(change: ProcessForm): void;
+  onSave(): void;
+  ref: Ref<FormHandle>;
+}
+
+/** Why the last save was refused, if it was for this field. */
+export const refusalAt = ({ refusal }: ProcessForm, field: string) =>
+  refusal?.field === field ? refusal.message : null;
