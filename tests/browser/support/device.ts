@@ -77,3 +77,13 @@ export async function expectAccessible(page: Page) {
     expect(grave, colorScheme).toEqual([]);
   }
 }
+
+/** A list's row, by its title. */
+export const row = (page: Page, title: string) => page.locator('[data-row]', { hasText: title });
+
+/** Captures a thought on the Inbox. */
+export async function capture(page: Page, title: string) {
+  const input = page.getByRole('textbox', { name: 'Capture', exact: true });
+  await input.fill(title);
+  await input.press('Enter');
+}
