@@ -1,4 +1,5 @@
 import { dayRecordsForExport } from '../greenDays/exportDays';
+import { compareText } from '../records/order';
 import { allLive, whole, type RecordReader } from '../records/reader';
 import type { Entity, Records, User } from '../records/types';
 import type { DeviceRegistration } from '../wire/accounts';
@@ -43,6 +44,5 @@ function oldestFirst<E extends Entity>(records: RecordReader, entity: E): Record
 }
 
 function byAge(a: Records[Entity], b: Records[Entity]): number {
-  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
-  return a.id < b.id ? -1 : 1;
+  return compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 }

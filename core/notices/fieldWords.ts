@@ -1,4 +1,5 @@
 import { describeRepeat, parseRepeat } from '../actions/repeatRule';
+import { PRIORITY_NAMES } from '../process/suggestions';
 import { whole, type RecordReader } from '../records/reader';
 import type { Entity, Fields } from '../records/types';
 import { describeOffset } from '../reminders/offsets';
@@ -102,7 +103,7 @@ export const FIELD_WORDS: { [E in Entity]: Record<keyof Fields<E>, FieldWords | 
     completedAt: null,
     contextId: link('Context', 'context'),
     projectId: link('Project', 'project'),
-    priority: choice('Priority', { 0: NONE, 1: 'Low', 2: 'Medium', 3: 'High' }),
+    priority: choice('Priority', Object.fromEntries(PRIORITY_NAMES.entries())),
     startDate: time('Start date', 'date'),
     dueDate: time('Due date', 'date'),
     waitingOn: text('Waiting on'),

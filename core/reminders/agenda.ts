@@ -1,3 +1,4 @@
+import { compareText } from '../records/order';
 import { live } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
 import { DAY_MS, MINUTE_MS } from '../time/units';
@@ -74,7 +75,4 @@ export function agendaOf(
   return { due: due.sort(byTime), upcoming: upcoming.sort(byTime).slice(0, SCHEDULE_SIZE) };
 }
 
-function byTime(a: Reminder, b: Reminder): number {
-  if (a.at !== b.at) return a.at < b.at ? -1 : 1;
-  return a.id < b.id ? -1 : 1;
-}
+const byTime = (a: Reminder, b: Reminder) => compareText(a.at, b.at) || compareText(a.id, b.id);

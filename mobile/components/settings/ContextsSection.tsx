@@ -1,0 +1,67 @@
+import { reorder } from '@gtd/core/actions/ordering';
+import { updateRecord } from '@gtd/core/records/edits';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useList } from '@/hooks/useRecords';
+import { contextList } from '@/stores/choices';
+import { act } from '@/stores/edits';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+import NoticeMark from '../notices/NoticeMark';
+import Section from '../Section';
+import ContextEditor from './ContextEditor';
+import NewContextField from './NewContextField';
+
+/** The contexts in their order, to add to, rearrange or open. */
+export default function ContextsSection() {
+  const contexts = useList(contextList);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = contexts.find(({ id }) => id === openId);
+
+  const move = (movedId: string, to: number) =>
+    reorder(contexts, movedId, to).map(({ id, sortOrder }) =>
+      updateRecord('context', id, { sortOrder }),
+    );
+
+  const moveButton = (id: string, name: string, way: 'up' | 'down', to: number) => (
+    <IconButton
+      icon={`arrow-${way}`}
+      size={14}
+      label={`Move ${name} ${way}`}
+      disabled={!contexts[to]}
+      onPress={() => void act(() => move(id, to))}
+    />
+  );
+
+  return (
+    <Section title="Contexts" icon="tags">
+      {contexts.length === 0 ? (
+        <AppText variant="small" color="secondary">
+          A context is the place or tool that an action needs, such as Phone, Home or Errands.
+        </AppText>
+      ) : (
+        <View>
+          {contexts.map(({ id, name, color }, index) => (
+            <ListRow
+              key={id}
+              id={id}
+              title={name}
+              edge={color}
+              onPress={() => setOpenId(id)}
+              below={<NoticeMark entity="context" id={id} flush />}
+              trailing={
+                <>
+                  {moveButton(id, name, 'up', index - 1)}
+                  {moveButton(id, name, 'down', index + 1)}
+                </>
+              }
+            />
+          ))}
+        </View>
+      )}
+      <NewContextField />
+      {open && <ContextEditor context={open} onClose={() => setOpenId(null)} />}
+    </Section>
+  );
+}

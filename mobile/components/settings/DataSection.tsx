@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useAttempt } from '@/hooks/useAttempt';
+import { exportAccount } from '@/stores/exportAccount';
+import Section from '../Section';
+import DeleteAccountDialog from './DeleteAccountDialog';
+import SettingRow from './SettingRow';
+import SignOutRow from './SignOutRow';
+
+/** The ways out: with the data, for good, or just from this device. */
+export default function DataSection() {
+  const { busy, attempt } = useAttempt();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Section>
+      <SettingRow
+        icon="download"
+        label="Export data (JSON)"
+        hint="One file with everything in your account"
+        busy={busy !== null}
+        onPress={() => void attempt('export', exportAccount)}
+      />
+      <SettingRow
+        icon="trash"
+        hue="red"
+        label="Delete account"
+        hint="Erases your data everywhere"
+        onPress={() => setDeleting(true)}
+      />
+      <SignOutRow />
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Section>
+  );
+}

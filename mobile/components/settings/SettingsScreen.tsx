@@ -1,0 +1,20 @@
+import GreenDaySettings from '../greenDays/GreenDaySettings';
+import Screen from '../Screen';
+import AccountSection from './AccountSection';
+import ContextsSection from './ContextsSection';
+import DataSection from './DataSection';
+import ReminderSection from './ReminderSection';
+import SyncSection from './SyncSection';
+
+export default function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <AccountSection />
+      <SyncSection />
+      <ContextsSection />
+      <GreenDaySettings />
+      <ReminderSection />
+      <DataSection />
+    </Screen>
+  );
+}
