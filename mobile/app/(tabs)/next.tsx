@@ -1,10 +1,5 @@
-import EmptyState from '@/components/EmptyState';
-import Screen from '@/components/Screen';
+import NextActions from '@/components/actions/NextActions';
 
-export default function Route() {
-  return (
-    <Screen title="Next">
-      <EmptyState icon="inbox" title="Nothing here" />
-    </Screen>
-  );
+export default function NextRoute() {
+  return <NextActions />;
 }

@@ -8,6 +8,7 @@ import { skipMissedDates, toggleDone, trash } from '@/stores/itemCommands';
 import type { KeyBindings } from '@/utils/keys';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import NoticeMark from '../notices/NoticeMark';
 import DoneCheckbox from './DoneCheckbox';
 import ItemFacts from './ItemFacts';
 
@@ -46,6 +47,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
       finished={item.status !== 'open'}
       edge={context?.color}
       leading={toggle && <DoneCheckbox item={item} onPress={toggle} keys={rowKeys} />}
+      below={<NoticeMark entity="item" id={id} flush />}
       meta={
         <ItemFacts
           item={item}

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Detail } from '@/stores/detail';
 import AppointmentDetail from '../appointments/AppointmentDetail';
+import ItemDetail from '../itemDetail/ItemDetail';
 import ProjectDetail from '../projects/ProjectDetail';
 
 interface DetailView {
@@ -10,6 +11,7 @@ interface DetailView {
 
 /** What draws each kind of record's detail. */
 export const DETAILS: Partial<Record<Detail['entity'], DetailView>> = {
+  item: { label: 'Details', Detail: ItemDetail },
   project: { label: 'Project', Detail: ProjectDetail },
   appointment: { label: 'Appointment', Detail: AppointmentDetail },
 };

@@ -1,0 +1,49 @@
+import type { Item } from '@gtd/core/records/types';
+import { StyleSheet, View } from 'react-native';
+import { toggleDone, trash } from '@/stores/itemCommands';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import StartWorkButton from '../work/StartWorkButton';
+
+interface ItemButtonsProps {
+  item: Item;
+  /** Runs before the item is finished, reopened or deleted. */
+  beforeEach(): void;
+}
+
+/** Start work, Done and Delete, as far as they apply to the item. */
+export default function ItemButtons({ item, beforeEach }: ItemButtonsProps) {
+  const { id, kind } = item;
+  const open = item.status === 'open';
+  const run = (command: typeof trash) => () => {
+    beforeEach();
+    void command(id);
+  };
+
+  return (
+    <View style={styles.row}>
+      <IconButton icon="trash-o" label="Delete" color="redText" size={20} onPress={run(trash)} />
+      {open && kind === 'action' && (
+        <View style={styles.cell}>
+          <StartWorkButton itemId={id} />
+        </View>
+      )}
+      {open && kind !== 'reference' && (
+        <Button
+          label="Done"
+          icon="check"
+          look="filled"
+          hue="green"
+          onPress={run(toggleDone)}
+          style={styles.cell}
+        />
+      )}
+      {!open && <Button label="Reopen" icon="undo" onPress={run(toggleDone)} style={styles.cell} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  cell: { flexGrow: 1, flexBasis: 110 },
+});

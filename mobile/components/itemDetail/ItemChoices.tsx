@@ -1,0 +1,44 @@
+import { changeItem, moveToKind } from '@gtd/core/actions/edits';
+import type { Patch } from '@gtd/core/records/edits';
+import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
+import type { Item } from '@gtd/core/records/types';
+import { memo } from 'react';
+import { act } from '@/stores/edits';
+import ChoiceChips from '../ChoiceChips';
+import ContextPicker from '../pickers/ContextPicker';
+import PriorityPicker from '../pickers/PriorityPicker';
+import ProjectPicker from '../pickers/ProjectPicker';
+import ReminderField from '../reminders/ReminderField';
+import ItemDates from './ItemDates';
+import { KIND_WORDS } from './kindWords';
+import RepeatField from './RepeatField';
+
+interface ItemChoicesProps {
+  item: Item;
+}
+
+const KINDS = FIELD_SCHEMAS.item.shape.kind.unwrap().options;
+const LISTS = KINDS.map((value) => ({ value, label: KIND_WORDS[value].list }));
+
+/** The fields of an item that are picked rather than typed. */
+export default memo(function ItemChoices({ item }: ItemChoicesProps) {
+  const { id, kind } = item;
+  const set = (patch: Patch<'item'>) => void act((input) => changeItem(input, id, patch));
+
+  function move(to: Item['kind']) {
+    if (to === kind) return;
+    void act((input) => moveToKind(input, id, to), { undo: `Moved to ${KIND_WORDS[to].list}` });
+  }
+
+  return (
+    <>
+      <ContextPicker value={item.contextId} onChange={(contextId) => set({ contextId })} />
+      <ItemDates item={item} />
+      <PriorityPicker value={item.priority} onChange={(priority) => set({ priority })} />
+      <ProjectPicker value={item.projectId} onChange={(projectId) => set({ projectId })} />
+      <RepeatField item={item} onChange={(repeatRule) => set({ repeatRule })} />
+      <ReminderField item={item} />
+      <ChoiceChips label="List" choices={LISTS} value={kind} onChange={move} />
+    </>
+  );
+});

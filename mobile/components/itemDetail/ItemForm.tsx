@@ -1,0 +1,48 @@
+import { updateRecord } from '@gtd/core/records/edits';
+import type { Item } from '@gtd/core/records/types';
+import { useAutosave } from '@/hooks/useAutosave';
+import { closeDetail } from '@/stores/detail';
+import NoticeMark from '../notices/NoticeMark';
+import Panel from '../Panel';
+import WaitingOnField from '../pickers/WaitingOnField';
+import TextField from '../TextField';
+import ItemButtons from './ItemButtons';
+import ItemChoices from './ItemChoices';
+import { KIND_WORDS } from './kindWords';
+
+interface ItemFormProps {
+  item: Item;
+}
+
+function useItemText(id: string, field: 'title' | 'notes' | 'waitingOn') {
+  return useAutosave({ entity: 'item', id, field }, (_input, text, basedOn) => {
+    const value = field === 'waitingOn' ? text.trim() || null : text;
+    return [updateRecord('item', id, { [field]: value }, basedOn)];
+  });
+}
+
+/** Every field of an item. Each saves as it is changed. */
+export default function ItemForm({ item }: ItemFormProps) {
+  const { id, kind } = item;
+  const title = useItemText(id, 'title');
+  const notes = useItemText(id, 'notes');
+  const waitingOn = useItemText(id, 'waitingOn');
+
+  // On a phone a tap on a button leaves the focus in the field. Its last words must be saved first,
+  // or they would miss the next instance, or bring a deleted item back.
+  const saveTexts = () => [title, notes, waitingOn].forEach(({ onBlur }) => onBlur());
+
+  return (
+    <Panel
+      title={KIND_WORDS[kind].one}
+      onClose={closeDetail}
+      footer={<ItemButtons item={item} beforeEach={saveTexts} />}
+    >
+      <NoticeMark entity="item" id={id} />
+      <TextField label="Title" wraps {...title} />
+      <TextField label="Notes" multiline {...notes} />
+      {kind === 'waiting' && <WaitingOnField {...waitingOn} />}
+      <ItemChoices item={item} />
+    </Panel>
+  );
+}
