@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
 import { applyEntry, replayEntry } from './applyEntry';
+import { commitEach, type Transact } from './groupCommit';
 import { lockUser, readHead } from './marks';
 import type { TextPage } from './pages';
 import { PushResults } from './PushResults';
@@ -22,18 +23,24 @@ export interface Commit {
   page: TextPage;
 }
 
+/** How a node commits pushes, and whom it tells first. */
+export interface Committer {
+  transact: Transact;
+  onCommit?: (commit: Commit) => void;
+}
+
 /** Applies a push in one transaction, and resolves to its reply as JSON text once that is on disk. */
 export async function push(
   services: Pick<Services, 'db' | 'dialect' | 'events' | 'now'>,
   userId: string,
   body: unknown,
-  onCommit?: (commit: Commit) => void,
+  { transact, onCommit }: Committer = { transact: commitEach(services.db) },
 ): Promise<string> {
   const { deviceId, sentAt, mark, entries } = readPush(body);
   const now = services.now();
   const sender = { userId, device: deviceId, now, clockShift: clockShift(sentAt, now) };
 
-  const { before, results, head, page } = await services.db.transaction().execute(async (trx) => {
+  const { before, results, head, page } = await transact(async (trx) => {
     await lockUser(trx, services.dialect, userId);
     const before = await readHead(trx, userId, mark);
     const workspace = new Workspace(trx, userId, before, now);

@@ -151,6 +151,13 @@ describeEachDatabase('Push and pull', (_open, database) => {
     expect(seen.size).toBe(41);
   });
 
+  test('a push that is refused does not harm those that commit with it', async () => {
+    const marks = ['', '1.lost', ''];
+    const replies = await Promise.all(marks.map((mark) => me.post('A', items(1), { mark })));
+    expect(replies.map(({ statusCode }) => statusCode)).toEqual([200, 409, 200]);
+    expect(await me.all('item')).toMatchObject([{ version: 1 }, { version: 1 }]);
+  });
+
   test('a page has at most 5,000 records', async () => {
     for (let n = 0; n < 10; n++) await me.push('A', items(LIMITS.entriesPerPush));
     const pages = await pullAll({ limit: '99999' });

@@ -5,6 +5,7 @@ import { HttpError } from '../http/errors';
 import { BEARER, type App } from '../http/routes';
 import type { Services } from '../services';
 import { Feeds } from './Feeds';
+import { commitEach, commitInGroups } from './groupCommit';
 import { pull } from './pull';
 import { push } from './push';
 import { serveStream } from './stream';
@@ -12,6 +13,8 @@ import { serveStream } from './stream';
 /** Push, pull and the live stream. */
 export async function syncRoutes(app: App, services: Services): Promise<void> {
   const feeds = new Feeds();
+  const transact = (services.dialect === 'sqlite' ? commitInGroups : commitEach)(services.db);
+  const committer = { transact, onCommit: feeds.deliver };
   const unsubscribe = services.events.subscribe(feeds.hear);
   app.addHook('onClose', async () => unsubscribe());
   await app.register(websocket, {
@@ -30,7 +33,7 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
       validatorCompiler: () => (value) => ({ value }),
     },
     async ({ session, body }, reply) => {
-      const text = await push(services, session.userId, body, feeds.deliver);
+      const text = await push(services, session.userId, body, committer);
       return reply.type('application/json').send(text);
     },
   );
@@ -53,7 +56,7 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     method: 'GET',
     url: '/sync/stream',
     schema: { summary: 'Receive changes as they happen, over a WebSocket' },
-    wsHandler: (socket) => serveStream(socket, services, feeds),
+    wsHandler: (socket) => serveStream(socket, services, feeds, committer),
     async handler() {
       throw new HttpError(426, 'upgrade_required', 'Open this address as a WebSocket.');
     },

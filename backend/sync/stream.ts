@@ -7,13 +7,18 @@ import { toHttpError } from '../http/errors';
 import type { Services } from '../services';
 import { Feed } from './Feed';
 import type { Feeds } from './Feeds';
-import { push } from './push';
+import { push, type Committer } from './push';
 import { fatalCode, StreamSocket } from './StreamSocket';
 
 const typedSchema = z.object({ type: z.string() });
 
 /** Serves one connection to the stream: a hello, then pages one way and pushes the other. */
-export function serveStream(webSocket: WebSocket, services: Services, feeds: Feeds) {
+export function serveStream(
+  webSocket: WebSocket,
+  services: Services,
+  feeds: Feeds,
+  committer: Committer,
+) {
   const socket = new StreamSocket(webSocket, services.log);
   const silence = setTimeout(
     () => socket.close(CLOSE_CODES.noHello, 'no_hello'),
@@ -45,7 +50,7 @@ export function serveStream(webSocket: WebSocket, services: Services, feeds: Fee
     const { requestId } = parseInput(streamPushSchema, message);
     try {
       await from.verify();
-      const reply = await push(services, from.session.userId, message, feeds.deliver);
+      const reply = await push(services, from.session.userId, message, committer);
       const id = JSON.stringify(requestId);
       await socket.send(`{"type":"pushed","requestId":${id},${reply.slice(1)}`);
     } catch (error) {
