@@ -18,9 +18,10 @@ export async function exportAccount(): Promise<void> {
   await currentAccount().claim();
   const account = currentAccount();
   const { records, user, now } = ruleInput();
-  const { link, pending } = account.engine.status();
-  const inStep = pending === 0 && link !== 'offline';
-  const fetched = inStep ? await account.client.fetchExport().catch(() => null) : null;
+  const { link, pending, firstSyncCount } = account.engine.status();
+  const reachable = link === 'live' || link === 'polling' || firstSyncCount !== null;
+  const fetched =
+    reachable && pending === 0 ? await account.client.fetchExport().catch(() => null) : null;
   // The user may have signed out while it came.
   const { account: open, running } = useAccountStore.getState();
   if (!running || open !== account) return;

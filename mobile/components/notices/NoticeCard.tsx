@@ -1,5 +1,6 @@
 import { compareNotice, describeSubject } from '@gtd/core/notices/describe';
 import { canKeepBoth, keepBoth, keepThis, takeTheOther } from '@gtd/core/notices/resolve';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useNotice } from '@/hooks/useNotice';
@@ -8,6 +9,7 @@ import { act } from '@/stores/edits';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import Icon from '../Icon';
 import SideBySide from './SideBySide';
 
 interface NoticeCardProps {
@@ -21,7 +23,18 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
   const borderColor = useColors().border;
   const wording = useWording();
   const notice = useNotice(conflictId);
-  if (!notice) return null;
+  const [height, setHeight] = useState(0);
+  const frame = [styles.card, ruled && styles.ruled, { borderColor }];
+
+  // It keeps its place, or a double tap would answer the next notice unread.
+  if (!notice) {
+    return (
+      <View style={[frame, styles.answered, { height }]}>
+        <Icon name="check-circle" size={32} color="outline" />
+        <AppText color="secondary">Answered</AppText>
+      </View>
+    );
+  }
 
   const { conflict, record, kept, replaced } = notice;
   const { kind, name } = describeSubject(conflict.entity, { ...replaced, ...kept }, wording);
@@ -30,7 +43,8 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
     <View
       role="group"
       aria-label={name}
-      style={[styles.card, ruled && styles.ruled, { borderColor }]}
+      style={frame}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View>
         <AppText variant="caption" color="secondary">
@@ -46,7 +60,6 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
       <ButtonRow>
         <Button
           label="Keep this"
-          look="filled"
           onPress={() => void act(() => keepThis(conflictId), { undo: 'Kept as it is' })}
         />
         <Button
@@ -68,5 +81,6 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
+  answered: { alignItems: 'center', justifyContent: 'center' },
   ruled: { borderTopWidth: 1, paddingTop: 16 },
 });

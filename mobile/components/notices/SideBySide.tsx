@@ -16,7 +16,7 @@ interface SideBySideProps {
   comparison: Comparison;
 }
 
-/** One field's kept and replaced value. In a text, the words that differ are bold. */
+/** One field's kept and replaced value. In a text, the words that differ are marked. */
 export default function SideBySide({ comparison }: SideBySideProps) {
   const { label, kept, replaced, typed } = comparison;
   const colors = useColors();
@@ -25,7 +25,7 @@ export default function SideBySide({ comparison }: SideBySideProps) {
   const difference = differenceOf(kept, replaced);
   const excerpt = excerptOf(difference);
   const { before, middles, after } = inFull || !excerpt ? difference : excerpt;
-  const emphasis = typed && (before || after) ? 'strong' : 'body';
+  const marked = typed && Boolean(before || after);
 
   return (
     <FormField label={label}>
@@ -35,16 +35,21 @@ export default function SideBySide({ comparison }: SideBySideProps) {
             key={name}
             role="group"
             aria-label={`${name}: ${label}`}
-            style={[styles.side, { backgroundColor: colors[`${hue}Tint`] }]}
+            style={[styles.side, { borderColor: colors.border, borderTopColor: colors[hue] }]}
           >
             <AppText variant="caption" color={`${hue}Text`}>
               {name}
             </AppText>
             <AppText selectable>
               {before}
-              <AppText variant={emphasis}>{middles[index]}</AppText>
+              <AppText
+                variant={marked ? 'strong' : 'body'}
+                style={marked && { backgroundColor: colors[`${hue}Tint`] }}
+              >
+                {middles[index]}
+              </AppText>
               {after}
-              {[kept, replaced][index] === '' && <AppText color={`${hue}Text`}>(empty)</AppText>}
+              {[kept, replaced][index] === '' && <AppText color="secondary">(empty)</AppText>}
             </AppText>
           </View>
         ))}
@@ -62,5 +67,5 @@ export default function SideBySide({ comparison }: SideBySideProps) {
 
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: 8 },
-  side: { flex: 1, padding: 12, gap: 2, borderRadius: 8 },
+  side: { flex: 1, padding: 12, gap: 2, borderRadius: 4, borderWidth: 1, borderTopWidth: 3 },
 });

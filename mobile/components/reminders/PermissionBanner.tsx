@@ -10,19 +10,24 @@ const HOW_TO_ENABLE = Platform.select({
   default: "To enable them, allow notifications for this app in the phone's settings.",
 });
 
-/** Says that notifications are off, and how to turn them on. Nothing while they are allowed. */
-export default function PermissionBanner() {
+interface PermissionBannerProps {
+  /** The state of the permission in which it shows. */
+  when: 'askable' | 'denied';
+}
+
+/** Says that notifications are off, and how to turn them on. */
+export default function PermissionBanner({ when }: PermissionBannerProps) {
   const permission = useReminders((state) => state.permission);
   useEffect(recheckReminders, []);
 
-  if (permission === 'askable') {
+  if (permission !== when) return null;
+  if (when === 'askable') {
     return (
       <Banner icon="bell-slash" hue="accent" text={IN_APP_ONLY}>
         <Button label="Enable notifications" look="plain" onPress={askForNotifications} />
       </Banner>
     );
   }
-  if (permission !== 'denied') return null;
   return (
     <Banner icon="bell-slash" text={`${IN_APP_ONLY} ${HOW_TO_ENABLE}`}>
       {Platform.OS !== 'web' && (

@@ -15,7 +15,7 @@ export default function DataSection() {
       <SettingRow
         icon="download"
         label="Export data (JSON)"
-        hint="One file with everything in your account"
+        hint="Your whole account in one file"
         busy={busy !== null}
         onPress={() => void attempt('export', exportAccount)}
       />

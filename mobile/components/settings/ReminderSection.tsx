@@ -14,7 +14,7 @@ export default function ReminderSection() {
 
   return (
     <Section title="Reminders" icon="bell">
-      <PermissionBanner />
+      <PermissionBanner when="askable" />
       <ReminderOffsetPicker label="Default reminder" value={defaultReminderMin} onChange={change} />
       <AppText variant="small" color="secondary">
         New appointments start with it. An action offers it, counted from 9:00 on its due date.

@@ -1,4 +1,5 @@
 import GreenDaySettings from '../greenDays/GreenDaySettings';
+import PermissionBanner from '../reminders/PermissionBanner';
 import Screen from '../Screen';
 import AccountSection from './AccountSection';
 import ContextsSection from './ContextsSection';
@@ -9,6 +10,7 @@ import SyncSection from './SyncSection';
 export default function SettingsScreen() {
   return (
     <Screen title="Settings">
+      <PermissionBanner when="denied" />
       <AccountSection />
       <SyncSection />
       <ContextsSection />
