@@ -157,6 +157,17 @@ test.each([
   await b.until(() => b.item(id)!.title === 'Kept');
 });
 
+test('Where all calls but /health are dropped, an entry uses up its attempts', async () => {
+  const a = await openDevice(backend.url, { offline: true });
+  await a.create('item', { title: 'Dropped' });
+  backend.drop('before');
+  a.haste = 50;
+  a.goOnline();
+  await a.until(() => failedOn(a).length > 0);
+  backend.reset();
+  await a.inStep();
+});
+
 test('An Outbox larger than a request goes in batches that fit', async () => {
   const a = await openDevice(backend.url, { offline: true });
   // Each of these characters takes six bytes in JSON.

@@ -26,7 +26,7 @@ export type FileKind = 'records' | 'outbox' | 'unfinished' | 'recovery';
 /** The stored values of one kind, by rising number. */
 export type FileList<Content> = [number: number, content: Content][];
 
-/** Hands out what was read at start. */
+/** Hands out what was read at start, each kind once, so that it is not kept in memory. */
 export type StoredFiles = <Content>(kind: FileKind) => FileList<Content>;
 
 /** The engine's share of one account's storage. */
@@ -53,7 +53,7 @@ export class SyncFiles {
   /** Reads everything, or throws: a value that can't be read is never taken for an absent one. */
   async readAll(): Promise<StoredFiles> {
     const keys = (await this.storage.keys()).filter((key) => key.startsWith(this.prefix));
-    const files: { kind?: string; number: number; content: unknown }[] = [];
+    let files: { kind?: string; number: number; content: unknown }[] = [];
     for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
       const group = keys.slice(start, start + KEYS_PER_READ);
       const texts = await this.storage.getMany(group);
@@ -63,10 +63,11 @@ export class SyncFiles {
       });
     }
     files.sort((a, b) => a.number - b.number);
-    return <Content>(kind: FileKind): FileList<Content> =>
-      files
-        .filter((file) => file.kind === kind)
-        .map((file) => [file.number, file.content as Content]);
+    return <Content>(kind: FileKind): FileList<Content> => {
+      const taken = files.filter((file) => file.kind === kind);
+      files = files.filter((file) => file.kind !== kind);
+      return taken.map(({ number, content }) => [number, content as Content]);
+    };
   }
 }
 

@@ -44,6 +44,7 @@ export class Link {
   private conditions: Conditions | undefined;
   private calls = new AbortController();
   private failures = 0;
+  private answeredHealth = false;
   private busy = false;
   private wanted = false;
   /** Set during a pause that new work must not cut short. */
@@ -139,8 +140,7 @@ export class Link {
       if (signal.aborted) return;
       this.onReached();
       if (more) this.wanted = true;
-      else this.stream.open();
-      if (this.stream.state === 'greeted') this.setState('polling');
+      else if (!this.stream.open() && !this.isLive()) this.setState('polling');
     }
     if (!pushedAll) this.pause(AFTER_FAILED_PUSH_MS);
     else if (!this.isLive()) this.pause(pollDelay(conditions));
@@ -154,13 +154,16 @@ export class Link {
         await this.pusher.send(batch, signal);
       } catch (error) {
         if (!mayBeEntriesFault(error)) throw error;
+        const wasAnswering = this.answeredHealth;
+        this.answeredHealth = false;
         await unlessInterrupted(signal, () => client.health({ signal }));
-        // Coming from offline, the push may have been a moment too early, which costs no attempt.
-        if (this.state === 'offline') this.onReached();
-        else this.pusher.blame(batch, error);
+        this.answeredHealth = true;
+        // Coming from offline, the first push may have been a moment too early.
+        if (this.state !== 'offline' || wasAnswering) this.pusher.blame(batch, error);
         return false;
       }
       if (signal.aborted) break;
+      this.answeredHealth = false;
       this.onReached();
       const { mark, cursorMark } = local.confirmed.checkpoint;
       if (mark !== cursorMark) this.stream.awaitEcho();

@@ -35,9 +35,9 @@ export class Stream {
     this.steady = new Alarm(options.clock, () => (this.failures = 0));
   }
 
-  /** Opens a socket, unless there is one or the last failed too recently. */
-  open(): void {
-    if (this.state !== 'closed' || this.backoff.isSet) return;
+  /** Opens a socket, unless there is one or the last failed too recently, and says whether it tried. */
+  open(): boolean {
+    if (this.state !== 'closed' || this.backoff.isSet) return false;
     this.state = 'opening';
     this.silence.set(OPENING_MS);
     try {
@@ -52,6 +52,7 @@ export class Stream {
     } catch {
       this.lose();
     }
+    return true;
   }
 
   greet(hello: Omit<Hello, 'type' | 'token'>): void {
