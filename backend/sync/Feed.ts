@@ -36,7 +36,7 @@ export class Feed {
       session.expiresAt - services.now(),
     );
     const ping = setInterval(() => {
-      if (this.mayHear()) socket.offer({ type: 'ping' });
+      if (this.isLive()) socket.offer({ type: 'ping' });
     }, STREAM_TIMING.pingMs);
     socket.onClose(() => {
       clearTimeout(expiry);
@@ -52,7 +52,7 @@ export class Feed {
   /** Sends a commit's own page, without reading it back, if the device has all before it. */
   hand(follows: string, page: TextPage, message: () => Buffer) {
     const caughtUp = !this.behind && !this.reading && this.position.mark === follows;
-    if (caughtUp && !this.socket.congested && this.mayHear()) this.send(page, message());
+    if (caughtUp && !this.socket.congested && this.isLive()) this.send(page, message());
   }
 
   /** Makes sure that the device gets the write with this mark, or without one, whatever is new. */
@@ -72,7 +72,7 @@ export class Feed {
   private async sendNextPage() {
     if (this.socket.congested) await this.sent;
     this.behind = false;
-    if (!this.mayHear()) return;
+    if (!this.isLive()) return;
     const { db } = this.services;
     const page = await readPage(db, this.session.userId, this.position, STREAM_PAGE_BYTES);
     if (page.more) this.behind = true;
@@ -85,7 +85,8 @@ export class Feed {
     this.sent = this.socket.send(message);
   }
 
-  private mayHear(): boolean {
+  /** Whether the stream is still open. It closes here if its token has expired. */
+  isLive(): boolean {
     if (this.session.expiresAt <= this.services.now()) this.socket.fail(unauthorized());
     return this.socket.open;
   }

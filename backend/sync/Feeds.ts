@@ -1,7 +1,7 @@
 import type { ServerEvent } from '../events/eventBus';
 import { accountDeleted, unauthorized } from '../http/errors';
 import { changesMessage, type Feed } from './Feed';
-import type { Commit } from './push';
+import type { Commit } from './commitPushes';
 
 // Checking every stream at once would leave no database connection for pushes.
 const CHECKS_AT_ONCE = 4;
@@ -25,11 +25,12 @@ export class Feeds {
   }
 
   /** Hands a commit on this node to the streams that are caught up. Its event reaches the rest. */
-  readonly deliver = ({ userId, follows, page }: Commit) => {
+  deliver({ before, page }: Commit) {
+    if (!page) return;
     let message: Buffer | undefined;
     const encode = () => (message ??= Buffer.from(changesMessage(page)));
-    for (const feed of this.byUser.get(userId) ?? []) feed.hand(follows, page, encode);
-  };
+    for (const feed of this.byUser.get(before.userId) ?? []) feed.hand(before.mark, page, encode);
+  }
 
   /** Acts on an event from any node. */
   readonly hear = (event: ServerEvent) => {

@@ -3,26 +3,27 @@ import { contextKey } from '@gtd/core/records/derivedIds';
 import { live } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { Tracked } from '@gtd/core/sync/history';
-import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { trackReminders, type RecordWrite } from '../reminders/queries';
-import { advanceHead, type Head } from './marks';
+import { newHead, type Head } from './marks';
 import { changesOf, toPage, type TextPage } from './pages';
-import { fromRow, toRow, writeRows, type Row } from './rows';
+import {
+  findRows,
+  fromRow,
+  SMALL_RECORD_BYTES,
+  toRow,
+  writeRows,
+  type FoundRow,
+  type Row,
+} from './rows';
 
-interface Key {
-  entity: Entity;
-  id: string;
-}
+type Key = Pick<Row, 'entity' | 'id'>;
 
 /** A record, with the JSON text in which it is sent. */
 export interface Held extends Tracked {
   body: string;
   seq: number;
 }
-
-// A push's records up to this size are read together; a larger one is read when its turn comes.
-const SMALL_RECORD_BYTES = Math.floor(LIMITS.pageBytes / LIMITS.entriesPerPush);
 
 const keyOf = ({ entity, id }: Key) => entity + id;
 
@@ -42,22 +43,14 @@ export class Workspace {
 
   constructor(
     private readonly trx: Database,
-    private readonly userId: string,
     private readonly head: Head,
     private readonly now: number,
   ) {
     this.seq = head.seq;
   }
 
-  /** Reads many records in one statement. */
-  async prefetch(keys: Key[], maxBytes = SMALL_RECORD_BYTES): Promise<void> {
-    if (keys.length === 0) return;
-    const { rows } = await sql<Key & Pick<Row, 'seq' | 'history'> & { body: string | null }>`
-      select entity, id, seq, history, case when size <= ${maxBytes} then body end as body
-      from records where "userId" = ${this.userId}
-        and entity in (${sql.join([...new Set(keys.map(({ entity }) => entity))])})
-        and id in (${sql.join(keys.map(({ id }) => id))})
-    `.execute(this.trx);
+  /** Takes what was found under these keys. A large record is read when its turn comes. */
+  load(keys: Key[], rows: FoundRow[]) {
     for (const key of keys) this.held.set(keyOf(key), null);
     for (const row of rows) {
       const { body, history, seq } = row;
@@ -67,8 +60,9 @@ export class Workspace {
   }
 
   async get(entity: Entity, id: string): Promise<Held | undefined> {
-    const key = { entity, id };
-    if (!this.held.has(keyOf(key))) await this.prefetch([key], LIMITS.requestBytes);
+    const key = { userId: this.head.userId, entity, id };
+    if (!this.held.has(keyOf(key)))
+      this.load([key], await findRows(this.trx, [key], LIMITS.requestBytes));
     return this.held.get(keyOf(key)) ?? undefined;
   }
 
@@ -76,7 +70,7 @@ export class Workspace {
   put(entity: Entity, { record, history }: Tracked, before: Held | undefined): string {
     const changed = record !== before?.record;
     const seq = changed ? ++this.seq : before.seq;
-    const row = toRow(this.userId, entity, { record, history }, seq);
+    const row = toRow(this.head.userId, entity, { record, history }, seq);
     this.unwritten.set(keyOf(row), row);
     this.hold(row, { record, history }, row.body, seq);
     if (changed) this.writes.push({ entity, before: before?.record, after: record });
@@ -90,7 +84,7 @@ export class Workspace {
     const rows = await this.trx
       .selectFrom('records')
       .select('body')
-      .where('userId', '=', this.userId)
+      .where('userId', '=', this.head.userId)
       .where('entity', '=', 'context')
       .execute();
     this.names = new Map();
@@ -101,7 +95,7 @@ export class Workspace {
   /** Call it between entries: past a page's worth, it writes what it holds and lets go of it. */
   async makeRoom(): Promise<void> {
     if (this.heldBytes <= LIMITS.pageBytes) return;
-    await this.flush();
+    await writeRows(this.trx, await this.takeUnwritten());
     for (const [key, held] of this.held) {
       if (held && held.body.length > SMALL_RECORD_BYTES) this.held.delete(key);
     }
@@ -109,14 +103,15 @@ export class Workspace {
     this.spilled = true;
   }
 
-  /** Writes everything. `page` holds all that changed, unless that is nothing or too much. */
-  async finish(): Promise<{ head: Head; page?: TextPage }> {
-    const changed = [...this.unwritten.values()].filter(({ seq }) => seq > this.head.seq);
-    await this.flush();
-    if (this.seq === this.head.seq) return { head: this.head };
-    const head = await advanceHead(this.trx, this.userId, this.seq);
-    if (this.spilled || changed.length > LIMITS.recordsPerPage) return { head };
-    return { head, page: toPage(changesOf(changed.sort((a, b) => a.seq - b.seq)), head) };
+  /** The rows that remain to be written, the new head, and the page if it holds every change. */
+  async finish(): Promise<{ rows: Row[]; after: Head; page: TextPage | undefined }> {
+    const { userId, seq: start } = this.head;
+    const rows = await this.takeUnwritten();
+    if (this.seq === start) return { rows, after: this.head, page: undefined };
+    const after = newHead(userId, this.seq);
+    const changed = rows.filter(({ seq }) => seq > start).sort((a, b) => a.seq - b.seq);
+    const fits = !this.spilled && changed.length <= LIMITS.recordsPerPage;
+    return { rows, after, page: fits ? toPage(changesOf(changed), after) : undefined };
   }
 
   private hold(key: Key, { record, history }: Tracked, body: string, seq: number) {
@@ -132,10 +127,11 @@ export class Workspace {
     if (to) this.names?.set(contextKey(to.name), to.id);
   }
 
-  private async flush() {
-    await writeRows(this.trx, [...this.unwritten.values()]);
-    await trackReminders(this.trx, this.userId, this.writes, this.now);
+  private async takeUnwritten(): Promise<Row[]> {
+    await trackReminders(this.trx, this.head.userId, this.writes, this.now);
+    const rows = [...this.unwritten.values()];
     this.unwritten.clear();
     this.writes = [];
+    return rows;
   }
 }

@@ -4,7 +4,7 @@ import { NO_HISTORY } from '@gtd/core/sync/history';
 import type { Change } from '@gtd/core/wire/sync';
 import type { Database, Dialect } from '../database/database';
 import { accountDeleted } from '../http/errors';
-import { advanceHead, lockUser } from './marks';
+import { lockUsers, newHead, writeHeads } from './marks';
 import { toRow, writeRows } from './rows';
 
 /** Starts a new account's history with its user record. */
@@ -23,7 +23,7 @@ export async function createUserRecord(
   const own = { email, region, deletionRequestedAt: null };
   const record = { ...FIELD_SCHEMAS.user.parse(fields), ...own, ...meta };
   await writeRows(trx, [toRow(id, 'user', { record, history: NO_HISTORY }, 1)]);
-  await advanceHead(trx, id, 1);
+  await writeHeads(trx, [newHead(id, 1)]);
   return record;
 }
 
@@ -51,7 +51,7 @@ export async function readAllRecords(db: Database, userId: string): Promise<Chan
 
 /** Removes every sync row of a user. A push that was waiting then finds no head, and gets 410. */
 export async function eraseUserRecords(trx: Database, dialect: Dialect, userId: string) {
-  await lockUser(trx, dialect, userId);
+  await lockUsers(trx, dialect, [userId]);
   for (const table of ['records', 'syncMarks', 'syncEntries'] as const) {
     await trx.deleteFrom(table).where('userId', '=', userId).execute();
   }

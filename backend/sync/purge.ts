@@ -4,7 +4,7 @@ import { purged } from '@gtd/core/sync/stubs';
 import { DAY_MS } from '@gtd/core/time/units';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
-import { lockUser } from './marks';
+import { lockUsers } from './marks';
 import { fromRow, toRow, writeRows } from './rows';
 
 // Bounds both the memory and the time for which a user's pushes wait.
@@ -23,7 +23,7 @@ export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' 
   for (const { userId } of owners) {
     for (let count = BATCH; count === BATCH; total += count) {
       count = await db.transaction().execute(async (trx) => {
-        await lockUser(trx, dialect, userId);
+        await lockUsers(trx, dialect, [userId]);
         return purgeBatch(trx, userId, cutoff);
       });
       // SQLite answers without yielding, so a long purge would otherwise stall every request.

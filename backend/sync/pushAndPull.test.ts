@@ -151,11 +151,22 @@ describeEachDatabase('Push and pull', (_open, database) => {
     expect(seen.size).toBe(41);
   });
 
-  test('a push that is refused does not harm those that commit with it', async () => {
-    const marks = ['', '1.lost', ''];
-    const replies = await Promise.all(marks.map((mark) => me.post('A', items(1), { mark })));
+  test('pushes that commit together are kept apart, and a refused one harms no other', async () => {
+    const accounts = [me, await openAccount(server()), await openAccount(server())];
+    const entry = create({});
+    const replies = await Promise.all(
+      accounts.map((account, n) =>
+        account.post('A', [{ ...entry, payload: { title: `Of ${n}` } }], {
+          mark: n === 1 ? '1.lost' : '',
+        }),
+      ),
+    );
     expect(replies.map(({ statusCode }) => statusCode)).toEqual([200, 409, 200]);
-    expect(await me.all('item')).toMatchObject([{ version: 1 }, { version: 1 }]);
+    expect(await Promise.all(accounts.map((account) => account.all('item')))).toMatchObject([
+      [{ title: 'Of 0', version: 1 }],
+      [],
+      [{ title: 'Of 2', version: 1 }],
+    ]);
   });
 
   test('a page has at most 5,000 records', async () => {

@@ -1,17 +1,28 @@
 import { LIMITS } from '@gtd/core/limits';
 import { InvalidInput, parseInput } from '@gtd/core/records/validation';
+import { clockShift } from '@gtd/core/sync/clocks';
+import type { Sender } from '@gtd/core/sync/readEntry';
 import type { Values } from '@gtd/core/sync/fieldGroups';
 import { pushEntrySchema, pushEnvelopeSchema, type PushEntry } from '@gtd/core/wire/sync';
 import * as z from 'zod';
 import { HttpError } from '../http/errors';
+import type { RowKey } from './rows';
 
 /** One entry of a push, readable or not. */
-export interface Received {
+interface Received {
   /** As it was sent, so that the client finds its result. */
   entryId: string;
   /** Equal for the entries of one record. */
   recordKey: string;
   entry: PushEntry | InvalidInput;
+}
+
+/** A push whose envelope is sound. `keys` names what its readable entries need from the database. */
+export interface Push {
+  sender: Sender;
+  mark: string | null | undefined;
+  entries: Received[];
+  keys: (RowKey & { entryId: string })[];
 }
 
 const isObject = (value: unknown) => typeof value === 'object' && !Array.isArray(value);
@@ -34,13 +45,20 @@ const labelsSchema = z
   .catch({ entryId: '', entity: '', id: '' });
 
 /** Reads a push. A bad envelope is refused; a bad entry is kept as its error, to fail alone. */
-export function readPush(body: unknown) {
-  const { entries, ...envelope } = parseInput(pushEnvelopeSchema, body);
+export function readPush(body: unknown, userId: string, now: number): Push {
+  const { deviceId, sentAt, mark, entries } = parseInput(pushEnvelopeSchema, body);
   if (entries.length > LIMITS.entriesPerPush) {
     const message = `A push can have at most ${LIMITS.entriesPerPush} entries.`;
     throw new HttpError(413, 'too_large', message, 'entries');
   }
-  return { ...envelope, entries: entries.map(receive) };
+  const received = entries.map(receive);
+  const keys = received.flatMap(({ entry }) =>
+    entry instanceof InvalidInput
+      ? []
+      : { userId, entity: entry.entity, id: entry.id, entryId: entry.entryId },
+  );
+  const sender = { userId, device: deviceId, now, clockShift: clockShift(sentAt, now) };
+  return { sender, mark, entries: received, keys };
 }
 
 function receive(sent: unknown): Received {

@@ -5,16 +5,20 @@ import { HttpError } from '../http/errors';
 import { BEARER, type App } from '../http/routes';
 import type { Services } from '../services';
 import { Feeds } from './Feeds';
-import { commitEach, commitInGroups } from './groupCommit';
 import { pull } from './pull';
-import { push } from './push';
+import { push, type Committer } from './push';
+import { PushQueue } from './PushQueue';
 import { serveStream } from './stream';
 
 /** Push, pull and the live stream. */
 export async function syncRoutes(app: App, services: Services): Promise<void> {
   const feeds = new Feeds();
-  const transact = (services.dialect === 'sqlite' ? commitInGroups : commitEach)(services.db);
-  const committer = { transact, onCommit: feeds.deliver };
+  const queue = new PushQueue(services);
+  const committer: Committer = async (one) => {
+    const commit = await queue.commit(one);
+    feeds.deliver(commit);
+    return commit;
+  };
   const unsubscribe = services.events.subscribe(feeds.hear);
   app.addHook('onClose', async () => unsubscribe());
   await app.register(websocket, {

@@ -1,10 +1,39 @@
+import { LIMITS } from '@gtd/core/limits';
 import { isStub, live } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { Tracked } from '@gtd/core/sync/history';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { SyncTables } from './tables';
+import { values, wanted } from './valuesList';
 
 export type Row = SyncTables['records'];
+
+export type RowKey = Pick<Row, 'userId' | 'entity' | 'id'>;
+
+/** A row as `findRows` reads it. `body` is null if it is larger than was asked for. */
+export type FoundRow = RowKey & Pick<Row, 'seq' | 'history'> & { body: string | null };
+
+/** Records up to this size can be read for a whole push at once, and still fit in a page. */
+export const SMALL_RECORD_BYTES = Math.floor(LIMITS.pageBytes / LIMITS.entriesPerPush);
+
+const COLUMNS = [
+  'userId',
+  'entity',
+  'id',
+  'seq',
+  'size',
+  'deletedAt',
+  'subjectId',
+  'history',
+  'body',
+] as const;
+const columns = sql.raw(COLUMNS.map((name) => `"${name}"`).join());
+const replacements = sql.raw(
+  COLUMNS.slice(3)
+    .map((name) => `"${name}" = excluded."${name}"`)
+    .join(),
+);
 
 // Few enough that SQLite's driver keeps the statement prepared.
 const ROWS_PER_STATEMENT = 100;
@@ -32,22 +61,27 @@ export function fromRow({ body, history }: Pick<Row, 'body' | 'history'>): Track
   return { record: JSON.parse(body), history: JSON.parse(history) };
 }
 
+/** Reads the rows that exist under these keys, in one statement. */
+export async function findRows(db: Database, keys: RowKey[], maxBytes: number) {
+  const distinct = new Map(
+    keys.map(({ userId, entity, id }) => [userId + entity + id, [userId, entity, id]]),
+  );
+  if (distinct.size === 0) return [];
+  const { rows } = await sql<FoundRow>`
+    select "userId", entity, id, seq, history, case when size <= ${maxBytes} then body end as body
+    from ${wanted([...distinct.values()])} cross join records
+    where "userId" = column1 and entity = column2 and id = column3
+  `.execute(db);
+  return rows;
+}
+
 /** Stores rows, each over the one with its key. */
 export async function writeRows(trx: Database, rows: Row[]): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await trx
-      .insertInto('records')
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict.columns(['userId', 'entity', 'id']).doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          size: ref('excluded.size'),
-          deletedAt: ref('excluded.deletedAt'),
-          subjectId: ref('excluded.subjectId'),
-          history: ref('excluded.history'),
-          body: ref('excluded.body'),
-        })),
-      )
-      .execute();
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    await sql`
+      insert into records (${columns}) ${values(batch.map((row) => COLUMNS.map((name) => row[name])))}
+      on conflict ("userId", entity, id) do update set ${replacements}
+    `.execute(trx);
   }
 }

@@ -49,7 +49,8 @@ export function serveStream(
   async function answerPush(from: Feed, message: unknown) {
     const { requestId } = parseInput(streamPushSchema, message);
     try {
-      await from.verify();
+      // A sign-out closes the stream, so its session needs no second look in the database.
+      if (!from.isLive()) return;
       const reply = await push(services, from.session.userId, message, committer);
       const id = JSON.stringify(requestId);
       await socket.send(`{"type":"pushed","requestId":${id},${reply.slice(1)}`);

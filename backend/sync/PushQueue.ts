@@ -1,0 +1,93 @@
+import { LIMITS } from '@gtd/core/limits';
+import { HttpError } from '../http/errors';
+import type { Services } from '../services';
+import { commitPushes, type Commit } from './commitPushes';
+import type { Push } from './readPush';
+
+interface Waiting {
+  push: Push;
+  resolve(commit: Commit): void;
+  reject(error: unknown): void;
+}
+
+const PUSHES_PER_GROUP = 100;
+// SQLite has one writer. On PostgreSQL, a group that waits for a lock must not stop all others.
+const GROUPS_AT_ONCE = { sqlite: 1, postgres: 3 };
+
+/**
+ * Commits pushes in groups. A push never waits for company: a group is whatever arrived while the
+ * last one was being written, so groups grow just as the disk or the database falls behind.
+ */
+export class PushQueue {
+  /** By user, in order of arrival. A group takes one push from each. */
+  private readonly waiting = new Map<string, Waiting[]>();
+  private readonly busyUsers = new Set<string>();
+  private groups = 0;
+  private scheduled = false;
+
+  constructor(private readonly services: Pick<Services, 'db' | 'dialect'>) {}
+
+  /** Resolves once the push is on disk. */
+  commit(push: Push): Promise<Commit> {
+    return new Promise((resolve, reject) => {
+      const own = this.waiting.get(push.sender.userId) ?? [];
+      own.push({ push, resolve, reject });
+      this.waiting.set(push.sender.userId, own);
+      this.schedule();
+    });
+  }
+
+  // At the end of this turn of the event loop, when every socket that was ready has been read.
+  private schedule() {
+    if (this.scheduled || this.waiting.size === 0) return;
+    this.scheduled = true;
+    setImmediate(() => {
+      this.scheduled = false;
+      if (this.groups < GROUPS_AT_ONCE[this.services.dialect]) void this.run(this.takeGroup());
+    });
+  }
+
+  private takeGroup(): Waiting[] {
+    const group: Waiting[] = [];
+    let entries = 0;
+    for (const [userId, own] of this.waiting) {
+      const [next, ...later] = own;
+      if (!next || this.busyUsers.has(userId)) continue;
+      entries += next.push.entries.length;
+      if (entries > LIMITS.entriesPerPush || group.length === PUSHES_PER_GROUP) break;
+      group.push(next);
+      this.busyUsers.add(userId);
+      // A user with more to send goes to the back.
+      this.waiting.delete(userId);
+      if (later.length > 0) this.waiting.set(userId, later);
+    }
+    return group;
+  }
+
+  private async run(group: Waiting[]) {
+    if (group.length === 0) return;
+    this.groups++;
+    this.schedule();
+    await this.settle(group);
+    for (const { push } of group) this.busyUsers.delete(push.sender.userId);
+    this.groups--;
+    this.schedule();
+  }
+
+  private async settle(group: Waiting[]) {
+    try {
+      const outcomes = await commitPushes(
+        this.services,
+        group.map(({ push }) => push),
+      );
+      outcomes.forEach((outcome, index) => {
+        if (outcome instanceof HttpError) group[index]?.reject(outcome);
+        else group[index]?.resolve(outcome);
+      });
+    } catch (error) {
+      // Each is tried alone, so that only a push that is at fault fails.
+      if (group.length > 1) await Promise.all(group.map((one) => this.settle([one])));
+      else group[0]?.reject(error);
+    }
+  }
+}
