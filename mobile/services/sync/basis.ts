@@ -10,11 +10,18 @@ export interface Basis {
   older?: Record<string, number>;
 }
 
-/** The version that an edit of these fields is based on; of the whole record, if none are named. */
+/** The oldest version behind any of the record's fields. */
+export const oldestVersion = ({ version, older = {} }: Basis) =>
+  Math.min(version, ...Object.values(older));
+
+/**
+ * The version that an edit of these fields, or of all, is based on. Where they differ it is 0: the
+ * newer would hide a clash, and the older would withdraw a notice whose value no one has replaced.
+ */
 export function versionFor({ version, older }: Basis, fields?: readonly string[]): number {
   if (!older) return version;
-  const names = fields ?? Object.keys(older);
-  return Math.min(version, ...names.map((name) => older[name] ?? version));
+  const [first = 0, ...rest] = fields?.map((name) => older[name] ?? version) ?? [];
+  return rest.every((other) => other === first) ? first : 0;
 }
 
 /** The basis once `fields` hold values that were typed at `version`. */

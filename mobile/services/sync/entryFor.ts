@@ -5,7 +5,7 @@ import type { Entity, Stored } from '@gtd/core/records/types';
 import { InvalidInput, parseInput } from '@gtd/core/records/validation';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { sameValue, type Values } from '@gtd/core/sync/fieldGroups';
-import { typedAt, versionFor } from './basis';
+import { oldestVersion, typedAt, versionFor } from './basis';
 import type { Base, OutboxEntry } from './entry';
 
 type Write = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'basis' | 'changed'>;
@@ -27,12 +27,17 @@ export function entryFor(edit: Edit, base: Base, stamp: Stamp): OutboxEntry | un
 function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undefined {
   const { entity, id } = edit;
   const { record, basis } = base;
-  const version = versionFor(basis);
 
   if (edit.op === 'delete') {
     if (!record || record.deleted) return undefined;
     const payload = { ...record, deleted: true, updatedAt: now };
-    return { op: 'delete', payload, version, changed: ['deleted'] };
+    return {
+      op: 'delete',
+      payload,
+      version: oldestVersion(basis),
+      basis: basis.older && basis,
+      changed: ['deleted'],
+    };
   }
 
   if (edit.op === 'update') return update(entity, base, edit.fields, now, edit.basedOn);
@@ -42,6 +47,7 @@ function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undef
     return update(entity, base, chosen ? Object.fromEntries(chosen) : edit.fields, now);
   }
 
+  const version = versionFor(basis);
   const meta = { id, userId, version, createdAt: now, updatedAt: now, deleted: false };
   const payload = { ...meta, ...checked(entity, edit.fields) } as Stored;
   // Over a tombstone every field is sent, or the server would bring the old values back.

@@ -13,8 +13,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'In a new record, fields outside `changed` count as written by no one',
     file: 'core/sync/merge.ts',
-    find: 'draft.take(pick(write.values, write.groups.flat()));',
-    put: 'write.createIfAbsent = false; draft.take(write.values);',
+    find: 'for (const group of write.groups) draft.take(group);',
+    put: 'write.createIfAbsent = false; draft.take(Object.keys(write.values));',
   },
   {
     rule: 'A derived record names in `changed` only what the user chose',
@@ -69,7 +69,7 @@ export const SABOTAGES: Sabotage[] = [
     file: 'core/sync/mergeFields.ts',
     find: 'const rival = draft.rivalFor(group);',
     put: `const rival = draft.rivalFor(group);
-      if (write.recover && rival?.device[0] === write.device[0]) return draft.take(incoming);`,
+      if (write.recover && rival?.device[0] === write.device[0]) return draft.take(group);`,
   },
   {
     rule: "A further edit takes the last entry's version",
@@ -92,8 +92,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: "A draft's older version holds for its own field only",
     file: `${DEVICE}/entryFor.ts`,
-    find: 'basis: basis.older && basis,',
-    put: '',
+    find: 'version, basis: basis.older && basis, changed }',
+    put: 'version, changed }',
   },
   {
     rule: 'A device pushes under a new name after a recovery',
