@@ -109,6 +109,7 @@ test('every outcome empties the Inbox, keeps the words unless it is Trash, and c
 
       account.save(edits);
       expect(allLive(account.records, 'item').filter(isInInbox)).toEqual([]);
+      expect(processItem(account, item.id, outcome)).toEqual([]);
       const holders = liveRecords(account).filter(
         (record) => Object.values(record).includes(item.title) && record.notes === notes,
       );

@@ -2,6 +2,7 @@ import { changeItem, finishItem, moveToKind, newAction, trashItem } from '../act
 import { sortOrderAt } from '../actions/ordering';
 import type { AppointmentTiming } from '../appointments/appointments';
 import { titleAndNotes } from '../capture/capture';
+import { isInInbox } from '../capture/inbox';
 import { isBlank } from '../capture/lines';
 import { splitText } from '../capture/splitText';
 import { LIMITS } from '../limits';
@@ -26,7 +27,7 @@ export type Outcome =
 /** Takes an item out of the Inbox. Throws InvalidInput, naming the field, if a choice is not valid. */
 export function processItem(input: RuleInput, id: string, outcome: Outcome): Edit[] {
   const item = getLive(input.records, 'item', id);
-  if (!item) return [];
+  if (!item || !isInInbox(item)) return [];
 
   switch (outcome.to) {
     case 'action':

@@ -40,7 +40,7 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
       <LayerContext value={layer}>
         <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <View style={[styles.stage, centred && styles.centre, { marginTop: insets.top + 24 }]}>
+            <View style={[styles.stage, centred && styles.centre, { marginTop: insets.top + 40 }]}>
               <View
                 style={[
                   styles.panel,

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  top: { top: -20 },
+  top: { top: -36 },
   bottom: { bottom: 12 },
   toast: {
     maxWidth: '100%',

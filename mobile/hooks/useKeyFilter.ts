@@ -11,6 +11,8 @@ const SEQUENCE_MS = 2000;
 /** Keys that only move. Any other, held down, would finish or delete a whole list. */
 const MAY_REPEAT = /^(Arrow\w+|Page\w+|Tab|j|k)$/;
 
+const ONCE = { capture: true, once: true };
+const swallow = (press: Event) => press.stopPropagation();
 const undo = () => runToastAction('undo');
 
 /**
@@ -28,7 +30,12 @@ export function useKeyFilter(afterG: KeyBindings): void {
       gPressedAt = -Infinity;
 
       if (target instanceof HTMLElement && target.matches('input, textarea')) {
-        if (key === 'Escape' && onPage && !isComposing(press)) target.blur();
+        if (isComposing(press)) {
+          // A sheet closes when Esc comes up, but this one only cancels the composition.
+          if (press.code === 'Escape') window.addEventListener('keyup', swallow, ONCE);
+        } else if (key === 'Escape' && onPage) {
+          target.blur();
+        }
         return;
       }
 

@@ -7,8 +7,12 @@ import { act, commit, saveErrorText } from './edits';
 import { inboxList } from './inbox';
 import { indexOf } from './liveIndex';
 
-/** The outcomes that ask for more than one tap. */
-export type FormName = 'action' | 'project' | 'appointment' | 'waiting';
+const FORM_NAMES = ['action', 'project', 'appointment', 'waiting'] as const;
+export type FormName = (typeof FORM_NAMES)[number];
+
+/** Whether an outcome has a form. The others take one tap. */
+export const asksForMore = (to: Outcome['to']): to is FormName =>
+  FORM_NAMES.some((name) => name === to);
 
 /** What has been picked or typed for one item so far. */
 export interface ProcessForm extends Partial<ActionChoices> {

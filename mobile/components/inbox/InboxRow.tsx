@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '@/hooks/useRecords';
 import { openProcess, settleFromList } from '@/stores/process';
-import Button from '../Button';
 import Fact from '../Fact';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -22,26 +21,18 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
   if (!item) return null;
 
   const preview = item.notes.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
+  const open = () => openProcess(id);
   const remove = () => settleFromList(id, 'trash');
 
-  const actions = (close: () => void) => (
-    <>
-      <Button
-        look="filled"
-        label="Process"
-        style={styles.action}
-        onPress={() => {
-          close();
-          openProcess(id);
-        }}
-      />
-      <Button look="filled" hue="red" label="Delete" style={styles.action} onPress={remove} />
-    </>
-  );
-
   return (
-    <SwipeActions actions={actions}>
-      {(unlessSwiped) => (
+    <SwipeActions
+      onPress={open}
+      actions={[
+        { label: 'Process', run: open },
+        { label: 'Delete', hue: 'red', run: remove },
+      ]}
+    >
+      {(onPress) => (
         <ListRow
           id={id}
           title={item.title}
@@ -52,9 +43,9 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
             </View>
           }
           below={<NoticeMark entity="item" id={id} flush />}
-          onPress={() => unlessSwiped(() => openProcess(id))}
+          onPress={onPress}
           keys={{
-            Enter: () => openProcess(id),
+            Enter: open,
             x: () => settleFromList(id, 'done'),
             Delete: remove,
             Backspace: remove,
@@ -66,6 +57,5 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
 });
 
 const styles = StyleSheet.create({
-  action: { flex: 1, paddingHorizontal: 4 },
   chevron: { paddingHorizontal: 10 },
 });

@@ -6,18 +6,23 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { create } from 'zustand';
+import { useColors } from '@/hooks/useColors';
+import type { Hue } from '@/utils/theme';
+import Button from '../Button';
 
 interface SwipeActionsProps {
-  /** The buttons under the row. They are drawn only while it is pulled aside. */
-  actions(close: () => void): ReactNode;
-  /** Gets a wrapper for the row's own press, which closes an open row and ignores the end of a swipe. */
-  children(unlessSwiped: (press: () => void) => void): ReactNode;
+  actions: { label: string; hue?: Hue; run(): void }[];
+  /** What a tap on the row does while its buttons are hidden. */
+  onPress(): void;
+  /** Draws the row, with the handler for its press. */
+  children(onPress: () => void): ReactNode;
 }
 
-const WIDTH = 184;
+const WIDTH = 176;
 const SLIDE = { duration: 160 };
 /** How many seconds of its speed a flick carries on for. */
 const FLICK = 0.1;
@@ -26,12 +31,23 @@ const FLICK = 0.1;
 const useOpenRow = create<string | null>(() => null);
 const close = () => useOpenRow.setState(null, true);
 
-/** A row that slides left to show buttons. Lighter than the library's Swipeable, as every row has one. */
-export default function SwipeActions({ actions, children }: SwipeActionsProps) {
+function Drawer({ pulled, children }: { pulled: SharedValue<number>; children: ReactNode }) {
+  const backgroundColor = useColors().surface;
+  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: WIDTH - pulled.get() }] }));
+  return (
+    <Animated.View style={[styles.drawer, { backgroundColor }, slid]}>{children}</Animated.View>
+  );
+}
+
+/**
+ * Buttons that a swipe to the left pulls over the end of a row. The row stays put, so its title can
+ * still be read, and the buttons exist only while they show, so a long list stays light.
+ */
+export default function SwipeActions({ actions, onPress, children }: SwipeActionsProps) {
   const row = useId();
   const shown = useOpenRow((open) => open === row);
-  const offset = useSharedValue(0);
-  const start = useSharedValue(0);
+  const pulled = useSharedValue(0);
+  const atStart = useSharedValue(0);
   const swiped = useRef(false);
 
   const pan = useMemo(() => {
@@ -45,52 +61,71 @@ export default function SwipeActions({ actions, children }: SwipeActionsProps) {
       .failOffsetY([-12, 12])
       .onBegin(() => scheduleOnRN(touch))
       .onStart(() => {
-        start.set(offset.get());
+        atStart.set(pulled.get());
         scheduleOnRN(reveal);
       })
-      .onUpdate(({ translationX }) => offset.set(clamp(start.get() + translationX, -WIDTH, 0)))
+      .onUpdate(({ translationX }) => pulled.set(clamp(atStart.get() - translationX, 0, WIDTH)))
       .onEnd(({ velocityX }) => {
-        if (offset.get() + velocityX * FLICK < -WIDTH / 3) offset.set(withTiming(-WIDTH, SLIDE));
-        else scheduleOnRN(close);
+        const needed = atStart.get() > 0 ? (WIDTH * 2) / 3 : WIDTH / 3;
+        const opens = pulled.get() - velocityX * FLICK > needed;
+        pulled.set(
+          withTiming(opens ? WIDTH : 0, SLIDE, (finished) => {
+            if (finished && !opens) scheduleOnRN(close);
+          }),
+        );
       });
-  }, [row, offset, start]);
+  }, [row, pulled, atStart]);
 
   useEffect(() => {
     if (!shown) return;
     return () => {
-      offset.set(withTiming(0, SLIDE));
+      pulled.set(0);
       if (useOpenRow.getState() === row) close();
     };
-  }, [shown, row, offset]);
+  }, [shown, row, pulled]);
 
-  // A browser ends a drag of the mouse with a click on the row.
-  function unlessSwiped(press: () => void) {
-    if (swiped.current) swiped.current = false;
-    else if (shown) close();
-    else press();
-  }
+  // A browser ends a drag of the mouse with a click on whatever is under it.
+  const unlessSwiped = (press?: () => void) => () => {
+    if (swiped.current) return void (swiped.current = false);
+    close();
+    press?.();
+  };
 
-  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
-    <View style={styles.frame}>
-      {shown && <View style={styles.actions}>{actions(close)}</View>}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={slid}>{children(unlessSwiped)}</Animated.View>
-      </GestureDetector>
-    </View>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.frame}>
+        {children(unlessSwiped(shown ? undefined : onPress))}
+        {shown && (
+          <Drawer pulled={pulled}>
+            {actions.map(({ run, ...look }) => (
+              <Button
+                key={look.label}
+                {...look}
+                look="filled"
+                style={styles.button}
+                onPress={unlessSwiped(run)}
+              />
+            ))}
+          </Drawer>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  actions: {
+  // Inside the row's border and above its margin.
+  drawer: {
     position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 8,
+    top: 1,
+    right: 1,
+    bottom: 9,
     width: WIDTH,
-    paddingLeft: 6,
+    padding: 4,
+    borderRadius: 8,
     flexDirection: 'row',
-    gap: 6,
+    gap: 4,
   },
+  button: { flex: 1, paddingHorizontal: 4 },
 });

@@ -1,5 +1,6 @@
 import { contextNamed, NAME_TAKEN } from '@gtd/core/contexts/edits';
 import { contextCalled } from '@gtd/core/process/namedChoice';
+import { StyleSheet, View } from 'react-native';
 import { useNameField, type RecordPickerProps } from '@/hooks/useNameField';
 import { useList } from '@/hooks/useRecords';
 import { contextList } from '@/stores/choices';
@@ -24,26 +25,31 @@ export default function ContextPicker(props: RecordPickerProps) {
 
   return (
     <FormField label="Context">
-      {contexts.length > 0 && (
-        <ChipRow>
-          {contexts.map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              dot={color}
-              selected={id === props.value}
-              onPress={() => choose(id === props.value && !text ? null : id)}
-            />
-          ))}
-        </ChipRow>
-      )}
-      <TextField
-        {...fieldProps}
-        label="New context"
-        placeholder={contexts.length > 0 ? 'New context' : 'New context, such as Phone or Home'}
-        onSubmitEditing={add}
-        trailing={text ? <Button label="Add" aria-label="Add context" onPress={add} /> : null}
-      />
+      <ChipRow>
+        {contexts.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            label={name}
+            dot={color}
+            selected={id === props.value}
+            onPress={() => choose(id === props.value && !text ? null : id)}
+          />
+        ))}
+        <View style={[styles.field, fieldProps.error !== null && styles.wholeLine]}>
+          <TextField
+            {...fieldProps}
+            label="New context"
+            placeholder={contexts.length > 0 ? 'New context' : 'New context, such as Phone or Home'}
+            onSubmitEditing={add}
+            trailing={text ? <Button label="Add" aria-label="Add context" onPress={add} /> : null}
+          />
+        </View>
+      </ChipRow>
     </FormField>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 190 },
+  wholeLine: { flexBasis: '100%' },
+});

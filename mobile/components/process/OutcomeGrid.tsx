@@ -1,10 +1,11 @@
 import type { Outcome } from '@gtd/core/process/outcomes';
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, type RefObject } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useKeys } from '@/hooks/useKeys';
 import { useWide } from '@/hooks/useWide';
-import type { FormName } from '@/stores/process';
+import { asksForMore, type FormName } from '@/stores/process';
+import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
@@ -14,26 +15,26 @@ interface OutcomeGridProps {
   selected: FormName;
   onPick(to: Outcome['to']): void;
   onSave(): void;
+  selectedTile: RefObject<View | null>;
 }
 
 /** The outcomes as tiles. The selected one holds the focus, so that its keys work and Enter saves. */
-export default function OutcomeGrid({ selected, onPick, onSave }: OutcomeGridProps) {
+export default function OutcomeGrid({ selected, onPick, onSave, selectedTile }: OutcomeGridProps) {
   const colors = useColors();
   const wide = useWide();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < 350 ? '40%' : '20%';
-  const selectedTile = useRef<View>(null);
+  const cramped = width / fontScale < 350;
 
   useKeys(Object.fromEntries(OUTCOME_CHOICES.map(({ key, to }) => [key, () => onPick(to)])));
   useLayoutEffect(() => {
     if (Platform.OS === 'web') selectedTile.current?.focus();
-  }, [selected]);
+  }, [selected, selectedTile]);
 
   return (
     <View style={styles.grid}>
-      {OUTCOME_CHOICES.map(({ to, label, key, icon, hue }, place) => {
+      {OUTCOME_CHOICES.map(({ to, label, key, icon, hue }) => {
         const chosen = to === selected;
-        const hasForm = place < 4;
+        const hasForm = asksForMore(to);
         const ink = chosen ? 'accentText' : hue ? (`${hue}Text` as const) : 'text';
         const look = chosen
           ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
@@ -47,7 +48,7 @@ export default function OutcomeGrid({ selected, onPick, onSave }: OutcomeGridPro
             accessibilityState={{ selected: chosen }}
             keys={chosen ? { Enter: onSave } : undefined}
             onPress={() => onPick(to)}
-            style={[styles.tile, look, { flexBasis }]}
+            style={[styles.tile, look, cramped && styles.halfWidth]}
           >
             <Icon name={icon} color={ink} />
             <AppText variant="caption" color={ink} style={styles.label}>
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
+    flexBasis: '20%',
     minHeight: 56,
     paddingVertical: 6,
     borderRadius: 8,
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
-  label: { textAlign: 'center', letterSpacing: -0.2 },
+  halfWidth: { flexBasis: '40%', minHeight: SIZES.touch, flexDirection: 'row', gap: 8 },
+  label: { flexShrink: 1, textAlign: 'center', letterSpacing: -0.2 },
   key: { position: 'absolute', top: 4, left: 8 },
 });

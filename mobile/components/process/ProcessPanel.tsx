@@ -5,7 +5,14 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { useItemWords } from '@/hooks/useItemWords';
 import { useKeys } from '@/hooks/useKeys';
 import { useRecord } from '@/hooks/useRecords';
-import { changeForm, closeProcess, decide, openProcess, useProcess } from '@/stores/process';
+import {
+  asksForMore,
+  changeForm,
+  closeProcess,
+  decide,
+  openProcess,
+  useProcess,
+} from '@/stores/process';
 import { runBinding, type KeyPress } from '@/utils/keys';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
@@ -43,6 +50,7 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
   const form = useProcess(({ forms }) => forms[id]) ?? {};
   const { title, notes, saveWords } = useItemWords(id);
   const titleField = useRef<TextInput>(null);
+  const selectedTile = useRef<View>(null);
   const shownForm = useRef<FormHandle>(null);
   const { to = 'action', refusal } = form;
   const Form = FORMS[to];
@@ -58,15 +66,8 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
   }
 
   function pick(picked: Outcome['to']) {
-    switch (picked) {
-      case 'action':
-      case 'project':
-      case 'appointment':
-      case 'waiting':
-        return changeForm(id, { to: picked });
-      default:
-        return conclude({ to: picked });
-    }
+    if (asksForMore(picked)) changeForm(id, { to: picked });
+    else conclude({ to: picked });
   }
 
   function skip() {
@@ -76,8 +77,8 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
   }
 
   const onSave = () => void save();
-  useKeys({ s: skip, e: () => titleField.current?.focus() });
-  // A field keeps its keys from the bindings above, so this one is caught on the way down.
+  useKeys({ 'Mod+Enter': onSave, s: skip, e: () => titleField.current?.focus() });
+  // A field keeps its keys from the bindings above, so this one is also caught on the way down.
   const saveKey = {
     onKeyDownCapture: (press: KeyPress) => runBinding({ 'Mod+Enter': onSave }, press),
   };
@@ -113,6 +114,7 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
             hideLabel
             wraps
             style={styles.title}
+            onSubmitEditing={() => selectedTile.current?.focus()}
             {...title}
           />
           <TextField
@@ -124,7 +126,7 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
             {...notes}
           />
         </View>
-        <OutcomeGrid selected={to} onPick={pick} onSave={onSave} />
+        <OutcomeGrid selected={to} selectedTile={selectedTile} onPick={pick} onSave={onSave} />
         <Form
           ref={shownForm}
           item={item}
