@@ -27,10 +27,11 @@ export function daysLeftInTrash(record: Entry['record'], now: string): number {
 const derivedIds = new WeakMap<Item, { project: string; appointment: string }>();
 
 /**
- * An item that became a project or appointment is a tombstone too, but it lives on in that record.
+ * An inbox item that became a project or appointment is a tombstone too, but it lives on in that record.
  * If the change was undone and the item deleted afterwards, it does belong in the Trash.
  */
 function wasConverted(item: Item, records: RecordReader): boolean {
+  if (item.kind !== 'inbox') return false;
   let ids = derivedIds.get(item);
   if (!ids) {
     ids = { project: projectIdFor(item.id), appointment: appointmentIdFor(item.id) };

@@ -1,4 +1,5 @@
 import { finishReview } from '@gtd/core/review/review';
+import { closeDetail } from './detail';
 import { act } from './edits';
 import { setLocalValue, useLocalValue } from './localValues';
 import { showToast } from './toasts';
@@ -8,7 +9,11 @@ const KEY = 'reviewStep';
 /** The step that the review is at on this device, from 1; 0 while none is under way. */
 export const useReviewStep = () => Number(useLocalValue(KEY));
 
-export const goToStep = (step: number) => setLocalValue(KEY, step > 0 ? String(step) : '');
+/** Moves to a step, or to the checklist with 0. A detail left open belongs to the step before. */
+export function goToStep(step: number): void {
+  closeDetail();
+  setLocalValue(KEY, step > 0 ? String(step) : '');
+}
 
 /** Stamps the review as done, and ends it. */
 export async function completeReview(): Promise<void> {
