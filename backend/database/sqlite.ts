@@ -24,7 +24,11 @@ export function openSqlite(path: string, log: Logger): Storage {
   let seen = dataVersion.get();
   const watch = setInterval(() => {
     const previous = seen;
-    seen = dataVersion.get();
+    try {
+      seen = dataVersion.get();
+    } catch (err) {
+      log.warn({ err }, 'The database could not be read');
+    }
     if (seen !== previous) events.publish({ type: 'resync' });
   }, OUTSIDE_WRITE_CHECK_MS).unref();
 

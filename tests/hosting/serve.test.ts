@@ -97,6 +97,15 @@ test('a reminder is pushed although the server was killed after it was set', asy
     .toContainEqual({ type: 'reminder', entity: 'item', id: entry.id, at });
 });
 
+test('the purge runs at start', async () => {
+  const email = 'afresh@example.org';
+  const { accessToken } = await signUp(email);
+  await httpClient(backend, accessToken).post('/account/deletion', { confirm: 'DELETE' });
+  expect((await signUp(email)).error.code).toBe('account_deleted');
+  await backend.restart();
+  expect((await signUp(email)).user.email).toBe(email);
+});
+
 test('behind a proxy it speaks plain http', async () => {
   const proxied = await startBackendProcess({
     env: { TRUST_PROXY: '127.0.0.1', PUBLIC_URL: 'https://gtd.example.org' },
