@@ -5,7 +5,7 @@ import type { Entity } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import type { PushEntry } from '../wire/sync';
 import { writeTime } from './clocks';
-import { fieldGroups, groupsOf, type Values } from './fieldGroups';
+import { fieldGroups, groupsOf, pick, withGroups, type Values } from './fieldGroups';
 import type { Tracked } from './history';
 import { completionOf } from './stubs';
 
@@ -97,8 +97,11 @@ function readValues(entry: PushEntry, deletes: boolean, current: Tracked | undef
     return { values: completionOf(entity, payload), whole: false };
   }
 
-  // A field that the entry does not set may be missing even without a default: the server has it.
-  const unset: Values = changed && !recover ? { ...current?.record } : {};
-  for (const name of groupsOf(entity, changed ?? []).flat()) unset[name] = undefined;
+  // A required field that the entry does not set may be missing too, since the server has it.
+  const shape: Record<string, z.ZodType> = FIELD_SCHEMAS[entity].shape;
+  const set = changed && !recover ? withGroups(entity, changed) : Object.keys(shape);
+  const isWanted = (name: string) =>
+    !set.includes(name) && !shape[name]?.safeParse(undefined).success;
+  const unset = pick({ ...current?.record }, Object.keys(shape).filter(isWanted));
   return { values: parseInput(schema, { ...unset, ...payload }), whole: true };
 }
