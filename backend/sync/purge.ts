@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '@gtd/core/limits';
-import { purged } from '@gtd/core/sync/stubs';
+import { toStub } from '@gtd/core/sync/stubs';
 import { DAY_MS } from '@gtd/core/time/units';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
@@ -39,9 +39,11 @@ async function purgeBatch(trx: Database, userId: string, cutoff: number): Promis
     .where('userId', '=', userId)
     .limit(BATCH)
     .execute();
-  const stubs = rows.map((row) =>
-    toRow(userId, row.entity, purged(row.entity, fromRow(row)), row.seq),
-  );
+  // The history holds no text. It stays, so that a revived record's values are still someone's.
+  const stubs = rows.map(({ entity, seq, ...row }) => {
+    const { record, history } = fromRow(row);
+    return toRow(userId, entity, { record: toStub(entity, record), history }, seq);
+  });
   await writeRows(trx, stubs);
   return stubs.length;
 }

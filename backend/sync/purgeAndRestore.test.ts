@@ -65,6 +65,20 @@ describeEachDatabase('The purge', (_open, database) => {
     expect(losingFields).toEqual({ deleted: true });
   });
 
+  test.each([
+    ['an Undo', (seen) => edit(seen, { deleted: false }, 1)],
+    ['a recovered copy', (seen) => recover({ ...seen, notes: 'Typed on B', updatedAt: at(1) })],
+  ])('what %s brings back to a stub is not overwritten unseen', async (_, revive) => {
+    const item = await me.add({ title: 'Old', updatedAt: at(daysAgo(99)) }, { changed: [] });
+    const { record } = await me.send('A', edit(item, { title: 'Typed on A' }, daysAgo(50)));
+    const { record: tombstone } = await me.send('A', remove(record, daysAgo(40)));
+    await purge();
+    const revived = await me.send('B', revive({ ...tombstone, deleted: false }));
+    await me.send('C', edit(item, { title: 'Late', notes: 'Late' }, 2));
+    const { title, notes } = revived.record;
+    expect((await me.notices()).at(-1)?.losingFields).toEqual(notes ? { title, notes } : { title });
+  });
+
   test('an older edit fills a stub for its notice, which holds the purge off until dismissed', async () => {
     const item = await deletedAt(daysAgo(40));
     await purge();

@@ -91,13 +91,16 @@ export class Draft {
     this.beaten.push({ values: pick(this.values, group), device, recovered });
   }
 
-  /** Fills a stub with the entry's payload, as written by no one. */
+  /** Fills a stub with the entry's payload. That counts as writing it only if it was recovered. */
   supplyContent() {
-    const { entity, values, whole } = this.write;
+    const { entity, values, whole, recover, groups } = this.write;
     if (this.whole) return;
     const completion = completionOf(entity, this.values);
     this.values = Object.assign({}, values, completion, { deleted: this.values.deleted });
     this.whole = whole;
+    for (const group of recover ? groups : []) {
+      if (!this.differs(group)) this.take(group, this.rivalFor(group));
+    }
   }
 
   /** Whether any value now differs from the stored record's. */

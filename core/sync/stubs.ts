@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { timestamp } from '../records/fields';
 import type { Entity, Stored, Stub } from '../records/types';
-import type { Tracked } from './history';
 
 const completionSchema = z.object({
   kind: z.literal('action'),
@@ -18,12 +17,4 @@ export function completionOf(entity: Entity, values: object) {
 export function toStub(entity: Entity, record: Pick<Stored, 'id' | 'version' | 'updatedAt'>): Stub {
   const { id, version, updatedAt } = record;
   return { id, version, updatedAt, deleted: true, purged: true, ...completionOf(entity, record) };
-}
-
-/** What the purge leaves. The deletion keeps its stamp, so a late edit is still judged against it. */
-export function purged(entity: Entity, { record, history }: Tracked): Tracked {
-  const stamps = history.stamps
-    .filter(({ fields }) => fields.includes('deleted'))
-    .map((stamp) => ({ ...stamp, fields: ['deleted'] }));
-  return { record: toStub(entity, record), history: { stamps, writers: history.writers } };
 }
