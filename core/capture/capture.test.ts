@@ -23,6 +23,14 @@ describe('capturing one thought', () => {
     ]);
   });
 
+  test('captures within one tick of the clock keep their order', () => {
+    const account = new MemoryAccount();
+    account.save(captureItem(account, 'd'));
+    account.save(captureList(account, 'b\nc', inboxOf(account)[0]));
+    account.save(captureItem(account, 'a', inboxOf(account)[0]));
+    expect(inboxOf(account).map(({ title }) => title)).toEqual(['a', 'b', 'c', 'd']);
+  });
+
   test.each(['', '  ', '\n\t\r\n', '\u00a0\u3000', '\ufeff\u200b'])('%j is refused', (text) => {
     expect(() => captureItem(new MemoryAccount(), text)).toThrow("The title can't be empty.");
   });

@@ -1,3 +1,4 @@
+import type { Ordered } from '../actions/ordering';
 import { LIMITS } from '../limits';
 import { createRecord, type Edit } from '../records/edits';
 import type { RuleInput } from '../records/reader';
@@ -19,13 +20,13 @@ export function titleAndNotes(text: string): { title: string; notes: string } {
   return { title: head, notes: notes.join('\n').trimEnd() };
 }
 
-/** One new item in the Inbox. */
-export function captureItem(input: RuleInput, text: string): Edit[] {
-  return [inboxItem(input, text, 0)];
+/** One new item in the Inbox, above its `top` item even if the clock has not moved since that. */
+export function captureItem(input: RuleInput, text: string, top?: Ordered): Edit[] {
+  return [inboxItem(input, text, (top?.sortOrder ?? 0) - 1)];
 }
 
 /** A new item in the Inbox for each entry of a pasted list. They show in the list's order. */
-export function captureList(input: RuleInput, text: string): Edit[] {
+export function captureList(input: RuleInput, text: string, top?: Ordered): Edit[] {
   const entries = listEntries(text);
   if (entries.length > MOST_PASTED_ITEMS) {
     throw new InvalidInput(
@@ -33,7 +34,8 @@ export function captureList(input: RuleInput, text: string): Edit[] {
       'title',
     );
   }
-  return entries.map((entry, place) => inboxItem(input, entry, place));
+  const first = (top?.sortOrder ?? 0) - entries.length;
+  return entries.map((entry, place) => inboxItem(input, entry, first + place));
 }
 
 function inboxItem({ newId }: RuleInput, text: string, sortOrder: number): Edit {

@@ -2,6 +2,7 @@ import { captureItem, captureList } from '@gtd/core/capture/capture';
 import { create } from 'zustand';
 import { countOf } from '@/utils/format';
 import { commit, saveErrorText } from './edits';
+import { topOfInbox } from './inbox';
 import { getLocalValue, setLocalValue, useLocalValue } from './localValues';
 
 const DRAFT = 'captureDraft';
@@ -47,11 +48,11 @@ export async function submitCapture(entries = 1): Promise<void> {
   typeCapture('');
   try {
     await (entries > 1
-      ? commit((input) => captureList(input, entry.text), {
+      ? commit((input) => captureList(input, entry.text, topOfInbox()), {
           undo: `Added ${countOf(entries, 'item')}`,
           onUndo: () => show([entry.text, captureText()].filter(Boolean).join('\n')),
         })
-      : commit((input) => captureItem(input, entry.text)));
+      : commit((input) => captureItem(input, entry.text, topOfInbox())));
     unsaved.delete(entry);
   } catch (error) {
     useCapture.setState({ error: saveErrorText(error) });

@@ -2,10 +2,8 @@ import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
 import { processItem, type ActionChoices, type Outcome } from '@gtd/core/process/outcomes';
 import { InvalidInput } from '@gtd/core/records/validation';
 import { create } from 'zustand';
-import { currentAccount } from './account';
 import { act, commit, saveErrorText } from './edits';
-import { inboxList } from './inbox';
-import { indexOf } from './liveIndex';
+import { topOfInbox } from './inbox';
 
 const FORM_NAMES = ['action', 'project', 'appointment', 'waiting'] as const;
 export type FormName = (typeof FORM_NAMES)[number];
@@ -45,8 +43,7 @@ const SAVED: Record<Outcome['to'], string> = {
 
 /** Opens the Process sheet, on any screen: at an inbox item, or at the first if there is one. */
 export function openProcess(id?: string): void {
-  const { ids } = indexOf(currentAccount().engine.records, inboxList).group();
-  useProcess.setState({ itemId: id ?? ids[0] ?? null });
+  useProcess.setState({ itemId: id ?? topOfInbox()?.id ?? null });
 }
 
 export const closeProcess = () => useProcess.setState({ itemId: null });
