@@ -24,7 +24,7 @@ export function openDetail(entity: Detail['entity'], id: string): void {
   const params = { open: `${entity}:${id}` };
   const stepsSideways = useDetailStore.getState().detail?.entity === entity;
   if (stepsSideways) router.setParams(params);
-  else router.navigate(`?open=${params.open}`);
+  else router.navigate(`./?open=${params.open}`, { relativeToDirectory: true });
 }
 
 export function closeDetail(): void {
