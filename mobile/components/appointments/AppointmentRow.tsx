@@ -56,7 +56,7 @@ export default memo(function AppointmentRow({ id, date }: AppointmentRowProps) {
       meta={
         hasFacts && (
           <>
-            {!start && <Fact text={`Began ${formatMoment(startsAt, zone, today)}`} />}
+            {!start && <Fact text={`From ${formatMoment(startsAt, zone, today)}`} />}
             {!end && <Fact text={`Ends ${formatMoment(endsAt, zone, today)}`} />}
             {location ? <Fact icon="map-marker" text={location} /> : null}
             {reminderOffsetMin !== null && <Fact icon="bell-o" text="Reminder" />}
@@ -68,5 +68,5 @@ export default memo(function AppointmentRow({ id, date }: AppointmentRowProps) {
 });
 
 const styles = StyleSheet.create({
-  times: { minWidth: 80, paddingLeft: 10, paddingVertical: 8 },
+  times: { minWidth: 80, marginRight: 4, paddingLeft: 10, paddingVertical: 8 },
 });

@@ -55,9 +55,11 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
     }
   }
 
+  // The field at fault may have scrolled out of view.
+  const notSaved = error?.field ? 'Not saved. Check the marked field.' : error?.message;
   const footer = (
     <>
-      {error && !error.field && <Banner hue="red" icon="exclamation-circle" text={error.message} />}
+      {notSaved ? <Banner hue="red" icon="exclamation-circle" text={notSaved} /> : null}
       <ButtonRow>
         <Button label="Discard" look="plain" onPress={discard} />
         <Button label="Save" look="filled" onPress={save} />
@@ -70,6 +72,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
       <Panel title="New appointment" onClose={onClose} footer={footer}>
         <TextField
           label="Title"
+          wraps
           autoFocus
           value={draft.title}
           error={errorOf('title')}
