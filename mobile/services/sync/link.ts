@@ -143,7 +143,7 @@ export class Link {
       else if (!this.stream.open() && !this.isLive()) this.setState('polling');
     }
     if (!pushedAll) this.pause(AFTER_FAILED_PUSH_MS);
-    else if (!this.isLive()) this.pause(pollDelay(conditions));
+    else if (!this.isLive()) this.pause(pollDelay(conditions, this.state));
   }
 
   /** Pushes until nothing is due or a push fails, and says whether all went well. */

@@ -1,4 +1,4 @@
-import type { SyncEngine } from './contract';
+import type { SyncEngine, SyncStatus } from './contract';
 
 export type Conditions = Parameters<SyncEngine['setConditions']>[0];
 
@@ -19,8 +19,11 @@ export function reconnectDelay(failures: number, { online, foreground }: Conditi
   return failures <= 750 ? 1000 : 5000;
 }
 
-/** The wait between pulls while there is no stream. */
-export const pollDelay = ({ foreground }: Conditions) => (foreground ? 1000 : 30_000);
+/** The wait between pulls while there is no stream. On a slow link, one takes a while to open. */
+export function pollDelay({ foreground }: Conditions, link: SyncStatus['link']): number {
+  if (!foreground) return 30_000;
+  return link === 'connecting' ? 200 : 1000;
+}
 
 /** The wait before a socket is tried again; polling covers it. */
 export const socketDelay = (failures: number) => doubling(250, failures, 30_000);
