@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { accountDeleted, unauthorized } from '../http/errors';
 import type { Claims, TokenCodec } from './tokenCodec';
@@ -25,13 +26,13 @@ export interface Auth {
 }
 
 /** The state of the account and session that a token names. */
-export function findSession(db: Database, { sub, sid }: Claims) {
-  return db
-    .selectFrom('accounts')
-    .leftJoin('sessions', (join) => join.on('sessions.id', '=', sid))
-    .select(['deletedAt', 'sessions.id'])
-    .where('accounts.id', '=', sub)
-    .executeTakeFirst();
+export async function findSession(db: Database, { sub, sid }: Claims) {
+  // Written out, since every sync call runs it and building the query costs more than running it.
+  const { rows } = await sql<{ deletedAt: number | null; id: string | null }>`
+    select "deletedAt", (select id from sessions where id = ${sid}) as id
+    from accounts where id = ${sub}
+  `.execute(db);
+  return rows[0];
 }
 
 /** Throws unless both are live. It reads them on every call, so a sign-out holds on every node. */

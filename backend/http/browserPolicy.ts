@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import { isLoopback, type Settings } from '../config/settings';
 import type { App } from './routes';
 
@@ -24,11 +24,15 @@ export async function applyBrowserPolicy(app: App, settings: Settings): Promise<
   // HSTS binds every port of a host, and forbids clicking past a renewed local certificate.
   const hasRealCertificate = settings.TLS_CERT !== undefined || settings.TRUST_PROXY.length > 0;
   const isPublic = hasRealCertificate && !isLoopback(new URL(settings.PUBLIC_URL).hostname);
-  await app.register(helmet, {
+  // Made once: Fastify's plugin for it would parse the policy again on every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: isPublic && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 
   // No cookie is ever set, so another page can act only with a token that it already holds.
   await app.register(cors, {
