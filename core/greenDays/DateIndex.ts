@@ -1,14 +1,14 @@
 /** Values filed under dates, each on behalf of a record, so that one record can be refiled cheaply. */
-export class DateIndex<Value> {
-  private readonly byDate = new Map<string, { id: string; value: Value }[]>();
+export class DateIndex<Value extends { id: string }> {
+  private readonly byDate = new Map<string, Value[]>();
 
   /** `touched` collects every date whose values change. */
   constructor(private readonly touched: Set<string>) {}
 
-  add(date: string, id: string, value: Value): void {
+  add(date: string, value: Value): void {
     const filed = this.byDate.get(date);
-    if (filed) filed.push({ id, value });
-    else this.byDate.set(date, [{ id, value }]);
+    if (filed) filed.push(value);
+    else this.byDate.set(date, [value]);
     this.touched.add(date);
   }
 
@@ -23,6 +23,6 @@ export class DateIndex<Value> {
   }
 
   on(date: string): Value[] {
-    return this.byDate.get(date)?.map(({ value }) => value) ?? [];
+    return [...(this.byDate.get(date) ?? [])];
   }
 }

@@ -25,6 +25,7 @@ export interface Completion {
 
 /** The part of a work session that falls on one date. */
 export interface WorkSpan extends DatedSpan {
+  id: string;
   session: WorkSession;
   /** The session's end, or what stands in for it. */
   until: string;
@@ -183,12 +184,12 @@ export class GreenLedger {
     if (kind !== 'action' || status !== 'done' || !completedAt) return;
     const date = this.history.dateOf(Date.parse(completedAt));
     const title = 'title' in item ? item.title : undefined;
-    if (present) this.completions.add(date, id, { id, title, completedAt });
+    if (present) this.completions.add(date, { id, title, completedAt });
     else this.completions.remove(date, id);
   }
 
   private fileDayRecord(record: DayRecord, present: boolean): void {
-    if (present) this.dayRecords.add(record.date, record.id, record);
+    if (present) this.dayRecords.add(record.date, record);
     else this.dayRecords.remove(record.date, record.id);
   }
 
@@ -203,10 +204,11 @@ export class GreenLedger {
   private fileWork({ session, replacedAt }: UnendedSession, present: boolean): void {
     const until = replacedAt ?? this.now;
     const running = !replacedAt;
+    const { id } = session;
     const spans = this.history.split(Date.parse(session.startedAt), countedEnd(session, until));
     for (const { date, start, end } of spans) {
-      if (present) this.work.add(date, session.id, { date, start, end, session, until, running });
-      else this.work.remove(date, session.id);
+      if (present) this.work.add(date, { id, date, start, end, session, until, running });
+      else this.work.remove(date, id);
     }
   }
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { addDaysTo, addMonthsTo, daysBetween, fromLocalDate, toLocalDate } from './dates';
 import { dateInZone, instantAt, nextDateBoundary, startOfDate, wallClock } from './zone';
+import { keepSameTime, parseZone } from './zoneNames';
 
 const zone = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
 const instant = fc.integer({ min: Date.UTC(1990, 0), max: Date.UTC(2040, 0) });
@@ -79,4 +80,26 @@ describe('dates', () => {
       expect(fromLocalDate(toLocalDate('2027-09-05'))).toBe('2027-09-05');
     },
   );
+});
+
+describe('zone names', () => {
+  it.each([
+    [' europe / berlin ', 'Europe/Berlin'],
+    ['los angeles', 'America/Los_Angeles'],
+    ['Asia/Kolkata', 'Asia/Kolkata'],
+    ['KYIV', 'Europe/Kyiv'],
+    ['utc', 'UTC'],
+  ])('reads %j as %s', (typed, name) => {
+    expect(parseZone(typed)).toBe(name);
+  });
+
+  it.each(['', 'Atlantis', '+05:30'])('refuses %j, with an example', (typed) => {
+    expect(() => parseZone(typed)).toThrow('such as Europe/Berlin');
+  });
+
+  it('tells two names for one clock from zones that part in summer', () => {
+    const winter = '2027-01-11T12:00:00.000Z';
+    expect(keepSameTime('Asia/Kolkata', 'Asia/Calcutta', winter)).toBe(true);
+    expect(keepSameTime('Europe/London', 'UTC', winter)).toBe(false);
+  });
 });

@@ -3,6 +3,8 @@ import { InvalidInput, parseInput } from '../records/validation';
 import { DAY_MS } from './units';
 import { wallClock } from './zone';
 
+const REGIONS = 'Africa America Asia Atlantic Australia Europe Indian Pacific'.split(' ');
+
 const spelling = (text: string) =>
   text
     .trim()
@@ -23,18 +25,18 @@ export function findZones(text: string): string[] {
 
 /** Reads a zone as typed, in any letter case and perhaps as its city alone. */
 export function parseZone(text: string): string {
-  const typed = spelling(text);
-  const named = findZones(typed).find((zone) =>
-    `/${zone}`.toLowerCase().endsWith(`/${typed.toLowerCase()}`),
-  );
+  const typed = spelling(text).toLowerCase();
   // Newer engines take an offset for a zone, but the user's other devices may not.
   if (/^[+-]/.test(typed)) {
-    throw new InvalidInput(
-      'Name a place, such as Europe/Berlin, in place of an offset.',
-      'timezone',
-    );
+    throw new InvalidInput('Name a place, such as Europe/Berlin, not an offset.', 'timezone');
   }
-  return named ?? parseInput(timeZone, typed.toLowerCase() === 'utc' ? 'UTC' : typed);
+  if (typed === 'utc') return 'UTC';
+  const listed = findZones(typed).find((zone) => `/${zone}`.toLowerCase().endsWith(`/${typed}`));
+  // The list holds some cities under old names only, such as Calcutta and Kiev.
+  const name = typed.replace(/(^|[/_])[a-z]/g, (initial) => initial.toUpperCase());
+  const inRegions = REGIONS.map((region) => `${region}/${name}`);
+  const known = listed ?? inRegions.find((zone) => timeZone.safeParse(zone).success);
+  return parseInput(timeZone, known ?? name);
 }
 
 /** Whether two zones show the same time in every month of the coming year, as two names for one do. */

@@ -1,6 +1,6 @@
 import type { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
 import { getCalendars, useCalendars, useLocales } from 'expo-localization';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/stores/account';
@@ -18,6 +18,15 @@ export function useLedger<T>(read: (ledger: GreenLedger) => T): T {
     ledgerStoreOf(useAccount()),
     useShallow(({ ledger }: { ledger: GreenLedger }) => read(ledger)),
   );
+}
+
+/** Reads the history just after the first screen has drawn, so that Today and the calendar open at once. */
+export function usePreparedLedger(): void {
+  const account = useAccount();
+  useEffect(() => {
+    const timer = setTimeout(() => ledgerStoreOf(account).getState().ledger.streaks(), 300);
+    return () => clearTimeout(timer);
+  }, [account]);
 }
 
 /** The day on which the locale's week starts, with Sunday as 0. Monday where the device can't say. */

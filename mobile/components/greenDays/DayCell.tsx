@@ -36,7 +36,7 @@ export default function DayCell({ date, selected, hasLeft, hasRight, ...rest }: 
   });
   const green = day.green && !isFuture;
   const ink = green ? 'onFill' : isToday ? 'accentText' : 'text';
-  const tint = { backgroundColor: colors.greenTint };
+  const tint = { backgroundColor: colors.streak };
   const halo = { borderRadius: markRadius(day, MARK) + 4 };
 
   const number = (
@@ -65,8 +65,8 @@ export default function DayCell({ date, selected, hasLeft, hasRight, ...rest }: 
         style={[
           styles.halo,
           halo,
-          green && tint,
-          (selected || isToday) && [
+          green ? tint : isToday && { backgroundColor: colors.accentTint },
+          (selected || (isToday && green)) && [
             styles.outlined,
             { borderColor: selected ? colors.text : colors.accent },
           ],

@@ -77,7 +77,7 @@ export default function DaySummary({ date }: DaySummaryProps) {
         </AppText>
         {work.map((span) => (
           <SessionRow
-            key={`${span.session.id} ${span.start}`}
+            key={`${span.id} ${span.start}`}
             span={span}
             zone={history.zoneAt(span.start)}
           />

@@ -27,6 +27,7 @@ export default function Legend() {
 
 const styles = StyleSheet.create({
   legend: {
+    marginTop: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

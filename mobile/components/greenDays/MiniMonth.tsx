@@ -34,7 +34,7 @@ export default memo(function MiniMonth({ month, weekStart, shown, onShow }: Mini
       aria-label={`${formatMonth(month)}: ${countOf(colours.filter(Boolean).length, 'green day')}`}
       disabled={colours.length === 0}
       onPress={() => onShow(month)}
-      style={[styles.month, shown && { backgroundColor: colors.page }]}
+      style={[styles.month, shown && { backgroundColor: colors.raised }]}
     >
       <AppText variant="caption" color={shown ? 'text' : 'secondary'}>
         {formatShortMonth(month)}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLedger } from '@/hooks/useGreenDays';
 import { countOf } from '@/utils/format';
-import IconButton from '../IconButton';
+import Button from '../Button';
 import Section from '../Section';
 import Legend from './Legend';
 import MonthGrid from './MonthGrid';
@@ -34,7 +34,10 @@ export default function MonthCard({ style, ...grid }: MonthCardProps) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
     .failOffsetY([-SWIPE_PX, SWIPE_PX])
-    .onStart(({ velocityX }) => (velocityX > 0 ? turn(-1) : isLast || turn(1)));
+    .onEnd(({ translationX }, finished) => {
+      if (finished && translationX > 0) turn(-1);
+      else if (finished && translationX < 0 && !isLast) turn(1);
+    });
 
   return (
     <Section style={[styles.card, style]}>
@@ -46,10 +49,11 @@ export default function MonthCard({ style, ...grid }: MonthCardProps) {
         onTurn={turn}
       >
         {month !== monthOf(today) && (
-          <IconButton
-            icon="dot-circle-o"
-            color="accentText"
-            label="Back to this month"
+          <Button
+            look="plain"
+            label="Today"
+            aria-label="Back to today"
+            style={styles.today}
             onPress={() => onMove(today)}
           />
         )}
@@ -66,4 +70,5 @@ export default function MonthCard({ style, ...grid }: MonthCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8 },
+  today: { paddingHorizontal: 6 },
 });

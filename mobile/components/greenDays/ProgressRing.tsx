@@ -27,7 +27,7 @@ export default function ProgressRing({ share, size, stroke }: ProgressRingProps)
       {share > 0 && (
         <Circle
           {...ring}
-          stroke={colors.green}
+          stroke={colors.greenFill}
           strokeLinecap="round"
           strokeDasharray={[length * share, length]}
         />

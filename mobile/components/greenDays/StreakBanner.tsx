@@ -52,8 +52,10 @@ export default function StreakBanner() {
       <View style={styles.words}>
         <View style={styles.counts}>
           {count('Current streak', current, true)}
-          {count('Best streak', best)}
-          {count('This month', thisMonth)}
+          <View style={styles.pair}>
+            {count('Best streak', best)}
+            {count('This month', thisMonth)}
+          </View>
         </View>
         <AppText variant="small" color="onFill">
           {encourage(today, { current, best })}
@@ -71,10 +73,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    columnGap: 20,
-    rowGap: 8,
+    gap: 4,
   },
   lead: { flexGrow: 1 },
+  pair: { flexDirection: 'row', gap: 14 },
   side: { alignItems: 'flex-end', paddingBottom: 1 },
   number: { fontFamily: FONTS.semibold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   large: { fontSize: 52, lineHeight: 56, letterSpacing: -2 },

@@ -2,6 +2,7 @@ import { Navigator, useGlobalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePreparedLedger } from '@/hooks/useGreenDays';
 import { useWide } from '@/hooks/useWide';
 import { followAddress } from '@/stores/detail';
 import ZoneOffer from '../greenDays/ZoneOffer';
@@ -24,6 +25,7 @@ function FollowAddress() {
 
 /** The frame around every screen behind sign-in. Only the screen in view is mounted. */
 export default function AppShell() {
+  usePreparedLedger();
   const wide = useWide();
   const { left, right, bottom } = useSafeAreaInsets();
   const margins = { paddingLeft: left, paddingRight: right, paddingBottom: wide ? bottom : 0 };

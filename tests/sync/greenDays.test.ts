@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { changeGreenSettings, setDayByHand, setDayNote } from '@gtd/core/greenDays/edits';
+import { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
+import { getLive, type RuleInput } from '@gtd/core/records/reader';
+import { startWork } from '@gtd/core/workSessions/edits';
+import { currentWork } from '@gtd/core/workSessions/sessions';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { startBackendProcess, type BackendProcess } from '../support/backendProcess';
+import { NodeDevice } from '../support/nodeDevice';
+
+const DATE = '2025-01-11';
+const time = (clock: string) => `${DATE}T${clock}:00.000Z`;
+let backend: BackendProcess;
+let a: NodeDevice;
+let b: NodeDevice;
+
+function inputOf({ engine: { records }, session }: NodeDevice, now = time('12:00')): RuleInput {
+  return { records, user: getLive(records, 'user', session.user.id)!, now, newId: randomUUID };
+}
+
+function dayOn(device: NodeDevice, date = DATE) {
+  const { records, user, now } = inputOf(device);
+  return new GreenLedger(records, user, now).day(date);
+}
+
+async function finish(device: NodeDevice, count: number) {
+  const fields = {
+    kind: 'action',
+    title: 'Call',
+    status: 'done',
+    completedAt: time('10:00'),
+  } as const;
+  for (let done = 0; done < count; done++) await device.create('item', fields);
+}
+
+beforeAll(async () => void (backend = await startBackendProcess()));
+afterAll(() => backend.stop());
+beforeEach(async () => {
+  a = await NodeDevice.start(backend.url, { offline: true });
+  b = await NodeDevice.start(backend.url, { offline: true, email: a.email });
+});
+afterEach(() => Promise.all([a.close(), b.close()]));
+
+describe.each(['A', 'B'])('after changes on two offline devices, with %s online first', (first) => {
+  async function reconnect() {
+    for (const device of first === 'A' ? [a, b] : [b, a]) {
+      device.goOnline();
+      await device.inStep();
+    }
+    // Whoever holds the last write holds all before it.
+    const id = await a.create('item', { title: 'Last' });
+    await Promise.all([a.inStep(), b.until(() => b.item(id))]);
+  }
+
+  it('G3: a day turned off by hand stays off, in one day record with its note', async () => {
+    await finish(a, 3);
+    await b.save(...setDayByHand(inputOf(b), DATE, false));
+    await a.save(...setDayNote(inputOf(a), DATE, 'Busy'));
+    await finish(a, 1);
+    await reconnect();
+    for (const device of [a, b]) {
+      expect(dayOn(device)).toMatchObject({ green: false, actions: 4 });
+      expect(device.all('dayRecord')).toMatchObject([{ source: 'manual', note: 'Busy' }]);
+      expect(device.all('conflict')).toEqual([]);
+    }
+  });
+
+  it('G4: two actions on each make the day green on both', async () => {
+    await Promise.all([finish(a, 2), finish(b, 2)]);
+    expect([dayOn(a).green, dayOn(b).green]).toEqual([false, false]);
+    await reconnect();
+    expect([dayOn(a).green, dayOn(b).green]).toEqual([true, true]);
+  });
+
+  it('a new threshold on one and a new zone on the other both hold, from that day on', async () => {
+    await a.save(...changeGreenSettings(inputOf(a, time('09:00')), { threshold: 7 }));
+    await b.save(...changeGreenSettings(inputOf(b, time('09:30')), { timezone: 'Asia/Tokyo' }));
+    await reconnect();
+    for (const device of [a, b]) {
+      expect(inputOf(device).user.timezone).toBe('Asia/Tokyo');
+      expect([dayOn(device, '2025-01-10').threshold, dayOn(device).threshold]).toEqual([3, 7]);
+    }
+  });
+
+  it('only the later of two work sessions runs on', async () => {
+    await a.save(...startWork(inputOf(a, time('09:00')), null));
+    await b.save(...startWork(inputOf(b, time('11:00')), null));
+    await reconnect();
+    for (const device of [a, b]) {
+      expect(currentWork(device.engine.records)?.session.startedAt).toBe(time('11:00'));
+      expect(dayOn(device).minutes).toBe(180);
+    }
+  });
+});
