@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { STAND_IN, startStandIn } from '../support/standIn';
+import { button, capture, expect, field, goTo, PHONE, row, signIn } from './support/fixtures';
+import { submitSignIn, synced, test, TWO_SECONDS } from './support/fixtures';
+
+test('a new user captures on the desktop and processes on the phone', async ({
+  backend,
+  newDevice,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+  const [desktop, phone] = [await newDevice(), await newDevice(PHONE)];
+  await signIn(desktop, backend.url, email, 'Create account');
+  await signIn(phone, backend.url, email);
+
+  await capture(desktop, 'Call plumber');
+  await expect(row(phone, 'Call plumber')).toBeVisible(TWO_SECONDS);
+  await row(phone, 'Call plumber').tap();
+  await button(phone, 'Save').tap();
+  await expect(desktop.getByText('Inbox zero')).toBeVisible(TWO_SECONDS);
+  await goTo(desktop, 'Next');
+  await expect(desktop.getByRole('checkbox', { name: 'Call plumber' })).toBeVisible();
+});
+
+test('S10: a refused refresh keeps the Outbox, for that account alone', async ({
+  account,
+  backend,
+  newDevice,
+}) => {
+  const standIn = await startStandIn();
+  const page = await newDevice();
+  const useBackend = async (url: string) => {
+    await field(page, 'Backend URL').fill(url);
+    await button(page, 'Continue').click();
+  };
+  await page.goto(backend.url);
+  await useBackend(standIn.url);
+  await submitSignIn(page, STAND_IN.email, 'Sign in', STAND_IN.password);
+  await synced(page);
+
+  standIn.force(401);
+  await capture(page, 'Kept for later');
+  await expect(page.getByText(/Your session has ended/)).toBeVisible();
+  standIn.reset();
+
+  await button(page, 'Change backend').click();
+  await useBackend(backend.url);
+  await submitSignIn(page, account.email);
+  await synced(page);
+  await expect(page.getByText('Inbox zero')).toBeVisible();
+  expect(account.all('item')).toEqual([]);
+
+  await goTo(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Change backend').click();
+  await useBackend(standIn.url);
+  await submitSignIn(page, STAND_IN.email, 'Sign in', STAND_IN.password);
+  await synced(page);
+  await expect(row(page, 'Kept for later')).toBeVisible();
+  await standIn.stop();
+});
+
+test('a magic link signs in once', async ({ account, backend, newDevice }) => {
+  const page = await newDevice();
+  await page.goto(backend.url);
+  await button(page, 'Continue').click();
+  await submitSignIn(page, account.email, 'Send magic link', '');
+  await expect(page.getByText(/This backend sends no mail/)).toBeVisible();
+
+  async function sentLink() {
+    const folder = join(backend.dataDir, 'mail');
+    const names = await readdir(folder).catch(() => []);
+    const mails = await Promise.all(names.map((name) => readFile(join(folder, name), 'utf8')));
+    return mails.find((mail) => mail.includes(account.email))?.match(/https:\S+#token=\S+/)?.[0];
+  }
+  await expect.poll(sentLink).toBeDefined();
+  const link = (await sentLink())!;
+
+  const other = await newDevice(PHONE);
+  await other.goto(link);
+  await synced(other);
+  await expect(other).toHaveURL(/\/inbox$/);
+
+  await page.goto(link);
+  await expect(page.getByRole('alert')).toContainText(/link/);
+});
