@@ -8,7 +8,7 @@ import type { FieldsInput } from '../records/types';
 import { addDaysTo, daysBetween } from '../time/dates';
 import { instantAt, wallClock } from '../time/zone';
 import { changeItem, finishItem, reopenItem, skipMissed } from './edits';
-import { FREQUENCIES, parseRepeat, writeRepeat, type Repeat } from './repeatRule';
+import { FREQUENCIES, parseRepeat, readInterval, writeRepeat, type Repeat } from './repeatRule';
 
 function start(fields: Partial<FieldsInput<'item'>>, account = new MemoryAccount()) {
   const { id } = account.add('item', { kind: 'action', title: 'Water plants', ...fields });
@@ -190,4 +190,11 @@ describe('any series', () => {
       { numRuns: 200 },
     );
   });
+});
+
+test('a typed interval is a whole number from 1 to 999, with spaces or wide digits forgiven', () => {
+  expect([' 2 ', '007', '１２', '999'].map(readInterval)).toEqual([2, 7, 12, 999]);
+  for (const text of ['', '0', '1000', '1.5', '-1', '1e2', 'two']) {
+    expect(() => readInterval(text)).toThrow('The interval must be a whole number from 1 to 999.');
+  }
 });

@@ -2,9 +2,9 @@ import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import type { KeyBindings } from '@/utils/keys';
-import { SIZES } from '@/utils/theme';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
+import { ROW_CONTROL } from './rowControl';
 
 interface DoneCheckboxProps {
   item: Item;
@@ -39,14 +39,7 @@ export default function DoneCheckbox({ item, onPress, keys }: DoneCheckboxProps)
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: SIZES.touch,
-    minHeight: SIZES.touch,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-  },
+  target: ROW_CONTROL,
   ring: {
     width: 24,
     height: 24,

@@ -1,7 +1,7 @@
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
-import { SIZES } from '@/utils/theme';
+import { Platform, StyleSheet, type PointerEvent, type ViewStyle } from 'react-native';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
+import { ROW_CONTROL } from './rowControl';
 
 interface DragHandleProps {
   onGrab(): void;
@@ -16,8 +16,9 @@ const STEPS = [
 
 /** The three bars by which a row is dragged. Arrow keys and a screen reader's actions move it too. */
 export default function DragHandle({ onGrab, onStep }: DragHandleProps) {
+  const onPointerDown = ({ nativeEvent }: PointerEvent) => nativeEvent.button === 0 && onGrab();
   // Not onPressIn: a key press starts that too, and nothing would end the drag.
-  const grab = Platform.OS === 'web' ? { onPointerDown: onGrab } : { onTouchStart: onGrab };
+  const grab = Platform.OS === 'web' ? { onPointerDown } : { onTouchStart: onGrab };
   return (
     <Tappable
       aria-label="Reorder"
@@ -39,12 +40,5 @@ export default function DragHandle({ onGrab, onStep }: DragHandleProps) {
 const inBrowser = { touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle;
 
 const styles = StyleSheet.create({
-  handle: {
-    width: SIZES.touch,
-    minHeight: SIZES.touch,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-  },
+  handle: ROW_CONTROL,
 });

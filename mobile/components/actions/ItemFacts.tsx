@@ -27,9 +27,9 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
   const { status, dueDate, startDate, reminderAt, waitingOn } = item;
   const filing = (
     <>
+      {item.notes ? <Fact icon="align-left" text="Note" /> : null}
       {contextName ? <Fact icon="at" text={contextName} /> : null}
       {projectName ? <Fact icon="folder-o" text={projectName} /> : null}
-      {item.notes ? <Fact icon="align-left" text="Note" /> : null}
     </>
   );
 

@@ -7,22 +7,24 @@ import StartWorkButton from '../work/StartWorkButton';
 
 interface ItemButtonsProps {
   item: Item;
-  /** Runs before the item is finished, reopened or deleted. */
-  beforeEach(): void;
+  /** Saves what is being typed. False if some of it is refused. */
+  saveTexts(): boolean;
 }
 
 /** Start work, Done and Delete, as far as they apply to the item. */
-export default function ItemButtons({ item, beforeEach }: ItemButtonsProps) {
+export default function ItemButtons({ item, saveTexts }: ItemButtonsProps) {
   const { id, kind } = item;
   const open = item.status === 'open';
-  const run = (command: typeof trash) => () => {
-    beforeEach();
-    void command(id);
-  };
+  const toggle = () => saveTexts() && void toggleDone(id);
+
+  function remove() {
+    saveTexts();
+    void trash(id);
+  }
 
   return (
     <View style={styles.row}>
-      <IconButton icon="trash-o" label="Delete" color="redText" size={20} onPress={run(trash)} />
+      <IconButton icon="trash-o" label="Delete" color="redText" size={20} onPress={remove} />
       {open && kind === 'action' && (
         <View style={styles.cell}>
           <StartWorkButton itemId={id} />
@@ -34,16 +36,16 @@ export default function ItemButtons({ item, beforeEach }: ItemButtonsProps) {
           icon="check"
           look="filled"
           hue="green"
-          onPress={run(toggleDone)}
+          onPress={toggle}
           style={styles.cell}
         />
       )}
-      {!open && <Button label="Reopen" icon="undo" onPress={run(toggleDone)} style={styles.cell} />}
+      {!open && <Button label="Reopen" icon="undo" onPress={toggle} style={styles.cell} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  cell: { flexGrow: 1, flexBasis: 110 },
+  cell: { flexGrow: 1 },
 });

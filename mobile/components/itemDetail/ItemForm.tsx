@@ -1,6 +1,7 @@
 import { updateRecord } from '@gtd/core/records/edits';
 import type { Item } from '@gtd/core/records/types';
 import { useAutosave } from '@/hooks/useAutosave';
+import { useItemWords } from '@/hooks/useItemWords';
 import { closeDetail } from '@/stores/detail';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
@@ -14,29 +15,26 @@ interface ItemFormProps {
   item: Item;
 }
 
-function useItemText(id: string, field: 'title' | 'notes' | 'waitingOn') {
-  return useAutosave({ entity: 'item', id, field }, (_input, text, basedOn) => {
-    const value = field === 'waitingOn' ? text.trim() || null : text;
-    return [updateRecord('item', id, { [field]: value }, basedOn)];
-  });
-}
-
 /** Every field of an item. Each saves as it is changed. */
 export default function ItemForm({ item }: ItemFormProps) {
   const { id, kind } = item;
-  const title = useItemText(id, 'title');
-  const notes = useItemText(id, 'notes');
-  const waitingOn = useItemText(id, 'waitingOn');
+  const { title, notes, saveWords } = useItemWords(id);
+  const waitingOn = useAutosave({ entity: 'item', id, field: 'waitingOn' }, (_, text, basedOn) => [
+    updateRecord('item', id, { waitingOn: text.trim() || null }, basedOn),
+  ]);
 
   // On a phone a tap on a button leaves the focus in the field. Its last words must be saved first,
   // or they would miss the next instance, or bring a deleted item back.
-  const saveTexts = () => [title, notes, waitingOn].forEach(({ onBlur }) => onBlur());
+  function saveTexts() {
+    waitingOn.onBlur();
+    return saveWords();
+  }
 
   return (
     <Panel
       title={KIND_WORDS[kind].one}
       onClose={closeDetail}
-      footer={<ItemButtons item={item} beforeEach={saveTexts} />}
+      footer={<ItemButtons item={item} saveTexts={saveTexts} />}
     >
       <NoticeMark entity="item" id={id} />
       <TextField label="Title" wraps {...title} />

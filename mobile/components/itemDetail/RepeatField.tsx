@@ -51,7 +51,7 @@ export default function RepeatField({ item, onChange }: RepeatFieldProps) {
       )}
       {next && (
         <AppText variant="small" color="secondary">
-          {item.dueDate ? 'The next one is due' : 'If done today, the next one is due'}:{' '}
+          {item.dueDate ? 'Next after this one' : 'Next, if done today'}:{' '}
           {formatDay(next.dueDate, today)}
         </AppText>
       )}
