@@ -36,7 +36,7 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
     cancelScheduledNotificationAsync: async (identifier) => system.scheduled.delete(identifier),
     getPresentedNotificationsAsync: async () => [],
-    getLastNotificationResponse: () => null,
+    getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
     addNotificationReceivedListener: subscribe,
     addNotificationResponseReceivedListener: jest.fn(subscribe),

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { createRecord, deleteRecord } from '@gtd/core/records/edits';
+import { allLive } from '@gtd/core/records/reader';
+import { HOUR_MS } from '@gtd/core/time/units';
+import { File, Paths } from 'expo-file-system';
+import * as Notifications from 'expo-notifications';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import * as Sharing from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+import { renderApp } from './support/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const { system } = Notifications;
+const press = (name: string) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+const reminding = (title: string, inMs: number) =>
+  createRecord('item', randomUUID(), {
+    title,
+    reminderAt: new Date(Date.now() + inMs).toISOString(),
+  });
+
+test('N1, N3: the phone schedules the soonest reminders, and cancels them', async () => {
+  system.permission = { status: 'granted', canAskAgain: true };
+  const later = Array.from({ length: 100 }, (_, n) => reminding(`Later ${n}`, (n + 1) * HOUR_MS));
+  const engine = await renderApp('/settings', later);
+  const titles = () => [...system.scheduled.values()].map(({ content }) => content.title);
+
+  const soon = reminding('Soon', 60_000);
+  await act(() => engine.save([soon]));
+  await waitFor(() => expect(titles()).toContain('Soon'));
+  expect(titles()).toHaveLength(64);
+  expect(titles()).not.toContain('Later 63');
+  const { trigger } = [...system.scheduled.values()].at(-1);
+  const date = Math.ceil(Date.parse(soon.fields.reminderAt) / 1000) * 1000;
+  expect(trigger).toEqual({ type: 'date', date, channelId: 'reminders' });
+  const channels = Notifications.setNotificationChannelAsync.mock.calls;
+  expect(channels.length > 0).toBe(Platform.OS === 'android');
+
+  await act(() => engine.save([deleteRecord('item', soon.id)]));
+  await waitFor(() => expect(titles()).toContain('Later 63'));
+  expect(titles()).not.toContain('Soon');
+
+  press('Sign out');
+  expect(screen.getByText(/101 changes pending\. /)).toBeOnTheScreen();
+  press('Sign out');
+  await waitFor(() => expect(titles()).toEqual([]));
+});
+
+test('without permission Settings says so, and the export is shared from a file', async () => {
+  system.permission = { status: 'denied', canAskAgain: false };
+  const engine = await renderApp('/settings', [reminding('Call plumber', -1000)]);
+  expect(await screen.findByText('Call plumber')).toBeOnTheScreen();
+  expect(system.scheduled.size).toBe(0);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  fireEvent.changeText(screen.getByLabelText('New context'), 'Phone');
+  press('Add');
+  await waitFor(() => expect(allLive(engine.records, 'context')).toHaveLength(1));
+
+  press('Export data (JSON)');
+  await screen.findByText(/^Exported from this device/);
+  const file = new File(Sharing.shareAsync.mock.lastCall[0]);
+  expect(JSON.parse(await file.text())).toMatchObject({
+    devices: [{ platform: Platform.OS }],
+    contexts: [{ name: 'Phone' }],
+    items: [{ title: 'Call plumber' }],
+  });
+
+  press('Sign out');
+  press('Sign out');
+  await waitFor(() => expect(Paths.cache.list()).toEqual([]));
+});
+
+test('a notice is compared and restored', async () => {
+  const id = randomUUID();
+  const lost = { losingFields: { name: 'Calls' }, losingDeviceId: 'other' };
+  const engine = await renderApp('/settings', [
+    createRecord('context', id, { name: 'Phone' }),
+    createRecord('conflict', randomUUID(), { entity: 'context', recordId: id, ...lost }),
+  ]);
+  press('Changed on another device');
+  expect(screen.getByLabelText('Replaced: Name')).toHaveTextContent('ReplacedCalls');
+  press('Use the other');
+  await screen.findByText('Restored');
+  expect(engine.records.get('context', id)).toMatchObject({ name: 'Calls' });
+  expect(screen.queryByText('Changed on another device')).toBeNull();
+});
+
+test('a tapped notification that launched the app opens its record', async () => {
+  const item = reminding('Call plumber', -1000);
+  const identifier = `item/${item.id}/${item.fields.reminderAt}`;
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { identifier } },
+  });
+  await renderApp('/', [item]);
+  expect(await screen.findByDisplayValue('Call plumber')).toBeOnTheScreen();
+});
