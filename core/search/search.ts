@@ -1,13 +1,25 @@
 import { entriesWhere, titleOf, type Entry } from '../lists/entries';
-import { latestFirst } from '../lists/order';
+import { compareText } from '../records/order';
 import type { RecordReader } from '../records/reader';
 import { fold } from './fold';
 
 type Searchable = Entry['record'];
 
-// Records are immutable, so a folded text stays right for as long as its record is held.
-const foldedTitles = new WeakMap<Searchable, string>();
-const foldedDetails = new WeakMap<Searchable, string>();
+/** A record as search reads it. Its details are folded only once a query needs them. */
+interface Folded {
+  entry: Entry;
+  title: string;
+  details: string | undefined;
+  closed: boolean;
+  /** A number, because sorting the thousands of matches of one letter is most of the work. */
+  made: number;
+}
+
+// Records are immutable, so what was folded stays right for as long as its record is held.
+const foldedRecords = new WeakMap<Searchable, Folded>();
+
+const latestMade = (a: Folded, b: Folded) =>
+  b.made - a.made || compareText(a.entry.record.id, b.entry.record.id);
 
 /**
  * The items, projects and appointments that hold every word of the query, without case or accents.
@@ -17,31 +29,26 @@ export function search(records: RecordReader, query: string): Entry[] {
   const words = [...new Set(fold(query).split(/\s+/))].filter((word) => word !== '');
   if (words.length === 0) return [];
 
-  const ranks: Entry[][] = [[], [], [], []];
+  const ranks: Folded[][] = [[], [], [], []];
   for (const entry of entriesWhere(records, (record) => !record.deleted)) {
-    const { record } = entry;
-    const title = folded(foldedTitles, record, titleOf);
-    const inTitle = words.every((word) => title.includes(word));
-    const matches =
-      inTitle ||
-      words.every(
-        (word) => title.includes(word) || folded(foldedDetails, record, detailsOf).includes(word),
-      );
-    if (matches) ranks[(inTitle ? 0 : 2) + (isClosed(record) ? 1 : 0)]?.push(entry);
+    const text = folded(entry);
+    const missing = words.filter((word) => !text.title.includes(word));
+    const details = missing.length > 0 ? (text.details ??= fold(detailsOf(entry.record))) : '';
+    if (missing.every((word) => details.includes(word))) {
+      ranks[(missing.length > 0 ? 2 : 0) + (text.closed ? 1 : 0)]?.push(text);
+    }
   }
-  const byCreation = latestFirst((record: Searchable) => record.createdAt);
-  return ranks.flatMap((rank) => rank.sort((a, b) => byCreation(a.record, b.record)));
+  return ranks.flatMap((rank) => rank.sort(latestMade).map(({ entry }) => entry));
 }
 
-function folded(
-  cache: WeakMap<Searchable, string>,
-  record: Searchable,
-  textOf: (record: Searchable) => string,
-): string {
-  let text = cache.get(record);
-  if (text === undefined) {
-    text = fold(textOf(record));
-    cache.set(record, text);
+function folded(entry: Entry): Folded {
+  const { record } = entry;
+  let text = foldedRecords.get(record);
+  if (!text) {
+    const title = fold(titleOf(record));
+    const made = Date.parse(record.createdAt);
+    text = { entry, title, details: undefined, closed: isClosed(record), made };
+    foldedRecords.set(record, text);
   }
   return text;
 }
