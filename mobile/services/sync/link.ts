@@ -127,15 +127,13 @@ export class Link {
   private async round(signal: AbortSignal, conditions: Conditions): Promise<void> {
     const { local, recovery, deviceId } = this.options;
     if (recovery.isDue) await recovery.run();
-    if (!this.isLive()) await this.puller.vouchForCursor(signal);
     const pushedAll = await this.pushOutbox(signal);
 
     if (this.stream.state === 'open') {
       const { cursor, mark } = local.confirmed.checkpoint;
       this.stream.greet({ deviceId, cursor, mark });
     } else if (!this.isLive()) {
-      // The stream may have died during the push.
-      await this.puller.vouchForCursor(signal);
+      if (this.puller.isCursorInDoubt) await this.puller.vouchForCursor(signal);
       const more = await this.puller.pull(signal);
       if (signal.aborted) return;
       this.onReached();
@@ -150,6 +148,11 @@ export class Link {
   private async pushOutbox(signal: AbortSignal): Promise<boolean> {
     const { local, client } = this.options;
     for (let batch; (batch = this.pusher.nextBatch());) {
+      if (this.puller.isCursorInDoubt) {
+        await this.puller.vouchForCursor(signal);
+        continue;
+      }
+      const { mark: sentMark } = local.confirmed.checkpoint;
       try {
         await this.pusher.send(batch, signal);
       } catch (error) {
@@ -163,6 +166,7 @@ export class Link {
         return false;
       }
       if (signal.aborted) break;
+      this.puller.noteAccepted(sentMark);
       this.answeredHealth = false;
       this.onReached();
       const { mark, cursorMark } = local.confirmed.checkpoint;

@@ -9,7 +9,9 @@ export class Puller {
   /** Records received since the app started. */
   received = 0;
   private timeouts = 0;
-  private cursorInDoubt = true;
+  private streamPages = 0;
+  /** A mark that is known to lead to the latest one. */
+  private vouched: string | undefined;
 
   constructor(
     private readonly local: LocalCopy,
@@ -22,25 +24,34 @@ export class Puller {
    * it knows the latest mark but not the cursor's, and only asking with that one brings it out.
    */
   async vouchForCursor(signal: AbortSignal): Promise<void> {
-    const { cursor, cursorMark, mark } = this.local.confirmed.checkpoint;
-    if (this.cursorInDoubt && cursorMark && cursorMark !== mark) {
-      await this.fetch({ cursor, mark: cursorMark, limit: 1 }, signal);
-    }
-    this.cursorInDoubt = false;
+    const { cursor, cursorMark } = this.local.confirmed.checkpoint;
+    await this.fetch({ cursor, mark: cursorMark, limit: 1 }, signal);
+    this.vouched = cursorMark;
+  }
+
+  get isCursorInDoubt(): boolean {
+    const { cursorMark, mark } = this.local.confirmed.checkpoint;
+    return cursorMark !== undefined && cursorMark !== mark && cursorMark !== this.vouched;
+  }
+
+  /** The server has accepted a push with this mark. */
+  noteAccepted(mark: string | undefined): void {
+    if (mark === this.local.confirmed.checkpoint.cursorMark) this.vouched = mark;
   }
 
   /** Pulls one page, and says whether more wait. It is dropped if the stream has overtaken it. */
   async pull(signal: AbortSignal): Promise<boolean> {
     const { cursor, mark } = this.local.confirmed.checkpoint;
+    const { streamPages } = this;
     const page = await this.fetch({ cursor, mark }, signal);
-    if (this.cursorInDoubt) return false;
+    if (streamPages !== this.streamPages) return false;
     if (!page.more) this.timeouts = 0;
     this.take(page);
     return page.more;
   }
 
   takeFromStream(page: Page): void {
-    this.cursorInDoubt = true;
+    this.streamPages++;
     this.take(page);
   }
 
