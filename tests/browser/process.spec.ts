@@ -29,7 +29,7 @@ test('Acceptance check 3: process to action', async ({ openDevice, account }) =>
   await expect(desktop.getByText('Inbox zero')).toBeVisible(TWO_SECONDS);
   await expect(phone.getByText('Inbox zero')).toBeVisible();
   await goTo(phone, 'Next');
-  await expect(phone.getByRole('main')).toContainText(/Phone\s*1\s*Call plumber/);
+  await expect(phone.getByRole('main')).toContainText(/Phone\W*1\W*Call plumber/);
   await goTo(phone, 'Today');
   await expect(phone.getByRole('checkbox', { name: 'Call plumber' })).toBeVisible();
 });
@@ -49,7 +49,7 @@ test('the sheet keeps its place, its words and its choices', async ({ openDevice
 
   await account.editItem(third!, { kind: 'someday' });
   await expect(title).toHaveValue('Fourth');
-  await title.fill('Fourth, renamed');
+  await title.fill('Fourth,\nrenamed');
   await button(page, 'Reference').click();
   await expect(sheet(page).getByText('1 of 2')).toBeVisible();
   await expectItem(account, 'Fourth, renamed', { kind: 'reference' });
