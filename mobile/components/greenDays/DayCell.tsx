@@ -57,7 +57,7 @@ export default function DayCell({ date, selected, hasLeft, hasRight, ...rest }: 
       accessibilityHint={day.reason === 'setByHand' ? 'Set by hand' : undefined}
       disabled={isFuture}
       {...rest}
-      style={styles.cell}
+      style={[styles.cell, rest.style]}
     >
       {green && joinsLeft && <View style={[styles.band, styles.left, tint]} />}
       {green && joinsRight && <View style={[styles.band, styles.right, tint]} />}
@@ -95,9 +95,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 12,
   },
-  band: { position: 'absolute', width: '50%', height: HALO },
-  left: { start: 0 },
-  right: { end: 0 },
+  // Bands overlap by a pixel, or a seam shows where cells have fractional widths.
+  band: { position: 'absolute', height: HALO },
+  left: { start: -1, end: '50%' },
+  right: { start: '50%', end: 0 },
   halo: { width: HALO, height: HALO, alignItems: 'center', justifyContent: 'center' },
   outlined: { borderWidth: 2 },
   bold: { fontFamily: FONTS.semibold },

@@ -9,6 +9,7 @@ import AppText from '../AppText';
 import AutosaveField from '../AutosaveField';
 import Button from '../Button';
 import Icon from '../Icon';
+import NoticeMark from '../notices/NoticeMark';
 import SessionRow from '../work/SessionRow';
 import DaySwitch from './DaySwitch';
 import { explainDay } from './words';
@@ -30,9 +31,11 @@ export default function DaySummary({ date }: DaySummaryProps) {
   }));
   const completions = useLedger((ledger) => ledger.completionsOn(date));
   const work = useLedger((ledger) => ledger.workOn(date));
+  const recordId = day.record?.id ?? dayRecordId(user.id, date);
 
   return (
     <>
+      <NoticeMark entity="dayRecord" id={recordId} />
       <DaySwitch day={day}>
         <View style={styles.grow}>
           <AppText variant="strong">Green Day</AppText>
@@ -86,7 +89,7 @@ export default function DaySummary({ date }: DaySummaryProps) {
 
       <AutosaveField
         entity="dayRecord"
-        id={day.record?.id ?? dayRecordId(user.id, date)}
+        id={recordId}
         field="note"
         label="Note"
         placeholder="How did the day go?"

@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLedger } from '@/hooks/useGreenDays';
 import { useWide } from '@/hooks/useWide';
-import Section from '../Section';
+import DayPane from './DayPane';
 import DaySheet from './DaySheet';
-import DaySummary from './DaySummary';
 import MonthCard from './MonthCard';
-import { dayTitle } from './words';
 import YearCard from './YearCard';
 
 /** The month, the year, and a day's summary: beside the month on the desktop, in a sheet on a phone. */
@@ -34,13 +32,7 @@ export default function GreenCalendar() {
           onOpen={open}
           style={wide && styles.month}
         />
-        {wide && (
-          <View role="region" aria-label="Day summary" style={styles.summary}>
-            <Section title={dayTitle(cursor, today)} style={styles.summaryCard}>
-              <DaySummary key={cursor} date={cursor} />
-            </Section>
-          </View>
-        )}
+        {wide && <DayPane date={cursor} />}
       </View>
       <YearCard month={monthOf(cursor)} onShow={setMoved} />
       {sheetOpen && !wide && <DaySheet date={cursor} onClose={() => setSheetOpen(false)} />}
@@ -51,6 +43,4 @@ export default function GreenCalendar() {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
   month: { flexGrow: 1, flexBasis: 330 },
-  summary: { flexGrow: 1, flexBasis: 270 },
-  summaryCard: { flexGrow: 1, gap: 16 },
 });

@@ -1,9 +1,10 @@
 import { addDaysTo, addMonthsTo, columnOf, monthOf } from '@gtd/core/time/dates';
 import { createContext, use, useLayoutEffect, useRef, type RefObject } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 import { useLedger, useWeekStart } from '@/hooks/useGreenDays';
+import { useWide } from '@/hooks/useWide';
 import DayCell from './DayCell';
 import WeekdayNames from './WeekdayNames';
 
@@ -34,6 +35,7 @@ const NoHeader = () => null;
 
 function GridDay({ date: data }: { date?: DateData }) {
   const grid = use(GridContext);
+  const wide = useWide();
   const cell = useRef<View>(null);
   const date = data?.dateString;
   const isCursor = date === grid?.cursor;
@@ -55,6 +57,7 @@ function GridDay({ date: data }: { date?: DateData }) {
       selected={date === grid.selected}
       hasLeft={column > 0 && date !== monthOf(date)}
       hasRight={column < 6 && monthOf(addDaysTo(date, 1)) === monthOf(date)}
+      style={wide && styles.roomy}
       tabIndex={isCursor ? 0 : -1}
       onPress={() => grid.onOpen(date)}
       keys={{
@@ -99,3 +102,7 @@ export default function MonthGrid(props: MonthGridProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  roomy: { height: 56 },
+});

@@ -1,4 +1,5 @@
 import { addMonthsTo } from '@gtd/core/time/dates';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLedger, useWeekStart } from '@/hooks/useGreenDays';
 import { useWide } from '@/hooks/useWide';
@@ -15,6 +16,12 @@ interface YearCardProps {
 
 /** The shown month's year at a glance, and the quick way to a distant month. */
 export default function YearCard({ month, onShow }: YearCardProps) {
+  // The year is drawn after the month, which is what the user is waiting for.
+  const drawn = useDeferredValue<string | null>(month, null);
+  return drawn ? <Year month={drawn} onShow={onShow} /> : null;
+}
+
+const Year = memo(function Year({ month, onShow }: YearCardProps) {
   const weekStart = useWeekStart();
   const width = useWide() ? '16.66%' : '25%';
   const year = month.slice(0, 4);
@@ -49,7 +56,7 @@ export default function YearCard({ month, onShow }: YearCardProps) {
       </View>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingBottom: 8, gap: 8 },

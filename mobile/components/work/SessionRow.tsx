@@ -8,6 +8,7 @@ import { formatTime } from '@/utils/format';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import NoticeMark from '../notices/NoticeMark';
 import Tappable from '../Tappable';
 import SessionForm from './SessionForm';
 
@@ -44,6 +45,7 @@ export default function SessionRow({ span, zone }: SessionRowProps) {
         </View>
         <Icon name={editing ? 'chevron-up' : 'pencil'} size={14} />
       </Tappable>
+      <NoticeMark entity="workSession" id={session.id} />
       {editing && (
         <SessionForm
           session={session}
