@@ -51,7 +51,7 @@ export default function SwipeActions({ actions, onPress, children }: SwipeAction
   const swiped = useRef(false);
 
   const pan = useMemo(() => {
-    const touch = () => void (swiped.current = false);
+    const release = () => void setTimeout(() => (swiped.current = false));
     const reveal = () => {
       swiped.current = true;
       useOpenRow.setState(row, true);
@@ -59,13 +59,13 @@ export default function SwipeActions({ actions, onPress, children }: SwipeAction
     return Gesture.Pan()
       .activeOffsetX([-10, 10])
       .failOffsetY([-12, 12])
-      .onBegin(() => scheduleOnRN(touch))
       .onStart(() => {
         atStart.set(pulled.get());
         scheduleOnRN(reveal);
       })
       .onUpdate(({ translationX }) => pulled.set(clamp(atStart.get() - translationX, 0, WIDTH)))
       .onEnd(({ velocityX }) => {
+        scheduleOnRN(release);
         const needed = atStart.get() > 0 ? (WIDTH * 2) / 3 : WIDTH / 3;
         const opens = pulled.get() - velocityX * FLICK > needed;
         pulled.set(
@@ -86,7 +86,7 @@ export default function SwipeActions({ actions, onPress, children }: SwipeAction
 
   // A browser ends a drag of the mouse with a click on whatever is under it.
   const unlessSwiped = (press?: () => void) => () => {
-    if (swiped.current) return void (swiped.current = false);
+    if (swiped.current) return;
     close();
     press?.();
   };

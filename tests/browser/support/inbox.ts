@@ -50,7 +50,7 @@ export async function slide(target: Locator, by: 'touch' | 'mouse', right: numbe
     const type = point === path[0] ? 'touchStart' : 'touchMove';
     await browser.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
   }
-  // The finger rests before it lifts. Chromium spends the tap after a fling on stopping it.
+  // The finger rests before it lifts, so that the next tap does not land in a fling.
   await page.waitForTimeout(150);
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
