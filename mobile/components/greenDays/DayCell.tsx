@@ -59,8 +59,9 @@ export default function DayCell({ date, selected, hasLeft, hasRight, ...rest }: 
       {...rest}
       style={[styles.cell, rest.style]}
     >
-      {green && joinsLeft && <View style={[styles.band, styles.left, tint]} />}
-      {green && joinsRight && <View style={[styles.band, styles.right, tint]} />}
+      {green && (joinsLeft || joinsRight) && (
+        <View style={[styles.band, joinsLeft && styles.left, joinsRight && styles.right, tint]} />
+      )}
       <View
         style={[
           styles.halo,
@@ -96,9 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   // Bands overlap by a pixel, or a seam shows where cells have fractional widths.
-  band: { position: 'absolute', height: HALO },
-  left: { start: -1, end: '50%' },
-  right: { start: '50%', end: 0 },
+  band: { position: 'absolute', start: '50%', end: '50%', height: HALO },
+  left: { start: -1 },
+  right: { end: 0 },
   halo: { width: HALO, height: HALO, alignItems: 'center', justifyContent: 'center' },
   outlined: { borderWidth: 2 },
   bold: { fontFamily: FONTS.semibold },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useToday';
 import Section from '../Section';
@@ -9,7 +10,7 @@ interface DayPaneProps {
 }
 
 /** A day's summary, beside the month. */
-export default function DayPane({ date }: DayPaneProps) {
+export default memo(function DayPane({ date }: DayPaneProps) {
   return (
     <View role="region" aria-label="Day summary" style={styles.pane}>
       <Section title={dayTitle(date, useToday())} style={styles.card}>
@@ -17,7 +18,7 @@ export default function DayPane({ date }: DayPaneProps) {
       </Section>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pane: { flexGrow: 1, flexBasis: 270 },

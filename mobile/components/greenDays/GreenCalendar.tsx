@@ -14,11 +14,15 @@ export default function GreenCalendar() {
   const { today, lastDate } = useLedger(({ today, lastDate }) => ({ today, lastDate }));
   // Null until the user moves, so that an untouched calendar follows today over midnight.
   const [moved, setMoved] = useState<string | null>(null);
+  const [opened, setOpened] = useState<string | null>(null);
   const [sheetOpen, setSheetOpen] = useState(false);
   const cursor = moved === null || moved > lastDate ? today : moved;
 
+  const selected = opened ?? today;
+
   function open(date: string) {
     setMoved(date);
+    setOpened(date);
     setSheetOpen(!wide);
   }
 
@@ -27,15 +31,15 @@ export default function GreenCalendar() {
       <View style={wide && styles.columns}>
         <MonthCard
           cursor={cursor}
-          selected={wide ? cursor : null}
+          selected={wide ? selected : null}
           onMove={setMoved}
           onOpen={open}
           style={wide && styles.month}
         />
-        {wide && <DayPane date={cursor} />}
+        {wide && <DayPane date={selected} />}
       </View>
       <YearCard month={monthOf(cursor)} onShow={setMoved} />
-      {sheetOpen && !wide && <DaySheet date={cursor} onClose={() => setSheetOpen(false)} />}
+      {sheetOpen && !wide && <DaySheet date={selected} onClose={() => setSheetOpen(false)} />}
     </>
   );
 }
