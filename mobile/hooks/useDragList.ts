@@ -14,20 +14,20 @@ const DRAG_STARTS_AFTER = IN_BROWSER ? 1 : 14;
 const QUICK_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4 };
 
 const PAUSE_MS = 80;
-const SCROLLED_OUT = { containerSize: -1e9, scrollViewSize: -2e9 } as const;
 
 /**
  * In a drag's first frame the list counts all scrolling since the last drag as movement, takes the
- * row to be at an edge, and jumps. Sizes that say there is nothing left to scroll hold it still.
+ * row to be at an edge, and jumps. Sizes that say there is nothing left to scroll hold it still,
+ * until the returned function puts the real ones back.
  */
-function pauseAutoScroll(values: DragValues) {
-  for (const name of ['containerSize', 'scrollViewSize'] as const) {
-    const size = values[name];
-    const real = size.value;
-    if (real < 0) return;
-    size.value = SCROLLED_OUT[name];
-    setTimeout(() => size.value < 0 && (size.value = real), PAUSE_MS);
-  }
+function pauseAutoScroll({ containerSize, scrollViewSize }: DragValues) {
+  const real = { container: containerSize.value, content: scrollViewSize.value };
+  containerSize.value = -1e9;
+  scrollViewSize.value = -2e9;
+  return (content = real.content) => {
+    containerSize.value = real.container;
+    scrollViewSize.value = content;
+  };
 }
 
 /**
@@ -41,6 +41,23 @@ export function useDragList(
 ) {
   const values = useRef<DragValues>(null);
   const [remounts, setRemounts] = useState<ReadonlyMap<string, number>>(new Map());
+  const measuring = useRowMeasuring(list);
+  const paused = useRef<ReturnType<typeof pauseAutoScroll>>(null);
+
+  function resume(contentHeight?: number) {
+    paused.current?.(contentHeight);
+    paused.current = null;
+  }
+
+  function onDragBegin() {
+    paused.current ??= values.current && pauseAutoScroll(values.current);
+    setTimeout(() => resume(), PAUSE_MS);
+  }
+
+  function onContentSizeChange(width: number, height: number) {
+    resume(height);
+    measuring.onContentSizeChange?.(width, height);
+  }
 
   const onDragEnd: ListProps['onDragEnd'] = ({ from, to }) => {
     // The list lets go of its row late, or never if nothing moved, and would drop it again.
@@ -57,10 +74,11 @@ export function useDragList(
   };
 
   return {
-    ...useRowMeasuring(list),
+    ...measuring,
+    onContentSizeChange,
     data: lines,
     keyExtractor: (line) => `${line}#${remounts.get(line) ?? 0}`,
-    onDragBegin: () => values.current && pauseAutoScroll(values.current),
+    onDragBegin,
     onDragEnd,
     dragItemOverflow: true,
     onAnimValInit: (given) => void (values.current = given),
