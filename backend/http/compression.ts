@@ -1,25 +1,36 @@
+import { pipeline, Readable } from 'node:stream';
 import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, createGzip, gzip } from 'node:zlib';
 import type { App } from './routes';
 
 const WORTH_COMPRESSING = 4096;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 const LOOPBACK = /^(127\.|::ffff:127\.|::1$)/;
+const QUICKLY = { level: constants.Z_BEST_SPEED };
 const compress = promisify(gzip);
 
 /** Compresses large JSON replies to GET, except on loopback, where sending them costs less. */
 export function compressLargeReplies(app: App): void {
   app.addHook('onSend', (request, reply, payload, done) => {
+    // A stream with a length is a file of the web app, which has its own compressed copy.
+    const isLarge =
+      typeof payload === 'string'
+        ? payload.length >= WORTH_COMPRESSING
+        : payload instanceof Readable && !reply.hasHeader('content-length');
     const pays =
-      typeof payload === 'string' &&
-      payload.length >= WORTH_COMPRESSING &&
+      isLarge &&
       request.method === 'GET' &&
+      reply.statusCode === 200 &&
       ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '') &&
       !LOOPBACK.test(request.ip);
     if (!pays) return done();
-    compress(payload, { level: constants.Z_BEST_SPEED }).then((bytes) => {
+
+    function send(compressed: Buffer | Readable) {
       reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-      done(null, bytes);
-    }, done);
+      done(null, compressed);
+    }
+    // A failure reaches Fastify through the last stream of the pipeline.
+    if (payload instanceof Readable) send(pipeline(payload, createGzip(QUICKLY), () => {}));
+    else compress(String(payload), QUICKLY).then(send, done);
   });
 }

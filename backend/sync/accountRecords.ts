@@ -1,7 +1,6 @@
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
-import type { User } from '@gtd/core/records/types';
+import type { Entity, User } from '@gtd/core/records/types';
 import { NO_HISTORY } from '@gtd/core/sync/history';
-import type { Change } from '@gtd/core/wire/sync';
 import type { Database, Dialect } from '../database/database';
 import { accountDeleted } from '../http/errors';
 import { lockUsers, newHead, writeHeads } from './marks';
@@ -38,15 +37,18 @@ export async function readUserRecord(db: Database, userId: string): Promise<User
   return JSON.parse(body);
 }
 
-/** Every record of a user at one moment, tombstones and stubs too. */
-export async function readAllRecords(db: Database, userId: string): Promise<Change[]> {
+/** Some records of one entity as JSON text, by id. */
+export async function readBodies(db: Database, userId: string, entity: Entity, ids: string[]) {
   const rows = await db
     .selectFrom('records')
-    .select(['entity', 'body'])
+    .select(['id', 'body'])
     .where('userId', '=', userId)
-    .orderBy('seq')
+    .where('entity', '=', entity)
+    .where('id', 'in', ids)
     .execute();
-  return rows.map(({ entity, body }) => ({ entity, record: JSON.parse(body) }));
+  // A row goes only with its account.
+  if (rows.length < ids.length) throw accountDeleted();
+  return new Map(rows.map(({ id, body }) => [id, body]));
 }
 
 /** Removes every sync row of a user. A push that was waiting then finds no head, and gets 410. */

@@ -1,0 +1,56 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isStub, type RecordReader } from '@gtd/core/records/reader';
+import type { Entity, Stored } from '@gtd/core/records/types';
+import { completionOf } from '@gtd/core/sync/stubs';
+import type { Change } from '@gtd/core/wire/sync';
+import type { Database } from '../database/database';
+import { readPage } from '../sync/pull';
+
+const PAGE_BYTES = 512 * 1024;
+
+/** Green Days reads these whole. */
+const KEPT_WHOLE: readonly Entity[] = ['workSession', 'dayRecord'];
+
+/** A record without its texts: enough to place it in the export, and to count it for Green Days. */
+export class Outline {
+  readonly id: string;
+  readonly createdAt: string;
+  readonly deleted: boolean;
+  /** The length of the whole record as JSON. */
+  readonly size: number;
+
+  constructor(
+    readonly entity: Entity,
+    record: Pick<Outline, 'id' | 'createdAt' | 'deleted'>,
+  ) {
+    this.id = record.id;
+    this.createdAt = record.createdAt;
+    this.deleted = record.deleted;
+    this.size = JSON.stringify(record).length;
+    Object.assign(this, completionOf(entity, record));
+  }
+}
+
+/** An account's records, read page by page, with an outline in the place of each bulky one. */
+export async function readOutlines(db: Database, userId: string): Promise<RecordReader> {
+  const tables: Partial<Record<Entity, Map<string, Stored | Outline>>> = {};
+  for (let cursor = 0, more = true; more;) {
+    const page = await readPage(db, userId, { cursor: String(cursor) }, PAGE_BYTES);
+    const changes: Change[] = JSON.parse(`[${page.changes}]`);
+    for (const { entity, record } of changes) {
+      const kept =
+        isStub(record) || KEPT_WHOLE.includes(entity) ? record : new Outline(entity, record);
+      (tables[entity] ??= new Map()).set(record.id, kept);
+    }
+    ({ cursor, more } = page);
+    // SQLite answers without yielding, so a long read would otherwise stall every request.
+    await nextTurn();
+  }
+
+  const table = <E extends Entity>(entity: E) =>
+    tables[entity] as Map<string, Stored<E>> | undefined;
+  return {
+    get: (entity, id) => table(entity)?.get(id),
+    all: (entity) => table(entity)?.values() ?? [],
+  };
+}
