@@ -1,6 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { onPostgres, TEST_DATABASE_URL } from '../../tests/support/postgres';
 import { purge } from '../jobs/purge';
 import { describeEachDatabase, openTestApp } from '../testing/eachDatabase';
 import { pushOf, upsert } from '../testing/entries';
@@ -27,6 +29,18 @@ async function fillAccount(server: TestApp, { user, accessToken }, mark: string,
     accessToken,
   );
   await server.post('/auth/magic-link', { email: user.email });
+}
+
+async function filesHolding(server: TestApp, word: string) {
+  const entries = await readdir(server.services.settings.DATA_DIR, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  const holding = [];
+  for (const { name, parentPath } of entries.filter((entry) => entry.isFile())) {
+    if ((await readFile(join(parentPath, name))).includes(word)) holding.push(name);
+  }
+  return holding;
 }
 
 describeEachDatabase('Deleting an account', (open) => {
@@ -97,22 +111,50 @@ test('after the purge no file in the data folder holds a byte of the account', a
     await fillAccount(server, staying, 'staying', 100);
   }
 
-  async function filesHolding(word: string) {
-    const entries = await readdir(server.services.settings.DATA_DIR, {
-      recursive: true,
-      withFileTypes: true,
-    });
-    const holding = [];
-    for (const { name, parentPath } of entries.filter((entry) => entry.isFile())) {
-      if ((await readFile(join(parentPath, name))).includes(word)) holding.push(name);
-    }
-    return holding;
-  }
-  expect(await filesHolding('leaving')).toContain('organizer.sqlite-wal');
+  expect(await filesHolding(server, 'leaving')).toContain('organizer.sqlite-wal');
 
   await remove(server, leaving.accessToken);
   await purge(server.services);
-  expect(await filesHolding('leaving')).toEqual([]);
-  expect(await filesHolding('staying')).toContain('organizer.sqlite');
+  expect(await filesHolding(server, 'leaving')).toEqual([]);
+  expect(await filesHolding(server, 'staying')).toContain('organizer.sqlite');
   expect((await server.get('/export', staying.accessToken)).json().items).toHaveLength(300);
 });
+
+test('nor does one hold the text of a record that has left the trash', async () => {
+  const server = await openTestApp({ database: 'file' });
+  const entry = upsert('item', { title: 'forgotten', deleted: true });
+  await server.post('/sync/push', pushOf(entry), (await server.signUp()).accessToken);
+  expect(await filesHolding(server, 'forgotten')).not.toEqual([]);
+  server.clock.advance(31 * 86_400_000);
+  await purge(server.services);
+  expect(await filesHolding(server, 'forgotten')).toEqual([]);
+});
+
+test.skipIf(!TEST_DATABASE_URL)(
+  onPostgres("after the purge no table's file or statistic holds a byte of the account"),
+  async () => {
+    const server = await openTestApp({ database: 'postgres' });
+    const { db } = server.services;
+    const leaving = await server.signUp('leaving@example.org');
+    await fillAccount(server, leaving, 'leaving', 100);
+    await fillAccount(server, await server.signUp('staying@example.org'), 'staying', 100);
+    await sql`analyze records, accounts, devices`.execute(db);
+
+    async function tablesHolding(word: string) {
+      await sql`checkpoint`.execute(db);
+      const { rows } = await sql`
+        select relname from pg_class where relkind in ('r', 'i', 't') and relfilenode > 0
+          and position(${word}::bytea in pg_read_binary_file(pg_relation_filepath(oid))) > 0
+      `.execute(db);
+      return rows.map(({ relname }) => relname);
+    }
+    expect(await tablesHolding('leaving')).toContain('records');
+
+    await remove(server, leaving.accessToken);
+    await purge(server.services);
+    expect(await tablesHolding('leaving')).toEqual([]);
+    expect(await tablesHolding('staying')).toContain('records');
+    const { rows } = await sql`select histogram_bounds::text from pg_stats`.execute(db);
+    expect(JSON.stringify(rows)).not.toMatch(/leaving|staying/);
+  },
+);

@@ -4,12 +4,16 @@ import { OperatorError } from '../config/operatorError';
 import { createReminderTables } from '../reminders/tables';
 import { createSyncTables } from '../sync/tables';
 import type { Database, Dialect } from './database';
+import { sampleNoUserText } from './postgresScrub';
 
 /** Applied in this order, each once. Add to the end, and never change one that was released. */
 const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<void>> = {
   '001-accounts': createAccountTables,
   '002-reminders': createReminderTables,
   '003-sync': createSyncTables,
+  '004-statistics': async (db, dialect) => {
+    if (dialect === 'postgres') await sampleNoUserText(db);
+  },
 };
 
 const MIGRATION_LOCK = 0x677464;

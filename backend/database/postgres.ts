@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { openPostgresBus } from '../events/postgresBus';
 import type { Storage, Tables } from './database';
+import { scrubPostgres } from './postgresScrub';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -36,8 +37,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     db,
     dialect: 'postgres',
     events,
-    // Autovacuum and the recycling of the write-ahead log reclaim deleted rows.
-    scrub: async () => true,
+    scrub: () => scrubPostgres(db),
     async close() {
       await events.close();
       await db.destroy();

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '@gtd/core/limits';
 import { toStub } from '@gtd/core/sync/stubs';
 import { DAY_MS } from '@gtd/core/time/units';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
 import { lockUsers } from './marks';
@@ -30,6 +31,8 @@ export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' 
       if (count === BATCH || owners.length > 1) await nextTurn();
     }
   }
+  // Until a checkpoint, SQLite's main file holds the pages as they were.
+  if (total > 0 && dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db);
   return total;
 }
 
