@@ -1,9 +1,12 @@
-import { STATUS_CODES } from 'node:http';
+import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
+import { finished } from 'node:stream/promises';
 import { InvalidInput } from '@gtd/core/records/validation';
 import { ERROR_CODES, type WireError } from '@gtd/core/wire/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+
+const BODY_WAIT_MS = 2000;
 
 /** A refusal, as the client gets it. Its message never quotes the request. */
 export class HttpError extends Error {
@@ -73,7 +76,15 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   if (error instanceof TooManyCalls) reply.header('retry-after', error.retryAfter);
-  void reply.code(status).header('cache-control', 'no-store').type('application/json').send(body);
+  reply.code(status).header('cache-control', 'no-store').type('application/json');
+  void discardBody(request.raw).then(() => void reply.send(body));
+}
+
+/** A client that is cut off while it sends sees a broken connection, and never the refusal. */
+async function discardBody(request: IncomingMessage): Promise<void> {
+  const { complete, headers } = request;
+  if (complete || !(headers['content-length'] ?? headers['transfer-encoding'])) return;
+  await finished(request.resume(), { signal: AbortSignal.timeout(BODY_WAIT_MS) }).catch(() => {});
 }
 
 /** The same for bytes that never became a request. */

@@ -38,6 +38,8 @@ const repeatRule = z
   .string()
   .trim()
   .toUpperCase()
+  // Calendar libraries write the property's name too, and the parts in any order.
+  .overwrite((rule) => rule.replace(/^RRULE:|;$/g, '').replace(/^(INTERVAL=\d+);(.+)/, '$2;$1'))
   .regex(
     /^FREQ=(DAILY|WEEKLY|MONTHLY)(;INTERVAL=[1-9]\d{0,2})?$/,
     'A repeat rule is written like FREQ=WEEKLY;INTERVAL=2, with DAILY, WEEKLY or MONTHLY.',

@@ -103,5 +103,7 @@ function readValues(entry: PushEntry, deletes: boolean, current: Tracked | undef
   const isWanted = (name: string) =>
     !set.includes(name) && !shape[name]?.safeParse(undefined).success;
   const unset = pick({ ...current?.record }, Object.keys(shape).filter(isWanted));
-  return { values: parseInput(schema, { ...unset, ...payload }), whole: true };
+  // Many clients write null for whatever is empty, which then means the same as leaving it out.
+  const given = Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== null));
+  return { values: parseInput(schema, { ...unset, ...given }), whole: true };
 }

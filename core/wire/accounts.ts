@@ -11,13 +11,18 @@ export const SERVICE_NAME = 'gtd-organizer';
 /** The word that confirms an account's deletion. */
 export const DELETION_WORD = 'DELETE';
 
+// What an e-mail field in a browser takes, with letters of any script.
+const EMAIL =
+  /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)*$/u;
+
 export const emailSchema = z
   .string('Enter your e-mail address.')
   .trim()
   .toLowerCase()
+  .normalize()
   .min(1, 'Enter your e-mail address.')
   .max(254, 'This e-mail address is too long.')
-  .regex(z.regexes.html5Email, 'This does not look like an e-mail address.');
+  .regex(EMAIL, 'This does not look like an e-mail address.');
 
 const typedPassword = z
   .string('Enter your password.')
