@@ -49,6 +49,8 @@ export async function slide(
   hold?: () => Promise<void>,
 ) {
   const page = from.page();
+  // The list tidies up after a drop once the page is idle, which a hand is too slow to outrun.
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(() => setTimeout(idle))));
   const box = (await from.boundingBox())!;
   const [x, top] = [box.x + box.width / 2, box.y + box.height / 2];
   const input = await page.context().newCDPSession(page);
