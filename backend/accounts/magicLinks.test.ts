@@ -63,7 +63,7 @@ describeEachDatabase('Magic links through an SMTP server', (_open, database) => 
     expect(mail.text).toContain('From: GTD <gtd@example.org>');
     expect(mail.text).toContain(`${PUBLIC_URL}/sign-in-link#token=${token}`);
     expect(mail.text).toContain(
-      `gtdorganizer://sign-in-link?backend=https%3A%2F%2Fgtd.example.org#token=${token}`,
+      `gtdorganizer://sign-in-link?backend=https%3A%2F%2Fgtd.example.org&token=${token}`,
     );
 
     const replies = await Promise.all([verify(token), verify(token)]);

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@gtd/core/time/units';
+import { appLink, browserLink } from '@gtd/core/wire/magicLinks';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { findAccount } from './accounts';
@@ -6,14 +7,13 @@ import { hashToken, randomToken } from './secrets';
 
 const LINK_MINUTES = 15;
 
-// The token is in the fragment, which a browser sends to no server, proxy or link scanner.
 const mailText = (publicUrl: string, token: string) => `To sign in on a computer, open:
 
-${publicUrl}/sign-in-link#token=${token}
+${browserLink(publicUrl, token)}
 
 To sign in to the phone app, open this on the phone:
 
-gtdorganizer://sign-in-link?backend=${encodeURIComponent(publicUrl)}#token=${token}
+${appLink(publicUrl, token)}
 
 You can use one of these links, once, in the next ${LINK_MINUTES} minutes.
 If you did not ask to sign in, ignore this message.

@@ -4,10 +4,10 @@ import { useSession } from '@/stores/session';
 import { servingOrigin } from '@/stores/signIn';
 
 export default function SignInLinkRoute() {
-  const params = useLocalSearchParams<{ backend?: string; '#'?: string }>();
+  const params = useLocalSearchParams<{ backend?: string; token?: string; '#'?: string }>();
   const chosen = useSession(({ backend }) => backend?.url);
   const backendUrl = servingOrigin ?? params.backend ?? '';
-  const token = new URLSearchParams(params['#']).get('token') ?? '';
+  const token = params.token ?? new URLSearchParams(params['#']).get('token') ?? '';
   const trusted = backendUrl === (chosen ?? servingOrigin);
   return <MagicLinkLanding key={token} backendUrl={backendUrl} token={token} trusted={trusted} />;
 }

@@ -77,6 +77,11 @@ test('a magic link signs in once', async ({ account, backend, newDevice }) => {
   await expect.poll(sentLink).toBeDefined();
   const link = (await sentLink())!;
 
+  // A phone's browser leaves the link unspent, for the app.
+  const phone = await newDevice({ ...PHONE, userAgent: 'Mozilla/5.0 (Linux; Android 15) Mobile' });
+  await phone.goto(link);
+  await expect(button(phone, 'Open in the app')).toBeVisible();
+
   const other = await newDevice(PHONE);
   await other.goto(link);
   await synced(other);

@@ -1,5 +1,7 @@
+import { appLink } from '@gtd/core/wire/magicLinks';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/stores/session';
 import { signInByLink } from '@/stores/signIn';
@@ -15,6 +17,9 @@ interface MagicLinkLandingProps {
   trusted: boolean;
 }
 
+// Many mail apps make only the https link tappable, and it works once, so the page must not spend it.
+const IN_PHONE_BROWSER = Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
+
 /** Signs in by a magic link. A link that would change the account or the backend asks first. */
 export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLinkLandingProps) {
   const [wasSignedIn] = useState(() => useSession.getState().phase === 'signedIn');
@@ -26,7 +31,8 @@ export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLi
       await signInByLink(backendUrl, token);
       router.replace('/inbox');
     });
-  const followIfSafe = useEffectEvent(() => void (whole && trusted && !wasSignedIn && follow()));
+  const atOnce = whole && trusted && !wasSignedIn && !IN_PHONE_BROWSER;
+  const followIfSafe = useEffectEvent(() => void (atOnce && follow()));
   useEffect(() => followIfSafe(), []);
 
   const problem = whole ? refusal?.message : 'This link is incomplete. Ask for a new one.';
@@ -40,6 +46,12 @@ export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLi
         </AppText>
       )}
       {whole && <Button label="Continue" look="filled" busy={busy !== null} onPress={follow} />}
+      {whole && IN_PHONE_BROWSER && (
+        <Button
+          label="Open in the app"
+          onPress={() => window.location.assign(appLink(backendUrl, token))}
+        />
+      )}
       <Button label="Cancel" look="plain" onPress={() => router.replace('/')} />
     </AuthFrame>
   );
