@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import type { Hue } from '@/utils/theme';
 import AppText from './AppText';
@@ -18,6 +19,7 @@ interface BannerProps {
 /** A standing message that does not interrupt. */
 export default function Banner({ icon, text, hue = 'amber', flush, children }: BannerProps) {
   const backgroundColor = useColors()[`${hue}Tint`];
+  useAnnouncement(hue === 'red' ? text : null);
   return (
     <View style={[styles.banner, flush ? styles.flush : styles.boxed, { backgroundColor }]}>
       <View role={hue === 'red' ? 'alert' : 'status'} style={styles.words}>

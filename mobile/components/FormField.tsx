@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import AppText from './AppText';
 
 interface FormFieldProps {
@@ -13,6 +14,7 @@ interface FormFieldProps {
 
 /** A control with its label above and its error below. */
 export default function FormField({ label, error, errorId, style, children }: FormFieldProps) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import AppText from './AppText';
+import FormScroll from './FormScroll';
 import IconButton from './IconButton';
 
 interface PanelProps {
@@ -32,9 +33,7 @@ export default function Panel(props: PanelProps) {
       {scrollsItself ? (
         <View style={styles.grow}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FormScroll contentStyle={styles.body}>{children}</FormScroll>
       )}
       {footer ? <View style={[styles.footer, { borderColor: border }]}>{footer}</View> : null}
     </View>

@@ -29,6 +29,8 @@ export const listProps = {
   initialNumToRender: 12,
   maxToRenderPerBatch: 8,
   windowSize: 5,
+  // Android would detach a row that the keyboard covers, and close a sheet that the row has open.
+  removeClippedSubviews: false,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: [columnStyle, styles.content],
 } satisfies ListProps;

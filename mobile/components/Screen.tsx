@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SIZES } from '@/utils/theme';
 import AppText from './AppText';
+import FormScroll from './FormScroll';
 
 interface ScreenProps {
   title: string;
@@ -37,12 +38,7 @@ export default function Screen(props: ScreenProps) {
       {scrollsItself ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyle, styles.body]}
-        >
-          {children}
-        </ScrollView>
+        <FormScroll contentStyle={[columnStyle, styles.body]}>{children}</FormScroll>
       )}
     </View>
   );

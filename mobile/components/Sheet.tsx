@@ -1,18 +1,18 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/hooks/useColors';
 import { LayerContext } from '@/hooks/useLayer';
+import { useSheetLayer } from '@/hooks/useSheetLayer';
 import { useWide } from '@/hooks/useWide';
-import { openLayer } from '@/stores/layers';
 import { SIZES } from '@/utils/theme';
 import ToastHost from './ToastHost';
 
 interface SheetProps {
   /** The dialog's accessible name. */
   label: string;
-  /** Called by Esc, Android's Back button and a tap on the backdrop. */
+  /** Called by Esc, Android's Back button, VoiceOver's escape and a tap on the backdrop. */
   onClose(): void;
   /** `fit` is as tall as its content, `tall` keeps one height, `confirmation` is small and centred. */
   size?: 'fit' | 'tall' | 'confirmation';
@@ -25,8 +25,8 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const centred = useWide() || size === 'confirmation';
-  const layer = useId();
-  useEffect(() => openLayer(layer), [layer]);
+  const { layer, shown, onShow } = useSheetLayer();
+  if (!shown) return null;
 
   return (
     <Modal
@@ -35,6 +35,7 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <LayerContext value={layer}>
@@ -42,6 +43,7 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <View style={[styles.stage, centred && styles.centre, { marginTop: insets.top + 40 }]}>
               <View
+                onAccessibilityEscape={onClose}
                 style={[
                   styles.panel,
                   centred ? styles.floating : { paddingBottom: insets.bottom },
@@ -52,7 +54,13 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
               >
                 {children}
               </View>
-              <Pressable onPress={onClose} tabIndex={-1} aria-hidden style={styles.backdrop} />
+              <Pressable
+                onPress={onClose}
+                tabIndex={-1}
+                accessible={false}
+                aria-hidden
+                style={styles.backdrop}
+              />
               <ToastHost atTop />
             </View>
           </KeyboardAvoidingView>

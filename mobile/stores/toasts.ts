@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -20,6 +21,8 @@ export function showToast(slot: ToastSlot, toast: Toast): void {
   clearTimeout(timers[slot]);
   timers[slot] = setTimeout(() => dismissToast(slot), SHOWN_MS);
   useToasts.setState({ [slot]: toast });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 export function dismissToast(slot: ToastSlot): void {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../AppText';
+import FormScroll from '../FormScroll';
 import Logo from '../Logo';
 import Section from '../Section';
 
@@ -18,7 +19,7 @@ export default function AuthFrame({ title, subtitle, footer, children }: AuthFra
   return (
     <SafeAreaView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <FormScroll contentStyle={styles.page}>
           <View role="main" style={styles.column}>
             <View style={styles.heading}>
               <Logo size={64} />
@@ -32,7 +33,7 @@ export default function AuthFrame({ title, subtitle, footer, children }: AuthFra
             <Section>{children}</Section>
             {footer}
           </View>
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

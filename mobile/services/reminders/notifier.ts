@@ -31,10 +31,11 @@ async function submit(alert: Alert, trigger: Notifications.NotificationTriggerIn
 /** The phone's notifications, which the system shows even when the app is closed. */
 export const notifier: Notifier = {
   async permission() {
-    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (status === 'granted') return 'granted';
-    // Android 13 reports "denied" before it has ever asked.
-    return canAskAgain ? 'askable' : 'denied';
+    // Android 13 reports "denied" before it has ever asked, and when it has granted the
+    // permission but notifications are switched off.
+    return canAskAgain && !granted ? 'askable' : 'denied';
   },
 
   async ask() {
