@@ -86,7 +86,7 @@ export class Feed {
   }
 
   /** Whether the stream is still open. It closes here if its token has expired. */
-  isLive(): boolean {
+  private isLive(): boolean {
     if (this.session.expiresAt <= this.services.now()) this.socket.fail(unauthorized());
     return this.socket.open;
   }

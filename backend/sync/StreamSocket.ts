@@ -17,11 +17,8 @@ export function fatalCode(error: unknown): number | undefined {
   return error instanceof HttpError ? CODES_BY_STATUS.get(error.status) : undefined;
 }
 
-/** A WebSocket that queues little in either direction, however the client behaves. */
+/** A WebSocket that queues little, however the client behaves. */
 export class StreamSocket {
-  private turn = Promise.resolve();
-  private waiting = 0;
-
   constructor(
     private readonly socket: WebSocket,
     private readonly log: Logger,
@@ -38,16 +35,14 @@ export class StreamSocket {
     return this.socket.bufferedAmount > CONGESTED_BYTES;
   }
 
-  /** Handles JSON messages one at a time, and stops reading while one has to wait. */
-  onMessage(handle: (message: unknown) => Promise<void>) {
-    this.socket.on('message', (data) => {
-      if (++this.waiting > 1) this.socket.pause();
-      this.turn = this.turn
-        .then(() => (this.open ? handle(parseMessage(data)) : undefined))
-        .catch((error: unknown) => this.fail(error))
-        .then(() => {
-          if (--this.waiting === 0 && this.socket.isPaused) this.socket.resume();
-        });
+  /** Handles the first message, as JSON. Any others are left for later versions of the protocol. */
+  onFirstMessage(handle: (message: unknown) => Promise<void>) {
+    this.socket.once('message', async (data) => {
+      try {
+        await handle(parseMessage(data));
+      } catch (error) {
+        this.fail(error);
+      }
     });
   }
 

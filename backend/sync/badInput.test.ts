@@ -3,7 +3,7 @@ import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import { errorReplySchema } from '@gtd/core/wire/errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { connectStream, greetStream } from '../../tests/support/streamClient';
+import { connectStream } from '../../tests/support/streamClient';
 import { at, openAccount, sharedApp } from '../../tests/support/wireAccount';
 import { describeEachDatabase } from '../testing/eachDatabase';
 
@@ -170,26 +170,6 @@ describeEachDatabase('Malformed input', (_open, database) => {
         stream.socket.send(data, { binary });
         const answer = await Promise.race([stream.closed, stream.next().then(({ type }) => type)]);
         expect(['changes', 4400, 4401, 4409, 1007]).toContain(answer);
-      }),
-    );
-  });
-
-  test('a push over the socket gets an answer or a close code', async () => {
-    const me = await openAccount(server());
-    await fc.assert(
-      fc.asyncProperty(soundPush(me.user.id), fc.nat(), nasty, async (push, spot, raw) => {
-        const stream = await greetStream(server(), me.accessToken);
-        stream.socket.send(
-          spoil({ requestId: 1, ...push }, spot, raw).replace('{', '{"type":"push",'),
-        );
-        const answer = async () => {
-          const { type, status } = await stream.next();
-          return type === 'changes' ? answer() : (status ?? type);
-        };
-        expect(['pushed', 400, 4400, 4409]).toContain(
-          await Promise.race([stream.closed, answer()]),
-        );
-        stream.socket.terminate();
       }),
     );
   });

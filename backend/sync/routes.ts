@@ -60,7 +60,7 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     method: 'GET',
     url: '/sync/stream',
     schema: { summary: 'Receive changes as they happen, over a WebSocket' },
-    wsHandler: (socket) => serveStream(socket, services, feeds, committer),
+    wsHandler: (socket) => serveStream(socket, services, feeds),
     async handler() {
       throw new HttpError(426, 'upgrade_required', 'Open this address as a WebSocket.');
     },

@@ -56,23 +56,13 @@ describeEachDatabase('The stream', (_open, database) => {
     expect(streamed).toEqual((await me.pull()).changes);
   });
 
-  test('a push over the socket is answered as over HTTP', async () => {
+  test('messages after the hello are ignored', async () => {
     const stream = await follow();
-    const entries = [create({ title: 'Quick' }), create({ title: '' })];
-    stream.send({ type: 'push', requestId: 1, deviceId: 'B', entries });
-    stream.send({ type: 'push', requestId: 'two', entries });
-    expect(titles(await stream.next())).toEqual(['Quick']);
-    expect(await stream.next()).toEqual({
-      type: 'pushed',
-      requestId: 1,
-      ...(await me.push('B', entries)),
-    });
-    expect(await stream.next()).toMatchObject({
-      type: 'refused',
-      requestId: 'two',
-      status: 400,
-      error: { field: 'deviceId' },
-    });
+    stream.send({ type: 'push', deviceId: 'B', entries: [create({ title: 'Ignored' })] });
+    stream.socket.ping();
+    await once(stream.socket, 'pong');
+    await me.add({ title: 'Heard' });
+    expect(titles(await stream.next())).toEqual(['Heard']);
   });
 
   test('a reminder reaches the streams of its user', async () => {

@@ -50,15 +50,8 @@ export const helloSchema = z.object({
   mark: opaque.nullish(),
 });
 
-/** What marks a message on the open stream as a push. The rest of it is the push's body. */
-export const streamPushSchema = z.object({
-  type: z.literal('push'),
-  requestId: z.union([opaque, z.int()]),
-});
-
 export type PushEntry = z.output<typeof pushEntrySchema>;
 export type PushRequest = z.output<typeof pushRequestSchema>;
-export type StreamPush = z.output<typeof streamPushSchema> & PushRequest;
 export type PullQuery = z.output<typeof pullQuerySchema>;
 export type Hello = z.output<typeof helloSchema>;
 
@@ -94,12 +87,7 @@ export interface ReminderMessage {
   at: string;
 }
 
-/** The answer to a push over the stream. `status` is the one that HTTP would give. */
-export type StreamPushAnswer = Pick<StreamPush, 'requestId'> &
-  (({ type: 'pushed' } & PushReply) | { type: 'refused'; status: number; error: WireError });
-
-export type StreamMessage =
-  ({ type: 'changes' } & Page) | ReminderMessage | StreamPushAnswer | { type: 'ping' };
+export type StreamMessage = ({ type: 'changes' } & Page) | ReminderMessage | { type: 'ping' };
 
 /** The stream's close codes. */
 export const CLOSE_CODES = {

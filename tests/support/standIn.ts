@@ -4,7 +4,6 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@gtd/core/time/units';
 import type { FastifyRequest } from 'fastify';
-import type { WebSocket } from 'ws';
 import { createAccount } from '../../backend/accounts/accounts';
 import { createAuth } from '../../backend/accounts/auth';
 import { hashPassword } from '../../backend/accounts/passwords';
@@ -60,15 +59,6 @@ async function addFixedAccount(services: Services) {
   return { accessToken: STAND_IN.accessToken, refreshToken: STAND_IN.refreshToken, user };
 }
 
-function refuseOnStream(socket: WebSocket, error: HttpError, requestId?: unknown) {
-  const code = fatalCode(error);
-  if (code || requestId === undefined) socket.close(code ?? 1011);
-  else
-    socket.send(
-      JSON.stringify({ type: 'refused', requestId, status: error.status, ...error.body }),
-    );
-}
-
 /** The real routes over an in-memory database, in this process, with switches that make calls fail. */
 export async function startStandIn({ tls = true, env = {} as Record<string, string> } = {}) {
   const { services, clock, close } = await startTestServices({
@@ -109,17 +99,17 @@ export async function startStandIn({ tls = true, env = {} as Record<string, stri
     if (replyLost.has(request)) request.socket.destroy();
   });
 
-  // A hello counts as a call to /sync/stream, and a push over the stream as one to /sync/push.
+  // A hello counts as a call to /sync/stream.
   app.websocketServer.on('connection', (socket) => {
     const emit = socket.emit.bind(socket);
     let queue = Promise.resolve();
     async function receive(data: Buffer, isBinary: boolean) {
       const message = await json(Readable.from([data])).catch(() => undefined);
-      const path = message?.type === 'push' ? '/sync/push' : '/sync/stream';
+      const path = '/sync/stream';
       calls.push({ method: 'STREAM', path, body: message });
       for (const fault of faultsFor(path, message)) {
         if ('delayMs' in fault) await sleep(fault.delayMs);
-        else if ('error' in fault) return refuseOnStream(socket, fault.error, message?.requestId);
+        else if ('error' in fault) return socket.close(fatalCode(fault.error) ?? 1011);
         else if (fault.drop === 'after') socket.send = () => socket.terminate();
         else return socket.terminate();
       }
