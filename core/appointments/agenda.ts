@@ -1,5 +1,4 @@
-import { earliestFirst, latestFirst } from '../lists/order';
-import { compareText } from '../records/order';
+import { compareText, earliestFirst, latestFirst } from '../records/order';
 import type { Appointment } from '../records/types';
 import { addDaysTo } from '../time/dates';
 import { dateAt, dateInZone, startOfDate } from '../time/zone';

@@ -1,5 +1,5 @@
+import { earliestFirst, latestFirst } from '../records/order';
 import type { Item } from '../records/types';
-import { earliestFirst, latestFirst } from './order';
 
 /** The plain lists of items. With the Inbox and Next Actions they hold every item that is not deleted. */
 export type ItemListName = 'waiting' | 'someday' | 'reference' | 'done';

@@ -1,12 +1,22 @@
+import { trashItem } from '../actions/edits';
 import { LIMITS } from '../limits';
 import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
-import type { RecordReader } from '../records/reader';
-import type { Item, Stored } from '../records/types';
+import { deleteRecord, type Edit } from '../records/edits';
+import { latestFirst } from '../records/order';
+import type { RecordReader, RuleInput } from '../records/reader';
+import type { Entity, Item, Stored } from '../records/types';
 import { DAY_MS } from '../time/units';
+import { deleteSession } from '../workSessions/edits';
 import { entriesWhere, type Entry } from './entries';
-import { latestFirst } from './order';
 
 const KEPT_MS = LIMITS.trashDays * DAY_MS;
+
+/** Deletes a record of any entity, with what has to follow from that. */
+export function trashRecord(input: RuleInput, entity: Entity, id: string): Edit[] {
+  if (entity === 'item') return trashItem(input, id);
+  if (entity === 'workSession') return deleteSession(input, id);
+  return [deleteRecord(entity, id)];
+}
 
 /** What was deleted in the last 30 days and can be restored, latest first. */
 export function trashEntries(records: RecordReader, now: string): Entry[] {

@@ -1,7 +1,8 @@
-import { changeItem, finishItem, reopenItem, trashItem } from '../actions/edits';
+import { changeItem, finishItem, reopenItem } from '../actions/edits';
 import { changeGreenSettings } from '../greenDays/edits';
 import { settingsOf } from '../greenDays/history';
 import { LIMITS } from '../limits';
+import { trashRecord } from '../lists/trash';
 import { contextKey } from '../records/derivedIds';
 import { deleteRecord, updateRecord, type Edit } from '../records/edits';
 import { fitsLength } from '../records/fields';
@@ -11,7 +12,6 @@ import type { Entity } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import { freeContextName } from '../sync/contextNames';
 import type { Values } from '../sync/fieldGroups';
-import { deleteSession } from '../workSessions/edits';
 import { readNotice, type Notice } from './notice';
 import { joinTexts } from './textDifference';
 
@@ -29,11 +29,11 @@ export function keepThis(conflictId: string): Edit[] {
 export function takeTheOther(input: RuleInput, conflictId: string): Edit[] {
   const notice = readNotice(input.records, conflictId);
   if (!notice?.record) return [];
-  const { lostDeletion, replaced } = notice;
+  const { conflict, lostDeletion, replaced } = notice;
   const restores = !lostDeletion || Object.keys(replaced).length > 0;
   return [
     ...(restores ? restoration(input, notice, replaced) : []),
-    ...(lostDeletion ? deletion(input, notice) : []),
+    ...(lostDeletion ? trashRecord(input, conflict.entity, conflict.recordId) : []),
     ...keepThis(conflictId),
   ];
 }
@@ -64,12 +64,6 @@ export function keepBoth(input: RuleInput, conflictId: string): Edit[] {
     throw new InvalidInput(`Together the texts have over ${limit} characters. Shorten one first.`);
   }
   return [...restoration(input, notice, texts), ...keepThis(conflictId)];
-}
-
-function deletion(input: RuleInput, { conflict: { entity, recordId } }: Notice): Edit[] {
-  if (entity === 'item') return trashItem(input, recordId);
-  if (entity === 'workSession') return deleteSession(input, recordId);
-  return [deleteRecord(entity, recordId)];
 }
 
 /** Writes values back through the rules that an edit by hand would meet. */

@@ -1,4 +1,4 @@
-import { latestFirst } from '../lists/order';
+import { latestFirst } from '../records/order';
 import { allLive, type RecordReader } from '../records/reader';
 import type { Item } from '../records/types';
 import { fold } from '../search/fold';

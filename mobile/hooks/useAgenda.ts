@@ -1,7 +1,7 @@
 import { agenda, pastAgenda, type AgendaDay } from '@gtd/core/appointments/agenda';
 import { reviewHorizon } from '@gtd/core/review/review';
 import { useMemo } from 'react';
-import { APPOINTMENTS } from '@/stores/listQueries';
+import { APPOINTMENTS } from '@/stores/queries';
 import { useList, useZone } from './useRecords';
 import { useToday } from './useToday';
 

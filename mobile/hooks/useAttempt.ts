@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { refusalOf, type Refusal } from '@/stores/signIn';
+import { refusalOf, type Refusal } from '@/stores/refusal';
 
 /** Runs a form's steps one at a time, and keeps which is under way and why the last one failed. */
 export function useAttempt() {

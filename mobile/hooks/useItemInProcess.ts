@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
-import { inboxList } from '@/stores/inbox';
 import { closeProcess, openProcess } from '@/stores/process';
+import { INBOX } from '@/stores/queries';
 import { useIds } from './useRecords';
 
 /**
@@ -8,7 +8,7 @@ import { useIds } from './useRecords';
  * device, the one that takes its place comes up; when none is left, the sheet closes.
  */
 export function useItemInProcess(wanted: string) {
-  const inbox = useIds(inboxList);
+  const inbox = useIds(INBOX);
   const found = inbox.indexOf(wanted);
   const [lastPlace, setLastPlace] = useState(found);
   if (found >= 0 && found !== lastPlace) setLastPlace(found);

@@ -1,6 +1,6 @@
 import { stalledProjects } from '@gtd/core/review/review';
 import { useMemo } from 'react';
-import { PROJECT_PARTS, PROJECTS } from '@/stores/listQueries';
+import { PROJECT_PARTS, PROJECTS } from '@/stores/queries';
 import { useGroupedIds, useIds } from './useRecords';
 
 /** The ids of the active projects that have no next action. */

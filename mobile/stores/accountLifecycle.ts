@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
 import { createBackendClient } from '@/services/api/backendClient';
 import { watchConditions } from '@/services/platform/conditions';
+import { registrationOf } from '@/services/platform/registration';
 import { loadDeviceId, saveTokens } from '@/services/session/savedSession';
 import type { SavedSession, TokenPair } from '@/services/session/savedSession';
 import { deviceStore } from '@/services/storage/deviceStore';
@@ -73,14 +73,13 @@ export async function closeAccount(): Promise<void> {
   await stop?.();
 }
 
-/** Registers the device once each start. The local push channel is addressed by the device's id. */
+/** Registers the device once each start. */
 function registrar({ client, deviceId }: Account) {
-  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'desktop';
   let registered = false;
   return () => {
     if (registered) return;
     registered = true;
-    client.registerDevice({ id: deviceId, platform, pushToken: deviceId }).catch(() => {
+    client.registerDevice(registrationOf(deviceId)).catch(() => {
       registered = false;
     });
   };

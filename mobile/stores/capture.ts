@@ -2,8 +2,8 @@ import { captureItem, captureList } from '@gtd/core/capture/capture';
 import { create } from 'zustand';
 import { countOf } from '@/utils/format';
 import { commit, saveErrorText } from './edits';
-import { topOfInbox } from './inbox';
 import { getLocalValue, setLocalValue, useLocalValue } from './localValues';
+import { topOfInbox } from './queries';
 
 const DRAFT = 'captureDraft';
 

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@gtd/core/time/units';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-
-const MINUTE_MS = 60_000;
 
 /** The time, renewed on each full minute and on coming to the foreground. */
 export const useClock = create(() => ({ now: new Date().toISOString() }));

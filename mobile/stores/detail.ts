@@ -1,11 +1,10 @@
+import { ENTRY_ENTITIES, type Entry } from '@gtd/core/lists/entries';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
-const DETAIL_ENTITIES = ['item', 'project', 'appointment'] as const;
-
 /** The record whose detail is open. It lives in the address, as `?open=item:<id>`. */
 export interface Detail {
-  entity: (typeof DETAIL_ENTITIES)[number];
+  entity: Entry['entity'];
   id: string;
 }
 
@@ -15,7 +14,7 @@ export const useDetailStore = create<{ detail: Detail | null }>(() => ({ detail:
 /** Takes the open detail from the address's `open` parameter. */
 export function followAddress(open: string | undefined): void {
   const [name, id] = open?.split(':') ?? [];
-  const entity = DETAIL_ENTITIES.find((known) => known === name);
+  const entity = ENTRY_ENTITIES.find((known) => known === name);
   useDetailStore.setState({ detail: entity && id ? { entity, id } : null });
 }
 
@@ -33,4 +32,10 @@ export function closeDetail(): void {
   else router.setParams({ open: undefined });
 }
 
+/** Closes a record's detail, if that is the one open. */
+export function closeDetailOf(id: string): void {
+  if (useDetailStore.getState().detail?.id === id) closeDetail();
+}
+
+/** Whether a record's detail is open. */
 export const useIsOpen = (id: string) => useDetailStore(({ detail }) => detail?.id === id);

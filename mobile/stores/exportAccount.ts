@@ -1,7 +1,7 @@
-import { buildExport, type ExportedDevice } from '@gtd/core/export/buildExport';
+import { buildExport } from '@gtd/core/export/buildExport';
 import { dateInZone } from '@gtd/core/time/zone';
-import { Platform } from 'react-native';
 import { deliverExport } from '@/services/export/deliverFile';
+import { registrationOf } from '@/services/platform/registration';
 import { currentAccount, useAccountStore } from './account';
 import { ruleInput } from './edits';
 import { showToast } from './toasts';
@@ -27,15 +27,7 @@ export async function exportAccount(): Promise<void> {
   if (!running || open !== account) return;
 
   try {
-    const id = account.deviceId;
-    const platform = Platform.select({
-      ios: 'ios',
-      android: 'android',
-      default: 'desktop',
-    } as const);
-    const devices: ExportedDevice[] = [
-      { id, userId: user.id, platform, pushToken: id, lastSeenAt: now },
-    ];
+    const devices = [{ ...registrationOf(account.deviceId), userId: user.id, lastSeenAt: now }];
     const data = fetched ?? buildExport({ records, user, devices, now });
     await deliverExport(dateInZone(now, user.timezone), JSON.stringify(data, null, 2));
     if (!fetched) showToast('note', { message: FROM_DEVICE });

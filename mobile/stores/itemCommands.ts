@@ -1,13 +1,13 @@
-import { finishItem, reopenItem, skipMissed, trashItem } from '@gtd/core/actions/edits';
+import { finishItem, reopenItem, skipMissed } from '@gtd/core/actions/edits';
 import { hasMissedDates, nextSchedule } from '@gtd/core/actions/series';
 import { successorId } from '@gtd/core/records/derivedIds';
 import { getLive } from '@gtd/core/records/reader';
 import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
 import { formatDay } from '@/utils/format';
-import { closeDetail, openDetail, useDetailStore } from './detail';
+import { closeDetailOf, openDetail } from './detail';
 import { act, ruleInput } from './edits';
-import { OPEN_ACTIONS, recordsOf } from './actionQueries';
+import { OPEN_ACTIONS, recordsOf } from './queries';
 import { dismissToast, showToast } from './toasts';
 
 /** Ticks an item off, or takes its tick back. */
@@ -27,19 +27,10 @@ export async function toggleDone(id: string): Promise<void> {
   offerWhatFollows(item, today);
 }
 
-/** Moves an item to the Trash. */
-export async function trash(id: string): Promise<void> {
-  if (await act((input) => trashItem(input, id), { undo: 'Moved to Trash' })) closeDetailOf(id);
-}
-
 /** Catches an overdue repeating action up with today. */
 export function skipMissedDates(id: string): void {
   dismissToast('offer');
   void act((input) => skipMissed(input, id), { undo: 'Skipped the missed dates' });
-}
-
-function closeDetailOf(id: string) {
-  if (useDetailStore.getState().detail?.id === id) closeDetail();
 }
 
 function offerWhatFollows(finished: Item, today: string) {

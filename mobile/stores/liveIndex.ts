@@ -1,4 +1,4 @@
-import { live, whole } from '@gtd/core/records/reader';
+import { live } from '@gtd/core/records/reader';
 import type { Entity, Records, Stored } from '@gtd/core/records/types';
 import type { RecordChange, RecordView } from '@/services/sync/contract';
 import { SortedGroup } from './sortedGroup';
@@ -10,13 +10,12 @@ export interface GroupsQuery<E extends Entity> {
   groupOf(record: Records[E]): string | null;
   /** Ties break by id. */
   order(a: Records[E], b: Records[E]): number;
-  /** Index the trash in place of the live records. */
-  deleted?: boolean;
 }
 
 /** The key of a plain list's only group. */
-export const WHOLE_LIST = '';
+const WHOLE_LIST = '';
 
+/** Several sorted lists, told apart by `groupOf`. */
 export const defineGroups = <E extends Entity>(query: GroupsQuery<E>) => query;
 
 /** A single sorted list of the records that pass `where`. */
@@ -62,7 +61,7 @@ export class LiveIndex<E extends Entity> {
   }
 
   private place(stored: Stored<E> | undefined) {
-    const record = this.query.deleted ? stored?.deleted && whole<E>(stored) : live<E>(stored);
+    const record = live<E>(stored);
     const key = record ? this.query.groupOf(record) : null;
     return key === null ? undefined : this.group(key);
   }

@@ -3,14 +3,13 @@ import { groupActions } from '@gtd/core/actions/nextActions';
 import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { dateInZone } from '@gtd/core/time/zone';
-import { OPEN_ACTIONS, PROJECTS_ON_HOLD, recordsOf } from './actionQueries';
-import { contextList } from './choices';
 import { act } from './edits';
+import { CONTEXTS, OPEN_ACTIONS, PROJECTS, recordsOf } from './queries';
 
 function groupsOf({ user, now }: RuleInput) {
   const today = dateInZone(now, user.timezone);
   const actions = recordsOf(OPEN_ACTIONS);
-  return groupActions(actions, recordsOf(contextList), recordsOf(PROJECTS_ON_HOLD), today);
+  return groupActions(actions, recordsOf(CONTEXTS), recordsOf(PROJECTS, 'onhold'), today);
 }
 
 /** Moves an action `by` places, up if negative, but never out of its group. */

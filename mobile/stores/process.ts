@@ -1,9 +1,9 @@
 import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
 import { processItem, type ActionChoices, type Outcome } from '@gtd/core/process/outcomes';
-import { InvalidInput } from '@gtd/core/records/validation';
 import { create } from 'zustand';
-import { act, commit, saveErrorText } from './edits';
-import { topOfInbox } from './inbox';
+import { act, commit } from './edits';
+import { topOfInbox } from './queries';
+import { refusalOf, type Refusal } from './refusal';
 
 const FORM_NAMES = ['action', 'project', 'appointment', 'waiting'] as const;
 export type FormName = (typeof FORM_NAMES)[number];
@@ -18,7 +18,7 @@ export interface ProcessForm extends Partial<ActionChoices> {
   firstAction?: string;
   timing?: AppointmentTiming;
   waitingOn?: string;
-  refusal?: { field?: string; message: string };
+  refusal?: Refusal;
 }
 
 interface ProcessState {
@@ -70,8 +70,7 @@ export async function decide(id: string, outcome: Outcome): Promise<void> {
     });
     setForm(id, undefined);
   } catch (error) {
-    const field = error instanceof InvalidInput ? error.field : undefined;
-    changeForm(id, { ...form, refusal: { field, message: saveErrorText(error) } });
+    changeForm(id, { ...form, refusal: refusalOf(error) });
     openProcess(id);
   }
 }

@@ -1,11 +1,10 @@
-import { InvalidInput, parseInput } from '@gtd/core/records/validation';
+import { parseInput } from '@gtd/core/records/validation';
 import { magicLinkSchema, signInSchema, signUpSchema } from '@gtd/core/wire/accounts';
 import type { Tokens } from '@gtd/core/wire/accounts';
 import { parseBackendUrl } from '@gtd/core/wire/backendUrl';
 import { getCalendars } from 'expo-localization';
 import { createBackendClient } from '@/services/api/backendClient';
-import { BackendError, unreachable } from '@/services/api/backendError';
-import { saveErrorText } from './edits';
+import { unreachable } from '@/services/api/backendError';
 import { switchSession, type Backend } from './session';
 
 export { servingOrigin } from '@/services/platform/installation';
@@ -13,12 +12,6 @@ export { servingOrigin } from '@/services/platform/installation';
 export interface Credentials {
   email: string;
   password: string;
-}
-
-/** Why a step failed, and the field to show that beside. */
-export interface Refusal {
-  message: string;
-  field?: string;
 }
 
 const clientFor = (baseUrl: string) =>
@@ -58,10 +51,4 @@ export async function sendMagicLink(backend: Backend, { email }: Credentials): P
 export async function signInByLink(backendUrl: string, token: string): Promise<void> {
   const backend = await findBackend(backendUrl);
   await enter(backend, await clientFor(backend.url).verifyMagicLink(token));
-}
-
-export function refusalOf(error: unknown): Refusal {
-  return error instanceof InvalidInput || error instanceof BackendError
-    ? { message: error.message, field: error.field }
-    : { message: saveErrorText(error) };
 }

@@ -1,11 +1,12 @@
-import { deleteRecord, restoreRecord } from '@gtd/core/records/edits';
-import { closeDetail, useDetailStore, type Detail } from './detail';
+import { trashRecord } from '@gtd/core/lists/trash';
+import { restoreRecord } from '@gtd/core/records/edits';
+import { closeDetailOf, type Detail } from './detail';
 import { act } from './edits';
 
-/** Deletes a project or appointment, closes its detail, and offers Undo. */
-export async function moveToTrash(entity: 'project' | 'appointment', id: string): Promise<void> {
-  const saved = await act(() => [deleteRecord(entity, id)], { undo: 'Moved to Trash' });
-  if (saved && useDetailStore.getState().detail?.id === id) closeDetail();
+/** Deletes an item, project or appointment, closes its detail, and offers Undo. */
+export async function moveToTrash(entity: Detail['entity'], id: string): Promise<void> {
+  const saved = await act((input) => trashRecord(input, entity, id), { undo: 'Moved to Trash' });
+  if (saved) closeDetailOf(id);
 }
 
 /** Puts a deleted record back where it was. */

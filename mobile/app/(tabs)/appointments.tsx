@@ -1,5 +1,1 @@
-import AppointmentsScreen from '@/components/appointments/AppointmentsScreen';
-
-export default function AppointmentsRoute() {
-  return <AppointmentsScreen />;
-}
+export { default } from '@/components/appointments/AppointmentsScreen';

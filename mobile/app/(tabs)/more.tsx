@@ -1,5 +1,1 @@
-import MoreScreen from '@/components/more/MoreScreen';
-
-export default function MoreRoute() {
-  return <MoreScreen />;
-}
+export { default } from '@/components/more/MoreScreen';

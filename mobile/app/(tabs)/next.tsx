@@ -1,5 +1,1 @@
-import NextActions from '@/components/actions/NextActions';
-
-export default function NextRoute() {
-  return <NextActions />;
-}
+export { default } from '@/components/actions/NextActions';

@@ -1,5 +1,1 @@
-import ProjectsScreen from '@/components/projects/ProjectsScreen';
-
-export default function ProjectsRoute() {
-  return <ProjectsScreen />;
-}
+export { default } from '@/components/projects/ProjectsScreen';

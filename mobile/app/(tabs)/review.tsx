@@ -1,5 +1,1 @@
-import ReviewScreen from '@/components/review/ReviewScreen';
-
-export default function ReviewRoute() {
-  return <ReviewScreen />;
-}
+export { default } from '@/components/review/ReviewScreen';

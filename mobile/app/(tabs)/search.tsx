@@ -1,5 +1,1 @@
-import SearchScreen from '@/components/lists/SearchScreen';
-
-export default function SearchRoute() {
-  return <SearchScreen />;
-}
+export { default } from '@/components/lists/SearchScreen';

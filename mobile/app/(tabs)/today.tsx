@@ -1,5 +1,1 @@
-import TodayScreen from '@/components/today/TodayScreen';
-
-export default function TodayRoute() {
-  return <TodayScreen />;
-}
+export { default } from '@/components/today/TodayScreen';

@@ -1,5 +1,1 @@
-import TrashScreen from '@/components/lists/TrashScreen';
-
-export default function TrashRoute() {
-  return <TrashScreen />;
-}
+export { default } from '@/components/lists/TrashScreen';

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '@/hooks/useRecords';
 import { useWide } from '@/hooks/useWide';
-import { contextList } from '@/stores/choices';
 import { setGroupFilter } from '@/stores/nextActionsView';
+import { CONTEXTS } from '@/stores/queries';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 
@@ -15,7 +15,7 @@ interface ContextFilterProps {
 
 /** Pills that narrow Next Actions to one context. They wrap on the desktop, and scroll on a phone. */
 export default memo(function ContextFilter({ selected }: ContextFilterProps) {
-  const contexts = useList(contextList);
+  const contexts = useList(CONTEXTS);
   const wide = useWide();
   const pill = (key: string, label: string, dot?: string) => (
     <Chip

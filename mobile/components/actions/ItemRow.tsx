@@ -4,7 +4,8 @@ import { memo, type ReactNode } from 'react';
 import { useRecord, useRecordValue } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { openDetail, useIsOpen } from '@/stores/detail';
-import { skipMissedDates, toggleDone, trash } from '@/stores/itemCommands';
+import { skipMissedDates, toggleDone } from '@/stores/itemCommands';
+import { moveToTrash } from '@/stores/trash';
 import type { KeyBindings } from '@/utils/keys';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
@@ -34,7 +35,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
 
   const tickable = !item.deleted && (item.kind !== 'reference' || item.status !== 'open');
   const toggle = tickable ? () => void toggleDone(id) : undefined;
-  const remove = item.deleted ? undefined : () => void trash(id);
+  const remove = item.deleted ? undefined : () => void moveToTrash('item', id);
   const rowKeys = { x: toggle, Delete: remove, Backspace: remove, ...keys };
 
   return (

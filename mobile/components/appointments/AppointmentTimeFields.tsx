@@ -1,4 +1,5 @@
 import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
+import { messageAt, type Refusal } from '@/stores/refusal';
 import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';
 import TextField from '../TextField';
 import StartAndEnd from './StartAndEnd';
@@ -7,24 +8,23 @@ interface AppointmentTimeFieldsProps {
   value: AppointmentTiming;
   onChange(value: AppointmentTiming): void;
   /** Shown beside its field, if that is one of these. */
-  error?: { field?: string; message: string } | null;
+  error?: Refusal | null;
 }
 
 /** When and where a new appointment is, and its reminder. */
 export default function AppointmentTimeFields(props: AppointmentTimeFieldsProps) {
   const { value, onChange, error } = props;
-  const errorOf = (field: string) => (error?.field === field ? error.message : null);
   return (
     <>
       <StartAndEnd
         value={value}
-        error={errorOf('endsAt')}
+        error={messageAt(error, 'endsAt')}
         onChange={(times) => onChange({ ...value, ...times })}
       />
       <TextField
         label="Location"
         value={value.location ?? ''}
-        error={errorOf('location')}
+        error={messageAt(error, 'location')}
         onChangeText={(location) => onChange({ ...value, location: location || null })}
       />
       <ReminderOffsetPicker

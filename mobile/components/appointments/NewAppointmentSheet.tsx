@@ -1,11 +1,11 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { newAppointment, type AppointmentDraft } from '@gtd/core/appointments/appointments';
-import { InvalidInput } from '@gtd/core/records/validation';
 import { useRef, useState } from 'react';
 import { useZone } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { dropDraft, keepDraft, openDraft } from '@/stores/appointmentDraft';
-import { commit, saveErrorText } from '@/stores/edits';
+import { commit } from '@/stores/edits';
+import { messageAt, refusalOf, type Refusal } from '@/stores/refusal';
 import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -25,9 +25,8 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
   const zone = useZone();
   const today = useToday();
   const [draft, setDraft] = useState(openDraft);
-  const [error, setError] = useState<{ field?: string; message: string } | null>(null);
+  const [error, setError] = useState<Refusal | null>(null);
   const saving = useRef(false);
-  const errorOf = (field: string) => (error?.field === field ? error.message : null);
 
   function change(fields: Partial<AppointmentDraft>) {
     const changed = { ...draft, ...fields };
@@ -49,8 +48,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
       onSaved(datesOf(draft, zone).last < today ? 'past' : 'upcoming');
       discard();
     } catch (refusal) {
-      const field = refusal instanceof InvalidInput ? refusal.field : undefined;
-      setError({ field, message: saveErrorText(refusal) });
+      setError(refusalOf(refusal));
       saving.current = false;
     }
   }
@@ -75,7 +73,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
           wraps
           autoFocus
           value={draft.title}
-          error={errorOf('title')}
+          error={messageAt(error, 'title')}
           onChangeText={(title) => change({ title })}
         />
         <AppointmentTimeFields value={draft} onChange={change} error={error} />
@@ -83,7 +81,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
           label="Notes"
           multiline
           value={draft.notes}
-          error={errorOf('notes')}
+          error={messageAt(error, 'notes')}
           onChangeText={(notes) => change({ notes })}
         />
       </Panel>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
+import { messageAt } from '@/stores/refusal';
 import { useSession, type Backend } from '@/stores/session';
 import { createAccount, sendMagicLink, signIn } from '@/stores/signIn';
 import Banner from '../Banner';
@@ -36,7 +37,6 @@ export default function SignInForm({ backend }: SignInFormProps) {
   const passwordField = useRef<TextInput>(null);
   const { busy, refusal, attempt } = useAttempt();
 
-  const errorOf = (field: string) => (refusal?.field === field ? refusal.message : null);
   const step = (label: string, run: typeof signIn) => ({
     label,
     busy: busy === label,
@@ -62,7 +62,7 @@ export default function SignInForm({ backend }: SignInFormProps) {
         label="E-mail"
         value={email}
         onChangeText={setEmail}
-        error={errorOf('email')}
+        error={messageAt(refusal, 'email')}
         onSubmitEditing={() => passwordField.current?.focus()}
         returnKeyType="next"
         keyboardType="email-address"
@@ -75,7 +75,7 @@ export default function SignInForm({ backend }: SignInFormProps) {
         label="Password"
         value={password}
         onChangeText={setPassword}
-        error={errorOf('password')}
+        error={messageAt(refusal, 'password')}
         onSubmitEditing={signInStep.onPress}
         returnKeyType="go"
         secureTextEntry={!revealed}
@@ -90,7 +90,7 @@ export default function SignInForm({ backend }: SignInFormProps) {
           />
         }
       />
-      {refusal && !errorOf('email') && !errorOf('password') && (
+      {refusal && !messageAt(refusal, 'email') && !messageAt(refusal, 'password') && (
         <Banner hue="red" icon="exclamation-circle" text={refusal.message} />
       )}
       {linkSent && (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList } from '@/hooks/useRecords';
-import { inboxList } from '@/stores/inbox';
+import { INBOX } from '@/stores/queries';
 import Fact from '../Fact';
 import Panel from '../Panel';
 import Sheet from '../Sheet';
@@ -15,7 +15,7 @@ const SHOWN = 3;
 
 /** Capture over any other screen. It stays open for the next thought, and lists the last few added. */
 export default function CaptureSheet({ onClose }: CaptureSheetProps) {
-  const inbox = useList(inboxList);
+  const inbox = useList(INBOX);
   const [before] = useState(() => new Set(inbox.map(({ id }) => id)));
   const added = inbox.filter(({ id }) => !before.has(id)).slice(0, SHOWN);
 

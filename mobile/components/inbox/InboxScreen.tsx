@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, type FlatList } from 'react-native';
 import { useIds } from '@/hooks/useRecords';
-import { inboxList } from '@/stores/inbox';
+import { INBOX } from '@/stores/queries';
 import AppText from '../AppText';
 import CaptureField from '../capture/CaptureField';
 import EmptyState from '../EmptyState';
@@ -20,7 +20,7 @@ const inboxZero = (
 
 /** The capture field, over all that waits to be processed. */
 export default function InboxScreen() {
-  const ids = useIds(inboxList);
+  const ids = useIds(INBOX);
   const list = useRef<FlatList<string>>(null);
   const showTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 

@@ -1,6 +1,7 @@
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
-import { toggleDone, trash } from '@/stores/itemCommands';
+import { toggleDone } from '@/stores/itemCommands';
+import { moveToTrash } from '@/stores/trash';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import StartWorkButton from '../work/StartWorkButton';
@@ -19,7 +20,7 @@ export default function ItemButtons({ item, saveTexts }: ItemButtonsProps) {
 
   function remove() {
     saveTexts();
-    void trash(id);
+    void moveToTrash('item', id);
   }
 
   return (

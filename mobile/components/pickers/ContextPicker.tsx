@@ -3,8 +3,8 @@ import { contextCalled } from '@gtd/core/process/namedChoice';
 import { StyleSheet, View } from 'react-native';
 import { useNameField, type RecordPickerProps } from '@/hooks/useNameField';
 import { useList } from '@/hooks/useRecords';
-import { contextList } from '@/stores/choices';
 import { ruleInput } from '@/stores/edits';
+import { CONTEXTS } from '@/stores/queries';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -13,7 +13,7 @@ import TextField from '../TextField';
 
 /** Chooses a context, or none by tapping the chosen one again. A typed name makes a new one. */
 export default function ContextPicker(props: RecordPickerProps) {
-  const contexts = useList(contextList);
+  const contexts = useList(CONTEXTS);
   const { text, fieldProps, choose, enter, refuse } = useNameField(props, contextCalled);
 
   function add() {

@@ -3,7 +3,7 @@ import { matching } from '@gtd/core/process/suggestions';
 import { fold } from '@gtd/core/search/fold';
 import { useNameField, type RecordPickerProps } from '@/hooks/useNameField';
 import { useList, useRecord } from '@/hooks/useRecords';
-import { unfinishedProjects } from '@/stores/choices';
+import { UNFINISHED_PROJECTS } from '@/stores/queries';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import FormField from '../FormField';
@@ -14,7 +14,7 @@ const FOUND = 6;
 
 /** Chooses among the latest projects or those found by typing. Enter takes the first, or makes one. */
 export default function ProjectPicker(props: RecordPickerProps) {
-  const projects = useList(unfinishedProjects);
+  const projects = useList(UNFINISHED_PROJECTS);
   const chosen = useRecord('project', props.value);
   const find = (typed: string) => matching(projects, ({ name }) => name, typed);
   const { text, fieldProps, choose, enter } = useNameField(props, (input, name) => {

@@ -4,12 +4,13 @@ import { useKeys } from '@/hooks/useKeys';
 import type { PickerHandle } from '@/hooks/useNameField';
 import { useIds } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { contextList } from '@/stores/choices';
+import { CONTEXTS } from '@/stores/queries';
+import { messageAt } from '@/stores/refusal';
 import ContextPicker from '../pickers/ContextPicker';
 import DuePicker from '../pickers/DuePicker';
 import PriorityPicker from '../pickers/PriorityPicker';
 import ProjectPicker from '../pickers/ProjectPicker';
-import { refusalAt, type FormProps } from './formProps';
+import type { FormProps } from './formProps';
 
 /** The value after this one, and none after the last. */
 const after = (values: readonly string[], value: string | null) =>
@@ -18,7 +19,7 @@ const after = (values: readonly string[], value: string | null) =>
 /** The choices for a next action. They start from what the item already has. */
 export default function ActionForm({ item, form, onChange, ref }: FormProps) {
   const { contextId, projectId, dueDate, priority } = { ...item, ...form };
-  const contexts = useIds(contextList);
+  const contexts = useIds(CONTEXTS);
   const dates = quickDueDates(useToday()).map(({ date }) => date);
   const context = useRef<PickerHandle>(null);
   const project = useRef<PickerHandle>(null);
@@ -49,7 +50,7 @@ export default function ActionForm({ item, form, onChange, ref }: FormProps) {
       />
       <DuePicker
         value={dueDate}
-        error={refusalAt(form, 'dueDate')}
+        error={messageAt(form.refusal, 'dueDate')}
         onChange={(date) => onChange({ dueDate: date })}
       />
       <PriorityPicker value={priority} onChange={(level) => onChange({ priority: level })} />

@@ -1,6 +1,7 @@
 import { useImperativeHandle } from 'react';
+import { messageAt } from '@/stores/refusal';
 import WaitingOnField from '../pickers/WaitingOnField';
-import { refusalAt, type FormProps } from './formProps';
+import type { FormProps } from './formProps';
 
 /** Whom the item waits on. */
 export default function WaitingForm({ item, form, onChange, onSave, ref }: FormProps) {
@@ -12,7 +13,7 @@ export default function WaitingForm({ item, form, onChange, onSave, ref }: FormP
       autoFocus
       returnKeyType="done"
       value={waitingOn}
-      error={refusalAt(form, 'waitingOn')}
+      error={messageAt(form.refusal, 'waitingOn')}
       onChangeText={(name) => onChange({ waitingOn: name })}
       onSubmitEditing={onSave}
     />

@@ -17,7 +17,3 @@ export interface FormProps {
   onSave(): void;
   ref: Ref<FormHandle>;
 }
-
-/** Why the last save was refused, if it was for this field. */
-export const refusalAt = ({ refusal }: ProcessForm, field: string) =>
-  refusal?.field === field ? refusal.message : null;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useCount, useRecord } from '@/hooks/useRecords';
 import { openDetail, useIsOpen } from '@/stores/detail';
-import { PROJECT_PARTS } from '@/stores/listQueries';
+import { PROJECT_PARTS } from '@/stores/queries';
 import { countOf } from '@/utils/format';
 import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from '../AppText';

@@ -7,7 +7,7 @@ import { useIds, useRecord } from '@/hooks/useRecords';
 import { useWide } from '@/hooks/useWide';
 import { closeDetail } from '@/stores/detail';
 import { act } from '@/stores/edits';
-import { PROJECT_PARTS } from '@/stores/listQueries';
+import { PROJECT_PARTS } from '@/stores/queries';
 import { moveToTrash } from '@/stores/trash';
 import ItemRow from '../actions/ItemRow';
 import AutosaveField from '../AutosaveField';

@@ -3,7 +3,7 @@ import type { RuleInput } from '@gtd/core/records/reader';
 import type { Project } from '@gtd/core/records/types';
 import { useState } from 'react';
 import { useIds } from '@/hooks/useRecords';
-import { PROJECTS } from '@/stores/listQueries';
+import { PROJECTS } from '@/stores/queries';
 import ChoiceChips from '../ChoiceChips';
 import AddField from '../lists/AddField';
 import Screen from '../Screen';

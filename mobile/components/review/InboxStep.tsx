@@ -1,5 +1,5 @@
 import { useIds } from '@/hooks/useRecords';
-import { inboxList } from '@/stores/inbox';
+import { INBOX } from '@/stores/queries';
 import EmptyState from '../EmptyState';
 import InboxRow from '../inbox/InboxRow';
 import RecordList from '../RecordList';
@@ -10,7 +10,7 @@ const renderRow = ({ item }: { item: string }) => <InboxRow id={item} />;
 export default function InboxStep() {
   return (
     <RecordList
-      ids={useIds(inboxList)}
+      ids={useIds(INBOX)}
       renderRow={renderRow}
       ListEmptyComponent={<EmptyState icon="inbox" title="Inbox zero" />}
     />

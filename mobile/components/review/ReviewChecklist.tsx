@@ -4,8 +4,7 @@ import { useColors } from '@/hooks/useColors';
 import { useCount, useUser } from '@/hooks/useRecords';
 import { useStalledProjects } from '@/hooks/useStalledProjects';
 import { useToday } from '@/hooks/useToday';
-import { inboxList } from '@/stores/inbox';
-import { ITEM_LISTS } from '@/stores/listQueries';
+import { INBOX, ITEM_LISTS } from '@/stores/queries';
 import { goToStep } from '@/stores/review';
 import { countOf, formatMoment } from '@/utils/format';
 import AppText from '../AppText';
@@ -21,7 +20,7 @@ export default function ReviewChecklist() {
   const { lastReviewAt, timezone } = useUser();
   const today = useToday();
   const counts = {
-    inbox: useCount(inboxList),
+    inbox: useCount(INBOX),
     projects: useStalledProjects().length,
     waiting: useCount(ITEM_LISTS.waiting),
     someday: useCount(ITEM_LISTS.someday),

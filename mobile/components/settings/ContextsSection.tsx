@@ -3,8 +3,8 @@ import { updateRecord } from '@gtd/core/records/edits';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useList } from '@/hooks/useRecords';
-import { contextList } from '@/stores/choices';
 import { act } from '@/stores/edits';
+import { CONTEXTS } from '@/stores/queries';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
@@ -15,7 +15,7 @@ import NewContextField from './NewContextField';
 
 /** The contexts in their order, to add to, rearrange or open. */
 export default function ContextsSection() {
-  const contexts = useList(contextList);
+  const contexts = useList(CONTEXTS);
   const [openId, setOpenId] = useState<string | null>(null);
   const open = contexts.find(({ id }) => id === openId);
 

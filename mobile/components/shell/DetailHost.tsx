@@ -13,20 +13,21 @@ export default function DetailHost() {
   const detail = useDetailStore((state) => state.detail);
   useKeys({ Escape: detail ? closeDetail : undefined });
 
-  const known = detail && DETAILS[detail.entity];
-  if (!known) return null;
-  const content = <known.Detail key={detail.id} id={detail.id} />;
+  if (!detail) return null;
+
+  const { label, Detail } = DETAILS[detail.entity];
+  const content = <Detail key={detail.id} id={detail.id} />;
 
   return wide ? (
     <View
       role="complementary"
-      aria-label={known.label}
+      aria-label={label}
       style={[styles.pane, { backgroundColor: surface, borderColor: border }]}
     >
       {content}
     </View>
   ) : (
-    <Sheet label={known.label} size="tall" onClose={closeDetail}>
+    <Sheet label={label} size="tall" onClose={closeDetail}>
       {content}
     </Sheet>
   );

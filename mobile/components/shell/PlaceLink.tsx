@@ -6,7 +6,7 @@ import type { Place } from './places';
 
 interface PlaceLinkProps {
   place: Place;
-  current?: boolean;
+  current: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -17,7 +17,7 @@ export default function PlaceLink({ place, current, style, children }: PlaceLink
     <Tappable
       role="tab"
       aria-label={place.label}
-      aria-selected={current ?? false}
+      aria-selected={current}
       onPress={() => router.navigate(place.path)}
       style={style}
     >

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useCount } from '@/hooks/useRecords';
-import { inboxList } from '@/stores/inbox';
+import { INBOX } from '@/stores/queries';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -13,7 +13,7 @@ import { MAIN_PLACES, MORE_PLACES, type Place } from './places';
 export default function Sidebar() {
   const colors = useColors();
   const path = usePathname();
-  const inboxCount = useCount(inboxList);
+  const inboxCount = useCount(INBOX);
 
   function entry(place: Place) {
     const current = place.path === path;

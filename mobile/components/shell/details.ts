@@ -10,7 +10,7 @@ interface DetailView {
 }
 
 /** What draws each kind of record's detail. */
-export const DETAILS: Partial<Record<Detail['entity'], DetailView>> = {
+export const DETAILS: Record<Detail['entity'], DetailView> = {
   item: { label: 'Details', Detail: ItemDetail },
   project: { label: 'Project', Detail: ProjectDetail },
   appointment: { label: 'Appointment', Detail: AppointmentDetail },
