@@ -7,7 +7,12 @@ const project = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/tests/support/nativeModules.ts',
   ],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/noWarnings.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Its source, which is what Metro bundles for a phone.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native.*|@?expo.*|standard-navigation|uuid|axios|unicode-segmenter)/)',
     '/node_modules/react-native-reanimated/plugin/',
@@ -15,4 +20,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

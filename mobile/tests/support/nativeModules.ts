@@ -14,6 +14,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
 // The phone is in airplane mode.
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),

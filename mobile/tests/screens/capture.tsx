@@ -1,17 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createRecord } from '@gtd/core/records/edits';
 import { allLive } from '@gtd/core/records/reader';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Modal } from 'react-native';
-import { renderApp } from './support/renderApp';
-
-const press = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
-async function enter(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
-}
+import { screen } from 'expo-router/testing-library';
+import { backFromSheet, enter, press, type } from '../support/gestures';
+import { renderApp } from '../support/renderApp';
 
 test('an item is captured, and processed to a next action', async () => {
   const { records } = await renderApp('/inbox');
@@ -47,12 +39,12 @@ test('each form draws, a title still being typed is saved, and Back closes the s
   expect(screen.getByLabelText('Waiting on')).toBeOnTheScreen();
   await press('Project');
   // On a phone, a tap on a button does not take the focus from a field.
-  fireEvent.changeText(screen.getByLabelText('Title'), 'New roof');
+  await type('Title', 'New roof');
   await enter('First action', 'Get quotes');
   expect(allLive(records, 'project')).toMatchObject([{ name: 'New roof' }]);
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
 
-  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+  await backFromSheet();
   expect(screen.queryByText('1 of 1')).toBeNull();
   expect(
     allLive(records, 'item')

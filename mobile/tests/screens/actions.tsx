@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { successorId } from '@gtd/core/records/derivedIds';
 import { createRecord } from '@gtd/core/records/edits';
 import { getLive } from '@gtd/core/records/reader';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Modal } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { renderApp } from './support/renderApp';
+import { backFromSheet, fire, press, type } from '../support/gestures';
+import { renderApp } from '../support/renderApp';
 
-const press = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const action = (title: string, fields = {}) =>
   createRecord('item', randomUUID(), { kind: 'action', title, ...fields });
 const order = () =>
@@ -32,10 +30,10 @@ test('actions are reordered within their group, ticked off and brought back', as
   expect(order()).toBe('ABCD');
   const [handle] = screen.getAllByRole('button', { name: 'Reorder' });
   const moveDown = { nativeEvent: { actionName: 'moveDown' } };
-  await act(async () => fireEvent(handle!, 'accessibilityAction', moveDown));
+  await fire(handle!, 'accessibilityAction', moveDown);
   expect(order()).toBe('BACD');
 
-  await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'A' })));
+  await press('A', 'checkbox');
   expect(order()).toBe('BCD');
   await press('Undo');
   expect(order()).toBe('BACD');
@@ -45,12 +43,12 @@ test('from Today, words still being typed survive Back, Done and Delete', async 
   const daily = action('Water plants', { dueDate: '2020-01-01', repeatRule: 'FREQ=DAILY' });
   const { records } = await renderApp('/today', [daily]);
   const openAndType = async (notes: string) => {
-    await act(async () => fireEvent.press(screen.getByText('Water plants')));
-    fireEvent.changeText(screen.getByLabelText('Notes'), notes);
+    await fire(screen.getByText('Water plants'), 'press');
+    await type('Notes', notes);
   };
 
   await openAndType('Ferns');
-  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
+  await backFromSheet();
   expect(screen.queryByLabelText('Notes')).toBeNull();
   expect(getLive(records, 'item', daily.id)?.notes).toBe('Ferns');
 

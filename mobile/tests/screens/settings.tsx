@@ -4,15 +4,13 @@ import { allLive } from '@gtd/core/records/reader';
 import { HOUR_MS } from '@gtd/core/time/units';
 import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as Sharing from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
-import { renderApp } from './support/renderApp';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+import { press, type } from '../support/gestures';
+import { renderApp } from '../support/renderApp';
 
 const { system } = Notifications;
-const press = (name: string) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 const reminding = (title: string, inMs: number) =>
   createRecord('item', randomUUID(), {
     title,
@@ -40,9 +38,9 @@ test('N1, N3: the phone schedules the soonest reminders, and cancels them', asyn
   await waitFor(() => expect(titles()).toContain('Later 63'));
   expect(titles()).not.toContain('Soon');
 
-  press('Sign out');
+  await press('Sign out');
   expect(screen.getByText(/101 changes pending\. /)).toBeOnTheScreen();
-  press('Sign out');
+  await press('Sign out');
   await waitFor(() => expect(titles()).toEqual([]));
 });
 
@@ -52,14 +50,14 @@ test('without permission Settings says so, and the export is shared from a file'
   expect(await screen.findByText('Call plumber')).toBeOnTheScreen();
   expect(system.scheduled.size).toBe(0);
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  press('Open settings');
+  await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
 
-  fireEvent.changeText(screen.getByLabelText('New context'), 'Phone');
-  press('Add');
+  await type('New context', 'Phone');
+  await press('Add');
   await waitFor(() => expect(allLive(engine.records, 'context')).toHaveLength(1));
 
-  press('Export data (JSON)');
+  await press('Export data (JSON)');
   await screen.findByText(/^Exported from this device/);
   const file = new File(Sharing.shareAsync.mock.lastCall[0]);
   expect(JSON.parse(await file.text())).toMatchObject({
@@ -68,8 +66,8 @@ test('without permission Settings says so, and the export is shared from a file'
     items: [{ title: 'Call plumber' }],
   });
 
-  press('Sign out');
-  press('Sign out');
+  await press('Sign out');
+  await press('Sign out');
   await waitFor(() => expect(Paths.cache.list()).toEqual([]));
 });
 
@@ -80,9 +78,9 @@ test('a notice is compared and restored', async () => {
     createRecord('context', id, { name: 'Phone' }),
     createRecord('conflict', randomUUID(), { entity: 'context', recordId: id, ...lost }),
   ]);
-  press('Changed on another device');
+  await press('Changed on another device');
   expect(screen.getByLabelText('Replaced: Name')).toHaveTextContent('ReplacedCalls');
-  press('Use the other');
+  await press('Use the other');
   await screen.findByText('Restored');
   expect(engine.records.get('context', id)).toMatchObject({ name: 'Calls' });
   expect(screen.queryByText('Changed on another device')).toBeNull();
