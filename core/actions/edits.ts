@@ -13,7 +13,7 @@ import type { FieldsInput, Item } from '../records/types';
 import { dateInZone } from '../time/zone';
 import { stopSessionsFor } from '../workSessions/edits';
 import type { ActionGroup } from './nextActions';
-import { reorder, sortOrderAt, sortOrderBefore, type Ordered } from './ordering';
+import { sortOrderAt, sortOrderBefore } from './ordering';
 import { caughtUpSchedule, isUntouched, successorOf } from './series';
 
 /** A new open action, at the end of its group. */
@@ -98,11 +98,4 @@ export function skipMissed({ records, user, now }: RuleInput, id: string): Edit[
   const item = getLive(records, 'item', id);
   const schedule = item && caughtUpSchedule(item, dateInZone(now, user.timezone), user.timezone);
   return schedule ? [updateRecord('item', id, schedule)] : [];
-}
-
-/** Moves an action to index `to` of its sorted group. */
-export function moveInGroup(sorted: readonly Ordered[], id: string, to: number): Edit[] {
-  return reorder(sorted, id, to).map(({ id, sortOrder }) =>
-    updateRecord('item', id, { sortOrder }),
-  );
 }

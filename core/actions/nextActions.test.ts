@@ -3,6 +3,7 @@ import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { deleteRecord, updateRecord } from '../records/edits';
 import { allLive } from '../records/reader';
 import type { FieldsInput } from '../records/types';
+import { addMsTo } from '../time/instants';
 import { finishItem, moveToKind, newAction, trashItem } from './edits';
 import {
   NO_CONTEXT,
@@ -19,7 +20,7 @@ const TODAY = '2027-01-06';
 function setUp() {
   const account = new MemoryAccount();
   const add = (title: string, fields: Partial<FieldsInput<'item'>> = {}) => {
-    account.now = new Date(Date.parse(account.now) + 1000).toISOString();
+    account.now = addMsTo(account.now, 1000);
     const edits = newAction(account, { title, ...fields });
     account.save(edits);
     return edits[0]!.id;

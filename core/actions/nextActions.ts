@@ -19,6 +19,11 @@ export function isOpenAction(item: Item): boolean {
   return item.kind === 'action' && item.status === 'open' && !item.deleted;
 }
 
+/** Whether an item can be ticked off or reopened. Reference needs no action, so it is never ticked. */
+export function canBeTicked(item: Item): boolean {
+  return !item.deleted && (item.kind !== 'reference' || item.status !== 'open');
+}
+
 /** Whether an item is open and was due before today. */
 export function isOverdue(item: Item, today: string): boolean {
   return item.status === 'open' && item.dueDate !== null && item.dueDate < today;

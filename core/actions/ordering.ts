@@ -1,3 +1,4 @@
+import { updateRecord, type Edit } from '../records/edits';
 import { compareText } from '../records/order';
 
 /** Anything that the user puts in order by hand. */
@@ -47,6 +48,18 @@ export function reorder(sorted: readonly Ordered[], id: string, to: number): Ord
     const spot = roomBetween(list[start - 1], list[place + reach + 1], run.length);
     if (spot) return run.map(({ id }, i) => ({ id, sortOrder: spot.first + i * spot.step }));
   }
+}
+
+/** The edits that move an action or a context to index `to` of its sorted list. */
+export function moveInList(
+  entity: 'item' | 'context',
+  sorted: readonly Ordered[],
+  id: string,
+  to: number,
+): Edit[] {
+  return reorder(sorted, id, to).map(({ id, sortOrder }) =>
+    updateRecord(entity, id, { sortOrder }),
+  );
 }
 
 /** Evenly spaced values for `count` records between two neighbours, if they fit. */

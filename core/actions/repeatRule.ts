@@ -1,4 +1,4 @@
-import { wholeNumber } from '../records/fields';
+import { readWholeNumber, wholeNumber } from '../records/fields';
 import { parseInput } from '../records/validation';
 import { addDaysTo, addMonthsTo, daysBetween } from '../time/dates';
 
@@ -29,8 +29,7 @@ const intervalSchema = wholeNumber('The interval', 1, 999);
 
 /** Reads a typed interval, or throws an InvalidInput that says what is allowed. */
 export function readInterval(text: string): number {
-  const digits = text.normalize('NFKC').trim();
-  return parseInput(intervalSchema, /^\d+$/.test(digits) ? Number(digits) : NaN);
+  return parseInput(intervalSchema, readWholeNumber(text));
 }
 
 /** A rule in words, such as "Every 2 weeks". */

@@ -1,5 +1,6 @@
 import { byOrder } from '../actions/ordering';
 import { listOf } from '../lists/itemLists';
+import { compareText } from '../records/order';
 import type { Item } from '../records/types';
 
 /** Whether an item still waits to be processed. */
@@ -7,8 +8,7 @@ export const isInInbox = (item: Item) => !item.deleted && listOf(item) === 'inbo
 
 /** The Inbox's order: newest first, and the items of one paste as they were listed. */
 export function newestFirst(a: Item, b: Item): number {
-  if (a.createdAt === b.createdAt) return byOrder(a, b);
-  return a.createdAt > b.createdAt ? -1 : 1;
+  return compareText(b.createdAt, a.createdAt) || byOrder(a, b);
 }
 
 /** The item that comes up after this one: the next, or the first after the last. Null if there is no other. */

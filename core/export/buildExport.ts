@@ -1,5 +1,5 @@
 import { dayRecordsForExport } from '../greenDays/exportDays';
-import { compareText } from '../records/order';
+import { earliestFirst } from '../records/order';
 import { allLive, whole, type RecordReader } from '../records/reader';
 import type { Entity, Records, User } from '../records/types';
 import type { DeviceRegistration } from '../wire/accounts';
@@ -15,6 +15,9 @@ interface ExportInput {
   now: string;
 }
 
+const byAge = earliestFirst((record: Records[Entity]) => record.createdAt);
+
+/** What an export file holds. */
 export type AccountExport = ReturnType<typeof buildExport>;
 
 /**
@@ -41,8 +44,4 @@ function oldestFirst<E extends Entity>(records: RecordReader, entity: E): Record
   return Array.from(records.all(entity))
     .flatMap<Records[E]>((stored) => whole<E>(stored) ?? [])
     .sort(byAge);
-}
-
-function byAge(a: Records[Entity], b: Records[Entity]): number {
-  return compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 }

@@ -1,4 +1,4 @@
-import { compareText } from '../records/order';
+import { earliestFirst } from '../records/order';
 import { allLive, live, type RecordReader } from '../records/reader';
 import type { DayRecord, Entity, Stored, User, WorkSession } from '../records/types';
 import { addDaysTo, addMonthsTo, daysBetween, monthLength } from '../time/dates';
@@ -157,9 +157,7 @@ export class GreenLedger {
 
   /** The actions finished on a date, in the order of finishing. */
   completionsOn(date: string): Completion[] {
-    return this.completions
-      .on(date)
-      .sort((a, b) => compareText(a.completedAt + a.id, b.completedAt + b.id));
+    return this.completions.on(date).sort(earliestFirst(({ completedAt }) => completedAt));
   }
 
   /** The work done on a date, earliest first. */

@@ -1,9 +1,11 @@
 import { dayRecordId } from '../records/derivedIds';
 import { deriveRecord, updateRecord, type Edit } from '../records/edits';
+import { readWholeNumber } from '../records/fields';
 import { allLive, type RuleInput } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Fields, User } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
+import { addMsTo } from '../time/instants';
 import { RuleHistory, sameGoal, settingsOf, sortedHistory } from './history';
 import type { GreenSettings, HistoryEntry } from './history';
 import { decidingRecord } from './judgeDay';
@@ -45,7 +47,7 @@ export function changeGreenSettings(
 
   const history = pinnedHistory(user, now);
   let since = now;
-  while (history.some((entry) => entry.since === since)) since = shift(since, 1);
+  while (history.some((entry) => entry.since === since)) since = addMsTo(since, 1);
   return [
     updateRecord('user', user.id, {
       ...(sameGoal(before, after) ? {} : { greenRule, greenThreshold }),
@@ -57,12 +59,7 @@ export function changeGreenSettings(
 
 /** Reads a threshold as typed. It throws unless that is a whole number from 1 to 1440. */
 export function parseThreshold(text: string): number {
-  const digits = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/^([1-9])[,.\s](?=\d{3}$)/, '$1');
-  const number = /^\d+$/.test(digits) ? Number(digits) : NaN;
-  return parseInput(FIELD_SCHEMAS.user.shape.greenThreshold, number);
+  return parseInput(FIELD_SCHEMAS.user.shape.greenThreshold, readWholeNumber(text));
 }
 
 /** The history, ending with the settings in force, which a new account or a merge may have left out. */
@@ -71,8 +68,8 @@ function pinnedHistory(user: User, now: string): HistoryEntry[] {
   const last = history.at(-1);
   const settings = settingsOf(user);
   if (last && sameSettings(last, settings)) return history;
-  const start = user.createdAt < now ? user.createdAt : shift(now, -1);
-  return [...history, { since: last ? shift(last.since, 1) : start, ...settings }];
+  const start = user.createdAt < now ? user.createdAt : addMsTo(now, -1);
+  return [...history, { since: last ? addMsTo(last.since, 1) : start, ...settings }];
 }
 
 function writeDay({ records, user }: RuleInput, date: string, values: DayValues, basedOn?: number) {
@@ -84,8 +81,4 @@ function writeDay({ records, user }: RuleInput, date: string, values: DayValues,
 
 function sameSettings(a: GreenSettings, b: GreenSettings): boolean {
   return sameGoal(a, b) && a.timezone === b.timezone;
-}
-
-function shift(timestamp: string, ms: number): string {
-  return new Date(Date.parse(timestamp) + ms).toISOString();
 }

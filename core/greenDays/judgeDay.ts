@@ -1,3 +1,4 @@
+import { latestFirst } from '../records/order';
 import type { DayRecord } from '../records/types';
 import type { GreenRule } from './history';
 
@@ -36,10 +37,6 @@ export function isOverridden(day: Day): boolean {
 }
 
 /** The record that speaks for a date. There is one, unless a client ignored the derived id. */
-export function decidingRecord(records: Iterable<DayRecord>): DayRecord | undefined {
-  let newest: DayRecord | undefined;
-  for (const record of records) {
-    if (!newest || record.updatedAt + record.id > newest.updatedAt + newest.id) newest = record;
-  }
-  return newest;
+export function decidingRecord(records: readonly DayRecord[]): DayRecord | undefined {
+  return [...records].sort(latestFirst(({ updatedAt }) => updatedAt))[0];
 }

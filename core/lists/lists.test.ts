@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
 import { deleteRecord, deriveRecord, inverseOf, restoreRecord } from '../records/edits';
+import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
 import { titleOf } from './entries';
 import { LIST_ORDER, listOf } from './itemLists';
@@ -11,7 +12,7 @@ import { daysLeftInTrash, trashEntries } from './trash';
 const HOUR = { startsAt: '2027-01-07T09:00:00.000Z', endsAt: '2027-01-07T10:00:00.000Z' };
 
 function wait(account: MemoryAccount, ms: number) {
-  account.now = new Date(Date.parse(account.now) + ms).toISOString();
+  account.now = addMsTo(account.now, ms);
 }
 
 const trashOf = (account: MemoryAccount) =>

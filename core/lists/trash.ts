@@ -5,6 +5,7 @@ import { deleteRecord, type Edit } from '../records/edits';
 import { latestFirst } from '../records/order';
 import type { RecordReader, RuleInput } from '../records/reader';
 import type { Entity, Item, Stored } from '../records/types';
+import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
 import { deleteSession } from '../workSessions/edits';
 import { entriesWhere, type Entry } from './entries';
@@ -20,7 +21,7 @@ export function trashRecord(input: RuleInput, entity: Entity, id: string): Edit[
 
 /** What was deleted in the last 30 days and can be restored, latest first. */
 export function trashEntries(records: RecordReader, now: string): Entry[] {
-  const cutoff = new Date(Date.parse(now) - KEPT_MS).toISOString();
+  const cutoff = addMsTo(now, -KEPT_MS);
   const byDeletion = latestFirst((record: Entry['record']) => record.updatedAt);
   return entriesWhere(records, (record) => record.deleted && record.updatedAt > cutoff)
     .filter((entry) => entry.entity !== 'item' || !wasConverted(entry.record, records))

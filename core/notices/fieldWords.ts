@@ -1,9 +1,9 @@
 import { describeRepeat, parseRepeat } from '../actions/repeatRule';
-import { PRIORITY_NAMES } from '../process/suggestions';
 import { whole, type RecordReader } from '../records/reader';
 import type { Entity, Fields } from '../records/types';
 import { describeOffset } from '../reminders/offsets';
 import type { Values } from '../sync/fieldGroups';
+import { LIST_NAMES, plural, PRIORITY_NAMES, PROJECT_STATUS_NAMES } from '../words';
 
 /** What wording needs beside the values: the names behind ids, and the device's way with dates. */
 export interface Wording {
@@ -75,7 +75,7 @@ const greenRule: FieldWords = {
   say(rule, { greenThreshold }) {
     if (rule === 'manual') return 'By hand only';
     const noun = rule === 'actions' ? 'action' : 'minute';
-    return `${greenThreshold} ${noun}${greenThreshold === 1 ? '' : 's'} a day`;
+    return `${greenThreshold} ${plural(noun, Number(greenThreshold))} a day`;
   },
 };
 
@@ -92,13 +92,7 @@ export const FIELD_WORDS: { [E in Entity]: Record<keyof Fields<E>, FieldWords | 
   item: {
     title: text('Title'),
     notes: text('Notes'),
-    kind: choice('List', {
-      inbox: 'Inbox',
-      action: 'Next actions',
-      waiting: 'Waiting',
-      someday: 'Someday',
-      reference: 'Reference',
-    }),
+    kind: choice('List', LIST_NAMES),
     status,
     completedAt: null,
     contextId: link('Context', 'context'),
@@ -116,7 +110,7 @@ export const FIELD_WORDS: { [E in Entity]: Record<keyof Fields<E>, FieldWords | 
     name: text('Name'),
     outcome: text('Outcome'),
     notes: text('Notes'),
-    status: choice('Status', { active: 'Active', onhold: 'On hold', done: 'Done' }),
+    status: choice('Status', PROJECT_STATUS_NAMES),
   },
   appointment: {
     title: text('Title'),

@@ -8,6 +8,7 @@ import { splitText } from '../capture/splitText';
 import { LIMITS } from '../limits';
 import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
 import { deleteRecord, deriveRecord, type Edit } from '../records/edits';
+import { lineOrNull } from '../records/fields';
 import { getLive, type RuleInput } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Item } from '../records/types';
@@ -37,10 +38,7 @@ export function processItem(input: RuleInput, id: string, outcome: Outcome): Edi
     case 'appointment':
       return toAppointment(item, outcome.timing);
     case 'waiting':
-      return changeItem(input, id, {
-        kind: 'waiting',
-        waitingOn: outcome.waitingOn.trim() || null,
-      });
+      return changeItem(input, id, { kind: 'waiting', waitingOn: lineOrNull(outcome.waitingOn) });
     case 'someday':
     case 'reference':
       return moveToKind(input, id, outcome.to);
@@ -80,7 +78,7 @@ function toProject(input: RuleInput, item: Item, firstAction: string, contextId:
 function toAppointment(item: Item, timing: AppointmentTiming): Edit[] {
   const fields = parseInput(FIELD_SCHEMAS.appointment, {
     ...timing,
-    location: timing.location?.trim() || null,
+    location: lineOrNull(timing.location),
     title: item.title,
     notes: item.notes,
   });

@@ -46,6 +46,3 @@ export function matching<Option>(
   }
   return [...exact, ...leading, ...others];
 }
-
-/** The words for priorities 0 to 3. */
-export const PRIORITY_NAMES = ['None', 'Low', 'Medium', 'High'] as const;

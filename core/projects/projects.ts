@@ -13,6 +13,11 @@ export function newProject(input: RuleInput, name: string): { id: string; edits:
   return { id, edits: [createRecord('project', id, { name })] };
 }
 
+/** Whether a project is active, but has no next action. */
+export function isStalled({ status }: Project, openActions: number): boolean {
+  return status === 'active' && openActions === 0;
+}
+
 /** Sorts projects by name, without case or accents. */
 export function byName(a: Project, b: Project): number {
   return compareText(fold(a.name), fold(b.name));

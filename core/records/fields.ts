@@ -54,6 +54,9 @@ export const optionalText = (label: string) =>
     .nullable()
     .default(null);
 
+/** Such a line as it is stored: trimmed, and null if blank. */
+export const lineOrNull = (typed: string | null) => typed?.trim() || null;
+
 /** Free text, kept exactly as typed. */
 export const longText = (label: string) =>
   z
@@ -66,6 +69,15 @@ export const wholeNumber = (label: string, min: number, max: number) => {
   const message = `${label} must be a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 };
+
+/** A typed whole number, also with a thousands separator or in full-width digits. Anything else is NaN. */
+export function readWholeNumber(typed: string): number {
+  const digits = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^([1-9])[,.\s](?=\d{3}$)/, '$1');
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
 
 /** A field whose empty value is null. */
 export const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);

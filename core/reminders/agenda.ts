@@ -1,4 +1,4 @@
-import { compareText } from '../records/order';
+import { earliestFirst } from '../records/order';
 import { live } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
 import { DAY_MS, MINUTE_MS } from '../time/units';
@@ -6,7 +6,7 @@ import type { ReminderMessage } from '../wire/sync';
 import { reminderOf } from './reminderOf';
 
 /** How many notifications iOS keeps scheduled for one app. */
-export const SCHEDULE_SIZE = 64;
+const SCHEDULE_SIZE = 64;
 
 /** How long a reminder that no one has dealt with stays in the app. */
 export const LINGER_MS = 7 * DAY_MS;
@@ -75,4 +75,4 @@ export function agendaOf(
   return { due: due.sort(byTime), upcoming: upcoming.sort(byTime).slice(0, SCHEDULE_SIZE) };
 }
 
-const byTime = (a: Reminder, b: Reminder) => compareText(a.at, b.at) || compareText(a.id, b.id);
+const byTime = earliestFirst(({ at }: Reminder) => at);

@@ -1,6 +1,8 @@
 import type { Item, User } from '../records/types';
-import { HOUR_MS, MINUTE_MS } from '../time/units';
-import { instantAt, wallClock } from '../time/zone';
+import { nextFullHour } from '../time/instants';
+import { MINUTE_MS } from '../time/units';
+import { instantAt } from '../time/zone';
+import { plural } from '../words';
 
 /** The offsets, in minutes, that a picker offers. */
 export const USUAL_OFFSETS = [0, 5, 15, 30, 60, 1440];
@@ -20,7 +22,7 @@ export function describeOffset(minutes: number | null): string {
   if (minutes === 0) return 'At the time';
   const [unit, size] = UNITS.find(([, size]) => minutes % size === 0) ?? ['minute', 1];
   const count = minutes / size;
-  return `${count} ${unit}${count === 1 ? '' : 's'} before`;
+  return `${count} ${plural(unit, count)} before`;
 }
 
 /**
@@ -28,13 +30,11 @@ export function describeOffset(minutes: number | null): string {
  * due date, or else the next full hour. It is never in the past.
  */
 export function suggestedReminder(item: Pick<Item, 'dueDate'>, user: User, now: string): string {
-  const nowMs = Date.parse(now);
   if (item.dueDate) {
     const due = Date.parse(instantAt(item.dueDate, DUE_TIME, user.timezone));
     const early = due - (user.defaultReminderMin ?? 0) * MINUTE_MS;
-    const at = [early, due].find((candidate) => candidate > nowMs);
+    const at = [early, due].find((candidate) => candidate > Date.parse(now));
     if (at) return new Date(at).toISOString();
   }
-  const minutes = Number(wallClock(now, user.timezone).time.slice(3));
-  return new Date(nowMs - (nowMs % MINUTE_MS) - minutes * MINUTE_MS + HOUR_MS).toISOString();
+  return nextFullHour(now, user.timezone);
 }

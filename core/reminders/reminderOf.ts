@@ -1,5 +1,6 @@
 import { live } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
+import { addMsTo } from '../time/instants';
 import { MINUTE_MS } from '../time/units';
 
 /**
@@ -13,7 +14,7 @@ export function reminderOf(entity: Entity, record: Stored | undefined): string |
     return found.status === 'open' ? found.reminderAt : null;
   }
   if (entity === 'appointment' && 'startsAt' in found && found.reminderOffsetMin !== null) {
-    return new Date(Date.parse(found.startsAt) - found.reminderOffsetMin * MINUTE_MS).toISOString();
+    return addMsTo(found.startsAt, -found.reminderOffsetMin * MINUTE_MS);
   }
   return null;
 }

@@ -1,5 +1,4 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS } from './units';
 
@@ -26,7 +25,7 @@ export function monthOf(date: string): string {
 
 /** How many days a date's month has. */
 export function monthLength(date: string): number {
-  return getDaysInMonth(toLocalDate(date));
+  return getDaysInMonth(parseISO(`${date}T12:00`));
 }
 
 /** A date's place in its week, from 0 to 6, where weeks start on `weekStart` (Sunday is 0). */
@@ -37,14 +36,4 @@ export function columnOf(date: string, weekStart: number): number {
 /** How many days `to` is after `from`; negative if it is before. */
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
-}
-
-/** Noon of this date on the device's clock, for formatting and date pickers. */
-export function toLocalDate(date: string): Date {
-  return parseISO(`${date}T12:00`);
-}
-
-/** The date that the device's calendar shows at this moment. */
-export function fromLocalDate(moment: Date): string {
-  return lightFormat(moment, 'yyyy-MM-dd');
 }

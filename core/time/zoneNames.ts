@@ -1,5 +1,6 @@
 import { timeZone } from '../records/fields';
 import { InvalidInput, parseInput } from '../records/validation';
+import { addMsTo } from './instants';
 import { DAY_MS } from './units';
 import { wallClock } from './zone';
 
@@ -42,7 +43,7 @@ export function parseZone(text: string): string {
 /** Whether two zones show the same time in every month of the coming year, as two names for one do. */
 export function keepSameTime(a: string, b: string, now: string): boolean {
   if (a === b) return true;
-  return Array.from({ length: 12 }, (_, month) => Date.parse(now) + month * 30 * DAY_MS)
-    .map((instant) => new Date(instant).toISOString())
-    .every((at) => JSON.stringify(wallClock(at, a)) === JSON.stringify(wallClock(at, b)));
+  return Array.from({ length: 12 }, (_, month) => addMsTo(now, month * 30 * DAY_MS)).every(
+    (at) => JSON.stringify(wallClock(at, a)) === JSON.stringify(wallClock(at, b)),
+  );
 }

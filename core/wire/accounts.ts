@@ -32,7 +32,7 @@ const typedPassword = z
     `A password can have at most ${LIMITS.passwordMax} characters.`,
   );
 
-export const newPasswordSchema = typedPassword.refine(
+const newPasswordSchema = typedPassword.refine(
   (password) => !fitsLength(password, LIMITS.passwordMin - 1),
   `A password needs at least ${LIMITS.passwordMin} characters.`,
 );

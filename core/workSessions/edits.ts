@@ -2,6 +2,7 @@ import { createRecord, deleteRecord, updateRecord, type Edit } from '../records/
 import { allLive, type RuleInput } from '../records/reader';
 import type { WorkSession } from '../records/types';
 import { InvalidInput } from '../records/validation';
+import { addMsTo } from '../time/instants';
 import {
   LONGEST_SESSION_MS,
   countedEnd,
@@ -91,5 +92,5 @@ function endPause(session: WorkSession): Edit {
 }
 
 function justAfter(earlier: string, now: string): string {
-  return now > earlier ? now : new Date(Date.parse(earlier) + 1).toISOString();
+  return now > earlier ? now : addMsTo(earlier, 1);
 }

@@ -1,9 +1,10 @@
+import { earliestFirst } from '../records/order';
 import { allLive, getLive, type RecordReader } from '../records/reader';
 import type { WorkSession } from '../records/types';
 import { DAY_MS, HOUR_MS } from '../time/units';
 
 /** A session that nobody stopped counts this long at most, and then asks for its end time. */
-export const UNATTENDED_LIMIT_MS = 12 * HOUR_MS;
+const UNATTENDED_LIMIT_MS = 12 * HOUR_MS;
 
 /** No session counts for longer, whatever its times say. */
 export const LONGEST_SESSION_MS = 7 * DAY_MS;
@@ -21,10 +22,8 @@ export interface CurrentWork {
   earlierMs: number;
 }
 
-/** Whether `a` began after `b`. Ties go by id, so that devices agree. */
-function beganAfter(a: WorkSession, b: WorkSession): boolean {
-  return a.startedAt === b.startedAt ? a.id > b.id : a.startedAt > b.startedAt;
-}
+const byStart = earliestFirst(({ startedAt }: WorkSession) => startedAt);
+const beganAfter = (a: WorkSession, b: WorkSession) => byStart(a, b) > 0;
 
 /** The sessions without an end. Only the latest of all is running; the others were replaced. */
 export function unendedSessions(records: RecordReader): UnendedSession[] {
@@ -34,7 +33,7 @@ export function unendedSessions(records: RecordReader): UnendedSession[] {
   const earliest = unended.reduce((a, b) => (beganAfter(a, b) ? b : a));
   return sessions
     .filter((session) => !beganAfter(earliest, session))
-    .sort((a, b) => (beganAfter(a, b) ? 1 : -1))
+    .sort(byStart)
     .map((session, index, all) => ({ session, replacedAt: all[index + 1]?.startedAt ?? null }))
     .filter(({ session }) => !session.endedAt);
 }

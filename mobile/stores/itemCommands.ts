@@ -1,5 +1,6 @@
 import { finishItem, reopenItem, skipMissed } from '@gtd/core/actions/edits';
 import { hasMissedDates, nextSchedule } from '@gtd/core/actions/series';
+import { isStalled } from '@gtd/core/projects/projects';
 import { successorId } from '@gtd/core/records/derivedIds';
 import { getLive } from '@gtd/core/records/reader';
 import type { Item } from '@gtd/core/records/types';
@@ -33,6 +34,9 @@ export function skipMissedDates(id: string): void {
   void act((input) => skipMissed(input, id), { undo: 'Skipped the missed dates' });
 }
 
+const openActionsOf = (id: string) =>
+  recordsOf(OPEN_ACTIONS).filter(({ projectId }) => projectId === id).length;
+
 function offerWhatFollows(finished: Item, today: string) {
   const { records } = ruleInput();
   const successor = getLive(records, 'item', successorId(finished.id));
@@ -43,10 +47,7 @@ function offerWhatFollows(finished: Item, today: string) {
       message: 'The next one is overdue too.',
       action: { label: 'Skip missed', run: () => skipMissedDates(successor.id) },
     });
-  } else if (
-    project?.status === 'active' &&
-    !recordsOf(OPEN_ACTIONS).some(({ projectId }) => projectId === project.id)
-  ) {
+  } else if (project && isStalled(project, openActionsOf(project.id))) {
     showToast('offer', {
       message: `“${project.name}” has no next action.`,
       action: { label: 'Add next action', run: () => openDetail('project', project.id) },

@@ -1,5 +1,6 @@
-import { addToGroup, moveInGroup } from '@gtd/core/actions/edits';
+import { addToGroup } from '@gtd/core/actions/edits';
 import { groupActions } from '@gtd/core/actions/nextActions';
+import { moveInList } from '@gtd/core/actions/ordering';
 import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { dateInZone } from '@gtd/core/time/zone';
@@ -17,7 +18,7 @@ export function moveAction(id: string, by: number): void {
   void act((input) =>
     groupsOf(input).flatMap(({ actions }) => {
       const from = actions.findIndex((action) => action.id === id);
-      return from < 0 ? [] : moveInGroup(actions, id, from + by);
+      return from < 0 ? [] : moveInList('item', actions, id, from + by);
     }),
   );
 }

@@ -1,5 +1,6 @@
 import { daysBetween } from '@gtd/core/time/dates';
 import { wallClock } from '@gtd/core/time/zone';
+import { plural } from '@gtd/core/words';
 
 /** Formats wall-clock values as if in UTC, so that the device's zone cannot shift them. */
 export function formatter(options: Intl.DateTimeFormatOptions) {
@@ -39,5 +40,5 @@ export function formatMoment(at: string, zone: string, today: string): string {
 
 /** A count with its noun: "1 action", "3 actions". */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString()} ${plural(noun, count)}`;
 }

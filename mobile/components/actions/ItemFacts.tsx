@@ -3,6 +3,7 @@ import { describeRepeat, parseRepeat } from '@gtd/core/actions/repeatRule';
 import { closedAt } from '@gtd/core/lists/itemLists';
 import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
+import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useZone } from '@/hooks/useRecords';
 import { formatDay, formatMoment } from '@/utils/format';
 import Fact from '../Fact';
@@ -14,12 +15,7 @@ interface ItemFactsProps {
   projectName?: string;
 }
 
-const PRIORITIES = [
-  undefined,
-  { text: 'Low' },
-  { text: 'Medium', hue: 'amber' },
-  { text: 'High', hue: 'red' },
-] as const;
+const PRIORITY_HUES = [undefined, undefined, 'amber', 'red'] as const;
 
 /** The small print under an item's title. A finished item keeps only what still matters. */
 export default function ItemFacts({ item, today, contextName, projectName }: ItemFactsProps) {
@@ -44,7 +40,7 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
   }
 
   const repeat = parseRepeat(item.repeatRule);
-  const priority = PRIORITIES[item.priority];
+  const priority = item.priority > 0 && PRIORITY_NAMES[item.priority];
   const due = dueDate && formatDay(dueDate, today);
   return (
     <>
@@ -56,7 +52,7 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
       {due && !isOverdue(item, today) ? (
         <Fact icon="calendar-o" text={due} hue={dueDate === today ? 'accent' : undefined} />
       ) : null}
-      {priority && <Fact icon="flag" {...priority} />}
+      {priority && <Fact icon="flag" text={priority} hue={PRIORITY_HUES[item.priority]} />}
       {repeat && <Fact icon="repeat" text={describeRepeat(repeat)} />}
       {reminderAt ? <Fact icon="bell-o" text={formatMoment(reminderAt, zone, today)} /> : null}
       {filing}

@@ -1,3 +1,4 @@
+import { canBeTicked } from '@gtd/core/actions/nextActions';
 import { hasMissedDates } from '@gtd/core/actions/series';
 import { whole } from '@gtd/core/records/reader';
 import { memo, type ReactNode } from 'react';
@@ -33,7 +34,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
   const today = useToday();
   if (!item) return null;
 
-  const tickable = !item.deleted && (item.kind !== 'reference' || item.status !== 'open');
+  const tickable = canBeTicked(item);
   const toggle = tickable ? () => void toggleDone(id) : undefined;
   const remove = item.deleted ? undefined : () => void moveToTrash('item', id);
   const rowKeys = { x: toggle, Delete: remove, Backspace: remove, ...keys };

@@ -1,5 +1,6 @@
-import { locationOf, type Times } from '@gtd/core/appointments/appointments';
+import type { Times } from '@gtd/core/appointments/appointments';
 import { updateRecord } from '@gtd/core/records/edits';
+import { lineOrNull } from '@gtd/core/records/fields';
 import { useState } from 'react';
 import { useRecord } from '@/hooks/useRecords';
 import { closeDetail } from '@/stores/detail';
@@ -44,7 +45,7 @@ export default function AppointmentDetail({ id }: AppointmentDetailProps) {
         field="location"
         label="Location"
         write={(_input, typed, basedOn) => [
-          updateRecord('appointment', id, { location: locationOf(typed) }, basedOn),
+          updateRecord('appointment', id, { location: lineOrNull(typed) }, basedOn),
         ]}
       />
       <ReminderOffsetPicker

@@ -1,4 +1,5 @@
 import { readInterval, UNITS, type Repeat } from '@gtd/core/actions/repeatRule';
+import { plural } from '@gtd/core/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveErrorText } from '@/stores/edits';
@@ -51,7 +52,7 @@ export default function IntervalField({ repeat, onChange }: IntervalFieldProps) 
             style={styles.digits}
           />
         </View>
-        <AppText>{UNITS[repeat.frequency] + (repeat.interval === 1 ? '' : 's')}</AppText>
+        <AppText>{plural(UNITS[repeat.frequency], repeat.interval)}</AppText>
       </View>
     </FormField>
   );

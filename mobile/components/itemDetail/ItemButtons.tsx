@@ -1,3 +1,4 @@
+import { canBeTicked } from '@gtd/core/actions/nextActions';
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
 import { toggleDone } from '@/stores/itemCommands';
@@ -31,7 +32,7 @@ export default function ItemButtons({ item, saveTexts }: ItemButtonsProps) {
           <StartWorkButton itemId={id} />
         </View>
       )}
-      {open && kind !== 'reference' && (
+      {open && canBeTicked(item) && (
         <Button
           label="Done"
           icon="check"

@@ -2,6 +2,7 @@ import { changeItem, moveToKind } from '@gtd/core/actions/edits';
 import type { Patch } from '@gtd/core/records/edits';
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Item } from '@gtd/core/records/types';
+import { LIST_NAMES } from '@gtd/core/words';
 import { memo } from 'react';
 import { act } from '@/stores/edits';
 import ChoiceChips from '../ChoiceChips';
@@ -10,7 +11,6 @@ import PriorityPicker from '../pickers/PriorityPicker';
 import ProjectPicker from '../pickers/ProjectPicker';
 import ReminderField from '../reminders/ReminderField';
 import ItemDates from './ItemDates';
-import { KIND_WORDS } from './kindWords';
 import RepeatField from './RepeatField';
 
 interface ItemChoicesProps {
@@ -18,7 +18,7 @@ interface ItemChoicesProps {
 }
 
 const KINDS = FIELD_SCHEMAS.item.shape.kind.unwrap().options;
-const LISTS = KINDS.map((value) => ({ value, label: KIND_WORDS[value].list }));
+const LISTS = KINDS.map((value) => ({ value, label: LIST_NAMES[value] }));
 
 /** The fields of an item that are picked rather than typed. */
 export default memo(function ItemChoices({ item }: ItemChoicesProps) {
@@ -27,7 +27,7 @@ export default memo(function ItemChoices({ item }: ItemChoicesProps) {
 
   function move(to: Item['kind']) {
     if (to === kind) return;
-    void act((input) => moveToKind(input, id, to), { undo: `Moved to ${KIND_WORDS[to].list}` });
+    void act((input) => moveToKind(input, id, to), { undo: `Moved to ${LIST_NAMES[to]}` });
   }
 
   return (

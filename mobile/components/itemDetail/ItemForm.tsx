@@ -1,4 +1,5 @@
 import { updateRecord } from '@gtd/core/records/edits';
+import { lineOrNull } from '@gtd/core/records/fields';
 import type { Item } from '@gtd/core/records/types';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useItemWords } from '@/hooks/useItemWords';
@@ -9,18 +10,25 @@ import WaitingOnField from '../pickers/WaitingOnField';
 import TextField from '../TextField';
 import ItemButtons from './ItemButtons';
 import ItemChoices from './ItemChoices';
-import { KIND_WORDS } from './kindWords';
 
 interface ItemFormProps {
   item: Item;
 }
+
+const TITLES: Record<Item['kind'], string> = {
+  inbox: 'Inbox item',
+  action: 'Action',
+  waiting: 'Waiting for',
+  someday: 'Someday',
+  reference: 'Reference',
+};
 
 /** Every field of an item. Each saves as it is changed. */
 export default function ItemForm({ item }: ItemFormProps) {
   const { id, kind } = item;
   const { title, notes, saveWords } = useItemWords(id);
   const waitingOn = useAutosave({ entity: 'item', id, field: 'waitingOn' }, (_, text, basedOn) => [
-    updateRecord('item', id, { waitingOn: text.trim() || null }, basedOn),
+    updateRecord('item', id, { waitingOn: lineOrNull(text) }, basedOn),
   ]);
 
   // On a phone a tap on a button leaves the focus in the field. Its last words must be saved first,
@@ -32,7 +40,7 @@ export default function ItemForm({ item }: ItemFormProps) {
 
   return (
     <Panel
-      title={KIND_WORDS[kind].one}
+      title={TITLES[kind]}
       onClose={closeDetail}
       footer={<ItemButtons item={item} saveTexts={saveTexts} />}
     >

@@ -1,4 +1,4 @@
-import { PRIORITY_NAMES } from '@gtd/core/process/suggestions';
+import { PRIORITY_NAMES } from '@gtd/core/words';
 import ChoiceChips from '../ChoiceChips';
 
 interface PriorityPickerProps {

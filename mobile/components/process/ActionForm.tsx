@@ -1,4 +1,5 @@
-import { PRIORITY_NAMES, quickDueDates } from '@gtd/core/process/suggestions';
+import { quickDueDates } from '@gtd/core/process/suggestions';
+import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useImperativeHandle, useRef } from 'react';
 import { useKeys } from '@/hooks/useKeys';
 import type { PickerHandle } from '@/hooks/useNameField';

@@ -1,4 +1,4 @@
-import { partKey } from '@gtd/core/projects/projects';
+import { isStalled, partKey } from '@gtd/core/projects/projects';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
@@ -26,7 +26,7 @@ export default memo(function ProjectCard({ id }: ProjectCardProps) {
   const selected = useIsOpen(id);
   if (!project) return null;
 
-  const stalled = project.status === 'active' && open === 0;
+  const stalled = isStalled(project, open);
   const look = selected
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.border };

@@ -1,5 +1,5 @@
 import { newAction } from '@gtd/core/actions/edits';
-import { partKey } from '@gtd/core/projects/projects';
+import { isStalled, partKey } from '@gtd/core/projects/projects';
 import { updateRecord } from '@gtd/core/records/edits';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -73,7 +73,7 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
         <GroupHeader title="Actions" count={actions.length} />
         <AddField
           label="New action"
-          autoFocus={wide && project.status === 'active' && actions.length === 0}
+          autoFocus={wide && isStalled(project, actions.length)}
           draftKey={`newAction:${id}`}
           add={(input, title) => newAction(input, { title, projectId: id })}
         />

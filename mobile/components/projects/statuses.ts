@@ -1,8 +1,10 @@
-import type { Project } from '@gtd/core/records/types';
+import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
+import { PROJECT_STATUS_NAMES } from '@gtd/core/words';
 
-/** A project's statuses, in the user's words. */
-export const PROJECT_STATUSES = [
-  { value: 'active', label: 'Active' },
-  { value: 'onhold', label: 'On hold' },
-  { value: 'done', label: 'Finished' },
-] as const satisfies { value: Project['status']; label: string }[];
+const STATUSES = FIELD_SCHEMAS.project.shape.status.unwrap().options;
+
+/** A project's statuses, as choices. */
+export const PROJECT_STATUSES = STATUSES.map((value) => ({
+  value,
+  label: PROJECT_STATUS_NAMES[value],
+}));

@@ -1,5 +1,4 @@
-import { reorder } from '@gtd/core/actions/ordering';
-import { updateRecord } from '@gtd/core/records/edits';
+import { moveInList } from '@gtd/core/actions/ordering';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useList } from '@/hooks/useRecords';
@@ -19,18 +18,13 @@ export default function ContextsSection() {
   const [openId, setOpenId] = useState<string | null>(null);
   const open = contexts.find(({ id }) => id === openId);
 
-  const move = (movedId: string, to: number) =>
-    reorder(contexts, movedId, to).map(({ id, sortOrder }) =>
-      updateRecord('context', id, { sortOrder }),
-    );
-
   const moveButton = (id: string, name: string, way: 'up' | 'down', to: number) => (
     <IconButton
       icon={`arrow-${way}`}
       size={14}
       label={`Move ${name} ${way}`}
       disabled={!contexts[to]}
-      onPress={() => void act(() => move(id, to))}
+      onPress={() => void act(() => moveInList('context', contexts, id, to))}
     />
   );
 
