@@ -9,6 +9,7 @@ export interface Account {
   engine: SyncEngine;
   client: BackendClient;
   deviceId: string;
+  backendUrl: string;
   /** The user as of signing in; `userOf` gives the current record. */
   signedInUser: User;
   /** Resolves once this tab is the one that writes. */
@@ -36,6 +37,9 @@ function present<T>(value: T | null): T {
 
 /** The open account, outside React. */
 export const currentAccount = () => present(useAccountStore.getState().account);
+
+/** Whose account is open, or was last. */
+export const currentUserId = () => currentAccount().signedInUser.id;
 
 /** The open account. Only screens behind sign-in may ask. */
 export const useAccount = () => useAccountStore((state) => present(state.account));

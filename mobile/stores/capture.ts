@@ -1,6 +1,7 @@
 import { captureItem, captureList } from '@gtd/core/capture/capture';
 import { create } from 'zustand';
 import { countOf } from '@/utils/format';
+import { currentUserId } from './account';
 import { commit, saveErrorText } from './edits';
 import { getLocalValue, setLocalValue, useLocalValue } from './localValues';
 import { topOfInbox } from './queries';
@@ -42,6 +43,7 @@ export function typeCapture(text: string): void {
 
 /** Saves the field's text as one item, or as `entries` items. The field is free again at once. */
 export async function submitCapture(entries = 1): Promise<void> {
+  const userId = currentUserId();
   const entry = { text: captureText() };
   unsaved.add(entry);
   savesUnderWay++;
@@ -56,6 +58,13 @@ export async function submitCapture(entries = 1): Promise<void> {
     unsaved.delete(entry);
   } catch (error) {
     useCapture.setState({ error: saveErrorText(error) });
+  }
+
+  if (currentUserId() !== userId) {
+    // Another tab has changed the account. The text stays in the stored draft of its own.
+    savesUnderWay--;
+    unsaved.delete(entry);
+    return useCapture.setState({ typed: null, error: null });
   }
 
   // What is still unsaved after the last save has failed, and comes back in the order typed.

@@ -2,7 +2,7 @@ import { inverseOf, type Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { InvalidInput } from '@gtd/core/records/validation';
 import { randomUUID } from 'expo-crypto';
-import { currentAccount, useAccountStore, userOf } from './account';
+import { currentAccount, currentUserId, useAccountStore, userOf } from './account';
 import { showToast } from './toasts';
 
 /** A user action: a rule of core, given the account as it is at that moment. */
@@ -28,18 +28,19 @@ export function ruleInput(): RuleInput {
   };
 }
 
-/** Takes over from the tab that writes. Throws if the account is no longer signed in. */
-export async function claimWriting(): Promise<void> {
-  const { signedInUser, claim } = currentAccount();
-  await claim();
-  if (!useAccountStore.getState().running || currentAccount().signedInUser.id !== signedInUser.id) {
-    throw new InvalidInput('Not saved: this account was signed out.');
-  }
+/** Whether this tab can save for a user without taking over from another. */
+export const canWrite = (userId = currentUserId()) =>
+  useAccountStore.getState().running && currentUserId() === userId;
+
+/** Takes over from the tab that writes. Throws if the user is no longer signed in. */
+export async function claimWriting(userId = currentUserId()): Promise<void> {
+  await currentAccount().claim();
+  if (!canWrite(userId)) throw new InvalidInput('Not saved: this account was signed out.');
 }
 
 /** Saves a user action. The screen changes at once; a refusal or a failed write is thrown. */
 export async function commit(rule: Rule, options: CommitOptions = {}): Promise<void> {
-  if (!useAccountStore.getState().running) await claimWriting();
+  if (!canWrite()) await claimWriting();
   const input = ruleInput();
   const edits = rule(input);
   if (edits.length === 0) return;

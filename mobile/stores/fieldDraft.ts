@@ -1,8 +1,8 @@
 import type { Edit } from '@gtd/core/records/edits';
 import { whole, type RecordReader, type RuleInput } from '@gtd/core/records/reader';
 import type { Entity } from '@gtd/core/records/types';
-import { currentAccount, useAccountStore } from './account';
-import { claimWriting, commit, saveErrorText } from './edits';
+import { currentAccount, currentUserId } from './account';
+import { canWrite, claimWriting, commit, saveErrorText } from './edits';
 import { showToast } from './toasts';
 
 const PAUSE_MS = 400;
@@ -34,7 +34,10 @@ export function storedText(records: RecordReader, { entity, id, field }: DraftTa
 export class FieldDraft {
   /** Drafts that could not be saved when their screen closed; they come back with it. */
   private static readonly unsaved = new Map<string, FieldDraft>();
+  /** Drafts whose text is not on disk yet. */
+  private static readonly atRisk = new Set<FieldDraft>();
 
+  private readonly userId = currentUserId();
   private state = IDLE;
   private listener: (() => void) | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -49,8 +52,25 @@ export class FieldDraft {
   ) {}
 
   static of(target: DraftTarget): FieldDraft {
-    const key = [currentAccount().signedInUser.id, target.id, target.field].join();
+    const key = [currentUserId(), target.id, target.field].join();
     return FieldDraft.unsaved.get(key) ?? new FieldDraft(target, key);
+  }
+
+  /** Starts to save every draft that can be saved now, and says whether any words are not on disk. */
+  static saveAll(): boolean {
+    const drafts = [...FieldDraft.atRisk];
+    for (const draft of drafts) if (canWrite(draft.userId)) void draft.save();
+    return drafts.some(({ state }) => !state.error || state.text?.trim());
+  }
+
+  /** Drops the drafts of an account that is gone. */
+  static forget(userId: string): void {
+    for (const draft of FieldDraft.atRisk) {
+      if (draft.userId !== userId) continue;
+      draft.pending = null;
+      draft.show(IDLE);
+      draft.drop();
+    }
   }
 
   readonly snapshot = () => this.state;
@@ -63,6 +83,7 @@ export class FieldDraft {
   type(text: string, write: DraftWriter): void {
     if (this.state.text === null) this.seen = this.stored();
     this.pending = write;
+    FieldDraft.atRisk.add(this);
     this.show({ text, error: null });
     clearTimeout(this.timer);
     this.timer = setTimeout(() => void this.save(), PAUSE_MS);
@@ -79,7 +100,7 @@ export class FieldDraft {
   /** Saves, then lets the field follow the record again. */
   async leave(): Promise<void> {
     await this.save();
-    if (!this.pending) this.show(IDLE);
+    if (!FieldDraft.atRisk.has(this)) this.show(IDLE);
   }
 
   /** The field is gone from the screen. Words that can't be saved wait for its return. */
@@ -90,14 +111,19 @@ export class FieldDraft {
       FieldDraft.unsaved.set(this.key, this);
       showToast('note', { message: `${error} Open it again to get your text back.` });
     } else {
-      FieldDraft.unsaved.delete(this.key);
+      this.drop();
     }
+  }
+
+  private drop() {
+    FieldDraft.unsaved.delete(this.key);
+    FieldDraft.atRisk.delete(this);
   }
 
   private async write(writer: DraftWriter, text: string) {
     this.pending = null;
     try {
-      if (!useAccountStore.getState().running) await claimWriting();
+      if (!canWrite(this.userId)) await claimWriting(this.userId);
       // If another device has changed this very field, the old version makes that a conflict.
       const before = this.stored();
       if (before.text === this.seen.text) this.seen = before;
@@ -105,9 +131,12 @@ export class FieldDraft {
       const after = this.stored().text;
       if (after !== before.text) this.seen = { ...this.seen, text: after };
       await saved;
+      if (this.state.text === text && !this.pending) FieldDraft.atRisk.delete(this);
     } catch (error) {
+      if (this.state.text !== text) return;
       this.pending ??= writer;
-      if (this.state.text === text) this.show({ text, error: saveErrorText(error) });
+      FieldDraft.atRisk.add(this);
+      this.show({ text, error: saveErrorText(error) });
     }
   }
 

@@ -3,18 +3,31 @@ import { deviceStore } from '@/services/storage/deviceStore';
 
 // Small texts that belong to one account on this device and never sync: drafts, collapsed groups.
 const useLocalValues = create<Record<string, string>>(() => ({}));
-const setSinceLoad = new Map<string, string>();
-let prefix = '';
+/** Values that a read of storage may miss: they were set during it, or could not be written. */
+const newer = new Map<string, { text: string; written: boolean }>();
+let prefix: string | null = null;
 
-/** Loads an account's values. What is typed while they load is kept. */
-export async function loadLocalValues(accountPrefix: string): Promise<void> {
-  setSinceLoad.clear();
-  const ours = `${accountPrefix}app:`;
+const prefixOf = (accountPrefix: string) => `${accountPrefix}app:`;
+
+/** Reads an account's values, and returns the function that puts them in use. */
+export async function readLocalValues(accountPrefix: string): Promise<() => void> {
+  for (const [name, { written }] of newer) if (written) newer.delete(name);
+  const ours = prefixOf(accountPrefix);
   const keys = (await deviceStore.keys()).filter((key) => key.startsWith(ours));
   const texts = await deviceStore.getMany(keys);
   const loaded = keys.map((key, at) => [key.slice(ours.length), texts[at] ?? '']);
-  useLocalValues.setState(Object.fromEntries([...loaded, ...setSinceLoad]), true);
-  prefix = ours;
+  return () => {
+    // What was typed meanwhile is kept, but only for the account that it was typed in.
+    if (prefix !== ours) newer.clear();
+    const kept = [...newer].map(([name, { text }]) => [name, text]);
+    prefix = ours;
+    useLocalValues.setState(Object.fromEntries([...loaded, ...kept]), true);
+  };
+}
+
+/** Stores no more of an account's values, so that none comes back after it is erased. */
+export function stopStoringLocalValues(accountPrefix: string): void {
+  if (prefix === prefixOf(accountPrefix)) prefix = null;
 }
 
 export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?? '';
@@ -23,9 +36,11 @@ export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?
 export const useLocalValue = (name: string) => useLocalValues((values) => values[name] ?? '');
 
 export function setLocalValue(name: string, text: string): void {
-  setSinceLoad.set(name, text);
+  const value = { text, written: false };
+  newer.set(name, value);
   useLocalValues.setState({ [name]: text });
-  const written = text ? deviceStore.set(prefix + name, text) : deviceStore.remove(prefix + name);
+  if (prefix === null) return;
+  const writing = text ? deviceStore.set(prefix + name, text) : deviceStore.remove(prefix + name);
   // On a full disk the value stays on screen, and the next real save tells the user.
-  written.catch(() => undefined);
+  writing.then(() => (value.written = true)).catch(() => undefined);
 }

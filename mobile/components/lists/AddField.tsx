@@ -1,7 +1,7 @@
 import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { useState } from 'react';
-import { commit, saveErrorText } from '@/stores/edits';
+import { canWrite, claimWriting, commit, saveErrorText } from '@/stores/edits';
 import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/localValues';
 import Button from '../Button';
 import TextField from '../TextField';
@@ -25,6 +25,12 @@ export default function AddField({ label, draftKey, add, autoFocus }: AddFieldPr
   }
 
   async function submit() {
+    try {
+      // The draft stays until it is sure that another tab has not changed the account.
+      if (!canWrite()) await claimWriting();
+    } catch (refusal) {
+      return setError(saveErrorText(refusal));
+    }
     const text = getLocalValue(draftKey);
     change('');
     try {

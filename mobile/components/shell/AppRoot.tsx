@@ -13,6 +13,7 @@ import Trouble from './Trouble';
 export default function AppRoot() {
   const started = useStartup();
   const unreadable = useSession(({ phase }) => phase === 'unreadable');
+  const keptWaiting = useSession(({ phase, keptWaiting }) => phase === 'starting' && keptWaiting);
   const scheme = useScheme();
   const { page } = useColors();
 
@@ -28,6 +29,13 @@ export default function AppRoot() {
         <Trouble
           title="Your lists could not be opened"
           hint="This device's storage could not be read, or a newer version of the app wrote it. Nothing has been erased."
+          onRetry={() => void reloadSession()}
+        />
+      )}
+      {keptWaiting && (
+        <Trouble
+          title="Your lists are open in another tab"
+          hint="That tab is not answering. Turn to it or close it, and they will open here."
           onRetry={() => void reloadSession()}
         />
       )}

@@ -2,6 +2,8 @@
 export interface WriterHooks {
   gained(): Promise<void>;
   losing(): Promise<void>;
+  /** Tells when the holder is slow to hand over, and when that has ended. */
+  onKeptWaiting(waiting: boolean): void;
 }
 
 /** The right to write the device's storage. */

@@ -1,9 +1,10 @@
 import type { WriterHooks, WriterLock } from './writerLock';
 
 const NAME = 'gtd-organizer-writer';
+const PATIENCE_MS = 3000;
 
 /** One tab writes at a time. A tab takes over when the user turns to it. */
-export function createWriterLock({ gained, losing }: WriterHooks): WriterLock {
+export function createWriterLock({ gained, losing, onKeptWaiting }: WriterHooks): WriterLock {
   const requests = new BroadcastChannel(NAME);
   let claimed: Promise<void> | undefined;
 
@@ -21,7 +22,11 @@ export function createWriterLock({ gained, losing }: WriterHooks): WriterLock {
 
   function claim() {
     return (claimed ??= new Promise<void>((resolve) => {
+      // The lock is never taken by force: a tab that woke up would write over this one's Outbox.
+      const patience = setTimeout(() => onKeptWaiting(true), PATIENCE_MS);
       void navigator.locks.request(NAME, async () => {
+        clearTimeout(patience);
+        onKeptWaiting(false);
         await gained();
         resolve();
         await untilWanted();
