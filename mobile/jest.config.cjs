@@ -17,6 +17,10 @@ const project = (platform) => ({
     '/node_modules/(?!(.*react-native.*|@?expo.*|standard-navigation|uuid|axios|unicode-segmenter)/)',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    // Large, and plain CommonJS already. Compiling is most of a cold run's time.
+    '/node_modules/expo-router/build/(?!testing-library)',
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
+    '/node_modules/axios/dist/',
   ],
 });
 

@@ -1,3 +1,6 @@
+// Babel writes this into what it compiles. expo-router, which it skips, reads it as it runs.
+Object.assign(process.env, { EXPO_OS: require('react-native').Platform.OS });
+
 // Stand-ins for the native modules that no test machine has. The rest come with jest-expo.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
