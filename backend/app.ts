@@ -1,5 +1,6 @@
 import { createServer as createPlainServer } from 'node:http';
 import { createServer as createTlsServer, type ServerOptions } from 'node:https';
+import type { Socket } from 'node:net';
 import { LIMITS } from '@gtd/core/limits';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -18,6 +19,16 @@ import { syncRoutes } from './sync/routes';
 // Longer than the usual proxy's, so that the server never closes a connection that is being reused.
 const KEEP_ALIVE_MS = 125_000;
 
+/**
+ * Node pauses its parser for a request that comes before the last reply has drained, but TLS goes on
+ * feeding it, and the connection dies of HPE_PAUSED. Once a socket has had a `data` listener, the
+ * parser reads it as a stream, which does pause.
+ */
+function readAsStream(socket: Socket): void {
+  const ignore = () => {};
+  socket.on('data', ignore).off('data', ignore);
+}
+
 /** The whole HTTP interface, not yet listening. Without `tls` it speaks plain http. */
 export async function buildApp(services: Services, tls?: ServerOptions): Promise<App> {
   const { TRUST_PROXY } = services.settings;
@@ -33,7 +44,9 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
     // A call that arrives during shutdown is still answered, and its connection then closed.
     return503OnClosing: false,
     serverFactory: (handler) =>
-      tls ? createTlsServer(serverOptions, handler) : createPlainServer(serverOptions, handler),
+      tls
+        ? createTlsServer(serverOptions, handler).on('secureConnection', readAsStream)
+        : createPlainServer(serverOptions, handler),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);

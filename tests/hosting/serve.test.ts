@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { connect } from 'node:tls';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { pushOf, upsert } from '../../backend/testing/entries';
@@ -40,6 +41,23 @@ test('bytes that are no request get the one error format', async () => {
   const socket = connect({ host: '127.0.0.1', port: backend.port, ca: backend.ca });
   socket.write('not http\r\n\r\n');
   expect(await text(socket)).toMatch(/^HTTP\/1.1 400 .*\{"error":\{"code":"bad_request"/s);
+});
+
+test('a large push that follows hard on a large reply keeps its connection', async () => {
+  const { accessToken } = await signUp('hasty@example.org');
+  const long = () => upsert('item', { title: 'Long', notes: 'word '.repeat(20_000) });
+  const [head, body] = [
+    'POST /sync/push HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\n',
+    JSON.stringify(pushOf(...Array.from({ length: 70 }, long))),
+  ];
+  const call = `${head}Authorization: Bearer ${accessToken}\r\nContent-Length: ${body.length}\r\n`;
+  const socket = connect({ host: 'localhost', port: backend.port, ca: backend.ca });
+  socket.write(`${call}\r\n${body}`);
+  // The reply has begun, and is too large to have left the server while none of it is read.
+  await once(socket, 'readable');
+  socket.write(`${call}Connection: close\r\n\r\n${body}`);
+  await sleep(200);
+  expect((await text(socket)).match(/HTTP\/1.1 \d+/g)).toEqual(['HTTP/1.1 200', 'HTTP/1.1 200']);
 });
 
 test("the log holds none of a user's text, address, password or tokens", async () => {
