@@ -75,7 +75,8 @@ test("the log holds none of a user's text, address, password or tokens", async (
   await http.post('/auth/refresh', { refreshToken });
   const stream = await openStream(backend, accessToken);
   stream.socket.send('private');
-  await stream.closed;
+  stream.socket.close();
+  await Promise.all([stream.closed, openStream(backend, 'private')]);
   expect(backend.output()).not.toMatch(/private|eyJ|#token/);
 });
 
