@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
-import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
-import { deleteRecord, deriveRecord, inverseOf, restoreRecord } from '../records/edits';
+import { finishItem } from '../actions/edits';
+import { appointmentIdFor, projectIdFor, successorId } from '../records/derivedIds';
+import {
+  deleteRecord,
+  deriveRecord,
+  inverseOf,
+  restoreRecord,
+  updateRecord,
+} from '../records/edits';
 import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
 import { titleOf } from './entries';
@@ -94,4 +101,22 @@ test.each([
   wait(account, 1000);
   account.save([deleteRecord('item', id)]);
   expect(trashOf(account)).toContain('item Trip');
+});
+
+test('taking back a tick leaves no next instance in the Trash, unless the user wrote in it', () => {
+  const account = new MemoryAccount();
+  const { id } = account.add('item', { kind: 'action', title: 'Run', repeatRule: 'FREQ=DAILY' });
+  const tick = finishItem(account, id);
+  const undo = inverseOf(tick, account.records);
+  account.save(tick);
+  account.save(undo);
+  expect(trashOf(account)).toEqual([]);
+
+  account.save(finishItem(account, id));
+  account.save([deleteRecord('item', successorId(id))]);
+  expect(trashOf(account)).toEqual(['item Run']);
+
+  account.save([updateRecord('item', successorId(id), { notes: 'By the river' })]);
+  account.save(undo);
+  expect(trashOf(account)).toEqual(['item Run']);
 });

@@ -1,9 +1,9 @@
 import { trashItem } from '../actions/edits';
 import { LIMITS } from '../limits';
-import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
+import { appointmentIdFor, projectIdFor, successorId } from '../records/derivedIds';
 import { deleteRecord, type Edit } from '../records/edits';
 import { latestFirst } from '../records/order';
-import type { RecordReader, RuleInput } from '../records/reader';
+import { whole, type RecordReader, type RuleInput } from '../records/reader';
 import type { Entity, Item, Stored } from '../records/types';
 import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
@@ -23,8 +23,10 @@ export function trashRecord(input: RuleInput, entity: Entity, id: string): Edit[
 export function trashEntries(records: RecordReader, now: string): Entry[] {
   const cutoff = addMsTo(now, -KEPT_MS);
   const byDeletion = latestFirst((record: Entry['record']) => record.updatedAt);
+  const takenBack = takenBackIds(records);
+  const livesOn = (item: Item) => wasConverted(item, records) || takenBack.has(item.id);
   return entriesWhere(records, (record) => record.deleted && record.updatedAt > cutoff)
-    .filter((entry) => entry.entity !== 'item' || !wasConverted(entry.record, records))
+    .filter((entry) => entry.entity !== 'item' || !livesOn(entry.record))
     .sort((a, b) => byDeletion(a.record, b.record));
 }
 
@@ -34,8 +36,34 @@ export function daysLeftInTrash(record: Entry['record'], now: string): number {
   return Math.min(LIMITS.trashDays, Math.max(1, Math.ceil(left / DAY_MS)));
 }
 
+/**
+ * Taking back a repeating action's tick deletes the next instance, which the user never threw away.
+ * One that has words of its own stays in the Trash.
+ */
+function takenBackIds(records: RecordReader): Set<string> {
+  const ids = new Set<string>();
+  for (const stored of records.all('item')) {
+    const item = whole<'item'>(stored);
+    if (!item?.repeatRule || item.status !== 'open') continue;
+    const next = whole<'item'>(records.get('item', idsFrom(item).successor));
+    if (next?.title === item.title && next.notes === item.notes) ids.add(next.id);
+  }
+  return ids;
+}
+
 // Deriving an id hashes, which is too slow to repeat for a full Trash at every change.
-const derivedIds = new WeakMap<Item, { project: string; appointment: string }>();
+const derivedIds = new WeakMap<Item, Record<'project' | 'appointment' | 'successor', string>>();
+
+function idsFrom(item: Item) {
+  const { id } = item;
+  const ids = derivedIds.get(item) ?? {
+    project: projectIdFor(id),
+    appointment: appointmentIdFor(id),
+    successor: successorId(id),
+  };
+  derivedIds.set(item, ids);
+  return ids;
+}
 
 /**
  * An inbox item that became a project or appointment is a tombstone too, but it lives on in that record.
@@ -43,11 +71,7 @@ const derivedIds = new WeakMap<Item, { project: string; appointment: string }>()
  */
 function wasConverted(item: Item, records: RecordReader): boolean {
   if (item.kind !== 'inbox') return false;
-  let ids = derivedIds.get(item);
-  if (!ids) {
-    ids = { project: projectIdFor(item.id), appointment: appointmentIdFor(item.id) };
-    derivedIds.set(item, ids);
-  }
+  const ids = idsFrom(item);
   const outlivedItem = (made: Stored | undefined) =>
     made !== undefined && (!made.deleted || made.updatedAt > item.updatedAt);
   return (
