@@ -1,10 +1,11 @@
 import { addMonthsTo, monthOf } from '@gtd/core/time/dates';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import { useLedger } from '@/hooks/useGreenDays';
 import { countOf } from '@/utils/format';
 import Button from '../Button';
 import Section from '../Section';
+import SwipeArea from '../SwipeArea';
 import Legend from './Legend';
 import MonthGrid from './MonthGrid';
 import Pager from './Pager';
@@ -58,11 +59,9 @@ export default function MonthCard({ style, ...grid }: MonthCardProps) {
           />
         )}
       </Pager>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false}>
-          <MonthGrid {...grid} />
-        </View>
-      </GestureDetector>
+      <SwipeArea gesture={swipe}>
+        <MonthGrid {...grid} />
+      </SwipeArea>
       <Legend />
     </Section>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useId, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { create } from 'zustand';
 import { useColors } from '@/hooks/useColors';
 import type { Hue } from '@/utils/theme';
 import Button from '../Button';
+import SwipeArea from '../SwipeArea';
 
 interface SwipeActionsProps {
   actions: { label: string; hue?: Hue; run(): void }[];
@@ -92,24 +93,22 @@ export default function SwipeActions({ actions, onPress, children }: SwipeAction
   };
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.frame}>
-        {children(unlessSwiped(shown ? undefined : onPress))}
-        {shown && (
-          <Drawer pulled={pulled}>
-            {actions.map(({ run, ...look }) => (
-              <Button
-                key={look.label}
-                {...look}
-                look="filled"
-                style={styles.button}
-                onPress={unlessSwiped(run)}
-              />
-            ))}
-          </Drawer>
-        )}
-      </View>
-    </GestureDetector>
+    <SwipeArea gesture={pan} style={styles.frame}>
+      {children(unlessSwiped(shown ? undefined : onPress))}
+      {shown && (
+        <Drawer pulled={pulled}>
+          {actions.map(({ run, ...look }) => (
+            <Button
+              key={look.label}
+              {...look}
+              look="filled"
+              style={styles.button}
+              onPress={unlessSwiped(run)}
+            />
+          ))}
+        </Drawer>
+      )}
+    </SwipeArea>
   );
 }
 

@@ -50,8 +50,6 @@ export async function slide(target: Locator, by: 'touch' | 'mouse', right: numbe
     const type = point === path[0] ? 'touchStart' : 'touchMove';
     await browser.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
   }
-  // The finger rests before it lifts, so that the next tap does not land in a fling.
-  await page.waitForTimeout(150);
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
