@@ -21,8 +21,10 @@ export function followAddress(open: string | undefined): void {
 /** Opens a record beside its list, or over it on a phone. Back closes it. */
 export function openDetail(entity: Detail['entity'], id: string): void {
   const params = { open: `${entity}:${id}` };
-  const stepsSideways = useDetailStore.getState().detail?.entity === entity;
-  if (stepsSideways) router.setParams(params);
+  const { detail } = useDetailStore.getState();
+  // Only an item stacks on a project, so that closing it returns there.
+  const stacks = detail?.entity === 'project' && entity === 'item';
+  if (detail && !stacks) router.setParams(params);
   else router.navigate(`./?open=${params.open}`, { relativeToDirectory: true });
 }
 
@@ -38,4 +40,9 @@ export function closeDetailOf(id: string): void {
 }
 
 /** Whether a record's detail is open. */
+/** Closes the open detail, and the project that it may be stacked on. */
+export function closeAllDetails(): void {
+  if (useDetailStore.getState().detail) router.setParams({ open: undefined });
+}
+
 export const useIsOpen = (id: string) => useDetailStore(({ detail }) => detail?.id === id);

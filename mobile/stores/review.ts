@@ -1,5 +1,5 @@
 import { finishReview } from '@gtd/core/review/review';
-import { closeDetail } from './detail';
+import { closeAllDetails } from './detail';
 import { act } from './edits';
 import { setLocalValue, useLocalValue } from './localValues';
 import { showToast } from './toasts';
@@ -11,7 +11,7 @@ export const useReviewStep = () => Number(useLocalValue(KEY));
 
 /** Moves to a step, or to the checklist with 0. A detail left open belongs to the step before. */
 export function goToStep(step: number): void {
-  closeDetail();
+  closeAllDetails();
   setLocalValue(KEY, step > 0 ? String(step) : '');
 }
 

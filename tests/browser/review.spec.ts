@@ -51,6 +51,8 @@ test('the weekly review goes through its five steps offline, and stamps lastRevi
   await field(page, 'New action').fill('Buy seeds');
   await button(page, 'Add').click();
   await expect(page.getByText('Every project has a next action')).toBeVisible();
+  await page.getByRole('complementary').getByText('Buy seeds').click();
+  await expect(field(page, 'Title')).toHaveValue('Buy seeds');
 
   await button(page, 'Next step').click();
   await step('Go through waiting-for items');
