@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   flush: { paddingHorizontal: 16, justifyContent: 'center' },
   boxed: { paddingHorizontal: 12, paddingVertical: 4, borderRadius: 8 },
   words: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -32,6 +32,7 @@ export default function ListRow(props: ListRowProps) {
   const border = selected ? colors.accent : colors.border;
   return (
     <View
+      dataSet={{ card: '' }}
       style={[
         styles.card,
         { backgroundColor: selected ? colors.accentTint : colors.surface, borderColor: border },

@@ -23,16 +23,16 @@ export default function Screen(props: ScreenProps) {
     <View style={styles.fill}>
       <View style={[columnStyle, styles.top]}>
         <View style={styles.titleLine}>
-          <View style={styles.fill}>
-            <AppText variant="title">{title}</AppText>
-            {subtitle ? (
-              <AppText variant="small" color="secondary">
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
+          <AppText variant="title" style={styles.title}>
+            {title}
+          </AppText>
           {accessory}
         </View>
+        {subtitle ? (
+          <AppText variant="small" color="secondary" style={styles.subtitle}>
+            {subtitle}
+          </AppText>
+        ) : null}
         {pinned}
       </View>
       {scrollsItself ? (
@@ -47,8 +47,17 @@ export default function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', paddingHorizontal: 16 },
-  top: { paddingTop: 12, paddingBottom: 8, gap: 8 },
-  titleLine: { minHeight: SIZES.touch, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  top: { paddingTop: 10, paddingBottom: 8, gap: 8 },
+  titleLine: {
+    minHeight: SIZES.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // Close under the title, whose line is as tall as a button on every screen.
+  subtitle: { marginTop: -14 },
   body: { paddingTop: 4, paddingBottom: 72, gap: 16 },
 });
 

@@ -31,7 +31,7 @@ export default function Tappable({
       onPress={() => onPress()}
       {...keyProps}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

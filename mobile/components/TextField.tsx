@@ -2,6 +2,7 @@ import { useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useInputStyle } from '@/hooks/useInputStyle';
+import { SIZES } from '@/utils/theme';
 import FormField from './FormField';
 
 export interface TextFieldProps extends TextInputProps {
@@ -11,13 +12,15 @@ export interface TextFieldProps extends TextInputProps {
   error?: string | null;
   /** A button beside the field. */
   trailing?: ReactNode;
+  /** An icon button inside the field, at its end. */
+  inset?: ReactNode;
   /** One line of text that wraps as it grows, such as a title. Enter leaves it. */
   wraps?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export default function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, trailing, wraps, style, ...rest } = props;
+  const { label, hideLabel, error, trailing, inset, wraps, style, ...rest } = props;
   const colors = useColors();
   const box = useInputStyle(Boolean(error));
   const errorId = useId();
@@ -35,8 +38,15 @@ export default function TextField(props: TextFieldProps) {
           // The web only swallows Enter in a multi-line field that has a handler for it.
           onSubmitEditing={wraps ? () => undefined : undefined}
           {...rest}
-          style={[box, styles.input, rest.multiline && styles.tall, style]}
+          style={[
+            box,
+            styles.input,
+            rest.multiline && styles.tall,
+            Boolean(inset) && styles.besideInset,
+            style,
+          ]}
         />
+        {inset && <View style={styles.inset}>{inset}</View>}
         {trailing}
       </View>
     </FormField>
@@ -46,5 +56,7 @@ export default function TextField(props: TextFieldProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   input: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  besideInset: { paddingRight: SIZES.touch },
+  inset: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   tall: { minHeight: 88, maxHeight: 360, textAlignVertical: 'top' },
 });

@@ -64,7 +64,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
   },
-  message: { flexShrink: 1, maxWidth: 440, paddingHorizontal: 16, paddingVertical: 10 },
+  message: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: 440,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
   action: {
     minHeight: SIZES.touch,
     paddingHorizontal: 16,

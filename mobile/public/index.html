@@ -35,8 +35,12 @@
         field-sizing: content;
       }
       @media (hover: hover) {
-        :is(button, [role='tab'], [role='radio']):not([aria-disabled='true']):hover {
+        :is(button, [role='tab'], [role='radio'], [data-card]):not([aria-disabled='true']):hover {
           background-image: linear-gradient(#8080801a, #8080801a);
+        }
+        /* A row is tinted whole, so its main button adds no tint of its own. */
+        [data-card] button[data-row]:hover {
+          background-image: none;
         }
       }
     </style>

@@ -9,6 +9,7 @@ test('Acceptance check 11: bad custom backend', async ({ backend, newDevice }) =
   const address = field(page, 'Backend URL');
   await expect(address).toHaveValue(backend.url);
   await expect(page.getByRole('radio', { name: 'Official – EU' })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Official – EU' })).toHaveCSS('opacity', '1');
 
   await address.fill('http://localhost:8080');
   await button(page, 'Continue').click();

@@ -17,7 +17,7 @@ export default function BackendOption(props: BackendOptionProps) {
   const colors = useColors();
   const look = chosen
     ? { borderColor: colors.accent, backgroundColor: colors.accentTint }
-    : { borderColor: colors.border };
+    : { borderColor: colors.border, backgroundColor: disabled ? colors.page : undefined };
   return (
     <Tappable
       role="radio"
@@ -29,12 +29,14 @@ export default function BackendOption(props: BackendOptionProps) {
       style={[styles.option, look]}
     >
       <Icon
-        name={chosen ? 'dot-circle-o' : 'circle-thin'}
+        name={chosen ? 'dot-circle-o' : disabled ? 'ban' : 'circle-thin'}
         size={22}
         color={chosen ? 'accentText' : 'outline'}
       />
       <View style={styles.words}>
-        <AppText variant="row">{label}</AppText>
+        <AppText variant="row" color={disabled ? 'secondary' : 'text'}>
+          {label}
+        </AppText>
         <AppText variant="small" color="secondary">
           {hint}
         </AppText>
@@ -45,6 +47,8 @@ export default function BackendOption(props: BackendOptionProps) {
 
 const styles = StyleSheet.create({
   option: {
+    // Not faded when disabled: it has to say why.
+    opacity: 1,
     padding: 12,
     gap: 12,
     borderRadius: 8,

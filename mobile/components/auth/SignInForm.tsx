@@ -82,7 +82,7 @@ export default function SignInForm({ backend }: SignInFormProps) {
         autoComplete="current-password"
         autoCapitalize="none"
         autoCorrect={false}
-        trailing={
+        inset={
           <IconButton
             icon={revealed ? 'eye-slash' : 'eye'}
             label={revealed ? 'Hide characters' : 'Show characters'}

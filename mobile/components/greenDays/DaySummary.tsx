@@ -101,7 +101,7 @@ export default function DaySummary({ date }: DaySummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   part: { gap: 8 },
   completion: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
+import { useCramped } from '@/hooks/useCramped';
 import { SOFT_SHADOW, type Hue } from '@/utils/theme';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
@@ -22,16 +23,21 @@ const HUES: Partial<Record<string, Hue>> = {
 /** A tile of More, named by its label alone. */
 export default function MoreTile({ place, caption }: MoreTileProps) {
   const { surface, border } = useColors();
+  const cramped = useCramped();
   return (
     <Tappable
       role="link"
       aria-label={place.label}
       accessibilityHint={caption}
       onPress={() => router.navigate(place.path)}
-      style={[styles.tile, { backgroundColor: surface, borderColor: border }]}
+      style={[
+        styles.tile,
+        cramped && styles.wholeLine,
+        { backgroundColor: surface, borderColor: border },
+      ]}
     >
       <IconTile icon={place.icon} hue={HUES[place.path]} />
-      <View>
+      <View style={styles.words}>
         <AppText variant="strong">{place.label}</AppText>
         <AppText variant="caption" color="secondary">
           {caption}
@@ -51,4 +57,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: SOFT_SHADOW,
   },
+  wholeLine: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flexShrink: 1 },
 });

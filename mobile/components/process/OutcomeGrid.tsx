@@ -1,7 +1,8 @@
 import type { Outcome } from '@gtd/core/process/outcomes';
 import { useLayoutEffect, type RefObject } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
+import { useCramped } from '@/hooks/useCramped';
 import { useKeys } from '@/hooks/useKeys';
 import { useWide } from '@/hooks/useWide';
 import { asksForMore, type FormName } from '@/stores/process';
@@ -22,8 +23,7 @@ interface OutcomeGridProps {
 export default function OutcomeGrid({ selected, onPick, onSave, selectedTile }: OutcomeGridProps) {
   const colors = useColors();
   const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < 350;
+  const cramped = useCramped();
 
   useKeys(Object.fromEntries(OUTCOME_CHOICES.map(({ key, to }) => [key, () => onPick(to)])));
   useLayoutEffect(() => {
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   halfWidth: { flexBasis: '40%', minHeight: SIZES.touch, flexDirection: 'row', gap: 8 },
-  label: { flexShrink: 1, textAlign: 'center', letterSpacing: -0.2 },
+  label: { flexShrink: 1, maxWidth: '100%', textAlign: 'center', letterSpacing: -0.2 },
   key: { position: 'absolute', top: 4, left: 8 },
 });

@@ -26,7 +26,7 @@ export default function FailedChange({ entry }: FailedChangeProps) {
   const [confirming, setConfirming] = useState(false);
 
   const texts = typedTexts(entity, payload).filter(({ text }) => text !== name);
-  const folded = !unfolded && texts.some(({ text }) => text.length > FOLD_AT);
+  const folded = !unfolded && [{ text: name }, ...texts].some(({ text }) => text.length > FOLD_AT);
 
   return (
     <View role="group" aria-label={name} style={[styles.card, { borderColor }]}>
@@ -34,7 +34,7 @@ export default function FailedChange({ entry }: FailedChangeProps) {
         <AppText variant="caption" color="secondary">
           {payload.deleted ? `${kind}, deleted` : kind}
         </AppText>
-        <AppText variant="strong" selectable>
+        <AppText variant="strong" selectable numberOfLines={folded ? 2 : undefined}>
           {name}
         </AppText>
         <AppText variant="small" color="redText">

@@ -6,7 +6,7 @@ interface SettingValueProps {
   value: string;
 }
 
-/** A setting that is only shown: its name at the left, its value at the right. */
+/** A setting that is only shown: its name at the left, its value at the right or below. */
 export default function SettingValue({ label, value }: SettingValueProps) {
   return (
     <View style={styles.row}>
@@ -19,6 +19,6 @@ export default function SettingValue({ label, value }: SettingValueProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 16 },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 16 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

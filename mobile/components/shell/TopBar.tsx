@@ -32,14 +32,15 @@ export default function TopBar() {
         <NoticeCount />
       </View>
       <View style={[styles.side, styles.tools]}>
+        {/* First, since the Inbox has none and the others should keep their places. */}
+        <QuickCapture />
         <Shortcuts />
         <IconButton
-          icon={dark ? 'sun-o' : 'moon-o'}
+          icon="adjust"
           label={dark ? 'Light mode' : 'Dark mode'}
           size={20}
           onPress={flipScheme}
         />
-        <QuickCapture />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ export interface Place {
 export const MAIN_PLACES = [
   { path: '/inbox', label: 'Inbox', icon: 'inbox' },
   { path: '/next', label: 'Next', icon: 'check-square-o' },
-  { path: '/today', label: 'Today', icon: 'sun-o' },
+  { path: '/today', label: 'Today', icon: 'star-o' },
   { path: '/green-days', label: 'Green Days', icon: 'leaf' },
 ] as const satisfies Place[];
 

@@ -38,7 +38,7 @@ function GreenDayHeader() {
 function NothingToday() {
   return (
     <EmptyState
-      icon="sun-o"
+      icon="star-o"
       title="Nothing due today"
       hint="Appointments and actions due today show here. Pick something from Next Actions."
     />
