@@ -7,13 +7,20 @@ export function fitsLength(text: string, max: number): boolean {
   return text.length <= max * 2 && Array.from(text).length <= max;
 }
 
-function isTimeZone(name: string): boolean {
+// Asking Intl is slow. Only real zones are kept, in one letter case, so the set stays small.
+const knownZones = new Set<string>();
+
+/** Whether the platform knows a time zone by this name. */
+export function isTimeZone(name: string): boolean {
+  const key = name.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+  if (knownZones.has(key)) return true;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name });
-    return true;
   } catch {
     return false;
   }
+  knownZones.add(key);
+  return true;
 }
 
 const tooLong = (label: string, max: number) =>
@@ -31,12 +38,14 @@ export const timestamp = z.iso
 /** A day, written YYYY-MM-DD. It never passes through a time zone. */
 export const calendarDate = z.iso.date('This must be a date written YYYY-MM-DD.');
 
+/** The text of a time zone's name, which may still be unknown. */
+export const zoneName = z.string().trim().max(64);
+
+/** The message for a name that is no time zone. */
+export const UNKNOWN_ZONE = 'This is not a known time zone, such as Europe/Berlin.';
+
 /** An IANA time zone name. */
-export const timeZone = z
-  .string()
-  .trim()
-  .max(64)
-  .refine(isTimeZone, 'This is not a known time zone, such as Europe/Berlin.');
+export const timeZone = zoneName.refine(isTimeZone, UNKNOWN_ZONE);
 
 /** A title or name: trimmed, and never blank. */
 export const requiredText = (label: string, max: number) =>

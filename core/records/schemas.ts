@@ -2,14 +2,17 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import {
   calendarDate,
+  isTimeZone,
   longText,
   optionalText,
   orNull,
   requiredText,
   timeZone,
   timestamp,
+  UNKNOWN_ZONE,
   uuid,
   wholeNumber,
+  zoneName,
 } from './fields';
 
 /** Every kind of record that syncs. */
@@ -56,10 +59,12 @@ const user = z.object({
         since: timestamp,
         rule: greenRule,
         threshold: greenThreshold,
-        timezone: timeZone,
+        timezone: zoneName,
       }),
     )
     .max(LIMITS.greenHistory)
+    // Checked together, so that the first unknown zone ends the search.
+    .refine((history) => history.every(({ timezone }) => isTimeZone(timezone)), UNKNOWN_ZONE)
     .default([]),
   defaultReminderMin: reminderOffset,
   lastReviewAt: orNull(timestamp),
