@@ -44,6 +44,10 @@ export class Feed {
     });
   }
 
+  get deviceId(): string {
+    return this.hello.deviceId;
+  }
+
   /** Throws if the stream's token is no longer good. */
   async verify(): Promise<void> {
     await this.services.auth.verify(this.hello.token);

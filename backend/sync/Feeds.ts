@@ -24,12 +24,19 @@ export class Feeds {
     });
   }
 
-  /** Hands a commit on this node to the streams that are caught up. Its event reaches the rest. */
-  deliver({ before, page }: Commit) {
+  /**
+   * Hands a commit on this node to the streams that are caught up, the sender's own last, since it
+   * already shows the change. The commit's event reaches the rest.
+   */
+  deliver({ before, page }: Commit, sender: string) {
     if (!page) return;
     let message: Buffer | undefined;
     const encode = () => (message ??= Buffer.from(changesMessage(page)));
-    for (const feed of this.byUser.get(before.userId) ?? []) feed.hand(before.mark, page, encode);
+    const isSender = (feed: Feed) => Number(feed.deviceId === sender);
+    const feeds = [...(this.byUser.get(before.userId) ?? [])];
+    for (const feed of feeds.sort((a, b) => isSender(a) - isSender(b))) {
+      feed.hand(before.mark, page, encode);
+    }
   }
 
   /** Acts on an event from any node. */

@@ -13,6 +13,8 @@ interface Waiting {
 const PUSHES_PER_GROUP = 100;
 // SQLite has one writer. On PostgreSQL, a group that waits for a lock must not stop all others.
 const GROUPS_AT_ONCE = { sqlite: 1, postgres: 3 };
+// The next group starts early only when one takes this long, since many small groups cost more.
+const PATIENCE_MS = 25;
 
 /**
  * Commits pushes in groups. A push never waits for company: a group is whatever arrived while the
@@ -23,6 +25,8 @@ export class PushQueue {
   private readonly waiting = new Map<string, Waiting[]>();
   private readonly busyUsers = new Set<string>();
   private groups = 0;
+  /** The running group that the next one waits for. */
+  private awaited: Waiting[] | undefined;
   private scheduled = false;
 
   constructor(private readonly services: Pick<Services, 'db' | 'dialect'>) {}
@@ -43,7 +47,8 @@ export class PushQueue {
     this.scheduled = true;
     setImmediate(() => {
       this.scheduled = false;
-      if (this.groups < GROUPS_AT_ONCE[this.services.dialect]) void this.run(this.takeGroup());
+      const hasRoom = this.groups < GROUPS_AT_ONCE[this.services.dialect];
+      if (hasRoom && !this.awaited) void this.run(this.takeGroup());
     });
   }
 
@@ -66,12 +71,18 @@ export class PushQueue {
 
   private async run(group: Waiting[]) {
     if (group.length === 0) return;
+    const letNextStart = () => {
+      if (this.awaited === group) this.awaited = undefined;
+      this.schedule();
+    };
     this.groups++;
-    this.schedule();
+    this.awaited = group;
+    const patience = setTimeout(letNextStart, PATIENCE_MS);
     await this.settle(group);
+    clearTimeout(patience);
     for (const { push } of group) this.busyUsers.delete(push.sender.userId);
     this.groups--;
-    this.schedule();
+    letNextStart();
   }
 
   private async settle(group: Waiting[]) {

@@ -24,6 +24,8 @@ export class StreamSocket {
     private readonly log: Logger,
   ) {
     socket.on('ping', (data) => this.congested || socket.pong(data));
+    // An oversized or broken frame has already started a close with the code that says so.
+    socket.on('error', () => socket.close());
   }
 
   get open(): boolean {

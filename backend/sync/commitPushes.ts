@@ -1,10 +1,10 @@
 import { InvalidInput } from '@gtd/core/records/validation';
 import type { Database } from '../database/database';
-import { HttpError } from '../http/errors';
+import { accountDeleted, HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { findAccepted, rememberAccepted, type AcceptedEntry } from './acceptedEntries';
 import { applyEntry, replayEntry } from './applyEntry';
-import { checkHead, lockUsers, readHeads, writeHeads, type Head } from './marks';
+import { lockUsers, readHeads, writeHeads, type Head } from './marks';
 import type { TextPage } from './pages';
 import { PushResults } from './PushResults';
 import type { Push } from './readPush';
@@ -27,19 +27,20 @@ export function commitPushes(
   { db, dialect }: Pick<Services, 'db' | 'dialect'>,
   pushes: Push[],
 ): Promise<(Commit | HttpError)[]> {
-  const userIds = pushes.map(({ sender }) => sender.userId);
+  const callers = pushes.map(({ sender, mark }) => ({ userId: sender.userId, mark }));
+  const userIds = callers.map(({ userId }) => userId);
   const keys = pushes.flatMap(({ keys }) => keys);
 
   return db.transaction().execute(async (trx) => {
     await lockUsers(trx, dialect, userIds);
-    const heads = await readHeads(trx, userIds);
+    const heads = await readHeads(trx, callers);
     const replayed = await findAccepted(trx, keys);
     const stored = await findRows(trx, keys, SMALL_RECORD_BYTES);
 
     const outcomes = [];
-    for (const push of pushes) {
+    for (const [index, push] of pushes.entries()) {
       const isOwn = ({ userId }: { userId: string }) => userId === push.sender.userId;
-      const head = await checkHead(trx, heads.get(push.sender.userId), push.mark);
+      const head = heads[index] ?? accountDeleted();
       if (head instanceof HttpError) {
         outcomes.push(head);
         continue;

@@ -12,7 +12,7 @@ export interface Head {
   mark: string;
 }
 
-const MARK = /^(\d{1,15})\.([\w-]+)$/;
+const MARK = /^(\d{1,15})\./;
 
 /** The answer to a device that has seen writes which this server no longer has. */
 export const rewound = () =>
@@ -30,30 +30,30 @@ export async function lockUsers(trx: Database, dialect: Dialect, userIds: string
   await sql`select pg_advisory_xact_lock(hashtextextended(column1, 0)) from ${users}`.execute(trx);
 }
 
-/** The heads of these users, by id. An account that was erased has none. */
-export async function readHeads(db: Database, userIds: string[]): Promise<Map<string, Head>> {
-  const { rows } = await sql<{ userId: string; mark: string | null }>`
-    select column1 as "userId", (
-      select seq || '.' || tag from "syncMarks" where "userId" = column1 order by seq desc limit 1
-    ) as mark from ${wanted(userIds.map((userId) => [userId]))}
-  `.execute(db);
-  const heads = new Map<string, Head>();
-  for (const { userId, mark } of rows) {
-    if (mark) heads.set(userId, { userId, seq: parseInt(mark), mark });
-  }
-  return heads;
+/** A user, and the latest mark that one of their devices has seen. */
+interface Caller {
+  userId: string;
+  mark?: string | null;
 }
 
-/** The head, if the mark that a device has seen is on the way there; otherwise the refusal. */
-export async function checkHead(db: Database, head: Head | undefined, seen?: string | null) {
-  if (!head) return accountDeleted();
-  if (!seen || seen === head.mark) return head;
-  const [, seq, tag] = MARK.exec(seen) ?? [];
-  if (!seq) return rewound();
-  const { rows } = await sql<{ tag: string }>`
-    select tag from "syncMarks" where "userId" = ${head.userId} and seq = ${Number(seq)}
+/** Each caller's head, in order, or the refusal if their mark is not on the way there. */
+export async function readHeads(db: Database, callers: Caller[]) {
+  const keys = callers.map(({ userId, mark }) => [userId, MARK.exec(mark ?? '')?.[1] ?? '0']);
+  const marks = sql`select seq || '.' || tag from "syncMarks" where "userId" = column1`;
+  const { rows } = await sql<{ userId: string; latest: string | null; known: string | null }>`
+    select column1 as "userId", (${marks} order by seq desc limit 1) as latest,
+      (${marks} and seq = cast(column2 as bigint)) as known
+    from ${wanted(keys)}
   `.execute(db);
-  return rows[0]?.tag === tag ? head : rewound();
+
+  const found = new Map(rows.map((row) => [row.userId, row]));
+  return callers.map(({ userId, mark: seen }): Head | HttpError => {
+    const { latest, known } = found.get(userId) ?? {};
+    // An account that was erased has no head.
+    if (!latest) return accountDeleted();
+    if (!seen || seen === known) return { userId, seq: parseInt(latest), mark: latest };
+    return rewound();
+  });
 }
 
 /** A head at `seq`. Its tag is random, so a restored server never makes the same mark again. */

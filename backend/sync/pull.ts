@@ -3,7 +3,7 @@ import { InvalidInput } from '@gtd/core/records/validation';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
-import { checkHead, readHeads, rewound } from './marks';
+import { readHeads, rewound } from './marks';
 import { pageMembers, toPage, type TextPage } from './pages';
 import type { Row } from './rows';
 
@@ -33,8 +33,8 @@ export async function readPage(
   maxBytes: number = LIMITS.pageBytes,
 ): Promise<TextPage> {
   const after = readCursor(cursor);
-  const head = await checkHead(db, (await readHeads(db, [userId])).get(userId), mark);
-  if (head instanceof Error) throw head;
+  const [head] = await readHeads(db, [{ userId, mark }]);
+  if (!head || head instanceof Error) throw head;
   if (after > head.seq) throw rewound();
   if (after === head.seq) return toPage('', head);
 

@@ -16,7 +16,7 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
   const queue = new PushQueue(services);
   const committer: Committer = async (one) => {
     const commit = await queue.commit(one);
-    feeds.deliver(commit);
+    feeds.deliver(commit, one.sender.device);
     return commit;
   };
   const unsubscribe = services.events.subscribe(feeds.hear);
@@ -24,8 +24,6 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
   await app.register(websocket, {
     // The stream answers pings itself, so that a client that never reads can't pile up pongs.
     options: { maxPayload: LIMITS.streamMessageBytes, autoPong: false },
-    // An oversized or broken frame has already started a close with the code that says so.
-    errorHandler: (_error, socket) => socket.close(),
   });
 
   app.post(
@@ -60,7 +58,13 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     method: 'GET',
     url: '/sync/stream',
     schema: { summary: 'Receive changes as they happen, over a WebSocket' },
-    wsHandler: (socket) => serveStream(socket, services, feeds),
+    // The plugin would keep the request and its reply in memory for as long as the stream is open,
+    // through the reply's hold on the socket and through its own error listener.
+    preHandler(request, reply, done) {
+      if (request.ws) reply.raw.detachSocket(request.socket);
+      done();
+    },
+    wsHandler: (socket) => serveStream(socket.removeAllListeners('error'), services, feeds),
     async handler() {
       throw new HttpError(426, 'upgrade_required', 'Open this address as a WebSocket.');
     },
