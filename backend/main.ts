@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// First, so that every schema made after it is compiled to plain code when first used.
+import 'zod/compile';
 import { fileURLToPath } from 'node:url';
 import manifest from '../package.json' with { type: 'json' };
 import { backup } from './commands/backup';

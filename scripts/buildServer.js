@@ -16,6 +16,10 @@ export async function buildServer(outfile = join(root, 'dist/server.js')) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // Node keeps the source in memory, at twice the size if any comment goes beyond Latin-1.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'none',
     external: ['better-sqlite3', '@node-rs/argon2', 'pg-native', 'bufferutil', 'utf-8-validate'],
     // Bundled CommonJS packages still call require() for Node's own modules.
     banner: {
