@@ -8,6 +8,15 @@ const layer = (name) => [`@/${name}/*`, `**/${name}/*`];
 const UI_LIBRARIES = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*', 'zustand'];
 const BACKEND = ['@gtd/backend', '**/backend/*'];
 
+/** Node and browsers have these, so no test would catch their use. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((use) => ({ ...use, message: "The phone's engine, Hermes, lacks this." }));
+
 /** Imports run one way: routes → components → hooks → stores → services → core, and backend → core. */
 function forbidImports(files, group) {
   const patterns = [{ group, message: 'Imports run one way; see docs/architecture.md.' }];
@@ -39,6 +48,11 @@ export default tseslint.config(
       // Users' text must never reach a log.
       'no-console': 'error',
     },
+  },
+  {
+    files: ['core/**', 'mobile/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   forbidImports(['core/**'], [...UI_LIBRARIES, ...BACKEND, 'node:*', '@/*', '**/mobile/*']),
   forbidImports(['backend/**'], ['@/*', '**/mobile/*']),
