@@ -2,13 +2,12 @@ import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-
-const root = fileURLToPath(new URL('..', import.meta.url));
+import { ROOT } from './run.js';
 
 /** Bundles the server into one file, which needs only the two packages with native code. */
-export async function buildServer(outfile = join(root, 'dist/server.js')) {
+export async function buildServer(outfile = join(ROOT, 'dist/server.js')) {
   const { outputFiles, metafile } = await build({
-    absWorkingDir: root,
+    absWorkingDir: ROOT,
     entryPoints: ['backend/main.ts'],
     bundle: true,
     write: false,
@@ -42,9 +41,9 @@ async function licencesOf(files) {
   );
   const texts = [];
   for (const folder of [...folders].sort()) {
-    const name = (await readdir(join(root, folder))).find((file) => /^licen[cs]e/i.test(file));
-    const manifest = JSON.parse(await readFile(join(root, folder, 'package.json'), 'utf8'));
-    const text = name ? await readFile(join(root, folder, name), 'utf8') : manifest.license;
+    const name = (await readdir(join(ROOT, folder))).find((file) => /^licen[cs]e/i.test(file));
+    const manifest = JSON.parse(await readFile(join(ROOT, folder, 'package.json'), 'utf8'));
+    const text = name ? await readFile(join(ROOT, folder, name), 'utf8') : manifest.license;
     texts.push(`== ${manifest.name} ==\n\n${text}`);
   }
   return texts.join('\n\n');

@@ -20,7 +20,7 @@ export interface TestAppOptions {
 }
 
 /** A clock that runs with the real one until it is frozen, and can be moved either way. */
-export function createTestClock() {
+function createTestClock() {
   let offset = 0;
   let frozenAt: number | undefined;
   const base = () => frozenAt ?? Date.now();

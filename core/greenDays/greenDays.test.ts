@@ -188,7 +188,7 @@ it('exports a record for every green day, automatic ones included', () => {
     ...setDayNote(input, '2027-01-02', 'Calm'),
     ...setDayByHand(input, '2027-01-03', false),
   ]);
-  expect(dayRecordsForExport(account, account.user, account.now)).toMatchObject([
+  expect(dayRecordsForExport(account.records, account.user, account.now)).toMatchObject([
     { id: dayRecordId(account.user.id, '2027-01-01'), green: true, source: 'auto' },
     { date: '2027-01-02', green: true, source: 'auto', note: 'Calm' },
     { date: '2027-01-03', green: false, source: 'manual' },

@@ -182,7 +182,9 @@ it('the order in which changes sync makes no difference', () => {
         other.put(entity, record);
         other.ledger.streaks();
       }
-      expect(allLive(other, 'workSession')).toHaveLength(allLive(account, 'workSession').length);
+      expect(allLive(other.records, 'workSession')).toHaveLength(
+        allLive(account.records, 'workSession').length,
+      );
       expect(summarise(other, told)).toEqual(summarise(account, told));
     }),
   );

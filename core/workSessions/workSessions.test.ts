@@ -18,7 +18,7 @@ const time = (clock: string) => `2027-01-11T${clock}:00.000Z`;
 let account: GreenAccount;
 const at = (clock: string) => account.at(time(clock));
 const minutesAt = (clock: string) => at(clock) && account.ledger.day('2027-01-11').minutes;
-const ends = () => allLive(account, 'workSession').map(({ endedAt }) => endedAt);
+const ends = () => allLive(account.records, 'workSession').map(({ endedAt }) => endedAt);
 
 beforeEach(() => {
   account = new GreenAccount({ timezone: 'UTC' });
@@ -38,15 +38,15 @@ it('starting a session stops the one before', () => {
 it('a pause counts nothing, and resuming carries the time on', () => {
   account.save(startWork(at('09:00'), report));
   account.save(pauseWork(at('09:20')));
-  expect(currentWork(account)?.state).toBe('paused');
+  expect(currentWork(account.records)?.state).toBe('paused');
   account.save(startWork(at('10:00'), report));
-  expect(currentWork(account)).toMatchObject({ state: 'running', earlierMs: 20 * 60_000 });
+  expect(currentWork(account.records)).toMatchObject({ state: 'running', earlierMs: 20 * 60_000 });
   account.save(pauseWork(at('10:05')));
   account.save(stopWork(at('10:30')));
-  expect(currentWork(account)).toBeUndefined();
+  expect(currentWork(account.records)).toBeUndefined();
   expect(minutesAt('11:00')).toBe(25);
   account.save(startWork(at('11:00'), report));
-  expect(currentWork(account)?.earlierMs).toBe(0);
+  expect(currentWork(account.records)?.earlierMs).toBe(0);
 });
 
 it('finishing an action stops its session and no other', () => {
@@ -59,21 +59,24 @@ it('finishing an action stops its session and no other', () => {
 it('of two sessions started offline, the earlier ends where the later began, for good', () => {
   const earlier = account.work(time('09:00'), null);
   const later = account.work(time('10:00'), time('10:30'));
-  expect(currentWork(account)).toBeUndefined();
+  expect(currentWork(account.records)).toBeUndefined();
   expect(minutesAt('15:00')).toBe(90);
   account.save(deleteSession(at('15:00'), later));
-  expect(getLive(account, 'workSession', earlier)?.endedAt).toBe(time('10:00'));
+  expect(getLive(account.records, 'workSession', earlier)?.endedAt).toBe(time('10:00'));
 });
 
 it("a new session is the current one, though another device's clock was ahead", () => {
   account.work(time('09:01'), null);
   account.save(startWork(at('09:00'), taxes));
-  expect(currentWork(account)).toMatchObject({ state: 'running', session: { itemId: taxes } });
+  expect(currentWork(account.records)).toMatchObject({
+    state: 'running',
+    session: { itemId: taxes },
+  });
 });
 
 it('a forgotten session counts 12 hours, and then asks for its end', () => {
   const id = account.work(time('01:00'), null);
-  const session = getLive(account, 'workSession', id)!;
+  const session = getLive(account.records, 'workSession', id)!;
   expect([needsEndTime(session, time('12:59')), needsEndTime(session, time('13:00'))]).toEqual([
     false,
     true,

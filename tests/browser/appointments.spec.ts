@@ -1,18 +1,17 @@
 import { updateRecord } from '@gtd/core/records/edits';
 import { addDaysTo } from '@gtd/core/time/dates';
-import type { Page } from '@playwright/test';
 import {
   button,
   expect,
   expectAccessible,
   field,
   goTo,
+  mainRows,
   PHONE,
   setOffline,
   test,
 } from './support/fixtures';
 
-const rows = (page: Page) => page.getByRole('main').locator('[data-row]');
 const inDays = (days: number) => addDaysTo(new Date().toISOString().slice(0, 10), days);
 const END_ERROR = 'The end must be after the start.';
 
@@ -48,7 +47,7 @@ test('a new appointment keeps what was typed when refused, and is on both sides 
   await expect(field(sheet, 'End')).toHaveValue(`${inDays(5)}T06:00`);
   await field(sheet, 'End').fill(`${inDays(6)}T06:00`);
   await button(sheet, 'Save').click();
-  await expect(rows(page)).toHaveText([/Night train.*Ends.*6:00/, /Night train.*From.*10:30/]);
+  await expect(mainRows(page)).toHaveText([/Night train.*Ends.*6:00/, /Night train.*From.*10:30/]);
 
   await button(page, 'New').click();
   await expect(field(sheet, 'Title')).toHaveValue('');
@@ -80,24 +79,24 @@ test('the editor saves as you go, refuses an early end, and shows a lost conflic
   const page = await openDevice();
   await goTo(page, 'Appointments');
   await button(page, 'Past').click();
-  await expect(rows(page)).toHaveText(['Viewing']);
+  await expect(mainRows(page)).toHaveText(['Viewing']);
   await button(page, 'Upcoming').click();
-  await expect(rows(page)).toHaveText(['Haircut', 'Dentist']);
+  await expect(mainRows(page)).toHaveText(['Haircut', 'Dentist']);
 
-  await rows(page).last().click();
+  await mainRows(page).last().click();
   const editor = page.getByRole('complementary', { name: 'Appointment' });
   await field(editor, 'End').fill(`${inDays(3)}T13:00`);
   await expect(editor.getByText(END_ERROR)).toBeVisible();
   await expect(field(editor, 'End')).toHaveValue(`${inDays(3)}T13:00`);
   await field(editor, 'Start').fill(`${inDays(3)}T10:00`);
   await expect(editor.getByText(END_ERROR)).toBeHidden();
-  await expect(rows(page)).toHaveText(['Dentist', 'Haircut']);
+  await expect(mainRows(page)).toHaveText(['Dentist', 'Haircut']);
   await account.until(() => account.all('appointment').some((one) => one.endsAt === at(3, 13)));
 
   await setOffline(page, true);
   await account.save(updateRecord('appointment', id, { location: 'Old town' }));
   await field(editor, 'Location').fill('High Street');
-  await expect(rows(page).first()).toContainText('High Street');
+  await expect(mainRows(page).first()).toContainText('High Street');
   await setOffline(page, false);
   await expect(button(editor, 'Changed on another device')).toBeVisible();
   await expect(button(page.getByRole('main'), 'Changed on another device')).toBeVisible();
@@ -105,5 +104,5 @@ test('the editor saves as you go, refuses an early end, and shows a lost conflic
 
   await button(editor, 'Delete').click();
   await expect(editor).toBeHidden();
-  await expect(rows(page)).toHaveText(['Haircut']);
+  await expect(mainRows(page)).toHaveText(['Haircut']);
 });

@@ -4,19 +4,13 @@ import {
   expectAccessible,
   goTo,
   PHONE,
+  row,
+  rows,
   test,
   TWO_SECONDS,
 } from './support/fixtures';
-import {
-  captureField,
-  expectItem,
-  row,
-  rows,
-  seedInbox,
-  setDiskFull,
-  sheet,
-  slide,
-} from './support/inbox';
+import { captureField, expectItem, seedInbox, setDiskFull, sheet } from './support/inbox';
+import { slide } from './support/slide';
 
 test('Acceptance checks 1 and 2: an empty account, then a capture', async ({
   openDevice,
@@ -141,25 +135,25 @@ for (const by of ['touch', 'mouse'] as const) {
     const page = await openDevice(by === 'touch' ? PHONE : {});
     const press = (name: string) => button(page, name)[by === 'touch' ? 'tap' : 'click']();
 
-    await slide(row(page, 'Call plumber'), by, -150);
+    await slide(row(page, 'Call plumber'), by, { right: -150 });
     await expect(button(page, 'Process')).toBeVisible();
-    await slide(row(page, 'Call plumber'), by, 150);
+    await slide(row(page, 'Call plumber'), by, { right: 150 });
     await expect(button(page, 'Process')).toBeHidden();
     await expect(sheet(page)).toBeHidden();
 
-    await slide(row(page, 'Call plumber'), by, -150);
-    await slide(row(page, 'Old flyer'), by, -150);
+    await slide(row(page, 'Call plumber'), by, { right: -150 });
+    await slide(row(page, 'Old flyer'), by, { right: -150 });
     await press('Delete');
     await expect(row(page, 'Old flyer')).toBeHidden();
     await press('Undo');
 
-    await slide(row(page, 'Old flyer'), by, -150);
+    await slide(row(page, 'Old flyer'), by, { right: -150 });
     await press('Process');
     await expect(sheet(page).getByText('2 of 32')).toBeVisible();
     await press('Close');
 
     if (by === 'mouse') return;
-    await slide(row(page, 'Thought 4.'), by, -5, -300);
+    await slide(row(page, 'Thought 4.'), by, { right: -5, down: -300 });
     await expect(row(page, 'Call plumber')).not.toBeInViewport();
     await expect(button(page, 'Process')).toBeHidden();
   });

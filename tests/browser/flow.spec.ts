@@ -1,14 +1,25 @@
 import type { Page } from '@playwright/test';
 import type { NodeDevice } from '../support/nodeDevice';
-import { button, expect, field, goTo, PHONE, setOffline, synced, test } from './support/fixtures';
-import { captureField, pressKeys, row, rows, sheet, slide } from './support/inbox';
+import { checkbox } from './support/actionRows';
+import {
+  button,
+  expect,
+  field,
+  goTo,
+  PHONE,
+  row,
+  rows,
+  setOffline,
+  synced,
+  test,
+} from './support/fixtures';
+import { captureField, pressKeys, sheet } from './support/inbox';
+import { slide } from './support/slide';
 
 // One sitting, from a full head to finished work. The Inbox shows Thought 20 first.
 
 const thoughts = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, at) => `Thought ${from + at}\n`).join('');
-
-const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
 const expectOrder = (page: Page, titles: string[]) => expect(rows(page)).toContainText(titles);
 
@@ -89,7 +100,7 @@ test('twenty thoughts to Inbox zero and on to finished work, by touch', async ({
 
   await goTo(page, 'Next');
   await setOffline(page, true);
-  await slide(button(page, 'Reorder').nth(2), 'touch', 0, -130);
+  await slide(button(page, 'Reorder').nth(2), 'touch', { down: -130 });
   await expectOrder(page, ['Thought 18', 'Thought 20', 'Thought 19', 'Get quotes']);
   await checkbox(page, 'Thought 20').tap();
   await expect(page.getByText('Moved to Trash')).toBeHidden();

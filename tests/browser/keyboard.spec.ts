@@ -1,5 +1,5 @@
-import { button, expect, expectAccessible, field, test } from './support/fixtures';
-import { captureField, expectItem, pressKeys, row, rows, seedInbox, sheet } from './support/inbox';
+import { button, expect, expectAccessible, field, row, rows, test } from './support/fixtures';
+import { captureField, expectItem, pressKeys, seedInbox, sheet } from './support/inbox';
 
 test('the focus moves through a long list, and stays in it when its row goes', async ({
   openDevice,

@@ -1,19 +1,18 @@
 import { deleteRecord } from '@gtd/core/records/edits';
 import { DAY_MS } from '@gtd/core/time/units';
-import type { Page } from '@playwright/test';
 import {
   button,
   expect,
   expectAccessible,
   field,
   goTo,
+  mainRows,
   PHONE,
   setOffline,
   test,
   TWO_SECONDS,
 } from './support/fixtures';
 
-const rows = (page: Page) => page.getByRole('main').locator('[data-row]');
 const HOUR = { startsAt: '2020-01-07T09:00:00.000Z', endsAt: '2020-01-07T10:00:00.000Z' };
 
 test('More leads to every list, each says when it is empty, and Back and reload work', async ({
@@ -65,16 +64,16 @@ test('each item is in its own list, and ticks made offline move it and sync', as
   await setOffline(page, true);
 
   await goTo(page, 'Reference');
-  await expect(rows(page)).toHaveText([/Boiler manual/]);
+  await expect(mainRows(page)).toHaveText([/Boiler manual/]);
   await goTo(page, 'Waiting');
-  await expect(rows(page)).toHaveText([/Roof quote.*The roofer/]);
+  await expect(mainRows(page)).toHaveText([/Roof quote.*The roofer/]);
   await page.getByRole('checkbox', { name: 'Roof quote' }).click();
   await goTo(page, 'Done');
-  await expect(rows(page)).toHaveText([/Roof quote.*Finished/, /Paint the fence.*Cancelled/]);
+  await expect(mainRows(page)).toHaveText([/Roof quote.*Finished/, /Paint the fence.*Cancelled/]);
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'Paint the fence' }).click();
   await goTo(page, 'Someday');
-  await expect(rows(page)).toHaveCount(2);
+  await expect(mainRows(page)).toHaveCount(2);
 
   await setOffline(page, false);
   await account.until(
@@ -97,10 +96,10 @@ test('the Trash restores items, projects and appointments, offline too, for 30 d
   );
   const page = await openDevice();
   await goTo(page, 'Trash');
-  await expect(rows(page)).toHaveText(Array(4).fill(/30 days left/));
+  await expect(mainRows(page)).toHaveText(Array(4).fill(/30 days left/));
   await setOffline(page, true);
 
-  await rows(page).filter({ hasText: 'Milk' }).click();
+  await mainRows(page).filter({ hasText: 'Milk' }).click();
   const detail = page.getByRole('complementary');
   await expect(detail.getByText('Two litres')).toBeVisible();
   await expectAccessible(page);
@@ -108,7 +107,7 @@ test('the Trash restores items, projects and appointments, offline too, for 30 d
   await expect(field(detail, 'Title')).toHaveValue('Milk');
   await button(page, 'Restore Move house').click();
   await button(page, 'Restore Dentist').click();
-  await expect(rows(page)).toHaveText([/Old idea/]);
+  await expect(mainRows(page)).toHaveText([/Old idea/]);
 
   await setOffline(page, false);
   await account.until(
@@ -130,14 +129,14 @@ test('search matches titles and notes without case or accents, live and offline'
   await goTo(page, 'Search');
   await expect(field(page, 'Search')).toBeFocused();
   await page.keyboard.type('Café ');
-  await expect(rows(page)).toHaveText([/Open a cafe.*Project/, /Menu.*Reference/]);
+  await expect(mainRows(page)).toHaveText([/Open a cafe.*Project/, /Menu.*Reference/]);
 
   await account.create('appointment', { title: 'Cafe viewing', ...HOUR });
   await expect(page.getByText('3 results')).toBeVisible(TWO_SECONDS);
   await expectAccessible(page);
 
   await setOffline(page, true);
-  await rows(page).filter({ hasText: 'Menu' }).click();
+  await mainRows(page).filter({ hasText: 'Menu' }).click();
   await expect(field(page.getByRole('dialog'), 'Notes')).toHaveValue('From the CAFÉ');
   await page.goBack();
   await expect(field(page, 'Search')).toHaveValue('Café ');

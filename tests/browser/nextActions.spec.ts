@@ -1,9 +1,10 @@
 import { deleteRecord } from '@gtd/core/records/edits';
 import type { Page } from '@playwright/test';
 import { checkbox, dragTo, expectOrder, handleOf, rowOf } from './support/actionRows';
-import { seedAction, seedActions, slide, titlesOn } from './support/actionRows';
+import { seedAction, seedActions, titlesOn } from './support/actionRows';
 import { button, expect, expectAccessible, field, goTo, PHONE } from './support/fixtures';
 import { setOffline, synced, test } from './support/fixtures';
+import { slide } from './support/slide';
 
 const header = (page: Page, name: string) =>
   page.getByRole('button').filter({ has: page.getByRole('heading', { name, exact: true }) });
@@ -71,7 +72,7 @@ for (const by of ['touch', 'mouse'] as const) {
     await expect.poll(top).toBe('C,B,A,Task 0,Task 1');
 
     if (by === 'touch') {
-      await slide(rowOf(page, 'Task 2'), -400, by);
+      await slide(rowOf(page, 'Task 2'), by, { down: -400 });
       await expect(checkbox(page, 'C')).not.toBeInViewport();
     }
     await expect(async () => {
@@ -90,9 +91,10 @@ for (const by of ['touch', 'mouse'] as const) {
     // Held at the top edge, a row scrolls the list, and lands among rows that were out of sight.
     const { y } = (await handleOf(page, 'Task 44').boundingBox())!;
     await expect(checkbox(page, 'Task 30')).not.toBeInViewport();
-    await slide(handleOf(page, 'Task 44'), 150 - y, by, () =>
-      expect(checkbox(page, 'Task 30')).toBeInViewport(),
-    );
+    await slide(handleOf(page, 'Task 44'), by, {
+      down: 150 - y,
+      hold: () => expect(checkbox(page, 'Task 30')).toBeInViewport(),
+    });
     const orderOf = (task: number) => account.item(ids[task]!)!.sortOrder;
     await expect.poll(() => orderOf(44)).toBeLessThan(orderOf(34));
   });

@@ -8,10 +8,12 @@ import {
   field,
   goTo,
   PHONE,
+  row,
+  rows,
   test,
   TWO_SECONDS,
 } from './support/fixtures';
-import { expectItem, row, rows, seedInbox, setDiskFull, sheet } from './support/inbox';
+import { expectItem, seedInbox, setDiskFull, sheet } from './support/inbox';
 
 test('Acceptance check 3: process to action', async ({ openDevice, account }) => {
   await seedInbox(account, 'Call plumber');

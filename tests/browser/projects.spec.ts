@@ -1,18 +1,16 @@
 import { updateRecord } from '@gtd/core/records/edits';
-import type { Page } from '@playwright/test';
 import {
   button,
   expect,
   expectAccessible,
   field,
   goTo,
+  mainRows,
   PHONE,
   setOffline,
   test,
   TWO_SECONDS,
 } from './support/fixtures';
-
-const cards = (page: Page) => page.getByRole('main').locator('[data-row]');
 
 test('a project is made, described and given actions offline, and its count follows', async ({
   account,
@@ -31,9 +29,9 @@ test('a project is made, described and given actions offline, and its count foll
   await expect(name).toHaveValue('x'.repeat(121));
   await name.fill('Move house');
   await name.press('Enter');
-  await expect(cards(page)).toHaveText([/Move house.*0 open actions.*No next action/]);
+  await expect(mainRows(page)).toHaveText([/Move house.*0 open actions.*No next action/]);
 
-  await cards(page).click();
+  await mainRows(page).click();
   const detail = page.getByRole('complementary', { name: 'Project' });
   await expect(field(detail, 'New action')).toBeFocused();
   await page.keyboard.type('Book a van\nPack the books\n');
@@ -41,7 +39,7 @@ test('a project is made, described and given actions offline, and its count foll
   await field(detail, 'Notes').fill('Keys on the 1st');
   await expect(detail.locator('[data-row]')).toHaveText(['Book a van', 'Pack the books']);
   await detail.getByRole('checkbox', { name: 'Book a van' }).click();
-  await expect(cards(page)).toHaveText([/Living in the new flat.*1 open action$/]);
+  await expect(mainRows(page)).toHaveText([/Living in the new flat.*1 open action$/]);
   await detail.getByRole('button', { name: /Done 1/ }).click();
   await expect(detail.getByRole('checkbox', { name: 'Book a van' })).toBeChecked();
   await expectAccessible(page);
@@ -68,19 +66,19 @@ test('projects on hold or finished stay reachable, and deleting one keeps its ac
   await account.create('item', { kind: 'waiting', title: 'Soil delivery', projectId });
   const page = await openDevice(PHONE);
   await goTo(page, 'Projects');
-  await expect(cards(page)).toHaveText([/Garden.*1 open action$/]);
+  await expect(mainRows(page)).toHaveText([/Garden.*1 open action$/]);
   const sheet = page.getByRole('dialog', { name: 'Project' });
 
   for (const status of ['On hold', 'Finished']) {
-    await cards(page).click();
+    await mainRows(page).click();
     await button(sheet, status).click();
     await button(sheet, 'Close').click();
     await expect(sheet).toBeHidden();
-    await expect(cards(page)).toHaveCount(0);
+    await expect(mainRows(page)).toHaveCount(0);
     await button(page, status).click();
   }
 
-  await cards(page).click();
+  await mainRows(page).click();
   await sheet.getByRole('button', { name: 'Soil delivery' }).click();
   await expect(field(page, 'Title')).toHaveValue('Soil delivery');
   await button(page, 'Close').click();
@@ -89,5 +87,5 @@ test('projects on hold or finished stay reachable, and deleting one keeps its ac
   await account.until(() => account.all('project').length === 0);
   expect(account.item(action)?.status).toBe('open');
   await button(page, 'Undo').click();
-  await expect(cards(page)).toHaveText([/Garden.*1 open action$/]);
+  await expect(mainRows(page)).toHaveText([/Garden.*1 open action$/]);
 });

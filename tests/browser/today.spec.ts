@@ -3,11 +3,10 @@ import { addDaysTo } from '@gtd/core/time/dates';
 import { instantAt } from '@gtd/core/time/zone';
 import type { Page } from '@playwright/test';
 import { expectOrder, rowOf, seedAction } from './support/actionRows';
-import { button, expect, expectAccessible, goTo, PHONE, test } from './support/fixtures';
+import { button, expect, expectAccessible, goTo, PHONE, rows, test } from './support/fixtures';
 
 const DAY = new Date().toISOString().slice(0, 10);
 const NEXT_DAY = addDaysTo(DAY, 1);
-const rows = (page: Page) => page.locator('[data-row]');
 
 test('Today lists appointments, then what is due, and turns over at midnight', async ({
   account,

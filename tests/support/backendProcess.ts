@@ -16,7 +16,7 @@ let bundle: Promise<string> | undefined;
 export const serverBundle = () => (bundle ??= buildServer(inRepository('backend/dist/server.js')));
 
 /** The environment without any server setting that the developer's shell may hold. */
-export const CLEAN_ENV = Object.fromEntries(
+const CLEAN_ENV = Object.fromEntries(
   Object.entries(process.env).filter(
     ([name]) =>
       !/^(PORT|HOST|(DATA|WEB)_DIR|(DATABASE|PUBLIC|SMTP)_URL|TLS_.*|TRUST_PROXY|MAIL_FROM|SIGNUP|REGION|LOG_LEVEL)$/.test(

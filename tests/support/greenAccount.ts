@@ -1,37 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { GreenLedger, type LedgerChange } from '@gtd/core/greenDays/GreenLedger';
-import { createRecord, type Edit } from '@gtd/core/records/edits';
-import type { RecordReader, RuleInput } from '@gtd/core/records/reader';
-import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
-import type { Entity, FieldsInput, Stored, User } from '@gtd/core/records/types';
+import { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
+import { createRecord, updateRecord } from '@gtd/core/records/edits';
+import type { RuleInput } from '@gtd/core/records/reader';
+import type { Entity, FieldsInput, Stored } from '@gtd/core/records/types';
+import { MemoryAccount } from './memoryAccount';
 
 const USER_ID = '00000000-0000-4000-8000-000000000001';
 
-/** One device's records in memory, with a clock and a ledger that follows each change. */
-export class GreenAccount implements RecordReader {
-  now = '2020-01-01T00:00:00.000Z';
-  private readonly stored = new Map<string, { entity: Entity; record: Stored }>();
+/** An account in memory, with a ledger that follows each change. Two of them are one user's devices. */
+export class GreenAccount extends MemoryAccount {
   private kept: GreenLedger | undefined;
 
   constructor(user: FieldsInput<'user'>) {
-    this.save([createRecord('user', USER_ID, user)]);
-  }
-
-  get<E extends Entity>(entity: E, id: string) {
-    return this.stored.get(entity + id)?.record as Stored<E> | undefined;
-  }
-
-  all<E extends Entity>(entity: E) {
-    const found = [...this.stored.values()].filter((entry) => entry.entity === entity);
-    return found.map(({ record }) => record as Stored<E>);
-  }
-
-  get user() {
-    return this.get('user', USER_ID) as User;
+    super('2020-01-01T00:00:00.000Z', user.timezone, USER_ID);
+    this.save([updateRecord('user', USER_ID, user)]);
   }
 
   get ledger() {
-    this.kept ??= new GreenLedger(this, this.user, this.now);
+    this.kept ??= new GreenLedger(this.records, this.user, this.now);
     this.kept.setNow(this.now);
     return this.kept;
   }
@@ -39,25 +25,14 @@ export class GreenAccount implements RecordReader {
   /** Sets the clock, and gives what a rule needs. */
   at(now: string): RuleInput {
     this.now = new Date(now).toISOString();
-    return { records: this, user: this.user, now: this.now, newId: randomUUID };
+    return { records: this.records, user: this.user, now: this.now, newId: this.newId };
   }
 
-  save(edits: Edit[]) {
-    for (const edit of edits) {
-      const { entity, id } = edit;
-      const meta = { id, version: 0, createdAt: this.now, deleted: false };
-      const change = edit.op === 'delete' ? { deleted: true } : edit.fields;
-      const record = { ...meta, ...this.get(entity, id), ...change, updatedAt: this.now };
-      this.put(entity, { ...record, ...FIELD_SCHEMAS[entity].parse(record) } as Stored);
-    }
-  }
-
-  /** Takes a record as it comes from the server. */
-  put(entity: Entity, record: Stored) {
-    const change: LedgerChange = { entity, before: this.get(entity, record.id), after: record };
-    this.stored.set(entity + record.id, { entity, record });
+  override put(entity: Entity, record: Stored) {
+    const before = this.records.get(entity, record.id);
+    super.put(entity, record);
     if (entity === 'user') this.kept = undefined;
-    this.kept?.apply([change]);
+    this.kept?.apply([{ entity, before, after: record }]);
   }
 
   /** Adds finished actions, and gives their ids. */

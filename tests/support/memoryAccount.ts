@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createRecord, type Edit } from '@gtd/core/records/edits';
-import { live, type RecordReader, type RuleInput } from '@gtd/core/records/reader';
+import { live, whole, type RecordReader, type RuleInput } from '@gtd/core/records/reader';
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
-import type { Entity, FieldsInput, Records, User } from '@gtd/core/records/types';
+import type { Entity, FieldsInput, Records, Stored, User } from '@gtd/core/records/types';
 import { parseInput } from '@gtd/core/records/validation';
 
 /** One account's records in memory, to hand to a rule. Saving checks fields as the real engine does. */
 export class MemoryAccount implements RuleInput {
-  private readonly stored = new Map<string, Records[Entity]>();
+  private readonly stored = new Map<string, Stored>();
   readonly newId = randomUUID;
-  readonly userId: string = randomUUID();
 
   readonly records = {
     get: (entity: Entity, id: string) => this.stored.get(`${entity}/${id}`),
@@ -20,6 +19,7 @@ export class MemoryAccount implements RuleInput {
   constructor(
     public now = '2027-01-06T12:00:00.000Z',
     timezone = 'UTC',
+    readonly userId: string = randomUUID(),
   ) {
     this.save([createRecord('user', this.userId, { timezone })]);
   }
@@ -44,8 +44,7 @@ export class MemoryAccount implements RuleInput {
 
   save(edits: readonly Edit[]): void {
     for (const edit of edits) {
-      const key = `${edit.entity}/${edit.id}`;
-      const before = this.stored.get(key);
+      const before = whole(this.records.get(edit.entity, edit.id));
       const kept = edit.op === 'create' ? {} : before;
       const fields = edit.op === 'delete' ? {} : edit.fields;
       const meta = {
@@ -57,7 +56,12 @@ export class MemoryAccount implements RuleInput {
         deleted: edit.op === 'delete',
       };
       const checked = parseInput(FIELD_SCHEMAS[edit.entity], { ...kept, ...fields });
-      this.stored.set(key, { ...checked, ...meta } as Records[Entity]);
+      this.put(edit.entity, { ...checked, ...meta } as Stored);
     }
+  }
+
+  /** Takes a record as it comes from the server. */
+  put(entity: Entity, record: Stored): void {
+    this.stored.set(`${entity}/${record.id}`, record);
   }
 }

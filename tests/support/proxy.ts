@@ -77,5 +77,3 @@ export async function startProxy(targetUrl: string, { roundTripMs = 0 } = {}) {
     },
   };
 }
-
-export type Proxy = Awaited<ReturnType<typeof startProxy>>;

@@ -72,8 +72,6 @@ export async function openAccount(server: TestApp) {
   };
 }
 
-export type WireAccount = Awaited<ReturnType<typeof openAccount>>;
-
 /** One app for all the tests of a suite. Call the result from within a test. */
 export function sharedApp(database: 'memory' | 'postgres'): () => TestApp {
   let server: TestApp;

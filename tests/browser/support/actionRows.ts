@@ -1,6 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { FieldsInput } from '@gtd/core/records/types';
 import type { NodeDevice } from '../../support/nodeDevice';
+import { rows } from './device';
+import { slide } from './slide';
 
 type ActionFields = Partial<FieldsInput<'item'>>;
 
@@ -29,7 +31,7 @@ export const checkbox = (page: Page, title: string) =>
 
 /** The button that opens an action's detail. */
 export const rowOf = (page: Page, title: string) =>
-  page.locator('[data-row]').filter({ has: page.getByText(title, { exact: true }) });
+  rows(page).filter({ has: page.getByText(title, { exact: true }) });
 
 export const handleOf = (page: Page, title: string) =>
   checkbox(page, title).locator('..').getByRole('button', { name: 'Reorder' });
@@ -41,41 +43,9 @@ export const titlesOn = (page: Page) =>
 export const expectOrder = (page: Page, titles: string[]) =>
   expect.poll(() => titlesOn(page)).toEqual(titles);
 
-/** Presses on the middle of `from` and moves up or down by `distance`, as a finger or a mouse. */
-export async function slide(
-  from: Locator,
-  distance: number,
-  by: 'touch' | 'mouse',
-  hold?: () => Promise<void>,
-) {
-  const page = from.page();
-  // The list tidies up after a drop once the page is idle, which a hand is too slow to outrun.
-  await page.evaluate(() => new Promise((idle) => requestIdleCallback(() => setTimeout(idle))));
-  const box = (await from.boundingBox())!;
-  const [x, top] = [box.x + box.width / 2, box.y + box.height / 2];
-  const input = await page.context().newCDPSession(page);
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', y?: number) =>
-    input.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: y === undefined ? [] : [{ x, y }],
-    });
-  const nextFrame = () => page.evaluate(() => new Promise(requestAnimationFrame));
-
-  if (by === 'mouse') await page.mouse.move(x, top);
-  await (by === 'mouse' ? page.mouse.down() : touch('touchStart', top));
-  const steps = Math.ceil(Math.abs(distance) / 16);
-  for (let step = 1; step <= steps; step++) {
-    const y = top + (distance * step) / steps;
-    await (by === 'mouse' ? page.mouse.move(x, y) : touch('touchMove', y));
-    await nextFrame();
-  }
-  await (hold ?? nextFrame)();
-  await (by === 'mouse' ? page.mouse.up() : touch('touchEnd'));
-}
-
 /** Drags an action by its handle to where another one is. */
 export async function dragTo(page: Page, title: string, target: string, by: 'touch' | 'mouse') {
   const from = await checkbox(page, title).boundingBox();
   const to = await checkbox(page, target).boundingBox();
-  await slide(handleOf(page, title), to!.y - from!.y, by);
+  await slide(handleOf(page, title), by, { down: to!.y - from!.y });
 }

@@ -3,9 +3,9 @@ import { expect, type Browser, type BrowserContextOptions, type Page } from '@pl
 import { PASSWORD } from '../../support/nodeDevice';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
-export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
-/** The spec's bound on a change reaching another device. */
+/** The time within which a change must reach another device. */
 export const TWO_SECONDS = { timeout: 2000 };
 
 /** A browser with storage of its own. The service worker is off unless a test asks for it. */
@@ -78,8 +78,14 @@ export async function expectAccessible(page: Page) {
   }
 }
 
+/** The drawn rows of every list on the page. */
+export const rows = (page: Pick<Page, 'locator'>) => page.locator('[data-row]');
+
+/** The same, without those in the open detail. */
+export const mainRows = (page: Page) => rows(page.getByRole('main'));
+
 /** A list's row, by its title. */
-export const row = (page: Page, title: string) => page.locator('[data-row]', { hasText: title });
+export const row = (page: Page, title: string) => rows(page).filter({ hasText: title });
 
 /** Captures a thought on the Inbox. */
 export async function capture(page: Page, title: string) {
