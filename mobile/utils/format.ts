@@ -42,3 +42,11 @@ export function formatMoment(at: string, zone: string, today: string): string {
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString()} ${plural(noun, count)}`;
 }
+
+/** More of the notes than one line can show. */
+const PREVIEW_LENGTH = 200;
+
+/** How some notes begin, on one line. */
+export function previewOf(notes: string): string {
+  return notes.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trimEnd();
+}

@@ -6,9 +6,9 @@ import { useToday } from '@/hooks/useToday';
 import { dropDraft, keepDraft, openDraft } from '@/stores/appointmentDraft';
 import { commit } from '@/stores/edits';
 import { messageAt, refusalOf, type Refusal } from '@/stores/refusal';
-import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ErrorBanner from '../ErrorBanner';
 import Panel from '../Panel';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
@@ -57,7 +57,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
   const notSaved = error?.field ? 'Not saved. Check the marked field.' : error?.message;
   const footer = (
     <>
-      {notSaved ? <Banner hue="red" icon="exclamation-circle" text={notSaved} /> : null}
+      <ErrorBanner text={notSaved} />
       <ButtonRow>
         <Button label="Discard" look="plain" onPress={discard} />
         <Button label="Save" look="filled" onPress={save} />

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/stores/session';
 import { chooseBackend, servingOrigin } from '@/stores/signIn';
-import Banner from '../Banner';
 import Button from '../Button';
+import ErrorBanner from '../ErrorBanner';
 import TextField from '../TextField';
 import AuthFrame from './AuthFrame';
 import BackendOption from './BackendOption';
@@ -56,7 +56,7 @@ export default function BackendChoice() {
         />
       </View>
       {official ? (
-        refusal && <Banner hue="red" icon="exclamation-circle" text={refusal.message} />
+        <ErrorBanner text={refusal?.message} />
       ) : (
         <TextField
           label="Backend URL"

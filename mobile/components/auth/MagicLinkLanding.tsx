@@ -6,8 +6,8 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/stores/session';
 import { signInByLink } from '@/stores/signIn';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import Button from '../Button';
+import ErrorBanner from '../ErrorBanner';
 import AuthFrame from './AuthFrame';
 
 interface MagicLinkLandingProps {
@@ -38,7 +38,7 @@ export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLi
   const problem = whole ? refusal?.message : 'This link is incomplete. Ask for a new one.';
   return (
     <AuthFrame title="Magic link" subtitle={backendUrl}>
-      {problem ? <Banner hue="red" icon="exclamation-circle" text={problem} /> : null}
+      <ErrorBanner text={problem} />
       {whole && !problem && (
         <AppText>
           {wasSignedIn ? 'This link replaces the account that is signed in here. ' : ''}

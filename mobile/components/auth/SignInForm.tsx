@@ -8,6 +8,7 @@ import { createAccount, sendMagicLink, signIn } from '@/stores/signIn';
 import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ErrorBanner from '../ErrorBanner';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
 import AuthFrame from './AuthFrame';
@@ -91,7 +92,7 @@ export default function SignInForm({ backend }: SignInFormProps) {
         }
       />
       {refusal && !messageAt(refusal, 'email') && !messageAt(refusal, 'password') && (
-        <Banner hue="red" icon="exclamation-circle" text={refusal.message} />
+        <ErrorBanner text={refusal.message} />
       )}
       {linkSent && (
         <Banner hue="accent" icon="envelope-o" text={LINK_SENT[backend.mail ?? 'smtp']} />

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecord } from '@/hooks/useRecords';
 import { openProcess, settleFromList } from '@/stores/process';
+import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -12,15 +13,12 @@ interface InboxRowProps {
   id: string;
 }
 
-/** More of the notes than one line can show. */
-const PREVIEW_LENGTH = 200;
-
 /** An unprocessed item. A tap opens the Process sheet, and a swipe shows Process and Delete. */
 export default memo(function InboxRow({ id }: InboxRowProps) {
   const item = useRecord('item', id);
   if (!item) return null;
 
-  const preview = item.notes.trimStart().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
+  const preview = previewOf(item.notes);
   const open = () => openProcess(id);
   const remove = () => settleFromList(id, 'trash');
 

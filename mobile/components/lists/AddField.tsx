@@ -8,6 +8,8 @@ import TextField from '../TextField';
 
 interface AddFieldProps {
   label: string;
+  /** Shows the label above the field, and not as its placeholder. */
+  labelAbove?: boolean;
   /** Where the unsent text is kept, so that it outlives the screen. */
   draftKey: string;
   add(input: RuleInput, text: string): readonly Edit[];
@@ -15,7 +17,7 @@ interface AddFieldProps {
 }
 
 /** One line that adds a record on Enter and is ready for the next. A refusal gives the text back. */
-export default function AddField({ label, draftKey, add, autoFocus }: AddFieldProps) {
+export default function AddField({ label, labelAbove, draftKey, add, autoFocus }: AddFieldProps) {
   const typed = useLocalValue(draftKey);
   const [error, setError] = useState<string | null>(null);
 
@@ -44,8 +46,8 @@ export default function AddField({ label, draftKey, add, autoFocus }: AddFieldPr
   return (
     <TextField
       label={label}
-      hideLabel
-      placeholder={label}
+      hideLabel={!labelAbove}
+      placeholder={labelAbove ? undefined : label}
       autoFocus={autoFocus}
       returnKeyType="done"
       value={typed}

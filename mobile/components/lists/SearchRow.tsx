@@ -3,21 +3,18 @@ import { memo } from 'react';
 import { useZone } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { openDetail, useIsOpen } from '@/stores/detail';
-import { formatMoment } from '@/utils/format';
+import { formatMoment, previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import ListRow from '../ListRow';
 import NoticeMark from '../notices/NoticeMark';
 import { homeOf } from './homeOf';
-
-/** Enough of the notes to fill a line. */
-const PREVIEW_LENGTH = 160;
 
 /** A search result: what it is called, where it lives, and how its notes begin. */
 export default memo(function SearchRow(entry: Entry) {
   const { entity, record } = entry;
   const zone = useZone();
   const today = useToday();
-  const preview = record.notes.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ').trim();
+  const preview = previewOf(record.notes);
   return (
     <ListRow
       id={record.id}

@@ -16,9 +16,9 @@ import {
 import { runBinding, type KeyPress } from '@/utils/keys';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
-import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ErrorBanner from '../ErrorBanner';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import TextField from '../TextField';
@@ -97,7 +97,7 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
         footer={
           <>
             {refusal && !FIELDS_IN_FORMS.includes(refusal.field ?? '') && (
-              <Banner hue="red" icon="exclamation-circle" text={refusal.message} />
+              <ErrorBanner text={refusal.message} />
             )}
             <ButtonRow>
               <Button label="Skip" onPress={skip} />

@@ -1,4 +1,5 @@
 import { moveInList } from '@gtd/core/actions/ordering';
+import { addContext } from '@gtd/core/contexts/edits';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useList } from '@/hooks/useRecords';
@@ -7,10 +8,10 @@ import { CONTEXTS } from '@/stores/queries';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import AddField from '../lists/AddField';
 import NoticeMark from '../notices/NoticeMark';
 import Section from '../Section';
 import ContextEditor from './ContextEditor';
-import NewContextField from './NewContextField';
 
 /** The contexts in their order, to add to, rearrange or open. */
 export default function ContextsSection() {
@@ -54,7 +55,7 @@ export default function ContextsSection() {
           ))}
         </View>
       )}
-      <NewContextField />
+      <AddField label="New context" labelAbove draftKey="newContext" add={addContext} />
       {open && <ContextEditor context={open} onClose={() => setOpenId(null)} />}
     </Section>
   );
