@@ -14,6 +14,7 @@ interface ButtonProps extends TappableProps {
   busy?: boolean;
 }
 
+/** A labelled button. While `busy` it ignores presses, but keeps the focus. */
 export default function Button(props: ButtonProps) {
   const { label, look = 'tinted', hue = 'accent', icon, busy, style, onPress, ...rest } = props;
   const colors = useColors();

@@ -11,6 +11,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Stands in for a list that has no rows. */
 export default function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
   return (
     <View style={styles.empty}>

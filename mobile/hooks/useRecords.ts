@@ -16,6 +16,7 @@ export function useRecord<E extends Entity>(entity: E, id: string | null): Recor
   return useRecordValue((records) => getLive(records, entity, id));
 }
 
+/** The user record, with the account's settings. */
 export function useUser(): User {
   const account = useAccount();
   return useRecordValue(() => userOf(account));
@@ -40,6 +41,7 @@ export const useIds = <E extends Entity>(query: GroupsQuery<E>, group?: string) 
 export const useList = <E extends Entity>(query: GroupsQuery<E>, group?: string) =>
   useIndexValue(query, (index) => index.group(group).records);
 
+/** The length of a list, or of one group. Redraws only when that changes. */
 export const useCount = <E extends Entity>(query: GroupsQuery<E>, group?: string) =>
   useIndexValue(query, (index) => index.group(group).size);
 

@@ -24,6 +24,7 @@ interface AccountState {
   status: SyncStatus | null;
 }
 
+/** The open account and its sync status. `accountLifecycle` alone writes it. */
 export const useAccountStore = create<AccountState>(() => ({
   account: null,
   running: false,

@@ -17,6 +17,7 @@ Appearance.addChangeListener(() => useAppearance.setState({ system: systemScheme
 /** Light or dark: the system's, unless the user chose the other. */
 export const useScheme = () => useAppearance(({ system, chosen }) => chosen ?? system);
 
+/** Reads the user's choice, which belongs to the device and not to an account. */
 export async function loadAppearance(): Promise<void> {
   const stored = await deviceStore.get(KEY);
   useAppearance.setState({ chosen: stored === 'light' || stored === 'dark' ? stored : null });

@@ -17,4 +17,5 @@ export function keepDraft(draft: AppointmentDraft): void {
   setLocalValue(KEY, draft.title || draft.notes || draft.location ? JSON.stringify(draft) : '');
 }
 
+/** Forgets the draft, once it is saved or discarded. */
 export const dropDraft = () => setLocalValue(KEY, '');

@@ -14,6 +14,7 @@ interface CaptureState {
   error: string | null;
 }
 
+/** The capture field's state, which the Inbox and the capture sheet share. */
 export const useCapture = create<CaptureState>(() => ({ typed: null, error: null }));
 
 /** Texts that have left the field but are not on disk, so that being killed now loses none. */
@@ -36,6 +37,7 @@ function show(text: string) {
   useCapture.setState({ typed: unsaved.size > 0 ? text : null });
 }
 
+/** Takes the field's new text, and stores it as the draft. */
 export function typeCapture(text: string): void {
   clearCaptureError();
   show(text);

@@ -28,6 +28,7 @@ export function openDetail(entity: Detail['entity'], id: string): void {
   else router.navigate(`./?open=${params.open}`, { relativeToDirectory: true });
 }
 
+/** Closes the open detail by going back, so that Back does not open it again. */
 export function closeDetail(): void {
   if (!useDetailStore.getState().detail) return;
   if (router.canGoBack()) router.back();

@@ -6,6 +6,7 @@ export const PAGE_LAYER = 'page';
 /** The open sheets, bottom first. Keys and toasts belong to the top one. */
 export const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
 
+/** The sheet on top, or else the page. */
 export const topLayer = ({ open } = useLayers.getState()) => open.at(-1) ?? PAGE_LAYER;
 
 /** Puts a layer on top, until the returned function is called. */

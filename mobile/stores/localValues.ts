@@ -30,11 +30,13 @@ export function stopStoringLocalValues(accountPrefix: string): void {
   if (prefix === prefixOf(accountPrefix)) prefix = null;
 }
 
+/** A value outside React; '' when unset. */
 export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?? '';
 
 /** A value that survives a restart; '' when unset. */
 export const useLocalValue = (name: string) => useLocalValues((values) => values[name] ?? '');
 
+/** Shows a value at once and stores it; '' removes it. */
 export function setLocalValue(name: string, text: string): void {
   const value = { text, written: false };
   newer.set(name, value);

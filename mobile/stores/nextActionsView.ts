@@ -24,6 +24,7 @@ export function setCollapsed(key: string, collapsed: boolean): void {
 /** The key of the group that Next Actions is filtered to on this device; '' shows all. */
 export const useGroupFilter = () => useLocalValue(FILTER);
 
+/** Narrows the list to one group, and unfolds it; '' shows all. */
 export function setGroupFilter(key: string): void {
   setLocalValue(FILTER, key);
   stopAdding();
@@ -35,6 +36,7 @@ const useAdding = create<{ key: string | null }>(() => ({ key: null }));
 /** The key of the group whose field for a new action is open. */
 export const useAddingTo = () => useAdding(({ key }) => key);
 
+/** Opens a group's field for a new action, in place of any other. */
 export function startAdding(key: string): void {
   setCollapsed(key, false);
   useAdding.setState({ key });

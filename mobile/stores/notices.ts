@@ -13,6 +13,7 @@ export const ALL_NOTICES = defineList({ entity: 'conflict', order: newestFirst }
 /** The key of one record's group in `NOTICES_BY_RECORD`. */
 export const noticeGroup = (entity: Entity, id: string) => `${entity}/${id}`;
 
+/** The same notices, by the record that they are about. */
 export const NOTICES_BY_RECORD = defineGroups({
   entity: 'conflict',
   groupOf: ({ entity, recordId }) => noticeGroup(entity, recordId),

@@ -53,6 +53,7 @@ function setForm(id: string, form: ProcessForm | undefined) {
   useProcess.setState({ forms: form ? { ...others, [id]: form } : others });
 }
 
+/** Keeps a choice for an item, and clears the last refusal. */
 export function changeForm(id: string, change: ProcessForm): void {
   setForm(id, { ...useProcess.getState().forms[id], refusal: undefined, ...change });
 }

@@ -60,6 +60,7 @@ export const recheckReminders = () => void watch?.refresh();
 
 export const askForNotifications = () => void watch?.ask();
 
+/** Takes reminders off this device alone. Their records stay as they are. */
 export function dismissReminders(reminders: Pick<Reminder, 'entity' | 'id' | 'at'>[]): void {
   void watch?.dismiss(reminders.map(reminderKey));
 }

@@ -22,6 +22,7 @@ interface SessionState {
   ended: { reason: SignOutReason; email: string } | null;
 }
 
+/** Who is signed in, and to which backend. */
 export const useSession = create<SessionState>(() => ({
   phase: 'starting',
   keptWaiting: false,

@@ -48,6 +48,7 @@ export async function sendMagicLink(backend: Backend, { email }: Credentials): P
   await clientFor(backend.url).requestMagicLink(parseInput(magicLinkSchema, { email }).email);
 }
 
+/** Signs in with a magic link's token, to the backend that the link names. */
 export async function signInByLink(backendUrl: string, token: string): Promise<void> {
   const backend = await findBackend(backendUrl);
   await enter(backend, await clientFor(backend.url).verifyMagicLink(token));

@@ -48,6 +48,7 @@ export async function saveSession({ backend, signedIn }: SavedSession): Promise<
   if (signedIn) await saveTokens(signedIn.tokens);
 }
 
+/** Stores renewed tokens for the session that is saved. */
 export function saveTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
   return secrets.set(TOKENS, JSON.stringify({ accessToken, refreshToken }));
 }
