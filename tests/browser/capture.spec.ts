@@ -135,25 +135,25 @@ for (const by of ['touch', 'mouse'] as const) {
     const page = await openDevice(by === 'touch' ? PHONE : {});
     const press = (name: string) => button(page, name)[by === 'touch' ? 'tap' : 'click']();
 
-    await slide(row(page, 'Call plumber'), by, { right: -150 });
+    await slide(row(page, 'Call plumber'), by, { right: -150, flick: true });
     await expect(button(page, 'Process')).toBeVisible();
-    await slide(row(page, 'Call plumber'), by, { right: 150 });
+    await slide(row(page, 'Call plumber'), by, { right: 150, flick: true });
     await expect(button(page, 'Process')).toBeHidden();
     await expect(sheet(page)).toBeHidden();
 
-    await slide(row(page, 'Call plumber'), by, { right: -150 });
-    await slide(row(page, 'Old flyer'), by, { right: -150 });
+    await slide(row(page, 'Call plumber'), by, { right: -150, flick: true });
+    await slide(row(page, 'Old flyer'), by, { right: -150, flick: true });
     await press('Delete');
     await expect(row(page, 'Old flyer')).toBeHidden();
     await press('Undo');
 
-    await slide(row(page, 'Old flyer'), by, { right: -150 });
+    await slide(row(page, 'Old flyer'), by, { right: -150, flick: true });
     await press('Process');
     await expect(sheet(page).getByText('2 of 32')).toBeVisible();
     await press('Close');
 
     if (by === 'mouse') return;
-    await slide(row(page, 'Thought 4.'), by, { right: -5, down: -300 });
+    await slide(row(page, 'Thought 4.'), by, { right: -5, down: -300, flick: true });
     await expect(row(page, 'Call plumber')).not.toBeInViewport();
     await expect(button(page, 'Process')).toBeHidden();
   });

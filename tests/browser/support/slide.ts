@@ -3,19 +3,19 @@ import type { Locator } from '@playwright/test';
 interface Slide {
   right?: number;
   down?: number;
+  /** Moves as fast as it can and lets go at speed, not a step to each frame. */
+  flick?: boolean;
   /** What to wait for at the end, before letting go. */
   hold?: () => Promise<void>;
 }
 
 const STEP_PX = 16;
-/** A finger rests before it lifts, so that the next tap does not land in a fling. */
-const REST_MS = 150;
 
 /** Presses on the middle of a target and drags from there, with a finger or with the mouse. */
 export async function slide(
   target: Locator,
   by: 'touch' | 'mouse',
-  { right = 0, down = 0, hold }: Slide,
+  { right = 0, down = 0, flick, hold }: Slide,
 ) {
   const page = target.page();
   // A list tidies up after a drop once the page is idle, which a hand is too slow to outrun.
@@ -40,9 +40,8 @@ export async function slide(
   for (let step = 1; step <= steps; step++) {
     const point = pointAt(step / steps);
     await (by === 'mouse' ? page.mouse.move(point.x, point.y) : touch('touchMove', point));
-    await nextFrame();
+    if (!flick) await nextFrame();
   }
-  if (hold) await hold();
-  else await (by === 'mouse' ? nextFrame() : page.waitForTimeout(REST_MS));
+  if (!flick) await (hold ?? nextFrame)();
   await (by === 'mouse' ? page.mouse.up() : touch('touchEnd'));
 }
