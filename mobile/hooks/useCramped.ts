@@ -3,5 +3,5 @@ import { useWindowDimensions } from 'react-native';
 /** Whether the window is so narrow, or its text so large, that tiles need fewer columns. */
 export function useCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 350;
+  return width / fontScale < 360;
 }

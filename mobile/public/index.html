@@ -27,9 +27,14 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible,
+      [data-card]:has([data-row]:focus-visible) {
         outline: 2px solid light-dark(#0060c9, #52a6ff) !important;
         outline-offset: -2px;
+      }
+      /* A row takes the ring whole, like the tint below. */
+      [data-card] [data-row]:focus-visible {
+        outline: none !important;
       }
       textarea {
         field-sizing: content;

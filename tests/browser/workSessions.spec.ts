@@ -27,7 +27,7 @@ test('one session runs at a time, on every device and through a restart', async 
 
   await phone.reload();
   await button(bar(phone), 'Pause').click();
-  await expect(bar(desktop)).toContainText('Paused at 00:', TWO_SECONDS);
+  await expect(bar(desktop)).toContainText('Paused after 00:', TWO_SECONDS);
   await button(bar(desktop), 'Resume').click();
   await expect(button(bar(phone), 'Pause')).toBeVisible(TWO_SECONDS);
 

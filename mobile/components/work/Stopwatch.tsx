@@ -26,7 +26,7 @@ export default function Stopwatch({ work: { session, state, earlierMs } }: Stopw
       color={state === 'running' ? 'accentText' : 'secondary'}
       style={styles.digits}
     >
-      {state === 'paused' && 'Paused at '}
+      {state === 'paused' && 'Paused after '}
       {formatStopwatch(elapsed)}
     </AppText>
   );
