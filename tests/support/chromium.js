@@ -10,8 +10,19 @@ export function findChromium() {
   return process.env.CHROME_PATH || candidates.find((path) => existsSync(path));
 }
 
+const DISABLED_FEATURES = [
+  // Each new window would load these as pages of its own, at a second of CPU.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,WebUIReloadButton',
+  // This flag replaces Playwright's own, which turns these off.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay',
+  'MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,Translate',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
-  // A service worker does not register under the test backend's own certificate without this.
-  args: ['--ignore-certificate-errors'],
+  args: [
+    // A service worker does not register under the test backend's own certificate without this.
+    '--ignore-certificate-errors',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
 };

@@ -19,7 +19,9 @@ export async function slide(
 ) {
   const page = target.page();
   // A list tidies up after a drop once the page is idle, which a hand is too slow to outrun.
-  await page.evaluate(() => new Promise((idle) => requestIdleCallback(() => setTimeout(idle))));
+  await page.evaluate(
+    () => new Promise((idle) => requestIdleCallback(() => setTimeout(idle), { timeout: 1000 })),
+  );
   await target.scrollIntoViewIfNeeded();
   const box = (await target.boundingBox())!;
   const pointAt = (share: number) => ({
