@@ -42,7 +42,7 @@ export const accountDeleted = () =>
 export const notFound = () => new HttpError(404, 'not_found', 'There is nothing at this address.');
 
 /** Any failure, as the client should get it. */
-export function toHttpError(error: Error): HttpError {
+function toHttpError(error: Error): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof InvalidInput)
     return new HttpError(400, 'invalid', error.message, error.field);
