@@ -9,8 +9,6 @@ import { OutboxFiles } from './outboxFiles';
 import type { RecordRef } from './tables';
 import { View } from './view';
 
-/** While more pages are coming, fetching them goes first. */
-const STORE_DELAY_MS = 250;
 const STORE_RETRY_MS = 5000;
 
 /** An entry that the server has accepted, with the record as it then stood. */
@@ -125,8 +123,8 @@ export class LocalCopy {
       if (this.confirmed.accept(entity, record)) news.push({ entity, id: record.id });
     }
     this.confirmed.passPage(page);
-    if (page.more) this.storeSoon(STORE_DELAY_MS);
-    else if (!this.confirmed.isStored) this.storeSoon();
+    // The next page is asked for first, so this one is stored while the server prepares that one.
+    if (!this.confirmed.isStored) this.storeSoon();
     this.view.refresh(news);
   }
 
@@ -162,9 +160,8 @@ export class LocalCopy {
     this.storeAlarm.clear();
   }
 
-  private storeSoon(delayMs = 0): void {
-    const hurries = delayMs === 0 && !this.storageFull;
-    if (hurries || !this.storeAlarm.isSet) this.storeAlarm.set(delayMs);
+  private storeSoon(): void {
+    if (!this.storageFull || !this.storeAlarm.isSet) this.storeAlarm.set(0);
   }
 
   private storeInBackground(): Promise<void> {
