@@ -51,5 +51,8 @@ async function fetchTexts(db: Database, userId: string, batch: Outline[]): Promi
   const ids = batch.map(({ id }) => id);
   const bodies = await readBodies(db, userId, first.entity, ids);
   // The purge may have emptied a record since it was outlined.
-  return ids.flatMap((id) => bodies.get(id) ?? []).filter((body) => !isStub(JSON.parse(body)));
+  return ids.flatMap((id) => bodies.get(id) ?? []).filter((body) => !isStubText(body));
 }
+
+// Nearly every body is ruled out without parsing it.
+const isStubText = (body: string) => body.includes('"purged"') && isStub(JSON.parse(body));

@@ -6,7 +6,8 @@ import type { Change } from '@gtd/core/wire/sync';
 import type { Database } from '../database/database';
 import { readPage } from '../sync/pull';
 
-const PAGE_BYTES = 512 * 1024;
+// So few that they usually fit, since finding where a page overflows means reading every size.
+const PAGE = { limit: 500, bytes: 512 * 1024 };
 
 /** Green Days reads these whole. */
 const KEPT_WHOLE: readonly Entity[] = ['workSession', 'dayRecord'];
@@ -35,7 +36,12 @@ export class Outline {
 export async function readOutlines(db: Database, userId: string): Promise<RecordReader> {
   const tables: Partial<Record<Entity, Map<string, Stored | Outline>>> = {};
   for (let cursor = 0, more = true; more;) {
-    const page = await readPage(db, userId, { cursor: String(cursor) }, PAGE_BYTES);
+    const page = await readPage(
+      db,
+      userId,
+      { cursor: String(cursor), limit: PAGE.limit },
+      PAGE.bytes,
+    );
     const changes: Change[] = JSON.parse(`[${page.changes}]`);
     for (const { entity, record } of changes) {
       const kept =
