@@ -29,6 +29,10 @@ function readAsStream(socket: Socket): void {
   socket.on('data', ignore).off('data', ignore);
 }
 
+// Node's default list is copied for each connection, where it pins 8 KB of the shared buffer pool.
+const ALPNCallback: ServerOptions['ALPNCallback'] = ({ protocols }) =>
+  protocols.find((name) => name === 'http/1.1');
+
 /** The whole HTTP interface, not yet listening. Without `tls` it speaks plain http. */
 export async function buildApp(services: Services, tls?: ServerOptions): Promise<App> {
   const { TRUST_PROXY } = services.settings;
@@ -45,7 +49,10 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
     return503OnClosing: false,
     serverFactory: (handler) =>
       tls
-        ? createTlsServer(serverOptions, handler).on('secureConnection', readAsStream)
+        ? createTlsServer({ ...serverOptions, ALPNCallback }, handler).on(
+            'secureConnection',
+            readAsStream,
+          )
         : createPlainServer(serverOptions, handler),
   }).withTypeProvider<ZodTypeProvider>();
 

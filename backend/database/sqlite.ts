@@ -14,6 +14,8 @@ export function openSqlite(path: string, log: Logger): Storage {
   // A reply promises that the write is on disk. macOS flushes the drive only with fullfsync.
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
+  // One large push fills the usual 1,000 pages, and its reply would then wait for a checkpoint.
+  file.pragma('wal_autocheckpoint = 4000');
   file.pragma('secure_delete = ON');
 
   const db = new Kysely<Tables>({ dialect: new QueuedSqliteDialect(file) });
