@@ -1,8 +1,9 @@
+import type { Href } from 'expo-router';
 import type { IconName } from '../Icon';
 
 /** A screen that has an address of its own. */
 export interface Place {
-  path: `/${string}`;
+  path: Extract<Href, string>;
   label: string;
   icon: IconName;
 }
