@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useToday';
 import Section from '../Section';
@@ -11,10 +11,12 @@ interface DayPaneProps {
 
 /** A day's summary, beside the month. */
 export default memo(function DayPane({ date }: DayPaneProps) {
+  // On opening the screen, the month is drawn first.
+  const drawn = useDeferredValue(true, false);
   return (
     <View role="region" aria-label="Day summary" style={styles.pane}>
       <Section title={dayTitle(date, useToday())} style={styles.card}>
-        <DaySummary key={date} date={date} />
+        {drawn && <DaySummary key={date} date={date} />}
       </Section>
     </View>
   );
