@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { compareText } from '../records/order';
 import type { Draft } from './Draft';
 import { pick, type Values } from './fieldGroups';
 import { isNewer } from './history';
@@ -38,6 +39,6 @@ const isFinished = (values: Values) => values.status === 'done' && 'completedAt'
 function unionBySince(...lists: unknown[]) {
   const entries = lists.flat() as { since: string }[];
   return [...new Map(entries.map((entry) => [entry.since, entry])).values()]
-    .sort((a, b) => (a.since < b.since ? -1 : 1))
+    .sort((a, b) => compareText(a.since, b.since))
     .slice(-LIMITS.greenHistory);
 }
