@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import AppRoot from '@/components/shell/AppRoot';
 import Trouble from '@/components/shell/Trouble';
-import { useCrashReport } from '@/hooks/useCrashReport';
+import { useCrashReport } from '@/hooks/shell/useCrashReport';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useCrashReport(error);

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/account/session';
 
 export default function StartRoute() {
   const { phase, backend } = useSession();

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import MagicLinkLanding from '@/components/auth/MagicLinkLanding';
-import { useSession } from '@/stores/session';
-import { servingOrigin } from '@/stores/signIn';
+import { useSession } from '@/stores/account/session';
+import { servingOrigin } from '@/stores/account/signIn';
 
 export default function SignInLinkRoute() {
   const params = useLocalSearchParams<{ backend?: string; token?: string; '#'?: string }>();

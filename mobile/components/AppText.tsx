@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import { FONTS, type Colors } from '@/utils/theme';
 
 interface AppTextProps extends TextProps {

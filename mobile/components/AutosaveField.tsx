@@ -1,5 +1,5 @@
-import { useAutosave } from '@/hooks/useAutosave';
-import type { DraftTarget, DraftWriter } from '@/stores/fieldDraft';
+import { useAutosave } from '@/hooks/editing/useAutosave';
+import type { DraftTarget, DraftWriter } from '@/stores/editing/fieldDraft';
 import TextField, { type TextFieldProps } from './TextField';
 
 interface AutosaveFieldProps extends Omit<TextFieldProps, 'id'>, DraftTarget {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useColors } from '@/hooks/useColors';
+import { useAnnouncement } from '@/hooks/shell/useAnnouncement';
+import { useColors } from '@/hooks/shell/useColors';
 import type { Hue } from '@/utils/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';

@@ -1,7 +1,7 @@
 import { instantAt, wallClock } from '@gtd/core/time/zone';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useZone } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useZone } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
 import DateInput from './DateInput';
 import FormField from './FormField';
 import IconButton from './IconButton';

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useInputStyle } from '@/hooks/useInputStyle';
-import { useScheme } from '@/stores/appearance';
+import { useInputStyle } from '@/hooks/editing/useInputStyle';
+import { useScheme } from '@/stores/shell/appearance';
 import { formatDate, formatTime } from '@/utils/format';
 import AppText from './AppText';
 import Tappable from './Tappable';

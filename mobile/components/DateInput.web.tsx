@@ -1,5 +1,5 @@
 import { useState, type ChangeEvent } from 'react';
-import { useInputStyle } from '@/hooks/useInputStyle';
+import { useInputStyle } from '@/hooks/editing/useInputStyle';
 import type { DateInputProps } from './DateInput';
 
 /** The browser's own date input. */

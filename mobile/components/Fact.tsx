@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import type { Hue } from '@/utils/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';

@@ -1,5 +1,5 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import type { Colors } from '@/utils/theme';
 
 export type IconName = keyof typeof FontAwesome.glyphMap;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import type { KeyBindings } from '@/utils/keys';
 import AppText from './AppText';
 import Tappable from './Tappable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import AppText from './AppText';
 import FormScroll from './FormScroll';
 import IconButton from './IconButton';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from './AppText';
 import type { IconName } from './Icon';

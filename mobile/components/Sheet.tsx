@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/hooks/useColors';
-import { LayerContext } from '@/hooks/useLayer';
-import { useSheetLayer } from '@/hooks/useSheetLayer';
-import { useWide } from '@/hooks/useWide';
+import { useColors } from '@/hooks/shell/useColors';
+import { LayerContext } from '@/hooks/shell/useLayer';
+import { useSheetLayer } from '@/hooks/shell/useSheetLayer';
+import { useWide } from '@/hooks/shell/useWide';
 import { SIZES } from '@/utils/theme';
 import ToastHost from './ToastHost';
 

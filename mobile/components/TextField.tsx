@@ -1,7 +1,7 @@
 import { useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useInputStyle } from '@/hooks/useInputStyle';
+import { useColors } from '@/hooks/shell/useColors';
+import { useInputStyle } from '@/hooks/editing/useInputStyle';
 import { SIZES } from '@/utils/theme';
 import FormField from './FormField';
 

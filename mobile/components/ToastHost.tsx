@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useLayer } from '@/hooks/useLayer';
-import { topLayer, useLayers } from '@/stores/layers';
-import { runToastAction, TOAST_SLOTS, useToasts } from '@/stores/toasts';
+import { useColors } from '@/hooks/shell/useColors';
+import { useLayer } from '@/hooks/shell/useLayer';
+import { topLayer, useLayers } from '@/stores/shell/layers';
+import { runToastAction, TOAST_SLOTS, useToasts } from '@/stores/shell/toasts';
 import { SIZES } from '@/utils/theme';
 import AppText from './AppText';
 import Tappable from './Tappable';

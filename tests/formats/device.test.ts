@@ -9,8 +9,8 @@ import { deviceStore } from '@/services/storage/deviceStore';
 import { secrets } from '@/services/storage/secrets';
 import { accountPrefix } from '@/services/sync/accountStorage';
 import { openSyncEngine } from '@/services/sync/engine';
-import { openDraft } from '@/stores/appointmentDraft';
-import { getLocalValue, readLocalValues } from '@/stores/localValues';
+import { openDraft } from '@/stores/lists/appointmentDraft';
+import { getLocalValue, readLocalValues } from '@/stores/shell/localValues';
 import { openSampleServer, readSample, releases } from './samples';
 
 const WAITING = ['Failed five times', 'Captured offline'];

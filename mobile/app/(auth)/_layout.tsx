@@ -1,5 +1,5 @@
 import { Redirect, Slot } from 'expo-router';
-import { useSession } from '@/stores/session';
+import { useSession } from '@/stores/account/session';
 
 export default function AuthLayout() {
   const signedIn = useSession(({ phase }) => phase === 'signedIn');

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import AppShell from '@/components/shell/AppShell';
-import { useAccountStore } from '@/stores/account';
-import { useSession } from '@/stores/session';
+import { useAccountStore } from '@/stores/account/account';
+import { useSession } from '@/stores/account/session';
 
 export default function TabsLayout() {
   const signedIn = useSession(({ phase }) => phase === 'signedIn');

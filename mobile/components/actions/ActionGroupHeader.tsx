@@ -7,7 +7,7 @@ import {
   stopAdding,
   useAddingTo,
   useFlippedGroups,
-} from '@/stores/nextActionsView';
+} from '@/stores/actions/nextActionsView';
 import GroupHeader from '../GroupHeader';
 import IconButton from '../IconButton';
 

@@ -3,8 +3,8 @@ import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'reac
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useDragList } from '@/hooks/useDragList';
-import { moveAction } from '@/stores/nextActions';
+import { useDragList } from '@/hooks/actions/useDragList';
+import { moveAction } from '@/stores/actions/nextActions';
 import { listProps } from '../RecordList';
 import ActionGroupHeader from './ActionGroupHeader';
 import DraggableAction from './DraggableAction';

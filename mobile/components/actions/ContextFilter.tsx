@@ -1,10 +1,10 @@
 import { NO_CONTEXT } from '@gtd/core/actions/nextActions';
 import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useList } from '@/hooks/useRecords';
-import { useWide } from '@/hooks/useWide';
-import { setGroupFilter } from '@/stores/nextActionsView';
-import { CONTEXTS } from '@/stores/queries';
+import { useList } from '@/hooks/records/useRecords';
+import { useWide } from '@/hooks/shell/useWide';
+import { setGroupFilter } from '@/stores/actions/nextActionsView';
+import { CONTEXTS } from '@/stores/records/queries';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 

@@ -1,6 +1,6 @@
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import type { KeyBindings } from '@/utils/keys';
 import Icon from '../Icon';
 import Tappable from '../Tappable';

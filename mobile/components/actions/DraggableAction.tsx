@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { moveAction } from '@/stores/nextActions';
-import { startAdding } from '@/stores/nextActionsView';
+import { moveAction } from '@/stores/actions/nextActions';
+import { startAdding } from '@/stores/actions/nextActionsView';
 import DragHandle from './DragHandle';
 import ItemRow from './ItemRow';
 

@@ -4,7 +4,7 @@ import { closedAt } from '@gtd/core/lists/itemLists';
 import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
 import { PRIORITY_NAMES } from '@gtd/core/words';
-import { useZone } from '@/hooks/useRecords';
+import { useZone } from '@/hooks/records/useRecords';
 import { formatDay, formatMoment } from '@/utils/format';
 import Fact from '../Fact';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { addAction } from '@/stores/nextActions';
-import { stopAdding } from '@/stores/nextActionsView';
+import { addAction } from '@/stores/actions/nextActions';
+import { stopAdding } from '@/stores/actions/nextActionsView';
 import { runBinding, type KeyPress } from '@/utils/keys';
 import AddField from '../lists/AddField';
 

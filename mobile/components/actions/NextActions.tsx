@@ -1,15 +1,15 @@
 import { NO_CONTEXT, onlyGroup, SCHEDULED } from '@gtd/core/actions/nextActions';
 import { useEffect, useMemo } from 'react';
-import { useActionGroups } from '@/hooks/useActionGroups';
-import { useKeys } from '@/hooks/useKeys';
-import { useSteady } from '@/hooks/useSteady';
+import { useActionGroups } from '@/hooks/actions/useActionGroups';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useSteady } from '@/hooks/records/useSteady';
 import {
   startAdding,
   stopAdding,
   useAddingTo,
   useFlippedGroups,
   useGroupFilter,
-} from '@/stores/nextActionsView';
+} from '@/stores/actions/nextActionsView';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';

@@ -1,5 +1,5 @@
 import type { ActionGroup } from '@gtd/core/actions/nextActions';
-import { isCollapsed } from '@/stores/nextActionsView';
+import { isCollapsed } from '@/stores/actions/nextActionsView';
 
 // The list is flat, and each line is a text, so that an unchanged line is never redrawn.
 const KINDS = ['header', 'field', 'action'] as const;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useAgenda, type AgendaSpan } from '@/hooks/useAgenda';
-import { useToday } from '@/hooks/useToday';
+import { useAgenda, type AgendaSpan } from '@/hooks/lists/useAgenda';
+import { useToday } from '@/hooks/shell/useToday';
 import { formatDay } from '@/utils/format';
 import EmptyState from '../EmptyState';
 import GroupHeader from '../GroupHeader';

@@ -1,11 +1,11 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useRecord, useZone } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { openDetail, useIsOpen } from '@/stores/detail';
-import { moveToTrash } from '@/stores/trash';
+import { useColors } from '@/hooks/shell/useColors';
+import { useRecord, useZone } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { openDetail, useIsOpen } from '@/stores/shell/detail';
+import { moveToTrash } from '@/stores/lists/trash';
 import { formatMoment, formatTime } from '@/utils/format';
 import AppText from '../AppText';
 import Fact from '../Fact';

@@ -1,5 +1,5 @@
 import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
-import { messageAt, type Refusal } from '@/stores/refusal';
+import { messageAt, type Refusal } from '@/stores/editing/refusal';
 import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';
 import TextField from '../TextField';
 import StartAndEnd from './StartAndEnd';

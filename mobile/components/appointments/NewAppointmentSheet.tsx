@@ -1,11 +1,11 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { newAppointment, type AppointmentDraft } from '@gtd/core/appointments/appointments';
 import { useRef, useState } from 'react';
-import { useZone } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { dropDraft, keepDraft, openDraft } from '@/stores/appointmentDraft';
-import { commit } from '@/stores/edits';
-import { messageAt, refusalOf, type Refusal } from '@/stores/refusal';
+import { useZone } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { dropDraft, keepDraft, openDraft } from '@/stores/lists/appointmentDraft';
+import { commit } from '@/stores/editing/edits';
+import { messageAt, refusalOf, type Refusal } from '@/stores/editing/refusal';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import ErrorBanner from '../ErrorBanner';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAttempt } from '@/hooks/useAttempt';
-import { useSession } from '@/stores/session';
-import { chooseBackend, servingOrigin } from '@/stores/signIn';
+import { useAttempt } from '@/hooks/editing/useAttempt';
+import { useSession } from '@/stores/account/session';
+import { chooseBackend, servingOrigin } from '@/stores/account/signIn';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import TextField from '../TextField';

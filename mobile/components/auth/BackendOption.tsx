@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { useAttempt } from '@/hooks/useAttempt';
-import { messageAt } from '@/stores/refusal';
-import { useSession, type Backend } from '@/stores/session';
-import { createAccount, sendMagicLink, signIn } from '@/stores/signIn';
+import { useAttempt } from '@/hooks/editing/useAttempt';
+import { messageAt } from '@/stores/editing/refusal';
+import { useSession, type Backend } from '@/stores/account/session';
+import { createAccount, sendMagicLink, signIn } from '@/stores/account/signIn';
 import Banner from '../Banner';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';

@@ -1,15 +1,15 @@
 import { listEntries } from '@gtd/core/capture/lines';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useKeys } from '@/hooks/useKeys';
+import { useColors } from '@/hooks/shell/useColors';
+import { useKeys } from '@/hooks/keys/useKeys';
 import {
   clearCaptureError,
   submitCapture,
   typeCapture,
   useCapture,
   useCaptureText,
-} from '@/stores/capture';
+} from '@/stores/capture/capture';
 import { countOf } from '@/utils/format';
 import { submitOnEnter } from '@/utils/submitOnEnter';
 import Button from '../Button';

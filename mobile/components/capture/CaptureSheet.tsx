@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useList } from '@/hooks/useRecords';
-import { INBOX } from '@/stores/queries';
+import { useList } from '@/hooks/records/useRecords';
+import { INBOX } from '@/stores/records/queries';
 import Fact from '../Fact';
 import Panel from '../Panel';
 import Sheet from '../Sheet';

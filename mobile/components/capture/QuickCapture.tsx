@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useKeys } from '@/hooks/useKeys';
+import { useKeys } from '@/hooks/keys/useKeys';
 import IconButton from '../IconButton';
 import CaptureSheet from './CaptureSheet';
 

@@ -1,8 +1,8 @@
 import { addDaysTo } from '@gtd/core/time/dates';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useLedger } from '@/hooks/useGreenDays';
+import { useColors } from '@/hooks/shell/useColors';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
 import Tappable, { type TappableProps } from '../Tappable';

@@ -1,7 +1,7 @@
 import type { Day } from '@gtd/core/greenDays/judgeDay';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import ProgressRing from './ProgressRing';
 
 interface DayMarkProps {

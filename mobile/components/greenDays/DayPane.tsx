@@ -1,6 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/shell/useToday';
 import Section from '../Section';
 import DaySummary from './DaySummary';
 import { dayTitle } from './words';

@@ -1,4 +1,4 @@
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/shell/useToday';
 import Panel from '../Panel';
 import Sheet from '../Sheet';
 import DaySummary from './DaySummary';

@@ -1,8 +1,8 @@
 import { monthOf } from '@gtd/core/time/dates';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLedger } from '@/hooks/useGreenDays';
-import { useWide } from '@/hooks/useWide';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
+import { useWide } from '@/hooks/shell/useWide';
 import DayPane from './DayPane';
 import DaySheet from './DaySheet';
 import MonthCard from './MonthCard';

@@ -1,7 +1,7 @@
 import { addDaysTo } from '@gtd/core/time/dates';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLedger } from '@/hooks/useGreenDays';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { formatMinutes } from '@/utils/duration';
 import AppText from '../AppText';
 import Fact from '../Fact';

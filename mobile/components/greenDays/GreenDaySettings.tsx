@@ -1,8 +1,8 @@
 import { changeGreenSettings, parseThreshold } from '@gtd/core/greenDays/edits';
 import { findZones, parseZone } from '@gtd/core/time/zoneNames';
-import { useDeviceZone } from '@/hooks/useGreenDays';
-import { useUser } from '@/hooks/useRecords';
-import { act } from '@/stores/edits';
+import { useDeviceZone } from '@/hooks/greenDays/useGreenDays';
+import { useUser } from '@/hooks/records/useRecords';
+import { act } from '@/stores/editing/edits';
 import { countOf } from '@/utils/format';
 import AppText from '../AppText';
 import ChoiceChips from '../ChoiceChips';

@@ -1,7 +1,7 @@
 import { addMonthsTo, monthOf } from '@gtd/core/time/dates';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useLedger } from '@/hooks/useGreenDays';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { countOf } from '@/utils/format';
 import Button from '../Button';
 import Section from '../Section';

@@ -3,8 +3,8 @@ import { createContext, use, useLayoutEffect, useRef, type RefObject } from 'rea
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
-import { useLedger, useWeekStart } from '@/hooks/useGreenDays';
-import { useWide } from '@/hooks/useWide';
+import { useLedger, useWeekStart } from '@/hooks/greenDays/useGreenDays';
+import { useWide } from '@/hooks/shell/useWide';
 import DayCell from './DayCell';
 import WeekdayNames from './WeekdayNames';
 

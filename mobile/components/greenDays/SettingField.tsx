@@ -1,7 +1,7 @@
 import { changeGreenSettings } from '@gtd/core/greenDays/edits';
 import type { GreenSettings } from '@gtd/core/greenDays/history';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { commit, saveErrorText } from '@/stores/edits';
+import { commit, saveErrorText } from '@/stores/editing/edits';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';

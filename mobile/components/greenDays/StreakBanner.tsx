@@ -1,8 +1,8 @@
 import { monthOf } from '@gtd/core/time/dates';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '@/hooks/useColors';
-import { useLedger } from '@/hooks/useGreenDays';
+import { useColors } from '@/hooks/shell/useColors';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
 import { encourage } from './words';

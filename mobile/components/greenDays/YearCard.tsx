@@ -1,8 +1,8 @@
 import { addMonthsTo } from '@gtd/core/time/dates';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLedger, useWeekStart } from '@/hooks/useGreenDays';
-import { useWide } from '@/hooks/useWide';
+import { useLedger, useWeekStart } from '@/hooks/greenDays/useGreenDays';
+import { useWide } from '@/hooks/shell/useWide';
 import { countOf } from '@/utils/format';
 import Section from '../Section';
 import MiniMonth from './MiniMonth';

@@ -1,11 +1,11 @@
 import { changeGreenSettings } from '@gtd/core/greenDays/edits';
 import { dateInZone } from '@gtd/core/time/zone';
 import { keepSameTime, zoneCity } from '@gtd/core/time/zoneNames';
-import { useDeviceZone } from '@/hooks/useGreenDays';
-import { useZone } from '@/hooks/useRecords';
-import { useNow } from '@/hooks/useToday';
-import { act } from '@/stores/edits';
-import { setLocalValue, useLocalValue } from '@/stores/localValues';
+import { useDeviceZone } from '@/hooks/greenDays/useGreenDays';
+import { useZone } from '@/hooks/records/useRecords';
+import { useNow } from '@/hooks/shell/useToday';
+import { act } from '@/stores/editing/edits';
+import { setLocalValue, useLocalValue } from '@/stores/shell/localValues';
 import Banner from '../Banner';
 import Button from '../Button';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecord } from '@/hooks/useRecords';
-import { openProcess, settleFromList } from '@/stores/process';
+import { useRecord } from '@/hooks/records/useRecords';
+import { openProcess, settleFromList } from '@/stores/capture/process';
 import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import Icon from '../Icon';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, type FlatList } from 'react-native';
-import { useIds } from '@/hooks/useRecords';
-import { INBOX } from '@/stores/queries';
+import { useIds } from '@/hooks/records/useRecords';
+import { INBOX } from '@/stores/records/queries';
 import AppText from '../AppText';
 import CaptureField from '../capture/CaptureField';
 import EmptyState from '../EmptyState';

@@ -2,7 +2,7 @@ import { readInterval, UNITS, type Repeat } from '@gtd/core/actions/repeatRule';
 import { plural } from '@gtd/core/words';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { saveErrorText } from '@/stores/edits';
+import { saveErrorText } from '@/stores/editing/edits';
 import AppText from '../AppText';
 import FormField from '../FormField';
 import TextField from '../TextField';

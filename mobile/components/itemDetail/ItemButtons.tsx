@@ -1,8 +1,8 @@
 import { canBeTicked } from '@gtd/core/actions/nextActions';
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
-import { toggleDone } from '@/stores/itemCommands';
-import { moveToTrash } from '@/stores/trash';
+import { toggleDone } from '@/stores/actions/itemCommands';
+import { moveToTrash } from '@/stores/lists/trash';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import StartWorkButton from '../work/StartWorkButton';

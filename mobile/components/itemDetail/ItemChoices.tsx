@@ -4,7 +4,7 @@ import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Item } from '@gtd/core/records/types';
 import { LIST_NAMES } from '@gtd/core/words';
 import { memo } from 'react';
-import { act } from '@/stores/edits';
+import { act } from '@/stores/editing/edits';
 import ChoiceChips from '../ChoiceChips';
 import ContextPicker from '../pickers/ContextPicker';
 import PriorityPicker from '../pickers/PriorityPicker';

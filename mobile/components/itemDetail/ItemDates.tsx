@@ -1,7 +1,7 @@
 import { changeItem } from '@gtd/core/actions/edits';
 import type { Item } from '@gtd/core/records/types';
 import { useState } from 'react';
-import { commit, saveErrorText } from '@/stores/edits';
+import { commit, saveErrorText } from '@/stores/editing/edits';
 import DateField from '../DateField';
 import DuePicker from '../pickers/DuePicker';
 

@@ -1,4 +1,4 @@
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/records/useRecords';
 import GoneDetail from '../lists/GoneDetail';
 import ItemForm from './ItemForm';
 

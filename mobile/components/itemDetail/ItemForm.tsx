@@ -1,9 +1,9 @@
 import { updateRecord } from '@gtd/core/records/edits';
 import { lineOrNull } from '@gtd/core/records/fields';
 import type { Item } from '@gtd/core/records/types';
-import { useAutosave } from '@/hooks/useAutosave';
-import { useItemWords } from '@/hooks/useItemWords';
-import { closeDetail } from '@/stores/detail';
+import { useAutosave } from '@/hooks/editing/useAutosave';
+import { useItemWords } from '@/hooks/editing/useItemWords';
+import { closeDetail } from '@/stores/shell/detail';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import WaitingOnField from '../pickers/WaitingOnField';

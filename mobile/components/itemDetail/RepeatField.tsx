@@ -2,9 +2,9 @@ import { parseRepeat, writeRepeat, type Frequency } from '@gtd/core/actions/repe
 import { hasMissedDates, nextSchedule } from '@gtd/core/actions/series';
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
-import { useZone } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { skipMissedDates } from '@/stores/itemCommands';
+import { useZone } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { skipMissedDates } from '@/stores/actions/itemCommands';
 import { formatDay } from '@/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';

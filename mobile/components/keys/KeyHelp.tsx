@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useKeys } from '@/hooks/useKeys';
-import { setSingleKeys, useSingleKeys } from '@/stores/keyboard';
+import { useColors } from '@/hooks/shell/useColors';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { setSingleKeys, useSingleKeys } from '@/stores/shell/keyboard';
 import AppText from '../AppText';
 import Button from '../Button';
 import Panel from '../Panel';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useKeyFilter } from '@/hooks/useKeyFilter';
-import { useKeys } from '@/hooks/useKeys';
-import { useRowFocus } from '@/hooks/useRowFocus';
-import { useWide } from '@/hooks/useWide';
+import { useKeyFilter } from '@/hooks/keys/useKeyFilter';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useRowFocus } from '@/hooks/lists/useRowFocus';
+import { useWide } from '@/hooks/shell/useWide';
 import IconButton from '../IconButton';
 import Sheet from '../Sheet';
 import KeyHelp from './KeyHelp';

@@ -1,8 +1,8 @@
 import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { useState } from 'react';
-import { canWrite, claimWriting, commit, saveErrorText } from '@/stores/edits';
-import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/localValues';
+import { canWrite, claimWriting, commit, saveErrorText } from '@/stores/editing/edits';
+import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/shell/localValues';
 import Button from '../Button';
 import TextField from '../TextField';
 

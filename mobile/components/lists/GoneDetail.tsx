@@ -1,8 +1,8 @@
 import { titleOf } from '@gtd/core/lists/entries';
 import { whole } from '@gtd/core/records/reader';
-import { useRecordValue } from '@/hooks/useRecords';
-import { closeDetail, type Detail } from '@/stores/detail';
-import { restoreFromTrash } from '@/stores/trash';
+import { useRecordValue } from '@/hooks/records/useRecords';
+import { closeDetail, type Detail } from '@/stores/shell/detail';
+import { restoreFromTrash } from '@/stores/lists/trash';
 import AppText from '../AppText';
 import Button from '../Button';
 import EmptyState from '../EmptyState';

@@ -1,7 +1,7 @@
 import type { ItemListName } from '@gtd/core/lists/itemLists';
 import type { ComponentProps } from 'react';
-import { useIds } from '@/hooks/useRecords';
-import { ITEM_LISTS } from '@/stores/queries';
+import { useIds } from '@/hooks/records/useRecords';
+import { ITEM_LISTS } from '@/stores/records/queries';
 import ItemRow from '../actions/ItemRow';
 import EmptyState from '../EmptyState';
 import RecordList from '../RecordList';

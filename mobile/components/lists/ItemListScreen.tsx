@@ -1,6 +1,6 @@
 import type { ItemListName } from '@gtd/core/lists/itemLists';
-import { useCount } from '@/hooks/useRecords';
-import { ITEM_LISTS } from '@/stores/queries';
+import { useCount } from '@/hooks/records/useRecords';
+import { ITEM_LISTS } from '@/stores/records/queries';
 import { countOf } from '@/utils/format';
 import Screen from '../Screen';
 import ItemList from './ItemList';

@@ -1,8 +1,8 @@
 import { titleOf, type Entry } from '@gtd/core/lists/entries';
 import { memo } from 'react';
-import { useZone } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { openDetail, useIsOpen } from '@/stores/detail';
+import { useZone } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { openDetail, useIsOpen } from '@/stores/shell/detail';
 import { formatMoment, previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import ListRow from '../ListRow';

@@ -1,7 +1,7 @@
 import type { RecordReader } from '@gtd/core/records/reader';
 import { search } from '@gtd/core/search/search';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { useEntries } from '@/hooks/useEntries';
+import { useEntries } from '@/hooks/lists/useEntries';
 import { countOf } from '@/utils/format';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';

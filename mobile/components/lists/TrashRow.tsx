@@ -1,9 +1,9 @@
 import { titleOf, type Entry } from '@gtd/core/lists/entries';
 import { daysLeftInTrash } from '@gtd/core/lists/trash';
 import { memo } from 'react';
-import { useNow } from '@/hooks/useToday';
-import { openDetail, useIsOpen } from '@/stores/detail';
-import { restoreFromTrash } from '@/stores/trash';
+import { useNow } from '@/hooks/shell/useToday';
+import { openDetail, useIsOpen } from '@/stores/shell/detail';
+import { restoreFromTrash } from '@/stores/lists/trash';
 import { countOf } from '@/utils/format';
 import Button from '../Button';
 import Fact from '../Fact';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useCount } from '@/hooks/useRecords';
-import { ITEM_LISTS, PROJECTS } from '@/stores/queries';
+import { useCount } from '@/hooks/records/useRecords';
+import { ITEM_LISTS, PROJECTS } from '@/stores/records/queries';
 import { countOf } from '@/utils/format';
 import Screen from '../Screen';
 import { MORE_PLACES } from '../shell/places';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useCramped } from '@/hooks/useCramped';
+import { useColors } from '@/hooks/shell/useColors';
+import { useCramped } from '@/hooks/shell/useCramped';
 import { SOFT_SHADOW, type Hue } from '@/utils/theme';
 import AppText from '../AppText';
 import IconTile from '../IconTile';

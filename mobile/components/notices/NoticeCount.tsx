@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useIds } from '@/hooks/useRecords';
-import { ALL_NOTICES } from '@/stores/notices';
+import { useIds } from '@/hooks/records/useRecords';
+import { ALL_NOTICES } from '@/stores/sync/notices';
 import { countOf } from '@/utils/format';
 import { SIZES } from '@/utils/theme';
 import Fact from '../Fact';

@@ -1,8 +1,8 @@
 import { NOTICE_WORDS } from '@gtd/core/notices/describe';
 import type { Entity } from '@gtd/core/records/types';
 import { StyleSheet } from 'react-native';
-import { useIds } from '@/hooks/useRecords';
-import { noticeGroup, NOTICES_BY_RECORD } from '@/stores/notices';
+import { useIds } from '@/hooks/records/useRecords';
+import { noticeGroup, NOTICES_BY_RECORD } from '@/stores/sync/notices';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import NoticeOpener from './NoticeOpener';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { hushStaleWrite } from '@/stores/notices';
+import { useColors } from '@/hooks/shell/useColors';
+import { hushStaleWrite } from '@/stores/sync/notices';
 import { SIZES } from '@/utils/theme';
 import Tappable from '../Tappable';
 import NoticeSheet from './NoticeSheet';

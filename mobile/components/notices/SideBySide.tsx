@@ -2,7 +2,7 @@ import type { Comparison } from '@gtd/core/notices/describe';
 import { differenceOf, excerptOf } from '@gtd/core/notices/textDifference';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import AppText from '../AppText';
 import Button from '../Button';
 import FormField from '../FormField';

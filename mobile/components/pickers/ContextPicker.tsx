@@ -1,10 +1,10 @@
 import { contextNamed, NAME_TAKEN } from '@gtd/core/contexts/edits';
 import { contextCalled } from '@gtd/core/process/namedChoice';
 import { StyleSheet, View } from 'react-native';
-import { useNameField, type RecordPickerProps } from '@/hooks/useNameField';
-import { useList } from '@/hooks/useRecords';
-import { ruleInput } from '@/stores/edits';
-import { CONTEXTS } from '@/stores/queries';
+import { useNameField, type RecordPickerProps } from '@/hooks/editing/useNameField';
+import { useList } from '@/hooks/records/useRecords';
+import { ruleInput } from '@/stores/editing/edits';
+import { CONTEXTS } from '@/stores/records/queries';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';

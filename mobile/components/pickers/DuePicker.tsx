@@ -1,6 +1,6 @@
 import { quickDueDates } from '@gtd/core/process/suggestions';
 import { StyleSheet } from 'react-native';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/shell/useToday';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import DateField from '../DateField';

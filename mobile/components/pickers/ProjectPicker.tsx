@@ -1,9 +1,9 @@
 import { projectCalled } from '@gtd/core/process/namedChoice';
 import { matching } from '@gtd/core/process/suggestions';
 import { fold } from '@gtd/core/search/fold';
-import { useNameField, type RecordPickerProps } from '@/hooks/useNameField';
-import { useList, useRecord } from '@/hooks/useRecords';
-import { UNFINISHED_PROJECTS } from '@/stores/queries';
+import { useNameField, type RecordPickerProps } from '@/hooks/editing/useNameField';
+import { useList, useRecord } from '@/hooks/records/useRecords';
+import { UNFINISHED_PROJECTS } from '@/stores/records/queries';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import FormField from '../FormField';

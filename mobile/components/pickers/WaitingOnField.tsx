@@ -1,7 +1,7 @@
 import { matching, namesWaitedOn } from '@gtd/core/process/suggestions';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ruleInput } from '@/stores/edits';
+import { ruleInput } from '@/stores/editing/edits';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import TextField, { type TextFieldProps } from '../TextField';

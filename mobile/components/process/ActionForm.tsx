@@ -1,12 +1,12 @@
 import { quickDueDates } from '@gtd/core/process/suggestions';
 import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useImperativeHandle, useRef } from 'react';
-import { useKeys } from '@/hooks/useKeys';
-import type { PickerHandle } from '@/hooks/useNameField';
-import { useIds } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
-import { CONTEXTS } from '@/stores/queries';
-import { messageAt } from '@/stores/refusal';
+import { useKeys } from '@/hooks/keys/useKeys';
+import type { PickerHandle } from '@/hooks/editing/useNameField';
+import { useIds } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { CONTEXTS } from '@/stores/records/queries';
+import { messageAt } from '@/stores/editing/refusal';
 import ContextPicker from '../pickers/ContextPicker';
 import DuePicker from '../pickers/DuePicker';
 import PriorityPicker from '../pickers/PriorityPicker';

@@ -1,6 +1,6 @@
 import { suggestedTiming } from '@gtd/core/appointments/appointments';
 import { useImperativeHandle, useState } from 'react';
-import { ruleInput } from '@/stores/edits';
+import { ruleInput } from '@/stores/editing/edits';
 import AppointmentTimeFields from '../appointments/AppointmentTimeFields';
 import type { FormProps } from './formProps';
 

@@ -1,11 +1,11 @@
 import type { Outcome } from '@gtd/core/process/outcomes';
 import { useLayoutEffect, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useCramped } from '@/hooks/useCramped';
-import { useKeys } from '@/hooks/useKeys';
-import { useWide } from '@/hooks/useWide';
-import { asksForMore, type FormName } from '@/stores/process';
+import { useColors } from '@/hooks/shell/useColors';
+import { useCramped } from '@/hooks/shell/useCramped';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useWide } from '@/hooks/shell/useWide';
+import { asksForMore, type FormName } from '@/stores/capture/process';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';

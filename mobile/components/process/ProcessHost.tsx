@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { useItemInProcess } from '@/hooks/useItemInProcess';
-import { useKeys } from '@/hooks/useKeys';
-import { closeProcess, openProcess, useProcess } from '@/stores/process';
+import { useItemInProcess } from '@/hooks/capture/useItemInProcess';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { closeProcess, openProcess, useProcess } from '@/stores/capture/process';
 import Sheet from '../Sheet';
 import ProcessPanel from './ProcessPanel';
 

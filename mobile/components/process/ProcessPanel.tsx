@@ -2,9 +2,9 @@ import { itemAfter } from '@gtd/core/capture/inbox';
 import type { Outcome } from '@gtd/core/process/outcomes';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useItemWords } from '@/hooks/useItemWords';
-import { useKeys } from '@/hooks/useKeys';
-import { useRecord } from '@/hooks/useRecords';
+import { useItemWords } from '@/hooks/editing/useItemWords';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useRecord } from '@/hooks/records/useRecords';
 import {
   asksForMore,
   changeForm,
@@ -12,7 +12,7 @@ import {
   decide,
   openProcess,
   useProcess,
-} from '@/stores/process';
+} from '@/stores/capture/process';
 import { runBinding, type KeyPress } from '@/utils/keys';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';

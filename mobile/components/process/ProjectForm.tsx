@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
-import type { PickerHandle } from '@/hooks/useNameField';
+import type { PickerHandle } from '@/hooks/editing/useNameField';
 import ContextPicker from '../pickers/ContextPicker';
 import TextField from '../TextField';
 import type { FormProps } from './formProps';

@@ -1,5 +1,5 @@
 import { useImperativeHandle } from 'react';
-import { messageAt } from '@/stores/refusal';
+import { messageAt } from '@/stores/editing/refusal';
 import WaitingOnField from '../pickers/WaitingOnField';
 import type { FormProps } from './formProps';
 

@@ -1,7 +1,7 @@
 import type { Outcome } from '@gtd/core/process/outcomes';
 import type { Item } from '@gtd/core/records/types';
 import type { Ref } from 'react';
-import type { ProcessForm } from '@/stores/process';
+import type { ProcessForm } from '@/stores/capture/process';
 
 /** What Save asks of the form in view. */
 export interface FormHandle {

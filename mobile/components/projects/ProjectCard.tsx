@@ -1,10 +1,10 @@
 import { isStalled, partKey } from '@gtd/core/projects/projects';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useCount, useRecord } from '@/hooks/useRecords';
-import { openDetail, useIsOpen } from '@/stores/detail';
-import { PROJECT_PARTS } from '@/stores/queries';
+import { useColors } from '@/hooks/shell/useColors';
+import { useCount, useRecord } from '@/hooks/records/useRecords';
+import { openDetail, useIsOpen } from '@/stores/shell/detail';
+import { PROJECT_PARTS } from '@/stores/records/queries';
 import { countOf } from '@/utils/format';
 import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from '../AppText';

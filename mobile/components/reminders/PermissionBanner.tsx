@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
-import { askForNotifications, recheckReminders, useReminders } from '@/stores/reminders';
+import { askForNotifications, recheckReminders, useReminders } from '@/stores/reminders/reminders';
 import Banner from '../Banner';
 import Button from '../Button';
 

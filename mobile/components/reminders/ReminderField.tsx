@@ -1,10 +1,10 @@
 import { changeItem } from '@gtd/core/actions/edits';
 import type { Item } from '@gtd/core/records/types';
 import { suggestedReminder } from '@gtd/core/reminders/offsets';
-import { useUser } from '@/hooks/useRecords';
-import { useNow, useToday } from '@/hooks/useToday';
-import { act } from '@/stores/edits';
-import { useReminders } from '@/stores/reminders';
+import { useUser } from '@/hooks/records/useRecords';
+import { useNow, useToday } from '@/hooks/shell/useToday';
+import { act } from '@/stores/editing/edits';
+import { useReminders } from '@/stores/reminders/reminders';
 import { formatMoment } from '@/utils/format';
 import AppText from '../AppText';
 import Chip from '../Chip';

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useWording } from '@/hooks/useWording';
+import { useColors } from '@/hooks/shell/useColors';
+import { useWording } from '@/hooks/sync/useWording';
 import {
   dismissReminders,
   followTappedAlerts,
   openReminder,
   useReminders,
-} from '@/stores/reminders';
+} from '@/stores/reminders/reminders';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';

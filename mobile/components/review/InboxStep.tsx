@@ -1,5 +1,5 @@
-import { useIds } from '@/hooks/useRecords';
-import { INBOX } from '@/stores/queries';
+import { useIds } from '@/hooks/records/useRecords';
+import { INBOX } from '@/stores/records/queries';
 import EmptyState from '../EmptyState';
 import InboxRow from '../inbox/InboxRow';
 import RecordList from '../RecordList';

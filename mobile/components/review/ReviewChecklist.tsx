@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useAgenda } from '@/hooks/useAgenda';
-import { useColors } from '@/hooks/useColors';
-import { useCount, useUser } from '@/hooks/useRecords';
-import { useStalledProjects } from '@/hooks/useStalledProjects';
-import { useToday } from '@/hooks/useToday';
-import { INBOX, ITEM_LISTS } from '@/stores/queries';
-import { goToStep } from '@/stores/review';
+import { useAgenda } from '@/hooks/lists/useAgenda';
+import { useColors } from '@/hooks/shell/useColors';
+import { useCount, useUser } from '@/hooks/records/useRecords';
+import { useStalledProjects } from '@/hooks/lists/useStalledProjects';
+import { useToday } from '@/hooks/shell/useToday';
+import { INBOX, ITEM_LISTS } from '@/stores/records/queries';
+import { goToStep } from '@/stores/lists/review';
 import { countOf, formatMoment } from '@/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';

@@ -1,4 +1,4 @@
-import { useReviewStep } from '@/stores/review';
+import { useReviewStep } from '@/stores/lists/review';
 import ReviewChecklist from './ReviewChecklist';
 import ReviewStepPage from './ReviewStepPage';
 import { REVIEW_STEPS } from './steps';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { completeReview, goToStep } from '@/stores/review';
+import { useColors } from '@/hooks/shell/useColors';
+import { completeReview, goToStep } from '@/stores/lists/review';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';

@@ -1,4 +1,4 @@
-import { useStalledProjects } from '@/hooks/useStalledProjects';
+import { useStalledProjects } from '@/hooks/lists/useStalledProjects';
 import ProjectList from '../projects/ProjectList';
 
 /** The active projects that have no next action. */

@@ -1,6 +1,6 @@
 import type { Region } from '@gtd/core/records/types';
-import { useUser } from '@/hooks/useRecords';
-import { useSession } from '@/stores/session';
+import { useUser } from '@/hooks/records/useRecords';
+import { useSession } from '@/stores/account/session';
 import NoticeMark from '../notices/NoticeMark';
 import Section from '../Section';
 import SettingValue from './SettingValue';

@@ -1,8 +1,8 @@
 import { deleteContext, recolorContext, renameContext } from '@gtd/core/contexts/edits';
 import { CONTEXT_COLORS } from '@gtd/core/contexts/palette';
 import type { Context } from '@gtd/core/records/types';
-import { act } from '@/stores/edits';
-import type { DraftWriter } from '@/stores/fieldDraft';
+import { act } from '@/stores/editing/edits';
+import type { DraftWriter } from '@/stores/editing/fieldDraft';
 import AppText from '../AppText';
 import AutosaveField from '../AutosaveField';
 import Button from '../Button';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { exportAccount } from '@/stores/exportAccount';
+import { useAttempt } from '@/hooks/editing/useAttempt';
+import { exportAccount } from '@/stores/account/exportAccount';
 import Section from '../Section';
 import DeleteAccountDialog from './DeleteAccountDialog';
 import SettingRow from './SettingRow';

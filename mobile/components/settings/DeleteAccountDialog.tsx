@@ -1,7 +1,7 @@
 import { DELETION_WORD } from '@gtd/core/wire/accounts';
 import { useState } from 'react';
-import { useAttempt } from '@/hooks/useAttempt';
-import { deleteAccount } from '@/stores/session';
+import { useAttempt } from '@/hooks/editing/useAttempt';
+import { deleteAccount } from '@/stores/account/session';
 import TextField from '../TextField';
 import Confirmation from './Confirmation';
 

@@ -1,9 +1,9 @@
 import { describeSubject, typedTexts } from '@gtd/core/notices/describe';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useWording } from '@/hooks/useWording';
-import { discardEntry, retryEntry, type FailedEntry } from '@/stores/failedEntries';
+import { useColors } from '@/hooks/shell/useColors';
+import { useWording } from '@/hooks/sync/useWording';
+import { discardEntry, retryEntry, type FailedEntry } from '@/stores/sync/failedEntries';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';

@@ -1,6 +1,6 @@
 import { updateRecord } from '@gtd/core/records/edits';
-import { useUser } from '@/hooks/useRecords';
-import { act } from '@/stores/edits';
+import { useUser } from '@/hooks/records/useRecords';
+import { act } from '@/stores/editing/edits';
 import AppText from '../AppText';
 import PermissionBanner from '../reminders/PermissionBanner';
 import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useSyncStatus } from '@/stores/account';
-import { signOut } from '@/stores/session';
+import { useSyncStatus } from '@/stores/account/account';
+import { signOut } from '@/stores/account/session';
 import { countOf } from '@/utils/format';
 import Confirmation from './Confirmation';
 import SettingRow from './SettingRow';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@gtd/core/limits';
-import { useSyncStatus } from '@/stores/account';
-import { retryEntry } from '@/stores/failedEntries';
+import { useSyncStatus } from '@/stores/account/account';
+import { retryEntry } from '@/stores/sync/failedEntries';
 import { countOf } from '@/utils/format';
 import AppText from '../AppText';
 import Banner from '../Banner';

@@ -3,10 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useColors } from '@/hooks/useColors';
-import { useStartup } from '@/hooks/useStartup';
-import { useScheme } from '@/stores/appearance';
-import { reloadSession, useSession } from '@/stores/session';
+import { useColors } from '@/hooks/shell/useColors';
+import { useStartup } from '@/hooks/shell/useStartup';
+import { useScheme } from '@/stores/shell/appearance';
+import { reloadSession, useSession } from '@/stores/account/session';
 import Trouble from './Trouble';
 
 /** What stands above every route: start-up, the page colour and the status bar. */

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useKeys } from '@/hooks/useKeys';
-import { useWide } from '@/hooks/useWide';
-import { closeDetail, useDetailStore } from '@/stores/detail';
+import { useColors } from '@/hooks/shell/useColors';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useWide } from '@/hooks/shell/useWide';
+import { closeDetail, useDetailStore } from '@/stores/shell/detail';
 import Sheet from '../Sheet';
 import { DETAILS } from './details';
 

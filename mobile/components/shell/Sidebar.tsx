@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/useColors';
-import { useCount } from '@/hooks/useRecords';
-import { INBOX } from '@/stores/queries';
+import { useColors } from '@/hooks/shell/useColors';
+import { useCount } from '@/hooks/records/useRecords';
+import { INBOX } from '@/stores/records/queries';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '@/stores/account';
+import { useSyncStatus } from '@/stores/account/account';
 import { countOf } from '@/utils/format';
 import Banner from '../Banner';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { useAccountStore, useSyncStatus } from '@/stores/account';
+import { useAccountStore, useSyncStatus } from '@/stores/account/account';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';

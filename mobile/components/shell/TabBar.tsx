@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/hooks/useColors';
+import { useColors } from '@/hooks/shell/useColors';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import PlaceLink from './PlaceLink';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '@/hooks/useColors';
-import { useWide } from '@/hooks/useWide';
-import { flipScheme, useScheme } from '@/stores/appearance';
+import { useColors } from '@/hooks/shell/useColors';
+import { useWide } from '@/hooks/shell/useWide';
+import { flipScheme, useScheme } from '@/stores/shell/appearance';
 import AppText from '../AppText';
 import QuickCapture from '../capture/QuickCapture';
 import IconButton from '../IconButton';

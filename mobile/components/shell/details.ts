@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Detail } from '@/stores/detail';
+import type { Detail } from '@/stores/shell/detail';
 import AppointmentDetail from '../appointments/AppointmentDetail';
 import ItemDetail from '../itemDetail/ItemDetail';
 import ProjectDetail from '../projects/ProjectDetail';

@@ -1,6 +1,6 @@
 import type { WorkSession } from '@gtd/core/records/types';
-import { useNow } from '@/hooks/useToday';
-import { useWorkTitle } from '@/hooks/useWork';
+import { useNow } from '@/hooks/shell/useToday';
+import { useWorkTitle } from '@/hooks/greenDays/useWork';
 import AppText from '../AppText';
 import Panel from '../Panel';
 import Sheet from '../Sheet';

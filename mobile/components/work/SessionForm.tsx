@@ -3,7 +3,7 @@ import type { WorkSession } from '@gtd/core/records/types';
 import { countedEnd } from '@gtd/core/workSessions/sessions';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { act, commit, saveErrorText } from '@/stores/edits';
+import { act, commit, saveErrorText } from '@/stores/editing/edits';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import DateField from '../DateField';

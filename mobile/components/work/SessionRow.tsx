@@ -2,7 +2,7 @@ import type { WorkSpan } from '@gtd/core/greenDays/GreenLedger';
 import { MINUTE_MS } from '@gtd/core/time/units';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWorkTitle } from '@/hooks/useWork';
+import { useWorkTitle } from '@/hooks/greenDays/useWork';
 import { formatMinutes } from '@/utils/duration';
 import { formatTime } from '@/utils/format';
 import { SIZES } from '@/utils/theme';

@@ -1,6 +1,6 @@
 import { startWork, stopWork } from '@gtd/core/workSessions/edits';
-import { useWork } from '@/hooks/useWork';
-import { act } from '@/stores/edits';
+import { useWork } from '@/hooks/greenDays/useWork';
+import { act } from '@/stores/editing/edits';
 import Button from '../Button';
 
 interface StartWorkButtonProps {

@@ -1,7 +1,7 @@
 import type { Edit } from '@gtd/core/records/edits';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import { currentAccount } from '@/stores/account';
-import { switchSession } from '@/stores/session';
+import { currentAccount } from '@/stores/account/account';
+import { switchSession } from '@/stores/account/session';
 import { BACKEND_URL, newAccount } from './network';
 
 afterEach(() => act(() => switchSession({ backend: null, signedIn: null })));

@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import {
+  FieldDraft,
+  storedText,
+  type DraftTarget,
+  type DraftWriter,
+} from '@/stores/editing/fieldDraft';
+import { useRecordValue } from '@/hooks/records/useRecords';
+
+/** A record's text field that saves as it is typed. Another device's change never replaces a draft. */
+export function useAutosave({ entity, id, field }: DraftTarget, write: DraftWriter) {
+  const stored = useRecordValue((records) => storedText(records, { entity, id, field }));
+  const draft = useMemo(() => FieldDraft.of({ entity, id, field }), [entity, id, field]);
+  const { text, error } = useSyncExternalStore(draft.subscribe, draft.snapshot);
+
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', () => void draft.save());
+    return () => {
+      appState.remove();
+      void draft.abandon();
+    };
+  }, [draft]);
+
+  return {
+    value: text ?? stored,
+    error,
+    onChangeText: (typed: string) => draft.type(typed, write),
+    onBlur: () => void draft.leave(),
+  };
+}
