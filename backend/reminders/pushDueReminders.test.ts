@@ -32,7 +32,7 @@ describeEachDatabase("The server's reminders", (_open, database) => {
     return pushed.splice(0);
   }
 
-  test('N2: one is pushed once, on time, however often its action is edited', async () => {
+  test('one is pushed once, on time, however often its action is edited', async () => {
     const at = inMinutes(2);
     let item = await save(upsert('item', { title: 'Call', reminderAt: at }));
     item = await save(upsert('item', { title: 'Call back', reminderAt: at }, item));
@@ -51,7 +51,7 @@ describeEachDatabase("The server's reminders", (_open, database) => {
     expect(await after(1)).toMatchObject([{ message: { id: appointment.id, at: inMinutes(0) } }]);
   });
 
-  test('N3: finishing or deleting cancels it, and reopening brings it back', async () => {
+  test('finishing or deleting cancels it, and reopening brings it back', async () => {
     const fields = { title: 'Call', reminderAt: inMinutes(10) };
     const done = { ...fields, status: 'done', completedAt: inMinutes(0) };
     const [finished, deleted, reopened] = [1, 2, 3].map(() => upsert('item', fields));

@@ -67,7 +67,7 @@ describeEachDatabase('The conflict rules', (_open, database) => {
     expect(await lost()).toEqual([{ notes: 'Typed' }]);
   });
 
-  test('Rule 3 (S1): a field that one side changed is kept, even from the older write', async () => {
+  test('Rule 3: a field that one side changed is kept, even from the older write', async () => {
     await me.send('A', edit(item, { notes: 'Typed' }, 5));
     const { record } = await me.send('B', edit(item, { priority: 3 }, 1));
     expect(record).toMatchObject({ notes: 'Typed', priority: 3, version: 3, updatedAt: at(5) });
@@ -83,7 +83,7 @@ describeEachDatabase('The conflict rules', (_open, database) => {
   test.each([
     [1, 2],
     [2, 1],
-  ])('Rule 4 (R1): of two finishes (%i, %i) the earlier stands, quietly', async (first, second) => {
+  ])('Rule 4: of two finishes (%i, %i) the earlier stands, quietly', async (first, second) => {
     await me.send('A', edit(item, { status: 'done', completedAt: at(first) }, first));
     const result = await me.send(
       'B',
@@ -162,7 +162,7 @@ describeEachDatabase('The conflict rules', (_open, database) => {
     },
   );
 
-  test('Rule 5 (S4): a reorder neither stops a deletion nor revives', async () => {
+  test('Rule 5: a reorder neither stops a deletion nor revives', async () => {
     await me.send('B', edit(item, { sortOrder: 5 }, 9));
     expect((await me.send('A', remove(item, 1))).record.deleted).toBe(true);
     expect((await me.send('B', edit(item, { sortOrder: 6 }, 10))).record.deleted).toBe(true);
@@ -229,7 +229,7 @@ describeEachDatabase('The conflict rules', (_open, database) => {
     expect(result).toMatchObject({ status: 'applied', record: { title: 'B', updatedAt: at(9) } });
   });
 
-  test('Rule 9 (S5): a clock that is a year ahead is shifted back', async () => {
+  test('Rule 9: a clock that is a year ahead is shifted back', async () => {
     const year = 365 * 86_400;
     const sentAt = new Date(server().clock.now() + year * 1000).toISOString();
     await me.send('A', edit(item, { title: 'A' }, year + 10), { sentAt });

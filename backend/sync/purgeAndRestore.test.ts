@@ -51,7 +51,7 @@ describeEachDatabase('The purge', (_open, database) => {
     expect((await me.all('item')).filter(({ purged }) => purged)).toHaveLength(120);
   });
 
-  test('S4: a reorder or a second delete leaves a stub empty, and a newer edit revives it', async () => {
+  test('a reorder or a second delete leaves a stub empty, and a newer edit revives it', async () => {
     const item = await deletedAt(daysAgo(40));
     await purge();
     const { results } = await me.push('B', [

@@ -80,7 +80,7 @@ describeEachDatabase('Push and pull', (_open, database) => {
     });
   });
 
-  test('S6: a bad entry fails alone, and holds only later entries for its record', async () => {
+  test('a bad entry fails alone, and holds only later entries for its record', async () => {
     const bad = create({ title: '  ' });
     const reply = await me.push('A', [
       bad,
@@ -99,7 +99,7 @@ describeEachDatabase('Push and pull', (_open, database) => {
     expect((await me.send('A', { ...bad, payload: { title: 'Mended' } })).status).toBe('applied');
   });
 
-  test('S2: an entry that is sent again changes nothing, and gets the same status', async () => {
+  test('an entry that is sent again changes nothing, and gets the same status', async () => {
     const item = await me.add({ title: 'Call' });
     const [first, second] = [edit(item, { title: 'A' }, 2), edit(item, { title: 'B' }, 1)];
     expect(statuses(await me.push('A', [first, first]))).toEqual(['applied', 'applied']);

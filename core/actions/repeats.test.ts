@@ -27,7 +27,7 @@ test('a weekly action due Monday is followed by a copy due the next Monday', () 
   expect(account.get('item', id)).toMatchObject({ status: 'done', completedAt: account.now });
 });
 
-test('R1: two devices make the same successor, and neither overwrites the other', () => {
+test('two devices make the same successor, and neither overwrites the other', () => {
   const { account, id } = start({ repeatRule: 'FREQ=WEEKLY', dueDate: '2027-01-11' });
   const onA = finishItem(account, id).at(-1);
   account.now = '2027-01-13T08:00:00.000Z';
@@ -35,7 +35,7 @@ test('R1: two devices make the same successor, and neither overwrites the other'
   expect(onA).toMatchObject({ chosen: [], fields: { dueDate: '2027-01-18' } });
 });
 
-test.each(['undo', 'reopen'])('R2: finish, %s, finish leaves one successor', (way) => {
+test.each(['undo', 'reopen'])('finish, %s, finish leaves one successor', (way) => {
   const { account, id, finish, open } = start({ repeatRule: 'FREQ=DAILY', dueDate: '2027-01-06' });
   for (let round = 0; round < 3; round++) {
     const undo = inverseOf(finishItem(account, id), account.records);
@@ -46,7 +46,7 @@ test.each(['undo', 'reopen'])('R2: finish, %s, finish leaves one successor', (wa
   }
 });
 
-test('R3: monthly from 31 January gives 28 February, 31 March, 30 April', () => {
+test('monthly from 31 January gives 28 February, 31 March, 30 April', () => {
   const { finish } = start({ repeatRule: 'FREQ=MONTHLY', dueDate: '2027-01-31' });
   const february = finish();
   const march = finish(february.id);
@@ -54,7 +54,7 @@ test('R3: monthly from 31 January gives 28 February, 31 March, 30 April', () => 
   expect(dates).toEqual(['2027-02-28', '2027-03-31', '2027-04-30']);
 });
 
-test('R4: a 09:00 reminder in Auckland stays at 09:00 when the clocks go forward', () => {
+test('a 09:00 reminder in Auckland stays at 09:00 when the clocks go forward', () => {
   const { finish } = start(
     { repeatRule: 'FREQ=DAILY', dueDate: '2027-09-25', reminderAt: '2027-09-24T21:00:00.000Z' },
     new MemoryAccount('2027-09-24T22:00:00.000Z', 'Pacific/Auckland'),

@@ -74,7 +74,7 @@ describe('a day', () => {
     expect(() => setDayByHand(input, '2027-01-12', true)).toThrow("hasn't begun");
   });
 
-  it('G2: a 25-hour day holds both its 01:30 hours', () => {
+  it('a 25-hour day holds both its 01:30 hours', () => {
     const account = new GreenAccount({ timezone: 'America/New_York', greenThreshold: 2 });
     account.finish('2027-11-06T16:00:00Z', 2);
     account.finish('2027-11-07T01:30:00-04:00');
@@ -85,7 +85,7 @@ describe('a day', () => {
     expect(account.ledger.streaks().current).toBe(3);
   });
 
-  it('G6: work from 23:00 to 00:30 gives 60 minutes, then 30', () => {
+  it('work from 23:00 to 00:30 gives 60 minutes, then 30', () => {
     const account = new GreenAccount({
       timezone: BERLIN,
       greenRule: 'minutes',
@@ -109,19 +109,16 @@ describe('a streak', () => {
     expect(account.ledger.streaks()).toEqual({ current: 0, best: 4 });
   });
 
-  it.each(['07:00', '20:00'])(
-    'G1: survives a move from Berlin to Los Angeles at %s UTC',
-    (time) => {
-      // At 07:00 UTC it is still the 9th in Los Angeles, where each completion would fall a day earlier.
-      const account = streakOf(10, '2027-01-01', '06:00:00');
-      const input = account.at(`2027-01-10T${time}Z`);
-      expect(account.ledger.streaks().current).toBe(10);
-      account.save(changeGreenSettings(input, { timezone: LOS_ANGELES }));
-      expect(account.ledger.streaks().current).toBe(10);
-      account.finish(account.at('2027-01-12T07:00Z').now);
-      expect(account.ledger.streaks().current).toBe(11);
-    },
-  );
+  it.each(['07:00', '20:00'])('survives a move from Berlin to Los Angeles at %s UTC', (time) => {
+    // At 07:00 UTC it is still the 9th in Los Angeles, where each completion would fall a day earlier.
+    const account = streakOf(10, '2027-01-01', '06:00:00');
+    const input = account.at(`2027-01-10T${time}Z`);
+    expect(account.ledger.streaks().current).toBe(10);
+    account.save(changeGreenSettings(input, { timezone: LOS_ANGELES }));
+    expect(account.ledger.streaks().current).toBe(10);
+    account.finish(account.at('2027-01-12T07:00Z').now);
+    expect(account.ledger.streaks().current).toBe(11);
+  });
 
   it('costs one day to update, however long it is', () => {
     const account = streakOf(400, '2026-01-01', '12:00:00');

@@ -137,7 +137,7 @@ test('a derived record claims the words only if they were edited since capture',
 });
 
 describe('suggestions', () => {
-  test("R5: at 20:00 in Los Angeles, Today is that city's date", () => {
+  test("at 20:00 in Los Angeles, Today is that city's date", () => {
     const today = dateInZone('2027-01-01T04:00:00.000Z', 'America/Los_Angeles');
     expect(quickDueDates(today).map(({ date }) => date)).toEqual([
       '2026-12-31',

@@ -88,7 +88,7 @@ test('a pasted list becomes its items, or one item with notes', async ({ openDev
   await expectItem(account, 'Trip', { notes: '- [ ] Passport\n2. Tickets' });
 });
 
-test('S12: a capture that cannot be stored gives its text back and says why', async ({
+test('a capture that cannot be stored gives its text back and says why', async ({
   openDevice,
   account,
 }) => {

@@ -173,7 +173,7 @@ test('the threshold is checked inline, and a new one leaves the past alone', asy
   ]);
 });
 
-test('G1: a phone in another zone offers to switch, and the streak holds on both devices', async ({
+test('a phone in another zone offers to switch, and the streak holds on both devices', async ({
   account,
   openDevice,
 }) => {
@@ -200,10 +200,7 @@ test('G1: a phone in another zone offers to switch, and the streak holds on both
   await expect(button(desktop, 'Switch time zone')).toBeHidden();
 });
 
-test('G5: after midnight, the switch on Today marks the new date', async ({
-  account,
-  openDevice,
-}) => {
+test('after midnight, the switch on Today marks the new date', async ({ account, openDevice }) => {
   const page = await openDevice({ ...PHONE, ...at('2026-03-12T23:58:00Z') });
   await goTo(page, 'Today');
   await expect(button(page, '2026-03-12, not green')).toBeVisible();

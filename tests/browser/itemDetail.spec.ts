@@ -15,7 +15,7 @@ test('Acceptance check 4: two-device sync', async ({ account, openDevice }) => {
   await expectAccessible(a);
 });
 
-test("S3: another device's change leaves the draft, caret and focus alone", async ({
+test("another device's change leaves the draft, caret and focus alone", async ({
   account,
   openDevice,
 }) => {

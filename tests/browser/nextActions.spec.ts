@@ -132,10 +132,7 @@ test('reorder, add, finish, undo and delete by keyboard alone', async ({ account
   await expectOrder(page, ['D', 'B', 'A']);
 });
 
-test('S14 and S15: offline drags, edits and a deleted context all meet', async ({
-  account,
-  openDevice,
-}) => {
+test('offline drags, edits and a deleted context all meet', async ({ account, openDevice }) => {
   const contextId = await account.create('context', { name: 'Phone' });
   const [, y, z] = await seedActions(account, ['X', 'Y', 'Z']);
   const [a, b] = await Promise.all([openDevice(), openDevice(PHONE)]);

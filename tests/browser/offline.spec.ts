@@ -54,7 +54,7 @@ test('an outage that the platform does not report ends by itself', async ({
   await link.stop();
 });
 
-test('S11: two tabs each capture offline, and both items survive a reload', async ({
+test('two tabs each capture offline, and both items survive a reload', async ({
   account,
   openDevice,
 }) => {
@@ -80,7 +80,7 @@ test('S11: two tabs each capture offline, and both items survive a reload', asyn
   await account.until(() => account.all('item').length === 2);
 });
 
-test('S13: a cold start with no network, a day later, shows the lists', async ({
+test('a cold start with no network, a day later, shows the lists', async ({
   account,
   openDevice,
 }) => {

@@ -51,7 +51,7 @@ test('Acceptance check 10: reminder without permission', async ({ account, openD
   expect(notifications).toEqual([]);
 });
 
-test('N2, N3: one alert though timed and pushed, and none once finished', async ({
+test('one alert though timed and pushed, and none once finished', async ({
   account,
   openDevice,
 }) => {

@@ -12,7 +12,7 @@ const states = (account: NodeDevice) =>
 const MONDAY = '2047-01-07';
 const NEXT_MONDAY = '2047-01-14';
 
-test('Acceptance check 9 and R2: repeat', async ({ account, openDevice }) => {
+test('Acceptance check 9: repeat', async ({ account, openDevice }) => {
   await seedAction(account, 'Water plants');
   const page = await openDevice(PHONE);
   await goTo(page, 'Next');
@@ -36,7 +36,7 @@ test('Acceptance check 9 and R2: repeat', async ({ account, openDevice }) => {
   expect(account.all('conflict')).toEqual([]);
 });
 
-test('R1: two offline devices finish one action, and make one successor', async ({
+test('two offline devices finish one action, and make one successor', async ({
   account,
   openDevice,
 }) => {

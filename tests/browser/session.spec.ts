@@ -23,7 +23,7 @@ test('a new user captures on the desktop and processes on the phone', async ({
   await expect(desktop.getByRole('checkbox', { name: 'Call plumber' })).toBeVisible();
 });
 
-test('S10: a refused refresh keeps the Outbox, for that account alone', async ({
+test('a refused refresh keeps the Outbox, for that account alone', async ({
   account,
   backend,
   newDevice,

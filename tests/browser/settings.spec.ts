@@ -134,7 +134,7 @@ test('offline, the export is the same, and signing out keeps what is pending', a
   await expect.poll(() => account.all('context')).toMatchObject([{ name: 'Phone' }]);
 });
 
-test('S6: Settings shows refused changes, to retry or discard', async ({ newDevice }) => {
+test('Settings shows refused changes, to retry or discard', async ({ newDevice }) => {
   const standIn = await startStandIn({ env: { WEB_DIR: 'mobile/dist' } });
   const other = await NodeDevice.start(standIn.url);
   const page = await newDevice();

@@ -50,7 +50,7 @@ test('Today lists appointments, then what is due, and turns over at midnight', a
   await expect(rows(page)).toHaveText([/Pay rent/, /Pack/, /Unpack.*Overdue/]);
 });
 
-test('R5: "Today", picked in Los Angeles at 20:00, is the same date in Tokyo', async ({
+test('"Today", picked in Los Angeles at 20:00, is the same date in Tokyo', async ({
   account,
   openDevice,
 }) => {

@@ -41,7 +41,7 @@ test('one session runs at a time, on every device and through a restart', async 
   await expect(bar(phone)).toBeHidden(TWO_SECONDS);
 });
 
-test('G6: a running session turns the day green, and is split at midnight', async ({
+test('a running session turns the day green, and is split at midnight', async ({
   account,
   openDevice,
 }) => {

@@ -30,7 +30,7 @@ async function run(words: string[], env = {}): Promise<{ code: number; output: s
   );
 }
 
-test('S9: a backup made while serving restores, and a device brings back what came after', async () => {
+test('a backup made while serving restores, and a device brings back what came after', async () => {
   const device = await NodeDevice.start(backend.url);
   onTestFinished(() => device.close());
   await device.create('item', { title: 'Before the backup' });

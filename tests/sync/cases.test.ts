@@ -26,7 +26,7 @@ test.each(['A', 'B'])('Acceptance check 6: the newer edit wins when %s made it',
   expect(b.events).toEqual([{ type: 'staleWrite', entity: 'item', id, lostSomething: true }]);
 });
 
-test.each(['A', 'B'])('S1: edits of different fields both survive, %s first', async (first) => {
+test.each(['A', 'B'])('edits of different fields both survive, %s first', async (first) => {
   const { a, b, id } = await openPair(backend.url);
   a.goOffline();
   b.goOffline();
@@ -42,7 +42,7 @@ test.each(['A', 'B'])('S1: edits of different fields both survive, %s first', as
   expect(order[1]!.events).toMatchObject([{ type: 'staleWrite', lostSomething: false }]);
 });
 
-test('S2: a push whose reply is lost leaves one record and no notice', async () => {
+test('a push whose reply is lost leaves one record and no notice', async () => {
   const a = await openDevice(backend.url, { offline: true });
   const id = await a.create('item', { title: 'Plumber' });
   await a.editItem(id, { kind: 'action' });
@@ -56,7 +56,7 @@ test('S2: a push whose reply is lost leaves one record and no notice', async () 
   expect([...a.all('conflict'), ...a.events]).toEqual([]);
 });
 
-test("S3: notes typed across a confirmation and another device's change keep both", async () => {
+test("notes typed across a confirmation and another device's change keep both", async () => {
   const { a, b, id } = await openPair(backend.url);
   const basedOn = a.engine.versionOf('item', id, 'notes');
   await a.editItem(id, { notes: 'Ask' }, basedOn);
@@ -81,7 +81,7 @@ test('Text that another device wrote into the field being typed in is kept in a 
   expect(b.all('conflict')).toMatchObject([{ losingFields: { notes: 'From B' } }]);
 });
 
-test('S4: a reorder from 40 days away does not bring a purged record back', async () => {
+test('a reorder from 40 days away does not bring a purged record back', async () => {
   const { a, b, id } = await openPair(backend.url);
   b.goOffline();
   await a.save(deleteRecord('item', id));
@@ -97,7 +97,7 @@ test('S4: a reorder from 40 days away does not bring a purged record back', asyn
   expect(b.all('conflict')).toEqual([]);
 });
 
-test('S5: a clock that is a year ahead does not beat a later edit', async () => {
+test('a clock that is a year ahead does not beat a later edit', async () => {
   const { a, b, id } = await openPair(backend.url);
   b.goOffline();
   a.clockAheadMs = 365 * DAY_MS;
@@ -110,7 +110,7 @@ test('S5: a clock that is a year ahead does not beat a later edit', async () => 
   expect([titlesOn(a), titlesOn(b)]).toEqual([['From B'], ['From B']]);
 });
 
-test('S8: push, pull and stream that all meet an expired token cause one refresh', async () => {
+test('push, pull and stream that all meet an expired token cause one refresh', async () => {
   const { a, b, id } = await openPair(backend.url);
   b.goOffline();
   backend.clock.advance(HOUR_MS);
@@ -128,7 +128,7 @@ test('S8: push, pull and stream that all meet an expired token cause one refresh
   expect(a.item(id)).toMatchObject({ title: 'Later', version: 2 });
 });
 
-test('S10: changes pending for one account never reach another, and are not erased', async () => {
+test('changes pending for one account never reach another, and are not erased', async () => {
   const first = await openDevice(backend.url, { offline: true });
   for (const title of ['1', '2', '3']) await first.create('item', { title });
   await first.engine.close();
@@ -150,7 +150,7 @@ test('S10: changes pending for one account never reach another, and are not eras
   expect(titlesOn(first)).toEqual(['1', '2', '3']);
 });
 
-test('S11: two tabs that take turns on one storage each keep their capture', async () => {
+test('two tabs that take turns on one storage each keep their capture', async () => {
   const tab = await openDevice(backend.url, { offline: true });
   await tab.create('item', { title: 'First tab' });
   await tab.engine.close();
@@ -165,7 +165,7 @@ test('S11: two tabs that take turns on one storage each keep their capture', asy
   expect(tab.engine.status().pending).toBe(2);
 });
 
-test('S12: 20,000 records survive a restart, and a full disk refuses a capture', async () => {
+test('20,000 records survive a restart, and a full disk refuses a capture', async () => {
   const a = await openDevice(backend.url);
   const titles = Array.from({ length: 20_000 }, (_, n) => `Task ${n}`);
   await a.save(...titles.map((title) => createRecord('item', randomUUID(), { title })));
@@ -186,7 +186,7 @@ test('S12: 20,000 records survive a restart, and a full disk refuses a capture',
   expect([...counts]).toEqual([5000, 10_000, 15_000, 20_000, null]);
 });
 
-test('S13: a cold start with no network and an expired token shows everything', async () => {
+test('a cold start with no network and an expired token shows everything', async () => {
   const { a, id } = await openPair(backend.url);
   a.goOffline();
   backend.clock.advance(DAY_MS);
@@ -199,7 +199,7 @@ test('S13: a cold start with no network and an expired token shows everything', 
   expect(a.events).toEqual([]);
 });
 
-test('S14: a drag on one device and a rename and a tick on the other are all kept', async () => {
+test('a drag on one device and a rename and a tick on the other are all kept', async () => {
   const { a, b, id: neighbour } = await openPair(backend.url);
   const z = await a.create('item', { kind: 'action', title: 'Z', sortOrder: 100 });
   await reconnect(a, b);
@@ -219,7 +219,7 @@ test('S14: a drag on one device and a rename and a tick on the other are all kep
   }
 });
 
-test('S15: an action filed under a context that was deleted meanwhile is left without one', async () => {
+test('an action filed under a context that was deleted meanwhile is left without one', async () => {
   const { a, b, id } = await openPair(backend.url);
   const contextId = await a.create('context', { name: 'Phone' });
   await reconnect(a, b);

@@ -52,7 +52,7 @@ describe.each(['A', 'B'])('after changes on two offline devices, with %s online 
     await Promise.all([a.inStep(), b.until(() => b.item(id))]);
   }
 
-  it('G3: a day turned off by hand stays off, in one day record with its note', async () => {
+  it('a day turned off by hand stays off, in one day record with its note', async () => {
     await finish(a, 3);
     await b.save(...setDayByHand(inputOf(b), DATE, false));
     await a.save(...setDayNote(inputOf(a), DATE, 'Busy'));
@@ -65,7 +65,7 @@ describe.each(['A', 'B'])('after changes on two offline devices, with %s online 
     }
   });
 
-  it('G4: two actions on each make the day green on both', async () => {
+  it('two actions on each make the day green on both', async () => {
     await Promise.all([finish(a, 2), finish(b, 2)]);
     expect([dayOn(a).green, dayOn(b).green]).toEqual([false, false]);
     await reconnect();

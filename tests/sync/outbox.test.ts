@@ -43,7 +43,7 @@ test('Acceptance check 5: pending counts records, survives a kill, and clears on
   await vi.waitFor(() => expect([...a.storage.values.keys()].join()).not.toContain('outbox'));
 });
 
-test('S6: an entry that is refused for good fails alone, after five attempts', async () => {
+test('an entry that is refused for good fails alone, after five attempts', async () => {
   const { a, b, id } = await withRejectedEntry();
   await b.until(() => b.all('item').length === 3);
   expect(titlesOn(b)).toEqual(['Call plumber', 'First', 'Third']);

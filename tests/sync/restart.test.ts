@@ -24,7 +24,7 @@ async function backUp() {
   };
 }
 
-test('S7: after the backend restarts, both devices catch up by themselves', async () => {
+test('after the backend restarts, both devices catch up by themselves', async () => {
   const { a, b, id } = await openPair(backend.url);
   await backend.kill();
   await b.until(() => b.engine.status().link === 'offline');
@@ -34,7 +34,7 @@ test('S7: after the backend restarts, both devices catch up by themselves', asyn
   await Promise.all([a.inStep(), b.inStep()]);
 });
 
-test("S9: after a restore to yesterday, both devices end with each other's work", async () => {
+test("after a restore to yesterday, both devices end with each other's work", async () => {
   const { a, b, id } = await openPair(backend.url);
   b.goOffline();
   const restore = await backUp();

@@ -136,7 +136,7 @@ beforeEach(() => void vi.useFakeTimers({ now: Date.parse('2027-01-06T12:00:00Z')
 afterEach(() => void vi.useRealTimers());
 
 describe.each(['phone', 'browser'])('on a %s', (kind) => {
-  test("N2: one alert, through five edits and relaunches and the server's push", async () => {
+  test("one alert, through five edits and relaunches and the server's push", async () => {
     const device = new Device(kind);
     const reminder = await device.remind('Draft', 10 * MINUTE_MS);
     for (let round = 1; round <= 5; round++) {
@@ -161,7 +161,7 @@ describe.each(['phone', 'browser'])('on a %s', (kind) => {
     expect(device.system.shown).toEqual(['Call']);
   });
 
-  test.each([finishItem, trashItem])('N3: silent after %o ten minutes before', async (end) => {
+  test.each([finishItem, trashItem])('silent after %o ten minutes before', async (end) => {
     const device = new Device(kind);
     const reminder = await device.remind('Call', 10 * MINUTE_MS);
     await device.save(end(device.account, reminder.id));
@@ -241,7 +241,7 @@ describe.each(['phone', 'browser'])('on a %s', (kind) => {
   });
 });
 
-test('N1: the soonest 64 are scheduled, a new one among them, and the rest top up', async () => {
+test('the soonest 64 are scheduled, a new one among them, and the rest top up', async () => {
   const device = new Device('phone');
   for (let n = 100; n >= 1; n--) await device.remind(`Later ${n}`, n * HOUR_MS);
   await device.remind('Soon', MINUTE_MS);

@@ -17,7 +17,7 @@ const reminding = (title: string, inMs: number) =>
     reminderAt: new Date(Date.now() + inMs).toISOString(),
   });
 
-test('N1, N3: the phone schedules the soonest reminders, and cancels them', async () => {
+test('the phone schedules the soonest reminders, and cancels them', async () => {
   system.permission = { status: 'granted', canAskAgain: true };
   const later = Array.from({ length: 100 }, (_, n) => reminding(`Later ${n}`, (n + 1) * HOUR_MS));
   const engine = await renderApp('/settings', later);
