@@ -15,6 +15,7 @@ export const LIMITS = {
   pageBytes: 4 * 1024 * 1024,
   passwordMin: 8,
   passwordMax: 256,
+  importBytes: 64 * 1024 * 1024,
   attempts: 5,
   trashDays: 30,
 } as const;

@@ -11,6 +11,8 @@ export interface AccountTables {
     /** Null, like the password's hash, once the account is deleted and purged. */
     email: string | null;
     passwordHash: string | null;
+    /** When a magic link first showed that the address is the user's. */
+    provenAt: number | null;
     deletedAt: number | null;
     /** When the purge finished with a deleted account. */
     purgedAt: number | null;
@@ -22,6 +24,11 @@ export interface AccountTables {
     /** The latest refresh token that was used. Earlier ones are refused. */
     generation: number;
     lastUsedAt: number;
+    /** When and how the user signed in. Sessions from 1.0.0 have neither. */
+    startedAt: number | null;
+    startedBy: 'password' | 'link' | null;
+    /** Set when it was ended from elsewhere. The row stays, so that its device can be told. */
+    cutOffAt: number | null;
   };
   devices: {
     userId: string;
@@ -89,4 +96,12 @@ export async function createAccountTables({ schema }: Database): Promise<void> {
     .addColumn('count', 'integer', (column) => column.notNull())
     .addColumn('resetsAt', 'bigint', (column) => column.notNull())
     .execute();
+}
+
+/** The migration for proven addresses, recent sign-ins and sessions that were cut off. */
+export async function addSessionFacts({ schema }: Database): Promise<void> {
+  await schema.alterTable('accounts').addColumn('provenAt', 'bigint').execute();
+  await schema.alterTable('sessions').addColumn('startedAt', 'bigint').execute();
+  await schema.alterTable('sessions').addColumn('startedBy', 'text').execute();
+  await schema.alterTable('sessions').addColumn('cutOffAt', 'bigint').execute();
 }

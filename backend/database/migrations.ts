@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { createAccountTables } from '../accounts/tables';
+import { addSessionFacts, createAccountTables } from '../accounts/tables';
 import { OperatorError } from '../config/operatorError';
 import { createReminderTables } from '../reminders/tables';
 import { createSyncTables } from '../sync/tables';
@@ -14,6 +14,7 @@ const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<voi
   '004-statistics': async (db, dialect) => {
     if (dialect === 'postgres') await sampleNoUserText(db);
   },
+  '007-session-facts': addSessionFacts,
 };
 
 const MIGRATION_LOCK = 0x677464;

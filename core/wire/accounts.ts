@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { fitsLength, timeZone } from '../records/fields';
+import { fitsLength, timeZone, timestamp, uuid } from '../records/fields';
 import { regionSchema } from '../records/schemas';
 import type { User } from '../records/types';
 import { deviceIdSchema } from './sync';
@@ -45,15 +45,54 @@ export const signUpSchema = z.object({
   timezone: timeZone.default('UTC'),
 });
 export const signInSchema = z.object({ email: emailSchema, password: typedPassword });
-export const magicLinkSchema = z.object({ email: emailSchema });
-export const magicLinkVerifySchema = z.object({ token });
+export const magicLinkSchema = z.object({
+  email: emailSchema,
+  /** Has the app ask for a new password once the link has signed in. */
+  forgotPassword: z.boolean().optional(),
+  /** The app that asks was served by another site than the backend's, which the link opens. */
+  fromElsewhere: z.boolean().optional(),
+});
+export const magicLinkVerifySchema = z.object({
+  token,
+  /** Either of these shows that the person had the account before its first link. */
+  password: typedPassword.optional(),
+  refreshToken: token.optional(),
+  /** Has a first link refused, and left unspent, where it would end the password and sessions. */
+  askFirst: z.boolean().optional(),
+});
 export const refreshSchema = z.object({ refreshToken: token });
-export const deletionSchema = z.object({ confirm: z.literal(DELETION_WORD) });
+export const signOutSchema = z
+  .object({ refreshToken: token.optional(), accessToken: token.optional() })
+  .refine((body) => body.refreshToken ?? body.accessToken, {
+    path: ['refreshToken'],
+    error: 'Give a token of the session.',
+  });
+export const accountCheckSchema = z.object({ userId: uuid });
+export const deletionSchema = z.object({
+  confirm: z.literal(DELETION_WORD),
+  password: typedPassword.optional(),
+});
+export const passwordChangeSchema = z.object({
+  password: typedPassword.optional(),
+  newPassword: newPasswordSchema,
+});
 
 export const deviceSchema = z.object({
   id: deviceIdSchema,
   platform: z.enum(['ios', 'android', 'desktop']),
   pushToken: z.string().max(4096).nullable().default(null),
+});
+
+/** An account's sessions, the latest seen first. One that has registered no device has no platform. */
+export const sessionListSchema = z.object({
+  sessions: z.array(
+    z.object({
+      id: z.string(),
+      platform: z.string().nullable(),
+      lastSeenAt: timestamp,
+      current: z.boolean(),
+    }),
+  ),
 });
 
 export const healthSchema = z.object({
@@ -66,6 +105,10 @@ export const healthSchema = z.object({
 });
 
 export type Health = z.output<typeof healthSchema>;
+export type LinkRequest = z.output<typeof magicLinkSchema>;
+export type LinkUse = z.output<typeof magicLinkVerifySchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+export type ListedSession = z.output<typeof sessionListSchema>['sessions'][number];
 export type DeviceRegistration = z.output<typeof deviceSchema>;
 
 export interface Tokens {

@@ -13,4 +13,12 @@ export const errorReplySchema = z.object({ error: wireErrorSchema });
 export type WireError = z.output<typeof wireErrorSchema>;
 
 /** The error codes on which a device acts. */
-export const ERROR_CODES = { rewound: 'rewound', accountDeleted: 'account_deleted' } as const;
+export const ERROR_CODES = {
+  rewound: 'rewound',
+  accountDeleted: 'account_deleted',
+  cutOff: 'cut_off',
+  firstLink: 'first_link',
+  linkExpired: 'link_expired',
+  passwordNeeded: 'password_needed',
+  wrongCredentials: 'wrong_credentials',
+} as const;

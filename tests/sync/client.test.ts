@@ -33,7 +33,7 @@ test("A captive portal's page is no answer to any call", async () => {
     client.requestDeletion,
     client.fetchExport,
     () => client.pull({}),
-    () => client.requestMagicLink(email),
+    () => client.requestMagicLink({ email }),
     () => client.signIn({ email, password: PASSWORD }),
   ]) {
     await expect(call()).rejects.toMatchObject({ status: null, code: 'foreign_reply' });
@@ -50,8 +50,8 @@ test('A call that hangs times out', async () => {
 });
 
 test('The export arrives, and signing out ends the session', async () => {
-  const { client, email } = await openDevice(backend.url);
+  const { client, email, tokens } = await openDevice(backend.url);
   expect(await client.fetchExport()).toMatchObject({ user: { email } });
-  await client.signOut();
+  await client.signOut(tokens);
   await expect(client.pull({})).rejects.toMatchObject({ code: 'session_expired' });
 });

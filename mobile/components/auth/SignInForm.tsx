@@ -15,6 +15,7 @@ import AuthFrame from './AuthFrame';
 
 const WHY_ENDED = {
   expired: 'Your session has ended. Changes not yet sent are kept for your next sign-in.',
+  cutOff: 'This device was signed out from another one.',
   gone: 'The backend signed this device out. Changes not yet sent are kept.',
   accountDeleted: 'You were signed out, and your lists were erased from this device.',
 };

@@ -1,3 +1,4 @@
+import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { create, isAxiosError, type AxiosInstance, type CreateAxiosDefaults } from 'axios';
 import { BackendError, CLIENT_CODES, sessionExpired, toBackendError } from './backendError';
 import { readReply, tokensSchema } from './replies';
@@ -20,8 +21,8 @@ const restate = (thrown: unknown) => Promise.reject(toBackendError(thrown));
 function renewalFailure(error: BackendError): BackendError {
   const { status, code, message, retryAfterMs } = error;
   const isOurs = code !== CLIENT_CODES.foreignReply;
+  if (status === 410 || code === ERROR_CODES.cutOff) return error;
   if (status === 401 || (isOurs && (status === 400 || status === 403))) return sessionExpired();
-  if (status === 410) return error;
   return new BackendError(status, { code: CLIENT_CODES.renewalFailed, message }, retryAfterMs);
 }
 

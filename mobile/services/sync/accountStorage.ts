@@ -20,6 +20,18 @@ export async function eraseAccountStorage(
   }
 }
 
+/** Removes a closed account's confirmed records. Says whether the engine still holds unsent work. */
+export async function eraseConfirmedRecords(
+  storage: KeyValueStore,
+  backendUrl: string,
+  userId: string,
+): Promise<boolean> {
+  const prefix = `${accountPrefix(backendUrl, userId)}sync:`;
+  const keys = await storage.keys();
+  for (const key of keys) if (key.startsWith(`${prefix}records:`)) await storage.remove(key);
+  return keys.some((key) => key.startsWith(`${prefix}outbox:`));
+}
+
 /** What the engine stores: numbered values of a few kinds. */
 export type FileKind = 'records' | 'outbox' | 'unfinished' | 'recovery';
 

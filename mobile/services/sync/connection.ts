@@ -26,6 +26,7 @@ export function unlessInterrupted<Result>(signal: AbortSignal, call: () => Promi
 /** Why this failure ends the session, if it does. */
 export function signOutReason({ status, code }: BackendError): SignOutReason | undefined {
   if (status === 410) return code === ERROR_CODES.accountDeleted ? 'accountDeleted' : 'gone';
+  if (code === ERROR_CODES.cutOff) return 'cutOff';
   return code === CLIENT_CODES.sessionExpired ? 'expired' : undefined;
 }
 

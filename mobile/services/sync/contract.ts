@@ -2,7 +2,7 @@ import type { Edit } from '@gtd/core/records/edits';
 import type { RecordReader } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { WireError } from '@gtd/core/wire/errors';
-import type { ReminderMessage } from '@gtd/core/wire/sync';
+import type { Change, ReminderMessage } from '@gtd/core/wire/sync';
 
 /** How one record changed on screen. `after` is undefined when a discarded entry had made it. */
 export interface RecordChange<E extends Entity = Entity> {
@@ -43,7 +43,7 @@ export interface SyncStatus {
 export type SyncEvent =
   | { type: 'status'; status: SyncStatus }
   | { type: 'staleWrite'; entity: Entity; id: string; lostSomething: boolean }
-  | { type: 'signedOut'; reason: 'expired' | 'gone' | 'accountDeleted' }
+  | { type: 'signedOut'; reason: 'expired' | 'cutOff' | 'gone' | 'accountDeleted' }
   | ReminderMessage;
 
 /** One account's local copy and Outbox, and the link that keeps them in step with the backend. */
@@ -58,6 +58,9 @@ export interface SyncEngine {
    * error, and then the view is as it was.
    */
   save(edits: readonly Edit[]): Promise<void>;
+
+  /** Like `save`, for whole records that an import has checked. They keep their own times. */
+  saveImported(changes: readonly Change[]): Promise<void>;
 
   /** The `basedOn` for an edit of `field`, or of any field, that is begun now. */
   versionOf(entity: Entity, id: string, field?: string): number;

@@ -92,6 +92,11 @@ function createEngine(
       return saver.save(edits.map(rebased));
     },
 
+    async saveImported(changes) {
+      assertOpen();
+      return saver.saveImported(changes);
+    },
+
     versionOf(entity, id, field) {
       const version = versionFor(local.baseOf({ entity, id }).basis, field ? [field] : undefined);
       return recovery.count * VERSIONS_PER_HISTORY + version;

@@ -1,6 +1,8 @@
 import type { Edit } from '@gtd/core/records/edits';
+import type { Change } from '@gtd/core/wire/sync';
 import { baseAfter, refOf, replacementFor, type OutboxEntry } from './entry';
 import { entryFor } from './entryFor';
+import { importedEntry } from './importedEntry';
 import type { LocalCopy } from './localCopy';
 import { keyOf } from './tables';
 
@@ -28,7 +30,20 @@ export class Saver {
   ) {}
 
   async save(edits: readonly Edit[]): Promise<void> {
-    const entries = this.entriesFor(edits);
+    return this.store(this.entriesFor(edits));
+  }
+
+  async saveImported(changes: readonly Change[]): Promise<void> {
+    const { newId, now } = this.options;
+    const createdAt = now().toISOString();
+    const entries = changes.map((change) => {
+      const base = this.local.baseOf({ entity: change.entity, id: change.record.id });
+      return importedEntry(change, base, { id: newId(), createdAt });
+    });
+    return this.store(entries);
+  }
+
+  private async store(entries: OutboxEntry[]): Promise<void> {
     // What is already on screen may not be on disk yet, and the caller is to hear how that ends.
     if (entries.length === 0) return this.lastWrite;
 

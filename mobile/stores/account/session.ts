@@ -116,11 +116,12 @@ function onSignedOut(account: Account, reason: SignOutReason): void {
 export async function signOut(): Promise<void> {
   await lock.claim();
   const { client } = currentAccount();
+  const { signedIn } = await loadSession();
   // On a full disk the session's record can't be rewritten, but its tokens are gone by then.
   await switchSession({ backend: useSession.getState().backend, signedIn: null }).catch(
     () => undefined,
   );
-  client.signOut().catch(() => undefined);
+  if (signedIn) client.signOut(signedIn.tokens).catch(() => undefined);
 }
 
 /** Asks the backend to delete the account, then erases it here. Throws if the backend did not. */

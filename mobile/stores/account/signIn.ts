@@ -45,11 +45,11 @@ export async function createAccount(backend: Backend, typed: Credentials): Promi
 }
 
 export async function sendMagicLink(backend: Backend, { email }: Credentials): Promise<void> {
-  await clientFor(backend.url).requestMagicLink(parseInput(magicLinkSchema, { email }).email);
+  await clientFor(backend.url).requestMagicLink(parseInput(magicLinkSchema, { email }));
 }
 
 /** Signs in with a magic link's token, to the backend that the link names. */
 export async function signInByLink(backendUrl: string, token: string): Promise<void> {
   const backend = await findBackend(backendUrl);
-  await enter(backend, await clientFor(backend.url).verifyMagicLink(token));
+  await enter(backend, await clientFor(backend.url).verifyMagicLink({ token }));
 }
