@@ -6,25 +6,37 @@ import { formatDate, formatTime } from '@/utils/format';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
+/** What a date input holds. */
+export interface DateEntry {
+  /** YYYY-MM-DD, or the wall-clock time YYYY-MM-DDTHH:mm, or '' for none. */
+  text: string;
+  /** False while a part is missing. */
+  whole: boolean;
+}
+
 export interface DateInputProps {
   label: string;
-  /** `date` is YYYY-MM-DD, and `datetime` the wall-clock time YYYY-MM-DDTHH:mm. */
   mode: 'date' | 'datetime';
-  value: string | null;
+  entry: DateEntry;
   /** Where a phone's picker starts when there is no value. */
   suggestion: string;
-  onChange(value: string | null): void;
+  onType(entry: DateEntry): void;
+  /** Enter was pressed, or a picker has closed. */
+  onFinish(): void;
+  onLeave(): void;
   invalid: boolean;
 }
 
 /** The phone's own date picker. It runs in UTC, so that no zone can shift what is picked. */
 export default function DateInput(props: DateInputProps) {
-  const { label, mode, value, suggestion, onChange, invalid } = props;
+  const { label, mode, entry, suggestion, onType, onFinish, invalid } = props;
+  const value = entry.text;
   const box = useInputStyle(invalid);
   const scheme = useScheme();
-  const shown = value ?? suggestion;
+  const shown = value || suggestion;
   const date = new Date(mode === 'date' ? `${shown}T12:00:00Z` : `${shown}:00Z`);
-  const pick = (picked: Date) => onChange(picked.toISOString().slice(0, mode === 'date' ? 10 : 16));
+  const turnTo = (picked: Date) =>
+    onType({ text: picked.toISOString().slice(0, mode === 'date' ? 10 : 16), whole: true });
 
   if (Platform.OS === 'ios' && value) {
     return (
@@ -36,10 +48,17 @@ export default function DateInput(props: DateInputProps) {
           value={date}
           timeZoneName="UTC"
           themeVariant={scheme}
-          onValueChange={(_event, picked) => pick(picked)}
+          // It reports each turn of a wheel, so only its closing finishes the value.
+          onValueChange={(_event, picked) => turnTo(picked)}
+          onDismiss={onFinish}
         />
       </View>
     );
+  }
+
+  function pick(picked: Date) {
+    turnTo(picked);
+    onFinish();
   }
 
   const ask = (part: 'date' | 'time', from: Date) =>
@@ -57,7 +76,7 @@ export default function DateInput(props: DateInputProps) {
     <Tappable
       aria-label={label}
       aria-valuetext={text}
-      onPress={() => (Platform.OS === 'ios' ? onChange(suggestion) : ask('date', date))}
+      onPress={() => (Platform.OS === 'ios' ? turnTo(date) : ask('date', date))}
       style={[box, styles.input]}
     >
       <AppText color={value ? 'text' : 'secondary'}>{text}</AppText>

@@ -3,6 +3,7 @@ import { whole, type RecordReader, type RuleInput } from '@gtd/core/records/read
 import type { Entity } from '@gtd/core/records/types';
 import { currentAccount, currentUserId } from '@/stores/account/account';
 import { canWrite, claimWriting, commit, saveErrorText } from './edits';
+import { finishAllValues } from './typedValue';
 import { showToast } from '@/stores/shell/toasts';
 
 const PAUSE_MS = 400;
@@ -58,9 +59,10 @@ export class FieldDraft {
 
   /** Starts to save every draft that can be saved now, and says whether any words are not on disk. */
   static saveAll(): boolean {
+    const hadValues = finishAllValues();
     const drafts = [...FieldDraft.atRisk];
     for (const draft of drafts) if (canWrite(draft.userId)) void draft.save();
-    return drafts.some(({ state }) => !state.error || state.text?.trim());
+    return hadValues || drafts.some(({ state }) => !state.error || state.text?.trim());
   }
 
   /** Drops the drafts of an account that is gone. */

@@ -1,0 +1,37 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AppState, Platform, type View } from 'react-native';
+import { useStore } from 'zustand';
+import { useLayer } from '@/hooks/shell/useLayer';
+import { whenLeft } from '@/services/platform/focus';
+import { TypedValue, type ValueField } from '@/stores/editing/typedValue';
+
+/**
+ * A value that is saved when it is finished: on Enter, on leaving the field, on closing, or by a
+ * picker. Put `area` on the view that holds the field and its suggestions.
+ */
+export function useTypedValue<Typed>(label: string, save: ValueField<Typed>['save']) {
+  const field = { label, layer: useLayer(), save };
+  const [value] = useState(() => new TypedValue(field));
+  const area = useRef<View>(null);
+  useLayoutEffect(() => value.follow(field));
+  useLayoutEffect(() => value.mount(), [value]);
+
+  useEffect(() => {
+    // A phone may end an app in the background. A browser tells of its closing.
+    if (Platform.OS === 'web') return;
+    const watching = AppState.addEventListener('change', (state) => {
+      if (state === 'background') void value.finish('left');
+    });
+    return () => watching.remove();
+  }, [value]);
+
+  return {
+    ...useStore(value.state),
+    area,
+    type: value.type,
+    pick: value.pick,
+    drop: value.drop,
+    enter: () => void value.finish('entered'),
+    leave: () => whenLeft(area.current, () => void value.finish('left')),
+  };
+}

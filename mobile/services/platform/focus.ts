@@ -1,0 +1,6 @@
+import type { View } from 'react-native';
+
+/** After a field has lost the focus, calls back if the user has left its area. On a phone they have. */
+export function whenLeft(_area: View | null, then: () => void): void {
+  then();
+}
