@@ -1,4 +1,6 @@
+import { inheritedFrom } from '../records/fieldLists';
 import type { Fields, Item } from '../records/types';
+import { sameValue } from '../sync/fieldGroups';
 import { addDaysTo, daysBetween } from '../time/dates';
 import { dateInZone, instantAt, wallClock } from '../time/zone';
 import { isOverdue } from './nextActions';
@@ -26,9 +28,7 @@ export function caughtUpSchedule(item: Schedule, today: string, zone: string) {
 export function successorOf(item: Item, finishedAt: string, zone: string): Fields<'item'> | null {
   const schedule = nextSchedule(item, dateInZone(finishedAt, zone), zone);
   if (!schedule) return null;
-  const { kind, title, notes, contextId, projectId, priority, waitingOn, repeatRule } = item;
-  const copied = { kind, title, notes, contextId, projectId, priority, waitingOn, repeatRule };
-  return { ...copied, ...schedule, sortOrder: item.sortOrder, status: 'open', completedAt: null };
+  return { ...inheritedFrom(item), ...schedule };
 }
 
 /** Whether a successor is still as finishing `item` made it. Its place in the list does not count. */
@@ -37,7 +37,7 @@ export function isUntouched(successor: Item, item: Item, zone: string): boolean 
   const made = item.completedAt && successorOf(item, item.completedAt, zone);
   if (!made) return false;
   const current: Record<string, unknown> = { ...successor, sortOrder: made.sortOrder };
-  return Object.entries(made).every(([name, value]) => current[name] === value);
+  return Object.entries(made).every(([name, value]) => sameValue(current[name], value));
 }
 
 function scheduleAfter(item: Schedule, after: string, zone: string) {

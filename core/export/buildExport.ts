@@ -17,6 +17,18 @@ interface ExportInput {
 
 const byAge = earliestFirst((record: Records[Entity]) => record.createdAt);
 
+/** Where an export keeps each kind of record. */
+export const EXPORT_KEYS = {
+  user: 'user',
+  context: 'contexts',
+  item: 'items',
+  project: 'projects',
+  appointment: 'appointments',
+  workSession: 'workSessions',
+  dayRecord: 'dayRecords',
+  conflict: 'conflicts',
+} as const satisfies Record<Entity, keyof AccountExport>;
+
 /** What an export file holds. */
 export type AccountExport = ReturnType<typeof buildExport>;
 

@@ -1,7 +1,7 @@
 import { whole } from '../records/reader';
 import type { Entity } from '../records/types';
 import type { Values } from '../sync/fieldGroups';
-import { FIELD_WORDS, type FieldWords, type Wording } from './fieldWords';
+import { wordsOf, type Wording } from './fieldWords';
 import type { Notice } from './notice';
 
 /** The words that mark a conflict, wherever it shows. */
@@ -27,11 +27,6 @@ const NOUNS: Record<Entity, string> = {
   conflict: 'Notice',
 };
 
-const wordsOf = (entity: Entity): [string, FieldWords][] =>
-  Object.entries<FieldWords | null>(FIELD_WORDS[entity]).flatMap(([name, words]) =>
-    words ? [[name, words]] : [],
-  );
-
 /** What a record is and which one, such as "Project" and "New kitchen". */
 export function describeSubject(entity: Entity, record: Values, wording: Wording) {
   const kind = entity === 'item' && record.kind === 'action' ? 'Action' : NOUNS[entity];
@@ -54,13 +49,13 @@ export function compareNotice(notice: Notice, wording: Wording): Comparison[] {
   const { conflict, record, kept, replaced, lostDeletion } = notice;
   const other = { ...kept, ...replaced };
   const fields = wordsOf(conflict.entity)
-    .filter(([name]) => name in replaced)
+    .filter(({ name }) => name in replaced)
     // A due date set by hand moves the anchor with it, which needs no line of its own.
-    .filter(([name]) => name !== 'repeatAnchor' || !('dueDate' in replaced))
-    .map(([name, { label, say, typed = false }]) => ({
+    .filter(({ name }) => name !== 'repeatAnchor' || !('dueDate' in replaced))
+    .map(({ label, say, typed }) => ({
       label,
-      kept: record ? say(kept[name], kept, wording) : '',
-      replaced: say(other[name], other, wording),
+      kept: record ? say(kept, wording) : '',
+      replaced: say(other, wording),
       typed,
     }));
 
@@ -78,7 +73,7 @@ export function compareNotice(notice: Notice, wording: Wording): Comparison[] {
 
 /** The texts that the user typed into a record, for reading a change that could not be sent. */
 export function typedTexts(entity: Entity, record: Values): { label: string; text: string }[] {
-  return wordsOf(entity).flatMap(([name, { label, typed }]) => {
+  return wordsOf(entity).flatMap(({ name, label, typed }) => {
     const text = record[name];
     return typed && entity !== 'user' && typeof text === 'string' && text ? [{ label, text }] : [];
   });

@@ -9,7 +9,7 @@ import { ENTITIES } from '../records/schemas';
 import type { Entity } from '../records/types';
 import { fieldGroups, missedValues, type Values } from '../sync/fieldGroups';
 import { compareNotice } from './describe';
-import { FIELD_WORDS } from './fieldWords';
+import { wordsOf } from './fieldWords';
 import { readNotice } from './notice';
 import { canKeepBoth, keepBoth, keepThis, takeTheOther } from './resolve';
 import { differenceOf, joinTexts } from './textDifference';
@@ -28,8 +28,8 @@ describe('a notice in words', () => {
   test('every field that can be missed has words', () => {
     for (const entity of ENTITIES.filter((name) => name !== 'conflict')) {
       for (const group of fieldGroups(entity)) {
-        const missed = missedValues(Object.fromEntries(group.map((name) => [name, 1])));
-        const hasWords = group.some((name) => FIELD_WORDS[entity][name]);
+        const missed = missedValues(entity, Object.fromEntries(group.map((name) => [name, 1])));
+        const hasWords = wordsOf(entity).some(({ name }) => group.includes(name));
         expect([entity, group, hasWords]).toEqual([entity, group, Object.keys(missed).length > 0]);
       }
     }

@@ -4,10 +4,13 @@ import type { Entity, Fields, FieldsInput } from './types';
 /** New values for some fields of a record. `deleted: false` brings it back. */
 export type Patch<E extends Entity> = Partial<Fields<E>> & { deleted?: false };
 
+/** Long texts, by their fields' names. */
+export type Texts = Record<string, string>;
+
 /** One change to one record. Rules return these, and the sync engine saves them as Outbox entries. */
 export type Edit = { entity: Entity; id: string } & (
   | { op: 'create'; fields: Record<string, unknown>; chosen?: string[] }
-  | { op: 'update'; fields: Record<string, unknown>; basedOn?: number }
+  | { op: 'update'; fields: Record<string, unknown>; basedOn?: number; grewFrom?: Texts }
   | { op: 'delete' }
 );
 
@@ -33,14 +36,18 @@ export function deriveRecord<E extends Entity>(
   return { op: 'create', entity, id, fields, chosen };
 }
 
-/** A change to some fields. `basedOn` is the version on screen when typing began, if that is past. */
+/**
+ * A change to some fields. If the record has changed since typing began, `basedOn` is the version
+ * that was on screen then, and `grewFrom` holds the long texts that the typing started from.
+ */
 export function updateRecord<E extends Entity>(
   entity: E,
   id: string,
   fields: Patch<E>,
   basedOn?: number,
+  grewFrom?: Texts,
 ): Edit {
-  return { op: 'update', entity, id, fields, basedOn };
+  return { op: 'update', entity, id, fields, basedOn, grewFrom };
 }
 
 /** Moves a record to the trash. */

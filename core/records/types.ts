@@ -1,7 +1,12 @@
 import type * as z from 'zod';
-import type { ENTITIES, FIELD_SCHEMAS, regionSchema } from './schemas';
+import type { Entity } from './entities';
+import type { FIELD_SCHEMAS, regionSchema } from './schemas';
 
-export type Entity = (typeof ENTITIES)[number];
+export type { Entity };
+
+/** Some fields of a record, by name. */
+export type Values = Record<string, unknown>;
+
 export type Region = z.output<typeof regionSchema>;
 
 /** The writable fields of an entity. */

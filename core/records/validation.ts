@@ -15,9 +15,13 @@ export class InvalidInput extends Error {
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
+  field?: string,
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new InvalidInput(issue?.message ?? 'This is not valid.', issue?.path[0]?.toString());
+  throw new InvalidInput(
+    issue?.message ?? 'This is not valid.',
+    field ?? issue?.path[0]?.toString(),
+  );
 }

@@ -1,6 +1,8 @@
 import { entriesWhere, titleOf, type Entry } from '../lists/entries';
+import { textsOf } from '../records/fieldLists';
 import { compareText } from '../records/order';
 import type { RecordReader } from '../records/reader';
+import type { Values } from '../records/types';
 import { fold } from './fold';
 
 type Searchable = Entry['record'];
@@ -33,7 +35,7 @@ export function search(records: RecordReader, query: string): Entry[] {
   for (const entry of entriesWhere(records, (record) => !record.deleted)) {
     const text = folded(entry);
     const missing = words.filter((word) => !text.title.includes(word));
-    const details = missing.length > 0 ? (text.details ??= fold(detailsOf(entry.record))) : '';
+    const details = missing.length > 0 ? (text.details ??= fold(detailsOf(entry))) : '';
     if (missing.every((word) => details.includes(word))) {
       ranks[(missing.length > 0 ? 2 : 0) + (text.closed ? 1 : 0)]?.push(text);
     }
@@ -53,14 +55,11 @@ function folded(entry: Entry): Folded {
   return text;
 }
 
-function detailsOf(record: Searchable): string {
-  const line =
-    'outcome' in record
-      ? record.outcome
-      : 'location' in record
-        ? record.location
-        : record.waitingOn;
-  return line ? `${line}\n${record.notes}` : record.notes;
+function detailsOf({ entity, record }: Entry): string {
+  const values: Values = { ...record };
+  // The first text is the title.
+  const [, ...details] = textsOf(entity);
+  return details.map((name) => values[name] ?? '').join('\n');
 }
 
 const isClosed = (record: Searchable) =>

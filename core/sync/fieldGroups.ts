@@ -1,42 +1,25 @@
-import { ENTITIES, FIELD_SCHEMAS } from '../records/schemas';
-import type { Entity } from '../records/types';
+import { fieldsOf, isLaterField, perEntity } from '../records/fieldLists';
+import type { Entity, Values } from '../records/types';
 
-/** Some fields of a record, by name. */
-export type Values = Record<string, unknown>;
+export type { Values };
 
-/** Fields that travel, win and lose together, so that a merged record is always valid. */
-const PAIRS: Partial<Record<Entity, string[][]>> = {
-  user: [['greenRule', 'greenThreshold']],
-  item: [
-    ['status', 'completedAt'],
-    ['startDate', 'dueDate'],
-  ],
-  appointment: [['startsAt', 'endsAt']],
-  workSession: [['startedAt', 'endedAt']],
-  dayRecord: [['green', 'source']],
-};
-
-const NEVER_MISSED = new Set(['sortOrder', 'color', 'lastReviewAt', 'greenHistory', 'paused']);
-const OPTIONAL_TEXTS = new Set(['waitingOn', 'location']);
-
-function listGroups(entity: Entity): string[][] {
-  const pairs = PAIRS[entity] ?? [];
-  const groups = Object.keys(FIELD_SCHEMAS[entity].shape).map(
-    (name) => pairs.find((pair) => pair.includes(name)) ?? [name],
-  );
-  return [...new Set(groups)];
-}
-
-const GROUPS = new Map(ENTITIES.map((entity) => [entity, listGroups(entity)]));
+/** Fields that win and lose together, so that a merged record is always valid. */
+export type Group = readonly string[];
 
 /** An entity's writable fields, in the groups in which they are merged. Most stand alone. */
-export function fieldGroups(entity: Entity): readonly (readonly string[])[] {
-  return GROUPS.get(entity) ?? [];
-}
+export const fieldGroups = perEntity((rows): readonly Group[] => {
+  const groups = new Map<string, string[]>();
+  for (const [name, { mergedWith: first = name }] of rows) {
+    groups.set(first, [...(groups.get(first) ?? []), name]);
+  }
+  return [...groups.values()];
+});
 
-/** The groups that hold any of the named fields. */
-export function groupsOf(entity: Entity, names: readonly string[]) {
-  return fieldGroups(entity).filter((group) => group.some((name) => names.includes(name)));
+/** The groups that hold any of the named fields. A field from a later release stands alone. */
+export function groupsOf(entity: Entity, names: readonly string[]): Group[] {
+  const known = fieldGroups(entity).filter((group) => group.some((name) => names.includes(name)));
+  const later = [...new Set(names)].filter((name) => isLaterField(entity, name));
+  return [...known, ...later.map((name) => [name])];
 }
 
 /** The writable fields among `names`, with those that travel with them. */
@@ -44,10 +27,16 @@ export function withGroups(entity: Entity, names: readonly string[]): string[] {
   return groupsOf(entity, names).flat();
 }
 
+/** Whether setting these fields brings a deleted record back. A move within its list does not. */
+export const revives = (names: readonly string[]) => names.some((name) => name !== 'sortOrder');
+
 /** The losing values that a person would miss. Only these make a conflict notice. */
-export function missedValues(losingFields: Values): Values {
-  const isMissed = ([name, value]: [string, unknown]) =>
-    !NEVER_MISSED.has(name) && value !== '' && !(value === null && OPTIONAL_TEXTS.has(name));
+export function missedValues(entity: Entity, losingFields: Values): Values {
+  const isMissed = ([name, value]: [string, unknown]) => {
+    const field = fieldsOf(entity).get(name);
+    const isEmptyText = value === '' || (value === null && field?.holds === 'line');
+    return field?.notice !== 'never' && !isEmptyText;
+  };
   return Object.fromEntries(Object.entries(losingFields).filter(isMissed));
 }
 

@@ -1,15 +1,13 @@
 import { DELETED, type Draft } from './Draft';
-import { fieldGroups, missedValues, pick } from './fieldGroups';
+import { fieldGroups, missedValues, pick, revives } from './fieldGroups';
 import { isNewer, newest } from './history';
 import { mergeFields } from './mergeFields';
-
-const isOrder = ([name]: readonly string[]) => name === 'sortOrder';
 
 /** A delete of a live record. It gives way to a newer edit that its device had not seen. */
 export function deleteLive(draft: Draft) {
   const { write } = draft;
   const edits = [...fieldGroups(write.entity), DELETED].flatMap((group) => {
-    const rival = isOrder(group) ? undefined : draft.rivalFor(group);
+    const rival = revives(group) ? draft.rivalFor(group) : undefined;
     return rival ? [{ group, rival }] : [];
   });
   const edit = newest(edits.map(({ rival }) => rival));
@@ -43,12 +41,12 @@ export function deleteAgain(draft: Draft) {
 export function editDeleted(draft: Draft) {
   const { write } = draft;
   const deletion = draft.rivalFor(DELETED);
-  const onlyReorders = !write.setsDeleted && !write.createIfAbsent && write.groups.every(isOrder);
+  const onlyReorders = !write.setsDeleted && !write.createIfAbsent && !revives(write.groups.flat());
 
   if (onlyReorders || (deletion && isNewer(deletion, write))) {
     const edited = pick(write.values, write.groups.filter((group) => draft.differs(group)).flat());
     if (deletion) draft.lose(edited, deletion);
-    if (Object.keys(missedValues(edited)).length > 0) draft.supplyContent();
+    if (Object.keys(missedValues(write.entity, edited)).length > 0) draft.supplyContent();
     return;
   }
 

@@ -31,7 +31,7 @@ export function raiseNotice(write: Write, beaten: Beaten[], version: number, sce
   const losses: Loss[] = [];
   let losingDeviceId: string | undefined;
   for (const { values, device, by = version, recovered } of beaten) {
-    for (const [field, value] of Object.entries(missedValues(values))) {
+    for (const [field, value] of Object.entries(missedValues(write.entity, values))) {
       losingFields[field] = value;
       if (losingDeviceId !== write.device) losingDeviceId = device;
       if (!recovered) losses.push({ conflictId: scene.noticeId, device, field, beatenAt: by });

@@ -5,7 +5,7 @@ import type { Entity } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import type { PushEntry } from '../wire/sync';
 import { writeTime } from './clocks';
-import { fieldGroups, groupsOf, pick, withGroups, type Values } from './fieldGroups';
+import { groupsOf, pick, withGroups, type Values } from './fieldGroups';
 import type { Tracked } from './history';
 import { completionOf } from './stubs';
 
@@ -68,7 +68,7 @@ export function readEntry(entry: PushEntry, sender: Sender, current: Tracked | u
     deletes,
     setsDeleted,
     createIfAbsent: !deletes && changed?.length === 0,
-    groups: named ? groupsOf(entity, named) : fieldGroups(entity),
+    groups: groupsOf(entity, named?.filter((name) => name in values) ?? Object.keys(values)),
     values,
     whole,
   };

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { timestamp, uuid } from '../records/fields';
 import { entitySchema } from '../records/schemas';
 import type { Entity, Stored } from '../records/types';
+import { textOriginSchema } from '../sync/textOrigin';
 import type { WireError } from './errors';
 
 const opaque = z.string().max(128);
@@ -19,6 +20,7 @@ export const pushEntrySchema = z.object({
   version: z.int().min(0),
   changed: z.array(z.string().max(64)).max(64).optional(),
   payload: z.record(z.string(), z.unknown()),
+  origins: z.record(z.string().max(64), textOriginSchema).optional(),
   recover: z.boolean().optional(),
 });
 

@@ -77,7 +77,7 @@ export class Acceptances {
     this.local.takeConfirmations(acceptances);
     for (const { entry, status, losingFields = {} } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
-      const lostSomething = Object.keys(missedValues(losingFields)).length > 0;
+      const lostSomething = Object.keys(missedValues(entry.entity, losingFields)).length > 0;
       this.emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
     }
   }

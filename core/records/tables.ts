@@ -1,0 +1,254 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { ENTITIES, type Entity } from './entities';
+import {
+  calendarDate,
+  isTimeZone,
+  longText,
+  optionalText,
+  orNull,
+  requiredText,
+  timeZone,
+  timestamp,
+  UNKNOWN_ZONE,
+  uuid,
+  wholeNumber,
+  zoneName,
+} from './fields';
+import type { Field, ItemField } from './traits';
+
+// Every field of every record, in the order in which a notice lists them. To add a field, add its
+// row, with a default in its schema: the rest of the app and the server read these tables.
+
+const greenRule = z.enum(['manual', 'actions', 'minutes']);
+const greenThreshold = wholeNumber('The threshold', 1, LIMITS.greenThreshold);
+const reminderOffset = orNull(
+  wholeNumber('The reminder, in minutes,', 0, LIMITS.reminderOffsetMin),
+);
+
+const repeatRule = z
+  .string()
+  .trim()
+  .toUpperCase()
+  // Calendar libraries write the property's name too, and the parts in any order.
+  .overwrite((rule) => rule.replace(/^RRULE:|;$/g, '').replace(/^(INTERVAL=\d+);(.+)/, '$2;$1'))
+  .regex(
+    /^FREQ=(DAILY|WEEKLY|MONTHLY)(;INTERVAL=[1-9]\d{0,2})?$/,
+    'A repeat rule is written like FREQ=WEEKLY;INTERVAL=2, with DAILY, WEEKLY or MONTHLY.',
+  );
+
+const title = {
+  schema: requiredText('The title', LIMITS.title),
+  holds: 'line',
+  notice: ['Title', 'text'],
+} satisfies Field;
+
+const notes = {
+  schema: longText('Notes'),
+  holds: 'longText',
+  notice: ['Notes', 'text'],
+} satisfies Field;
+
+const sortOrder = { schema: z.int().default(0), holds: 'value', notice: 'never' } satisfies Field;
+
+const user = {
+  greenRule: {
+    schema: greenRule.default('actions'),
+    holds: 'value',
+    notice: ['Green Day rule', 'greenRule'],
+  },
+  greenThreshold: {
+    schema: greenThreshold.default(3),
+    holds: 'value',
+    notice: 'withGroup',
+    mergedWith: 'greenRule',
+  },
+  timezone: { schema: timeZone, holds: 'value', notice: ['Time zone', 'zone'] },
+  defaultReminderMin: {
+    schema: reminderOffset,
+    holds: 'value',
+    notice: ['Default reminder', 'offset'],
+  },
+  backendUrl: {
+    schema: z.string().max(2048).default(''),
+    holds: 'value',
+    notice: ['Backend', 'text'],
+  },
+  greenHistory: {
+    schema: z
+      .array(
+        z.object({
+          since: timestamp,
+          rule: greenRule,
+          threshold: greenThreshold,
+          timezone: zoneName,
+        }),
+      )
+      .max(LIMITS.greenHistory)
+      // Checked together, so that the first unknown zone ends the search.
+      .refine((history) => history.every(({ timezone }) => isTimeZone(timezone)), UNKNOWN_ZONE)
+      .default([]),
+    holds: 'value',
+    notice: 'never',
+  },
+  lastReviewAt: { schema: orNull(timestamp), holds: 'value', notice: 'never' },
+} satisfies Record<string, Field>;
+
+const context = {
+  name: {
+    schema: requiredText('The name', LIMITS.contextName),
+    holds: 'line',
+    notice: ['Name', 'text'],
+  },
+  color: { schema: z.string().max(32).default('#007AFF'), holds: 'value', notice: 'never' },
+  sortOrder,
+} satisfies Record<string, Field>;
+
+const item = {
+  title: { ...title, inherited: true },
+  notes: { ...notes, inherited: true },
+  kind: {
+    schema: z.enum(['inbox', 'action', 'waiting', 'someday', 'reference']).default('inbox'),
+    holds: 'value',
+    notice: ['List', 'list'],
+    inherited: true,
+  },
+  status: {
+    schema: z.enum(['open', 'done', 'cancelled']).default('open'),
+    holds: 'value',
+    notice: ['Status', 'itemStatus'],
+    inherited: false,
+  },
+  completedAt: {
+    schema: orNull(timestamp),
+    holds: 'value',
+    notice: 'withGroup',
+    mergedWith: 'status',
+    inherited: false,
+  },
+  contextId: {
+    schema: orNull(uuid),
+    holds: { idOf: 'context' },
+    notice: ['Context', 'link'],
+    inherited: true,
+  },
+  projectId: {
+    schema: orNull(uuid),
+    holds: { idOf: 'project' },
+    notice: ['Project', 'link'],
+    inherited: true,
+  },
+  priority: {
+    schema: wholeNumber('The priority', 0, 3).default(0),
+    holds: 'value',
+    notice: ['Priority', 'priority'],
+    inherited: true,
+  },
+  startDate: {
+    schema: orNull(calendarDate),
+    holds: 'value',
+    notice: ['Start date', 'date'],
+    inherited: false,
+  },
+  dueDate: {
+    schema: orNull(calendarDate),
+    holds: 'value',
+    notice: ['Due date', 'date'],
+    mergedWith: 'startDate',
+    inherited: false,
+  },
+  waitingOn: {
+    schema: optionalText('The name'),
+    holds: 'line',
+    notice: ['Waiting on', 'text'],
+    inherited: true,
+  },
+  repeatRule: {
+    schema: orNull(repeatRule),
+    holds: 'value',
+    notice: ['Repeat', 'repeat'],
+    inherited: true,
+  },
+  repeatAnchor: {
+    schema: orNull(calendarDate),
+    holds: 'value',
+    notice: ['Repeats count from', 'date'],
+    inherited: false,
+  },
+  reminderAt: {
+    schema: orNull(timestamp),
+    holds: 'value',
+    notice: ['Reminder', 'moment'],
+    inherited: false,
+  },
+  sortOrder: { ...sortOrder, inherited: true },
+} satisfies Record<string, ItemField>;
+
+const project = {
+  name: {
+    schema: requiredText('The name', LIMITS.projectName),
+    holds: 'line',
+    notice: ['Name', 'text'],
+  },
+  outcome: { schema: longText('The outcome'), holds: 'longText', notice: ['Outcome', 'text'] },
+  notes,
+  status: {
+    schema: z.enum(['active', 'onhold', 'done']).default('active'),
+    holds: 'value',
+    notice: ['Status', 'projectStatus'],
+  },
+} satisfies Record<string, Field>;
+
+const appointment = {
+  title,
+  startsAt: { schema: timestamp, holds: 'value', notice: ['Starts', 'moment'] },
+  endsAt: { schema: timestamp, holds: 'value', notice: ['Ends', 'moment'], mergedWith: 'startsAt' },
+  location: { schema: optionalText('The location'), holds: 'line', notice: ['Location', 'text'] },
+  notes,
+  reminderOffsetMin: { schema: reminderOffset, holds: 'value', notice: ['Reminder', 'offset'] },
+} satisfies Record<string, Field>;
+
+const workSession = {
+  itemId: { schema: orNull(uuid), holds: { idOf: 'item' }, notice: ['Action', 'link'] },
+  startedAt: { schema: timestamp, holds: 'value', notice: ['Started', 'moment'] },
+  endedAt: {
+    schema: orNull(timestamp),
+    holds: 'value',
+    notice: ['Ended', 'sessionEnd'],
+    mergedWith: 'startedAt',
+  },
+  // Ended by Pause, so every device offers to resume it.
+  paused: { schema: z.boolean().default(false), holds: 'value', notice: 'never' },
+} satisfies Record<string, Field>;
+
+const dayRecord = {
+  date: { schema: calendarDate, holds: 'value', notice: ['Date', 'date'] },
+  green: { schema: z.boolean().default(false), holds: 'value', notice: ['Green Day', 'green'] },
+  source: {
+    schema: z.enum(['manual', 'auto']).default('auto'),
+    holds: 'value',
+    notice: 'withGroup',
+    mergedWith: 'green',
+  },
+  note: { schema: longText('The note'), holds: 'longText', notice: ['Note', 'text'] },
+} satisfies Record<string, Field>;
+
+const conflict = {
+  entity: { schema: z.enum(ENTITIES), holds: 'value', notice: 'never' },
+  // The id of a record of `entity`.
+  recordId: { schema: uuid, holds: 'value', notice: 'never' },
+  losingFields: { schema: z.record(z.string(), z.unknown()), holds: 'value', notice: 'never' },
+  losingDeviceId: { schema: z.string().max(128), holds: 'value', notice: 'never' },
+} satisfies Record<string, Field>;
+
+/** The fields that a client may write, for each entity. */
+export const TABLES = {
+  user,
+  context,
+  item,
+  project,
+  appointment,
+  workSession,
+  dayRecord,
+  conflict,
+} satisfies Record<Entity, Record<string, Field>>;
