@@ -2,16 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { createUserRecord } from '../sync/accountRecords';
-import { hashPassword } from './passwords';
+
+/** The answer for the address of a deleted account that the hourly purge has yet to erase. */
+export function addressFreedSoon() {
+  const { status, code, message } = accountDeleted();
+  return new HttpError(status, code, `${message} Its address is free again within an hour.`);
+}
+
+/** An account by its id. Throws 410 if it was deleted. */
+export function readAccount({ db }: Services, userId: string) {
+  return db
+    .selectFrom('accounts')
+    .select(['email', 'passwordHash', 'provenAt'])
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(accountDeleted);
+}
 
 /** The account that has this address now, or else a deleted one that had it. */
 export async function findAccount({ db, fingerprint }: Services, email: string) {
   const accounts = await db
     .selectFrom('accounts')
-    .select(['id', 'passwordHash', 'deletedAt'])
+    .select(['id', 'email', 'passwordHash', 'deletedAt'])
     .where('emailHash', '=', fingerprint(email))
     .execute();
-  return accounts.find(({ deletedAt }) => deletedAt === null) ?? accounts[0];
+  return accounts.find((account) => account.email !== null) ?? accounts[0];
 }
 
 /** Makes an account with its user record, and returns its id. */
@@ -35,23 +50,11 @@ export async function createAccount(
   });
   if (created) return id;
 
-  if ((await findAccount(services, email))?.deletedAt != null) throw accountDeleted();
+  if ((await findAccount(services, email))?.deletedAt != null) throw addressFreedSoon();
   throw new HttpError(
     409,
     'email_taken',
     'This e-mail address already has an account. Sign in instead.',
     'email',
   );
-}
-
-/** Sets a new password, and signs every device out. */
-export async function replacePassword({ db, events }: Services, userId: string, password: string) {
-  const passwordHash = await hashPassword(password);
-  const ended = await db.transaction().execute(async (trx) => {
-    await trx.updateTable('accounts').set({ passwordHash }).where('id', '=', userId).execute();
-    await trx.deleteFrom('magicLinks').where('userId', '=', userId).execute();
-    await trx.deleteFrom('devices').where('userId', '=', userId).execute();
-    return trx.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
-  });
-  for (const { id } of ended) events.publish({ type: 'sessionEnded', userId, sessionId: id });
 }

@@ -1,8 +1,13 @@
+import { DAY_MS } from '@gtd/core/time/units';
+import { ERROR_CODES } from '@gtd/core/wire/errors';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { accountDeleted, unauthorized } from '../http/errors';
+import { accountDeleted, HttpError, unauthorized } from '../http/errors';
 import type { Claims, TokenCodec } from './tokenCodec';
+
+/** A token that would last longer than this was made while the server's clock was ahead. */
+const LONGEST_ACCESS_MS = 2 * DAY_MS;
 
 /** Who is calling, and until when their token is good, in milliseconds. */
 export interface Session {
@@ -28,9 +33,13 @@ export interface Auth {
 /** The state of the account and session that a token names. */
 export async function findSession(db: Database, { sub, sid }: Claims) {
   // Written out, since every sync call runs it and building the query costs more than running it.
-  const { rows } = await sql<{ deletedAt: number | null; id: string | null }>`
-    select "deletedAt", (select id from sessions where id = ${sid}) as id
-    from accounts where id = ${sub}
+  const { rows } = await sql<{
+    deletedAt: number | null;
+    id: string | null;
+    cutOffAt: number | null;
+  }>`
+    select "deletedAt", sessions.id, "cutOffAt"
+    from accounts left join sessions on sessions.id = ${sid} where accounts.id = ${sub}
   `.execute(db);
   return rows[0];
 }
@@ -40,6 +49,9 @@ export async function requireSession(db: Database, claims: Claims): Promise<void
   const session = await findSession(db, claims);
   if (session?.deletedAt != null) throw accountDeleted();
   if (!session?.id) throw unauthorized();
+  if (session.cutOffAt !== null) {
+    throw new HttpError(401, ERROR_CODES.cutOff, 'This device was signed out from another one.');
+  }
 }
 
 /** The check that stands before every route for signed-in users. */
@@ -49,7 +61,7 @@ export function createAuth(db: Database, tokens: TokenCodec, now: () => number):
     if (claims?.use !== 'access') throw unauthorized();
     await requireSession(db, claims);
     const expiresAt = claims.exp * 1000;
-    if (expiresAt <= now()) throw unauthorized();
+    if (expiresAt <= now() || expiresAt > now() + LONGEST_ACCESS_MS) throw unauthorized();
     return { userId: claims.sub, sessionId: claims.sid, expiresAt };
   }
 

@@ -1,18 +1,20 @@
 import {
+  accountCheckSchema,
   magicLinkSchema,
   magicLinkVerifySchema,
   refreshSchema,
   signInSchema,
+  signOutSchema,
   signUpSchema,
 } from '@gtd/core/wire/accounts';
 import type { FastifyRequest } from 'fastify';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
-import type { Services } from '../services';
-import { createAccount, findAccount } from './accounts';
+import { createAccount } from './accounts';
+import { checkSignIn } from './credentials';
 import { redeemMagicLink, sendMagicLink } from './magicLinks';
-import { hashPassword, passwordMatches } from './passwords';
-import { attemptLimit, authCallLimit } from './rateLimits';
+import { hashPassword } from './passwords';
+import { authCallLimit, linkRequestLimit } from './rateLimits';
 import { endSession, refreshSession, startSession } from './sessions';
 
 // These routes are open to anyone, and no honest call to them comes near this size.
@@ -22,7 +24,8 @@ const bodyLimit = 16 * 1024;
 export const authRoutes: Routes = (app, services) => {
   const limited = {
     bodyLimit,
-    onRequest: (request: FastifyRequest) => authCallLimit(services, request.ip).count(),
+    onRequest: (request: FastifyRequest) =>
+      authCallLimit(services, request.ip, request.routeOptions.url).count(),
   };
 
   app.post(
@@ -34,22 +37,25 @@ export const authRoutes: Routes = (app, services) => {
       }
       const passwordHash = await hashPassword(password);
       const userId = await createAccount(services, { email, timezone, passwordHash });
-      return reply.code(201).send(await startSession(services, userId));
+      return reply.code(201).send(await startSession(services, userId, { passwordHash }));
     },
   );
 
   app.post(
     '/auth/signin',
     { ...limited, schema: { summary: 'Sign in with a password', body: signInSchema } },
-    async ({ ip, body }) => startSession(services, await checkPassword(services, ip, body)),
+    async ({ ip, body }) => {
+      const account = await checkSignIn(services, ip, body);
+      return startSession(services, account.id, account);
+    },
   );
 
   app.post(
     '/auth/magic-link',
     { ...limited, schema: { summary: 'Mail a sign-in link', body: magicLinkSchema } },
-    async ({ ip, body: { email } }, reply) => {
-      await attemptLimit(services, ip, email).count();
-      await sendMagicLink(services, email);
+    async ({ ip, body }, reply) => {
+      await linkRequestLimit(services, ip, body.email).count();
+      await sendMagicLink(services, body);
       return reply.code(202).send({});
     },
   );
@@ -57,7 +63,7 @@ export const authRoutes: Routes = (app, services) => {
   app.post(
     '/auth/magic-link/verify',
     { ...limited, schema: { summary: "Sign in with a link's token", body: magicLinkVerifySchema } },
-    async ({ body }) => startSession(services, await redeemMagicLink(services, body.token)),
+    async ({ body }) => startSession(services, await redeemMagicLink(services, body)),
   );
 
   app.post(
@@ -68,29 +74,28 @@ export const authRoutes: Routes = (app, services) => {
 
   app.post(
     '/auth/signout',
-    { ...limited, schema: { summary: 'End a session', body: refreshSchema } },
+    { ...limited, schema: { summary: 'End a session', body: signOutSchema } },
     async ({ body }, reply) => {
-      await endSession(services, body.refreshToken);
+      await endSession(services, body.refreshToken ?? body.accessToken ?? '');
+      return reply.code(204).send();
+    },
+  );
+
+  // By id, because an address may have had several accounts, and a device may hold the only copy of one.
+  app.post(
+    '/auth/account-check',
+    {
+      ...limited,
+      schema: { summary: 'Learn whether an account was deleted', body: accountCheckSchema },
+    },
+    async ({ body }, reply) => {
+      const account = await services.db
+        .selectFrom('accounts')
+        .select('deletedAt')
+        .where('id', '=', body.userId)
+        .executeTakeFirst();
+      if (account?.deletedAt != null) throw accountDeleted();
       return reply.code(204).send();
     },
   );
 };
-
-async function checkPassword(
-  services: Services,
-  ip: string,
-  { email, password }: { email: string; password: string },
-) {
-  const attempts = attemptLimit(services, ip, email);
-  await attempts.check();
-  const account = await findAccount(services, email);
-  if (account?.deletedAt != null) throw accountDeleted();
-
-  if (!(await passwordMatches(account?.passwordHash, password)) || !account) {
-    await attempts.count();
-    throw new HttpError(401, 'wrong_credentials', 'The e-mail address or password is wrong.');
-  }
-  // Again, or guesses sent all at once would all be tried.
-  await attempts.check();
-  return account.id;
-}

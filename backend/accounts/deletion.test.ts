@@ -64,19 +64,24 @@ describeEachDatabase('Deleting an account', (open) => {
         server.post('/auth/refresh', { refreshToken: other.refreshToken }),
         server.post('/auth/signout', { refreshToken }),
         server.post('/auth/signin', { email, password }),
+        server.post('/auth/account-check', { userId: user.id }),
       ]);
       for (const reply of replies) {
         expect([reply.statusCode, reply.json().error.code]).toEqual([410, 'account_deleted']);
       }
     }
     await expectGone();
-    expect((await server.post('/auth/signup', { email, password })).statusCode).toBe(410);
+    const tooSoon = await server.post('/auth/signup', { email, password });
+    expect(tooSoon.statusCode).toBe(410);
+    expect(tooSoon.json().error.message).toContain('free again within an hour');
     server.clock.advance(3_600_000);
     await purge(server.services);
     await expectGone();
 
     const afresh = await server.signUp(email);
     expect(afresh.user.id).not.toBe(user.id);
+    const check = await server.post('/auth/account-check', { userId: afresh.user.id });
+    expect(check.statusCode).toBe(204);
     expect((await server.post('/auth/signin', { email, password })).json().user.id).toBe(
       afresh.user.id,
     );

@@ -1,8 +1,12 @@
 import type { ExportedDevice } from '@gtd/core/export/buildExport';
-import type { DeviceRegistration } from '@gtd/core/wire/accounts';
+import { latestFirst } from '@gtd/core/records/order';
+import type { DeviceRegistration, ListedSession } from '@gtd/core/wire/accounts';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
 import type { Session } from './auth';
+
+/** Past this many sessions, or devices, the one that was used longest ago is forgotten. */
+export const SESSIONS_PER_ACCOUNT = 100;
 
 /** Adds a device to the caller's account, or updates it. */
 export async function registerDevice(
@@ -15,6 +19,17 @@ export async function registerDevice(
     .insertInto('devices')
     .values({ userId, id: JSON.stringify(id), ...details })
     .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(details))
+    .execute();
+  const latest = db
+    .selectFrom('devices')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('lastSeenAt', 'desc')
+    .limit(SESSIONS_PER_ACCOUNT);
+  await db
+    .deleteFrom('devices')
+    .where('userId', '=', userId)
+    .where('id', 'not in', latest)
     .execute();
 }
 
@@ -33,4 +48,31 @@ export async function listDevices(db: Database, userId: string): Promise<Exporte
     pushToken: JSON.parse(pushToken),
     lastSeenAt: new Date(lastSeenAt).toISOString(),
   }));
+}
+
+/** Where a user is signed in. It lists sessions, since one that registers no device can read all too. */
+export async function listSessions(db: Database, caller: Session): Promise<ListedSession[]> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'lastUsedAt'])
+    .where('userId', '=', caller.userId)
+    .where('cutOffAt', 'is', null)
+    .execute();
+  const devices = await db
+    .selectFrom('devices')
+    .select(['sessionId', 'platform', 'lastSeenAt'])
+    .where('userId', '=', caller.userId)
+    .execute();
+  return sessions
+    .map(({ id, lastUsedAt }) => {
+      const device = devices.find(({ sessionId }) => sessionId === id);
+      const lastSeenAt = new Date(Math.max(lastUsedAt, device?.lastSeenAt ?? 0)).toISOString();
+      return {
+        id,
+        platform: device?.platform ?? null,
+        lastSeenAt,
+        current: id === caller.sessionId,
+      };
+    })
+    .sort(latestFirst(({ lastSeenAt }) => lastSeenAt));
 }

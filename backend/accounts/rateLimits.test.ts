@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@gtd/core/time/units';
+import { DAY_MS, MINUTE_MS } from '@gtd/core/time/units';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { describeEachDatabase } from '../testing/eachDatabase';
+import { mailedToken } from '../testing/mailedToken';
 import { startTestApp, TEST_PASSWORD, type TestApp } from '../testing/testApp';
 
 const PROXY = '10.0.0.1';
@@ -32,6 +33,54 @@ describeEachDatabase('Rate limits', (_open, database) => {
     expect((await post('/auth/signin', right, '192.0.2.2')).statusCode).toBe(200);
     server.clock.advance(40_000);
     expect(countOf(await times(11, () => post('/auth/signin', right)), 200)).toBe(11);
+  });
+
+  test('an account takes 30 guesses from all addresses; its link and devices go on working', async () => {
+    const { user, accessToken, refreshToken } = await server.signUp();
+    const { email } = user;
+    const signIn = (password, n) => post('/auth/signin', { email, password }, `198.51.100.${n}`);
+    const guesses = await times(33, (n) => signIn('a guess', n));
+    expect([countOf(guesses, 401), countOf(guesses, 429)]).toEqual([30, 3]);
+    server.clock.advance(14 * MINUTE_MS);
+    expect((await signIn(TEST_PASSWORD, 99)).statusCode).toBe(429);
+
+    expect((await post('/auth/refresh', { refreshToken })).statusCode).toBe(200);
+    const use = { token: await mailedToken(server, email), password: TEST_PASSWORD };
+    expect((await post('/auth/magic-link/verify', use)).statusCode).toBe(200);
+    const change = { password: TEST_PASSWORD, newPassword: 'another password' };
+    expect((await server.post('/account/password', change, accessToken)).statusCode).toBe(204);
+    expect((await signIn('another password', 99)).statusCode).toBe(200);
+  });
+
+  test('where all share one address, a flood of guesses stops no magic link', async () => {
+    const { email } = (await server.signUp()).user;
+    await times(10, () => post('/auth/signin', { email, password: 'a guess' }));
+    await times(115, () => post('/auth/signin', { email, password: 'a guess' }));
+    expect((await post('/auth/magic-link', { email })).statusCode).toBe(202);
+  });
+
+  test('an open session gets 30 guesses too', async () => {
+    const { accessToken } = await server.signUp();
+    const guesses = await times(32, () =>
+      server.post('/account/deletion', { confirm: 'DELETE', password: 'a guess' }, accessToken),
+    );
+    expect([countOf(guesses, 403), countOf(guesses, 429)]).toEqual([30, 2]);
+  });
+
+  test('a clock that jumps 40 days ahead and back leaves no limit, link or token behind', async () => {
+    const { user, refreshToken } = await server.signUp();
+    const { email } = user;
+    server.clock.advance(40 * DAY_MS);
+    const { accessToken } = (await post('/auth/refresh', { refreshToken })).json();
+    const token = await mailedToken(server, email);
+    await times(11, () => post('/auth/signin', { email, password: 'a guess' }));
+    server.clock.advance(-40 * DAY_MS);
+
+    expect((await post('/auth/signin', { email, password: TEST_PASSWORD })).statusCode).toBe(200);
+    expect((await post('/auth/magic-link/verify', { token })).statusCode).toBe(401);
+    expect((await server.get('/sync/pull', accessToken)).statusCode).toBe(401);
+    const guesses = await times(11, () => post('/auth/signin', { email, password: 'a guess' }));
+    expect(guesses.flatMap(({ headers }) => headers['retry-after'] ?? [])).toEqual(['60']);
   });
 
   test('a client has 120 calls a minute, refreshes aside', async () => {

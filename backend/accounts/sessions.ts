@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@gtd/core/time/units';
 import type { Tokens } from '@gtd/core/wire/accounts';
+import type { Database } from '../database/database';
 import { accountDeleted, unauthorized } from '../http/errors';
 import type { Services } from '../services';
 import { readUserRecord } from '../sync/accountRecords';
 import { findSession, requireSession } from './auth';
+import { SESSIONS_PER_ACCOUNT } from './devices';
 import { hashToken, randomToken } from './secrets';
 import type { Claims } from './tokenCodec';
 
@@ -27,15 +29,69 @@ async function issueTokens({ db, tokens, now }: Services, refresh: RefreshClaims
   };
 }
 
+/** What let a user in: a magic link, or the password that has this hash. */
+type Credential = 'link' | { passwordHash: string | null };
+
 /** Signs a user in on one more device. */
-export async function startSession(services: Services, userId: string): Promise<Tokens> {
+export async function startSession(
+  services: Services,
+  userId: string,
+  credential: Credential = 'link',
+): Promise<Tokens> {
   const id = randomUUID();
   const key = randomToken();
-  await services.db
-    .insertInto('sessions')
-    .values({ id, userId, keyHash: hashToken(key), generation: 0, lastUsedAt: services.now() })
-    .execute();
+  const now = services.now();
+  const startedBy = credential === 'link' ? 'link' : 'password';
+  await services.db.transaction().execute(async (trx) => {
+    if (credential !== 'link') await holdPassword(trx, userId, credential.passwordHash);
+    await trx
+      .insertInto('sessions')
+      .values({
+        id,
+        userId,
+        keyHash: hashToken(key),
+        generation: 0,
+        lastUsedAt: now,
+        startedAt: now,
+        startedBy,
+      })
+      .execute();
+    const latest = trx
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('id', '!=', id)
+      .orderBy('lastUsedAt', 'desc')
+      .limit(SESSIONS_PER_ACCOUNT - 1);
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '!=', id)
+      .where('id', 'not in', latest)
+      .execute();
+  });
   return issueTokens(services, { use: 'refresh', sub: userId, sid: id, key, generation: 0 });
+}
+
+/**
+ * Throws if the password was replaced while it was being checked. Writing it back locks the row, so
+ * a replacement that comes later waits for the new session, and then cuts it off.
+ */
+function holdPassword(trx: Database, userId: string, passwordHash: string | null) {
+  return trx
+    .updateTable('accounts')
+    .set({ passwordHash })
+    .where('id', '=', userId)
+    .where('passwordHash', '=', passwordHash)
+    .returning('id')
+    .executeTakeFirstOrThrow(unauthorized);
+}
+
+/** Whether a token belongs to a live session of this user. */
+export async function isSignedIn({ db, tokens }: Services, userId: string, token: string) {
+  const claims = await tokens.read(token);
+  const session = claims?.sub === userId ? await findSession(db, claims) : undefined;
+  return Boolean(session?.id) && session?.cutOffAt === null;
 }
 
 /** Trades a refresh token for new tokens. It stays good until its successor is used. */
@@ -65,10 +121,10 @@ export async function refreshSession(services: Services, refreshToken: string): 
   return issueTokens(services, { ...claims, generation: generation + 1 });
 }
 
-/** Ends the session of a refresh token and forgets its device. An unknown token does nothing. */
-export async function endSession({ db, tokens, events }: Services, refreshToken: string) {
-  const claims = await tokens.read(refreshToken);
-  if (claims?.use !== 'refresh') return;
+/** Ends the session of any of its tokens, even an expired one, and forgets its device. */
+export async function endSession({ db, tokens, events }: Services, token: string) {
+  const claims = await tokens.read(token);
+  if (!claims) return;
   if ((await findSession(db, claims))?.deletedAt != null) throw accountDeleted();
 
   const { sub: userId, sid: sessionId } = claims;

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { emailSchema } from '@gtd/core/wire/accounts';
-import { findAccount, replacePassword } from '../accounts/accounts';
+import { findAccount } from '../accounts/accounts';
+import { replacePassword } from '../accounts/credentials';
 import { OperatorError } from '../config/operatorError';
 import type { Settings } from '../config/settings';
 import { existingSqlitePath } from '../database/openStorage';

@@ -67,5 +67,6 @@ test('real replies are as described', async () => {
   await call('/auth/magic-link', { email });
   await call('/auth/signout', { refreshToken });
   await call('/auth/signin', { email, password });
+  await call('/account/sessions');
   await call('/account/deletion', { confirm: 'DELETE' });
 });

@@ -1,6 +1,6 @@
 import { timestamp, uuid } from '@gtd/core/records/fields';
 import { ENTITIES, FIELD_SCHEMAS, regionSchema } from '@gtd/core/records/schemas';
-import { deviceSchema, healthSchema } from '@gtd/core/wire/accounts';
+import { deviceSchema, healthSchema, sessionListSchema } from '@gtd/core/wire/accounts';
 import { errorReplySchema, wireErrorSchema } from '@gtd/core/wire/errors';
 import * as z from 'zod';
 
@@ -108,7 +108,11 @@ export const REPLIES: Record<string, Record<number, z.ZodType>> = {
   '/auth/magic-link/verify': { 200: tokens },
   '/auth/refresh': { 200: tokens },
   '/auth/signout': { 204: noContent },
+  '/auth/account-check': { 204: noContent },
   '/devices': { 204: noContent },
+  '/account/sessions': { 200: sessionListSchema },
+  '/account/sign-out-others': { 204: noContent },
+  '/account/password': { 204: noContent },
   '/account/deletion': { 202: accepted },
   '/export': { 200: accountExport },
   '/sync/push': { 200: pushReply },

@@ -11,6 +11,9 @@ export const SERVICE_NAME = 'gtd-organizer';
 /** The word that confirms an account's deletion. */
 export const DELETION_WORD = 'DELETE';
 
+/** For how long a sign-in stands in for the password. */
+export const RECENT_SIGN_IN_MINUTES = 5;
+
 // What an e-mail field in a browser takes, with letters of any script.
 const EMAIL =
   /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)*$/u;

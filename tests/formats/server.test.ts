@@ -30,6 +30,18 @@ describe.each(releases())("A server's database of %s", (release) => {
     expect(page.changes.filter(({ record }) => record.purged)).toHaveLength(1);
   });
 
+  test('keeps its sessions, which need the password to delete the account', async () => {
+    const server = await openSampleServer(release);
+    const stored = JSON.parse(readSample(release, 'device').secrets.tokens);
+    const { accessToken } = (await server.post('/auth/refresh', stored)).json();
+    const { sessions } = (await server.get('/account/sessions', accessToken)).json();
+    expect(sessions.filter(({ current }) => current)).toHaveLength(1);
+    server.clock.advance(5 * 60_000);
+    const remove = (password?: string) =>
+      server.post('/account/deletion', { confirm: 'DELETE', password }, accessToken);
+    expect([(await remove()).statusCode, (await remove(PASSWORD)).statusCode]).toEqual([403, 202]);
+  });
+
   test('is exported with all that its own release exported, in the same shape', async () => {
     const today = await (await signIn())('/export');
     REPLIES['/export'][200].parse(today);

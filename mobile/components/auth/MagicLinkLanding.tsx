@@ -49,7 +49,7 @@ export default function MagicLinkLanding({ backendUrl, token, trusted }: MagicLi
       {whole && IN_PHONE_BROWSER && (
         <Button
           label="Open in the app"
-          onPress={() => window.location.assign(appLink(backendUrl, token))}
+          onPress={() => window.location.assign(appLink(backendUrl, { token }))}
         />
       )}
       <Button label="Cancel" look="plain" onPress={() => router.replace('/')} />

@@ -26,7 +26,7 @@ test('a first launch leads through Backend choice and Sign in to the Inbox', asy
 
 test("the mail's link signs in, as the router hands it over on a phone", async () => {
   const sent = answerSignIn();
-  await renderRoutes(`/${extractExpoPathFromURL([], appLink(BACKEND_URL, 'a-b_c'))}`);
+  await renderRoutes(`/${extractExpoPathFromURL([], appLink(BACKEND_URL, { token: 'a-b_c' }))}`);
   expect(screen.getByText(BACKEND_URL)).toBeOnTheScreen();
   await press('Continue');
   expect(await screen.findByText('Inbox zero')).toBeOnTheScreen();
