@@ -1,13 +1,14 @@
-import { earliestFirst } from '../records/order';
+import { compareText, earliestFirst } from '../records/order';
 import { allLive, live, type RecordReader } from '../records/reader';
 import type { DayRecord, Entity, Stored, User, WorkSession } from '../records/types';
 import { addDaysTo, addMonthsTo, daysBetween, monthLength } from '../time/dates';
 import { MINUTE_MS } from '../time/units';
-import { countedEnd, unendedSessions, type UnendedSession } from '../workSessions/sessions';
+import { countedEnd, isForgotten, unendedSessions } from '../workSessions/sessions';
+import type { UnendedSession } from '../workSessions/sessions';
 import { DateIndex } from './DateIndex';
-import { RuleHistory, type DatedSpan } from './history';
+import { dayNumber, RuleHistory, type DatedSpan } from './history';
 import { decidingRecord, judgeDay, type Day } from './judgeDay';
-import { countStreaks, type Streaks } from './streaks';
+import { findStreaks, type StreakMap, type Streaks } from './streaks';
 
 /** One record, before and after a change. */
 export interface LedgerChange {
@@ -27,12 +28,17 @@ export interface Completion {
 export interface WorkSpan extends DatedSpan {
   id: string;
   session: WorkSession;
-  /** The session's end, or what stands in for it. */
-  until: string;
+  /** The instant up to which the whole session counts. */
+  sessionEnd: number;
   running: boolean;
 }
 
-const dayNumber = (date: string) => daysBetween('1970-01-01', date);
+/** A span with its share of the day's minutes. The shares add up to the day's total. */
+export interface CountedSpan extends WorkSpan {
+  minutes: number;
+  /** Whether a minute or more of it is already counted for an earlier span. */
+  overlaps: boolean;
+}
 
 /**
  * An account's records, filed by date for `judgeDay`. It reads the history once; after that a change
@@ -46,8 +52,10 @@ export class GreenLedger {
   private readonly dayRecords = new DateIndex<DayRecord>(this.touched);
   private readonly days = new Map<string, Day>();
   private readonly green = new Set<number>();
+  /** The days that were made rest days, or ordinary ones, by hand. */
+  private readonly restMarks = new Map<number, boolean>();
   private unended: UnendedSession[] = [];
-  private counted: (Streaks & { span: string }) | undefined;
+  private found: { upTo: string; streaks: StreakMap } | undefined;
 
   constructor(
     private readonly records: RecordReader,
@@ -98,17 +106,26 @@ export class GreenLedger {
   day(date: string): Day {
     let day = this.touched.delete(date) ? undefined : this.days.get(date);
     if (day) return day;
+    const number = dayNumber(date);
+    const record = decidingRecord(this.dayRecords.on(date));
+    const mark = record?.rest ?? undefined;
+    if (mark !== this.restMarks.get(number)) {
+      if (mark === undefined) this.restMarks.delete(number);
+      else this.restMarks.set(number, mark);
+      this.found = undefined;
+    }
     day = judgeDay({
       date,
       ...this.history.goalOn(date),
       actions: this.completions.count(date),
-      minutes: minutesCovered(this.work.on(date)),
-      record: decidingRecord(this.dayRecords.on(date)),
+      minutes: this.workOn(date).reduce((sum, { minutes }) => sum + minutes, 0),
+      rest: this.isRest(number),
+      record,
     });
-    if (day.green !== (this.days.get(date)?.green ?? false)) {
-      if (day.green) this.green.add(dayNumber(date));
-      else this.green.delete(dayNumber(date));
-      this.counted = undefined;
+    if (day.green !== this.green.has(number)) {
+      if (day.green) this.green.add(number);
+      else this.green.delete(number);
+      this.found = undefined;
     }
     this.days.set(date, day);
     return day;
@@ -146,13 +163,20 @@ export class GreenLedger {
   }
 
   streaks(): Streaks {
-    this.judgeTouched();
-    const { today, lastDate } = this;
-    const span = today + lastDate;
-    if (this.counted?.span !== span) {
-      this.counted = { ...countStreaks(this.green, dayNumber(today), dayNumber(lastDate)), span };
-    }
-    return { current: this.counted.current, best: this.counted.best };
+    const { current, best } = this.streakMap();
+    return { current, best };
+  }
+
+  /** Whether the current streak would be over if `date` began now. */
+  streakEndsBefore(date: string): boolean {
+    const days = this.daysFrom(this.today, daysBetween(this.today, date));
+    return this.streaks().current > 0 && days.some(({ green, rest }) => !green && !rest);
+  }
+
+  /** Whether one streak runs through both a date and the day after it. */
+  streakRunsOn(date: string): boolean {
+    const day = dayNumber(date);
+    return day < (this.streakMap().ends.at(day) ?? -Infinity);
   }
 
   /** The actions finished on a date, in the order of finishing. */
@@ -160,9 +184,36 @@ export class GreenLedger {
     return this.completions.on(date).sort(earliestFirst(({ completedAt }) => completedAt));
   }
 
-  /** The work done on a date, earliest first. */
-  workOn(date: string): WorkSpan[] {
-    return this.work.on(date).sort(byStart);
+  /** The work done on a date, earliest first. Overlaps count once, and left-over seconds carry on. */
+  workOn(date: string): CountedSpan[] {
+    let total = 0;
+    let reached = -Infinity;
+    return this.work
+      .on(date)
+      .sort((a, b) => a.start - b.start || compareText(a.id, b.id))
+      .map((span) => {
+        const fresh = Math.max(0, span.end - Math.max(span.start, reached));
+        const minutes = Math.floor((total + fresh) / MINUTE_MS) - Math.floor(total / MINUTE_MS);
+        total += fresh;
+        reached = Math.max(reached, span.end);
+        return { ...span, minutes, overlaps: span.end - span.start - fresh >= MINUTE_MS };
+      });
+  }
+
+  private isRest(day: number): boolean {
+    return this.restMarks.get(day) ?? this.history.restsWeeklyOn(day);
+  }
+
+  private streakMap(): StreakMap {
+    this.judgeTouched();
+    const { today, lastDate } = this;
+    const upTo = today + lastDate;
+    if (this.found?.upTo !== upTo) {
+      const isRest = (day: number) => this.isRest(day);
+      const streaks = findStreaks(this.green, isRest, dayNumber(today), dayNumber(lastDate));
+      this.found = { upTo, streaks };
+    }
+    return this.found.streaks;
   }
 
   private judgeTouched(): void {
@@ -196,32 +247,19 @@ export class GreenLedger {
   }
 
   private fileUnended(present: boolean): void {
-    for (const unended of this.unended) this.fileWork(unended, present);
+    for (const unended of this.unended) {
+      if (!isForgotten(unended, this.now)) this.fileWork(unended, present);
+    }
   }
 
   private fileWork({ session, replacedAt }: UnendedSession, present: boolean): void {
-    const until = replacedAt ?? this.now;
+    const sessionEnd = countedEnd(session, replacedAt ?? this.now);
     const running = !replacedAt;
     const { id } = session;
-    const spans = this.history.split(Date.parse(session.startedAt), countedEnd(session, until));
+    const spans = this.history.split(Date.parse(session.startedAt), sessionEnd);
     for (const { date, start, end } of spans) {
-      if (present) this.work.add(date, { id, date, start, end, session, until, running });
+      if (present) this.work.add(date, { id, date, start, end, session, sessionEnd, running });
       else this.work.remove(date, id);
     }
   }
-}
-
-function byStart(a: DatedSpan, b: DatedSpan): number {
-  return a.start - b.start;
-}
-
-/** Whole minutes in which any of the spans ran, so that overlapping work counts once. */
-function minutesCovered(spans: DatedSpan[]): number {
-  let total = 0;
-  let reached = -Infinity;
-  for (const { start, end } of spans.sort(byStart)) {
-    total += Math.max(0, end - Math.max(start, reached));
-    reached = Math.max(reached, end);
-  }
-  return Math.floor(total / MINUTE_MS);
 }

@@ -23,6 +23,7 @@ function automaticRecord(user: User, date: string): DayRecord {
     green: true,
     source: 'auto',
     note: '',
+    rest: null,
     version: 0,
     createdAt: at,
     updatedAt: at,

@@ -9,9 +9,11 @@ import {
   setDayAutomatic,
   setDayByHand,
   setDayNote,
+  setFinishedOn,
 } from './edits';
 import { dayRecordsForExport } from './exportDays';
 import { RuleHistory } from './history';
+import { compareWeeks } from './week';
 
 const BERLIN = 'Europe/Berlin';
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -67,6 +69,17 @@ describe('a day', () => {
       green: true,
       record: { note: 'Calm' },
     });
+  });
+
+  it('under Manual, on and off again leaves no mark, nor does such a record of release 1.0.0', () => {
+    const account = new GreenAccount({ timezone: BERLIN, greenRule: 'manual' });
+    const input = account.at('2027-01-11T12:00Z');
+    for (const green of [true, false]) account.save(setDayByHand(input, '2027-01-11', green));
+    account.add('dayRecord', { date: '2027-01-10', green: false, source: 'manual' });
+    expect(account.ledger.daysFrom('2027-01-10', 2)).toMatchObject([
+      { reason: 'notMarked' },
+      { reason: 'notMarked', record: { source: 'auto' } },
+    ]);
   });
 
   it("can't be marked before it begins", () => {
@@ -143,6 +156,32 @@ describe('the settings', () => {
     ]);
   });
 
+  it('leave a finished day alone when a move west has brought its date back', () => {
+    const account = streakOf(3, '2027-01-07', '12:00:00');
+    account.save(changeGreenSettings(account.at('2027-01-10T05:00Z'), { timezone: LOS_ANGELES }));
+    account.save(changeGreenSettings(account.at('2027-01-10T05:10Z'), { threshold: 5 }));
+    expect(account.ledger.today).toBe('2027-01-09');
+    expect(account.ledger.daysFrom('2027-01-09', 2)).toMatchObject([
+      { green: true },
+      { threshold: 5 },
+    ]);
+    expect(account.ledger.streaks().current).toBe(3);
+  });
+
+  it('give each rule a threshold of its own size', () => {
+    const account = new GreenAccount({
+      timezone: BERLIN,
+      greenRule: 'minutes',
+      greenThreshold: 120,
+    });
+    const rules = ['actions', 'minutes', 'manual', 'actions'] as const;
+    const thresholds = rules.map((rule, hour) => {
+      account.save(changeGreenSettings(account.at(`2027-01-10T0${hour}:00Z`), { rule }));
+      return account.user.greenThreshold;
+    });
+    expect(thresholds).toEqual([3, 120, 120, 3]);
+  });
+
   it('keep both changes when one device changed the rule and another the zone', () => {
     const account = streakOf(0, '', '');
     const [a] = changeGreenSettings(account.at('2027-01-03T15:00Z'), { threshold: 9 });
@@ -176,6 +215,55 @@ describe('the settings', () => {
       );
     },
   );
+});
+
+describe('Finished on', () => {
+  it('moves an action to a day in the zone of that day, and the colours follow', () => {
+    const account = new GreenAccount({ timezone: BERLIN, greenThreshold: 1 });
+    account.save(changeGreenSettings(account.at('2027-01-10T20:00Z'), { timezone: LOS_ANGELES }));
+    const [id] = account.finish(account.at('2027-01-12T07:00Z').now);
+    account.save(setFinishedOn(account, id!, '2027-01-08'));
+    expect(account.get('item', id!).completedAt).toBe('2027-01-08T22:00:00.000Z');
+    expect(account.ledger.daysFrom('2027-01-08', 4).map(({ green }) => green)).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
+  });
+
+  it('is never in the future', () => {
+    const account = new GreenAccount({ timezone: BERLIN });
+    const [id] = account.finish('2027-01-10T20:00:00Z');
+    const input = account.at('2027-01-11T08:00Z');
+    for (const date of ['2027-01-12', '2030-01-01']) {
+      expect(() => setFinishedOn(input, id!, date)).toThrow("hasn't begun");
+    }
+    account.save(setFinishedOn(input, id!, '2027-01-11'));
+    expect(account.get('item', id!).completedAt).toBe(input.now);
+  });
+});
+
+it("sets a week's actions and time by project beside the week before", () => {
+  const account = new GreenAccount({ timezone: 'UTC', greenThreshold: 1 });
+  const { id: projectId } = account.add('project', { name: 'Garden' });
+  const done = { kind: 'action', title: 'Dig', status: 'done', projectId } as const;
+  const { id: itemId } = account.add('item', { ...done, completedAt: '2027-01-12T10:00:00Z' });
+  account.add('workSession', {
+    itemId,
+    startedAt: '2027-01-10T23:30:00Z',
+    endedAt: '2027-01-11T00:45:00Z',
+  });
+  account.finish('2027-01-05T10:00:00Z', 2);
+  account.at('2027-01-13T08:00Z');
+  expect(compareWeeks(account.ledger, account.records, '2027-01-11')).toMatchObject({
+    week: { actions: 1, minutes: 45, greenDays: 1 },
+    before: { actions: 2, minutes: 30, greenDays: 1 },
+    projects: [
+      { name: 'Garden', week: { actions: 1, minutes: 45 }, before: { actions: 0, minutes: 30 } },
+      { name: null, week: { actions: 0, minutes: 0 }, before: { actions: 2, minutes: 0 } },
+    ],
+  });
 });
 
 it('exports a record for every green day, automatic ones included', () => {

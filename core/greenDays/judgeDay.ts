@@ -9,6 +9,8 @@ export interface DayFacts {
   threshold: number;
   actions: number;
   minutes: number;
+  /** A rest day bridges a streak. It has no say in the day's colour. */
+  rest: boolean;
   record: DayRecord | undefined;
 }
 
@@ -23,7 +25,8 @@ export interface Day extends DayFacts {
 export function judgeDay(facts: DayFacts): Day {
   const { rule, threshold, record } = facts;
   const progress = rule === 'manual' ? 0 : facts[rule];
-  if (record?.source === 'manual') {
+  // Under the manual rule a day that is turned off has overruled nothing: it is just not marked.
+  if (record?.source === 'manual' && (record.green || rule !== 'manual')) {
     return { ...facts, progress, green: record.green, reason: 'setByHand' };
   }
   if (rule === 'manual') return { ...facts, progress, green: false, reason: 'notMarked' };

@@ -5,8 +5,11 @@ import { deleteRecord, updateRecord } from '../records/edits';
 import { allLive } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
 import { addDaysTo } from '../time/dates';
+import { addTime, correctSession } from '../workSessions/edits';
 import { changeGreenSettings, setDayAutomatic, setDayByHand } from './edits';
+import { setFinishedOn, setRestDays, setWeeklyRest } from './edits';
 import type { GreenSettings } from './history';
+import { compareWeeks } from './week';
 
 // Time passes in quarter hours, so that the naive count can visit every one of them.
 const QUARTER = 15 * 60_000;
@@ -37,6 +40,10 @@ const settings = fc.record({
   threshold: fc.constantFrom(1, 2, 3, 120, 400),
   timezone: fc.constantFrom(...ZONES),
 });
+const stretch = fc.record({
+  at: fc.noBias(fc.nat(QUARTERS - 41)),
+  length: fc.integer({ min: 1, max: 40 }),
+});
 const story = fc.record({
   week: fc.constantFrom(...WEEKS),
   first: settings,
@@ -45,17 +52,30 @@ const story = fc.record({
     selector: ({ at }) => at,
   }),
   actions: fc.array(
-    fc.record({ at: quarter, then: fc.constantFrom('kept', 'kept', 'trashed', 'reopened') }),
+    fc.record({
+      at: quarter,
+      then: fc.constantFrom('kept', 'kept', 'trashed', 'reopened'),
+      movedTo: fc.option(fc.integer({ min: 1, max: 5 }), { freq: 2 }),
+    }),
     { maxLength: 40, size: 'max' },
   ),
   sessions: fc.uniqueArray(
     fc.record({
       at: quarter,
       length: fc.option(fc.nat(40), { freq: 4 }),
+      corrected: fc.option(stretch, { freq: 2 }),
       deleted: fc.constantFrom(false, false, true),
     }),
     { maxLength: 14, size: 'max', selector: ({ at }) => at },
   ),
+  added: fc.array(stretch, { maxLength: 3 }),
+  weekly: fc.uniqueArray(
+    fc.record({ at: quarter, weekday: fc.nat(6), rest: fc.constantFrom(true, true, false) }),
+    { maxLength: 8, size: 'max', selector: ({ at }) => at },
+  ),
+  holidays: fc.array(fc.record({ day: fc.nat(6), more: fc.nat(2), rest: fc.boolean() }), {
+    maxLength: 3,
+  }),
   marks: fc.array(fc.record({ day: fc.nat(5), green: fc.option(fc.boolean()) }), { maxLength: 4 }),
 });
 type Story = typeof story extends fc.Arbitrary<infer Value> ? Value : never;
@@ -65,6 +85,7 @@ const stamp = (told: Story, at: number) => new Date(instantOf(told, at)).toISOSt
 const datesOf = ({ week }: Story) =>
   Array.from({ length: 10 }, (_, day) => addDaysTo(week, day - 1));
 const changesOf = (told: Story) => told.changes.toSorted((a, b) => a.at - b.at);
+const weeklyOf = (told: Story) => told.weekly.toSorted((a, b) => a.at - b.at);
 const calendars = new Map(
   ZONES.map((timeZone) => [timeZone, new Intl.DateTimeFormat('sv-SE', { timeZone })]),
 );
@@ -84,18 +105,32 @@ function play(told: Story) {
   for (const change of changesOf(told)) {
     account.save(changeGreenSettings(account.at(stamp(told, change.at)), change.settings));
   }
+  for (const { at, weekday, rest } of weeklyOf(told)) {
+    account.save(setWeeklyRest(account.at(stamp(told, at)), weekday, rest));
+  }
   const input = account.at(stamp(told, QUARTERS));
-  for (const { at, then } of told.actions) {
+  const timesOf = ({ at, length }: { at: number; length: number }) => ({
+    startedAt: stamp(told, at),
+    endedAt: stamp(told, at + length),
+  });
+  for (const { at, then, movedTo } of told.actions) {
     const [id] = account.finish(stamp(told, at));
+    if (movedTo) account.save(setFinishedOn(input, id!, addDaysTo(told.week, movedTo)));
     if (then === 'trashed') account.save([deleteRecord('item', id!)]);
     if (then === 'reopened')
       account.save([updateRecord('item', id!, { status: 'open', completedAt: null })]);
   }
-  for (const { at, length, deleted } of told.sessions) {
+  for (const { at, length, corrected, deleted } of told.sessions) {
     const id = account.work(stamp(told, at), null);
     const endedAt = stamp(told, Math.min(QUARTERS, at + (length ?? 0)));
     if (length !== null) account.save([updateRecord('workSession', id, { endedAt })]);
+    if (corrected) account.save(correctSession(input, id, timesOf(corrected)));
     if (deleted) account.save([deleteRecord('workSession', id)]);
+  }
+  for (const added of told.added) account.save(addTime(input, null, timesOf(added)));
+  for (const { day, more, rest } of told.holidays) {
+    const first = addDaysTo(told.week, day);
+    account.save(setRestDays(input, first, addDaysTo(first, more), rest));
   }
   for (const { day, green } of told.marks) {
     const date = addDaysTo(told.week, day);
@@ -112,18 +147,24 @@ function countNaively(told: Story) {
   const dateAt = (at: number, zone = inForce(at).timezone) =>
     calendars.get(zone)!.format(instantOf(told, at));
   const sessions = told.sessions.filter(({ deleted }) => !deleted);
+  const stretches = sessions.map(({ at, length, corrected }) => {
+    const ran =
+      Math.min(QUARTERS, ...sessions.map((other) => other.at).filter((start) => start > at)) - at;
+    return corrected ?? { at, length: length ?? (ran < 48 ? ran : 0) };
+  });
+  stretches.push(...told.added);
+  // A change applies from the latest date that the clocks had shown by then.
+  const latestDate = (at: number) =>
+    changes
+      .filter((change) => change.at <= at)
+      .map((change) => dateAt(change.at, inForce(change.at - 1).timezone))
+      .reduce((a, b) => (a > b ? a : b), dateAt(at));
   const worked = Array.from({ length: QUARTERS }, (_, at) => at)
-    .filter((at) =>
-      sessions.some(({ at: start, length }) => {
-        if (at < start) return false;
-        if (length !== null) return at < start + length;
-        return at < start + 48 && !sessions.some((later) => later.at > start && later.at <= at);
-      }),
-    )
+    .filter((at) => stretches.some(({ at: start, length }) => start <= at && at < start + length))
     .map((at) => dateAt(at));
   const finished = told.actions
     .filter(({ then }) => then !== 'reopened')
-    .map(({ at }) => dateAt(at));
+    .map(({ at, movedTo }) => (movedTo ? addDaysTo(told.week, movedTo) : dateAt(at)));
   const goalChanges = changes.filter(({ at, settings }) => {
     const before = inForce(at - 1);
     return before.rule !== settings.rule || before.threshold !== settings.threshold;
@@ -133,22 +174,36 @@ function countNaively(told: Story) {
     const actions = finished.filter((day) => day === date).length;
     const minutes = worked.filter((day) => day === date).length * 15;
     const { rule, threshold } =
-      goalChanges.findLast(({ at }) => dateAt(at) <= date)?.settings ?? told.first;
+      goalChanges.findLast(({ at }) => latestDate(at) <= date)?.settings ?? told.first;
     const mark = told.marks.findLast(({ day }) => addDaysTo(told.week, day) === date)?.green;
     const earned = rule !== 'manual' && (rule === 'actions' ? actions : minutes) >= threshold;
-    return { date, actions, minutes, green: mark ?? earned };
+    const weekly = weeklyOf(told).findLast(
+      ({ at, weekday }) => weekday === new Date(date).getUTCDay() && latestDate(at) <= date,
+    );
+    const holiday = told.holidays.findLast(
+      ({ day, more }) =>
+        addDaysTo(told.week, day) <= date && date <= addDaysTo(told.week, day + more),
+    );
+    return {
+      date,
+      actions,
+      minutes,
+      green: mark ?? earned,
+      rest: (holiday ?? weekly)?.rest ?? false,
+    };
   });
 
-  const runs = days.map((_, end) => end - days.findLastIndex((day, at) => at <= end && !day.green));
+  let run = 0;
+  const runs = days.map(({ green, rest }) => (run = green ? run + 1 : rest ? run : 0));
   let today = days.findIndex(({ date }) => date === dateAt(QUARTERS));
-  while (days[today]!.green && days[today + 1]?.green) today++;
+  if (runs[today] && days[today + 1]?.green) today++;
   return { days, current: runs[today] || runs[today - 1], best: Math.max(...runs) };
 }
 
 function summarise(account: GreenAccount, told: Story) {
   const days = datesOf(told).map((date) => {
-    const { actions, minutes, green } = account.ledger.day(date);
-    return { date, actions, minutes, green };
+    const { actions, minutes, green, rest } = account.ledger.day(date);
+    return { date, actions, minutes, green, rest };
   });
   return { days, ...account.ledger.streaks() };
 }
@@ -190,15 +245,33 @@ it('the order in which changes sync makes no difference', () => {
   );
 });
 
-it('changing the rule or the zone never recolours the past', () => {
+it('changing the rule, the zone or the weekly rest days never recolours the past', () => {
   fc.assert(
-    fc.property(story, settings, (told, next) => {
+    fc.property(story, settings, fc.nat(6), fc.boolean(), (told, next, weekday, rest) => {
       const { account } = play(told);
       const { today } = account.ledger;
       const before = summarise(account, told).days;
       account.save(changeGreenSettings(account.at(account.now), next));
-      const isPast = ({ date }: { date: string }) => date < today && date < account.ledger.today;
+      account.save(setWeeklyRest(account.at(account.now), weekday, rest));
+      const isPast = ({ date }: { date: string }) => date < today;
       expect(summarise(account, told).days.filter(isPast)).toEqual(before.filter(isPast));
     }),
+  );
+});
+
+it("a week's projects add up to its days", () => {
+  fc.assert(
+    fc.property(story, (told) => {
+      const { ledger, records } = play(told).account;
+      const { week, before, projects } = compareWeeks(ledger, records, addDaysTo(told.week, 3));
+      for (const measure of ['actions', 'minutes'] as const) {
+        const sum = (tallies: Record<typeof measure, number>[]) =>
+          tallies.reduce((total, tally) => total + tally[measure], 0);
+        expect(sum(projects.map((project) => project.week))).toBe(sum(week.days));
+        expect(sum(projects.map((project) => project.before))).toBe(sum(before.days));
+        expect(week[measure]).toBe(sum(week.days));
+      }
+    }),
+    { numRuns: 20 },
   );
 });

@@ -91,6 +91,21 @@ const user = {
     holds: 'value',
     notice: 'never',
   },
+  // A list of its own, since release 1.0.0 would drop any new key from `greenHistory`'s entries.
+  restHistory: {
+    schema: z
+      .array(
+        z.object({
+          since: timestamp,
+          weekday: wholeNumber('The weekday', 0, 6),
+          rest: z.boolean(),
+        }),
+      )
+      .max(LIMITS.greenHistory)
+      .default([]),
+    holds: 'value',
+    notice: 'never',
+  },
   lastReviewAt: { schema: orNull(timestamp), holds: 'value', notice: 'never' },
 } satisfies Record<string, Field>;
 
@@ -219,6 +234,10 @@ const workSession = {
   },
   // Ended by Pause, so every device offers to resume it.
   paused: { schema: z.boolean().default(false), holds: 'value', notice: 'never' },
+  // Entered by hand, so it never stops the session that is running.
+  added: { schema: z.boolean().default(false), holds: 'value', notice: 'never' },
+  // When Start was pressed, once `startedAt` has been corrected to something else.
+  timerStartedAt: { schema: orNull(timestamp), holds: 'value', notice: 'never' },
 } satisfies Record<string, Field>;
 
 const dayRecord = {
@@ -231,6 +250,8 @@ const dayRecord = {
     mergedWith: 'green',
   },
   note: { schema: longText('The note'), holds: 'longText', notice: ['Note', 'text'] },
+  // Null leaves it to the weekly rest days.
+  rest: { schema: orNull(z.boolean()), holds: 'value', notice: 'never' },
 } satisfies Record<string, Field>;
 
 const conflict = {

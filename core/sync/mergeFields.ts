@@ -4,6 +4,8 @@ import type { Draft } from './Draft';
 import { pick, type Values } from './fieldGroups';
 import { isNewer } from './history';
 
+const HISTORIES = new Set(['greenHistory', 'restHistory']);
+
 /** Merges each field group that the write sets. The newer write wins all that it contests. */
 export function mergeFields(draft: Draft) {
   for (const group of draft.write.groups) mergeGroup(draft, group);
@@ -11,6 +13,7 @@ export function mergeFields(draft: Draft) {
 
 function mergeGroup(draft: Draft, group: readonly string[]) {
   const { write } = draft;
+  const [name = ''] = group;
   const incoming = pick(write.values, group);
   const rival = draft.rivalFor(group);
   const wins = !rival || isNewer(write, rival);
@@ -19,10 +22,9 @@ function mergeGroup(draft: Draft, group: readonly string[]) {
 
   if (!draft.differs(group)) {
     if (!write.recover) draft.take(group, rival);
-  } else if ('greenHistory' in incoming) {
+  } else if (HISTORIES.has(name)) {
     const [weaker, stronger] = wins ? [draft.values, incoming] : [incoming, draft.values];
-    const greenHistory = unionBySince(weaker.greenHistory, stronger.greenHistory);
-    draft.take(group, rival, { greenHistory });
+    draft.take(group, rival, { [name]: unionBySince(weaker[name], stronger[name]) });
   } else if (contested && isFinished(incoming) && isFinished(draft.values)) {
     const times = [incoming.completedAt, draft.values.completedAt].filter((at) => at !== null);
     draft.take(group, rival, { status: 'done', completedAt: times.sort()[0] ?? null });

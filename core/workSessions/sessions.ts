@@ -3,13 +3,13 @@ import { allLive, getLive, type RecordReader } from '../records/reader';
 import type { WorkSession } from '../records/types';
 import { DAY_MS, HOUR_MS } from '../time/units';
 
-/** A session that nobody stopped counts this long at most, and then asks for its end time. */
+/** A session that nobody stopped for this long was forgotten, and asks for its end time. */
 const UNATTENDED_LIMIT_MS = 12 * HOUR_MS;
 
 /** No session counts for longer, whatever its times say. */
 export const LONGEST_SESSION_MS = 7 * DAY_MS;
 
-/** A session without an end. `replacedAt` is set when a later one began, as on another device. */
+/** A session without an end. `replacedAt` is set when the timer was started again after it. */
 export interface UnendedSession {
   session: WorkSession;
   replacedAt: string | null;
@@ -22,20 +22,30 @@ export interface CurrentWork {
   earlierMs: number;
 }
 
-const byStart = earliestFirst(({ startedAt }: WorkSession) => startedAt);
-const beganAfter = (a: WorkSession, b: WorkSession) => byStart(a, b) > 0;
+/** When Start was pressed. Sessions follow each other in this order, which no correction changes. */
+export const timerStart = (session: WorkSession) => session.timerStartedAt ?? session.startedAt;
 
-/** The sessions without an end. Only the latest of all is running; the others were replaced. */
+const byTimer = earliestFirst(timerStart);
+const beganAfter = (a: WorkSession, b: WorkSession) => byTimer(a, b) > 0;
+
+/** The sessions that the timer made. Time that was added by hand has no bearing on what runs. */
+export function timedSessions(records: RecordReader): WorkSession[] {
+  return allLive(records, 'workSession').filter(({ added, endedAt }) => !added || !endedAt);
+}
+
+/** The sessions without an end, oldest first. Only the latest of all can be running. */
 export function unendedSessions(records: RecordReader): UnendedSession[] {
-  const sessions = allLive(records, 'workSession');
+  const sessions = timedSessions(records);
   const unended = sessions.filter(({ endedAt }) => !endedAt);
   if (unended.length === 0) return [];
   const earliest = unended.reduce((a, b) => (beganAfter(a, b) ? b : a));
   return sessions
     .filter((session) => !beganAfter(earliest, session))
-    .sort(byStart)
-    .map((session, index, all) => ({ session, replacedAt: all[index + 1]?.startedAt ?? null }))
-    .filter(({ session }) => !session.endedAt);
+    .sort(byTimer)
+    .flatMap((session, index, all) => {
+      const next = all[index + 1];
+      return session.endedAt ? [] : { session, replacedAt: next ? timerStart(next) : null };
+    });
 }
 
 /** The instant up to which a session counts; `until` stands in for a missing end. */
@@ -50,24 +60,33 @@ export function countedMs(session: WorkSession, until: string): number {
   return countedEnd(session, until) - Date.parse(session.startedAt);
 }
 
-/** Whether a session has run for so long that the user must say when it ended. */
-export function needsEndTime(session: WorkSession, now: string): boolean {
-  return !session.endedAt && countedMs(session, now) >= UNATTENDED_LIMIT_MS;
+/** Whether a session ran for so long that only the user can end it. Until then it counts for nothing. */
+export function isForgotten({ session, replacedAt }: UnendedSession, now: string): boolean {
+  return !session.endedAt && countedMs(session, replacedAt ?? now) >= UNATTENDED_LIMIT_MS;
 }
 
 /** The work that is running or paused, if any. A pause lapses once its action is no longer open. */
 export function currentWork(records: RecordReader): CurrentWork | undefined {
-  const sessions = allLive(records, 'workSession');
+  const sessions = timedSessions(records);
   const session = latestBefore(sessions);
   if (!session || (session.endedAt && !canResume(session, records))) return undefined;
 
   let earlierMs = 0;
+  let covered = Date.parse(session.startedAt);
   let earlier = latestBefore(sessions, session);
   while (earlier?.paused && earlier.itemId === session.itemId) {
-    earlierMs += countedMs(earlier, session.startedAt);
+    // Corrections can make sessions overlap, and that time counts once.
+    const start = Math.min(covered, Date.parse(earlier.startedAt));
+    earlierMs += Math.min(covered, countedEnd(earlier, session.startedAt)) - start;
+    covered = start;
     earlier = latestBefore(sessions, earlier);
   }
   return { session, state: session.endedAt ? 'paused' : 'running', earlierMs };
+}
+
+/** The same work, unless its session has been forgotten by now. */
+export function unlessForgotten(work: CurrentWork | undefined, now: string) {
+  return work && !isForgotten({ session: work.session, replacedAt: null }, now) ? work : undefined;
 }
 
 /** The session that began last, or last before `limit`. */
@@ -80,9 +99,9 @@ export function latestBefore(sessions: WorkSession[], limit?: WorkSession) {
   return latest;
 }
 
-/** The session that began last of all. */
+/** The session that the timer began last of all. */
 export function latestSession(records: RecordReader): WorkSession | undefined {
-  return latestBefore(allLive(records, 'workSession'));
+  return latestBefore(timedSessions(records));
 }
 
 function canResume({ paused, itemId }: WorkSession, records: RecordReader): boolean {

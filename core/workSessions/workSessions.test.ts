@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { GreenAccount } from '../../tests/support/greenAccount';
+import { finishItem } from '../actions/edits';
 import { createRecord } from '../records/edits';
 import { allLive, getLive } from '../records/reader';
 import {
+  addTime,
   correctSession,
   deleteSession,
   pauseWork,
   startWork,
   stopSessionsFor,
   stopWork,
+  suggestTimes,
 } from './edits';
-import { currentWork, needsEndTime } from './sessions';
+import { currentWork, isForgotten, latestSession, unendedSessions } from './sessions';
 
 const [report, taxes] = [randomUUID(), randomUUID()];
 const time = (clock: string) => `2027-01-11T${clock}:00.000Z`;
@@ -19,6 +22,9 @@ let account: GreenAccount;
 const at = (clock: string) => account.at(time(clock));
 const minutesAt = (clock: string) => at(clock) && account.ledger.day('2027-01-11').minutes;
 const ends = () => allLive(account.records, 'workSession').map(({ endedAt }) => endedAt);
+const latestId = () => latestSession(account.records)!.id;
+const asked = () =>
+  unendedSessions(account.records).filter((each) => isForgotten(each, account.now));
 
 beforeEach(() => {
   account = new GreenAccount({ timezone: 'UTC' });
@@ -74,18 +80,110 @@ it("a new session is the current one, though another device's clock was ahead", 
   });
 });
 
-it('a forgotten session counts 12 hours, and then asks for its end', () => {
+it('a session forgotten for 12 hours asks for its end, and counts once it has one', () => {
   const id = account.work(time('01:00'), null);
-  const session = getLive(account.records, 'workSession', id)!;
-  expect([needsEndTime(session, time('12:59')), needsEndTime(session, time('13:00'))]).toEqual([
-    false,
-    true,
+  expect([minutesAt('12:59'), asked().length]).toEqual([719, 0]);
+  expect([minutesAt('13:00'), asked().length]).toEqual([0, 1]);
+  account.save(correctSession(at('20:00'), id, { endedAt: time('14:00') }));
+  expect([minutesAt('20:00'), asked().length]).toEqual([780, 0]);
+});
+
+it.each([
+  ['starting another action', () => startWork(at('20:00'), taxes)],
+  ['starting the same action', () => startWork(at('20:00'), report)],
+  ['finishing the action', () => finishItem(at('20:00'), report)],
+])('a forgotten session is still asked about after %s', (_, edits) => {
+  account.save(startWork(at('01:00'), report));
+  const id = latestId();
+  account.save(edits());
+  account.save(pauseWork(at('20:00')));
+  account.save(stopWork(at('20:00')));
+  expect(asked()).toMatchObject([{ session: { id } }]);
+  expect(minutesAt('21:00')).toBe(0);
+});
+
+it('a start at 9:00:25 and a confirmed end at 10:00 are 60 minutes', () => {
+  const id = account.work('2027-01-11T09:00:25.300Z', null);
+  account.save(correctSession(at('22:00'), id, { endedAt: time('10:00') }));
+  expect(minutesAt('22:00')).toBe(60);
+});
+
+it("a day's rows add up to its total, with odd seconds and overlaps", () => {
+  account.work(time('09:00'), '2027-01-11T09:10:40Z');
+  account.work(time('10:00'), '2027-01-11T10:10:40Z');
+  account.work(time('11:00'), time('12:00'));
+  account.work(time('11:30'), time('12:15'));
+  expect(minutesAt('13:00')).toBe(96);
+  expect(account.ledger.workOn('2027-01-11')).toMatchObject([
+    { minutes: 10 },
+    { minutes: 11 },
+    { minutes: 60, overlaps: false },
+    { minutes: 15, overlaps: true },
   ]);
-  expect(minutesAt('20:00')).toBe(720);
-  account.save(
-    correctSession(at('20:00'), id, { startedAt: time('01:00'), endedAt: time('14:00') }),
-  );
-  expect(minutesAt('20:00')).toBe(780);
+});
+
+it.each([
+  [
+    'its start is corrected',
+    (_: string, id: string) => correctSession(account, id, { startedAt: time('09:45') }),
+    90,
+  ],
+  [
+    'its start is put before an earlier session',
+    (_: string, id: string) => correctSession(account, id, { startedAt: time('08:00') }),
+    165,
+  ],
+  [
+    'an earlier session is moved into it',
+    (id: string) =>
+      correctSession(account, id, { startedAt: time('10:05'), endedAt: time('10:15') }),
+    45,
+  ],
+  [
+    'time is added within it',
+    () => addTime(account, report, { startedAt: time('10:05'), endedAt: time('10:15') }),
+    75,
+  ],
+])('a session runs on when %s', (_, edits, minutes) => {
+  const earlier = account.work(time('09:00'), time('09:30'));
+  account.save(startWork(at('10:00'), taxes));
+  const id = latestId();
+  at('10:20');
+  account.save(edits(earlier, id));
+  expect(currentWork(account.records)).toMatchObject({ state: 'running', session: { id } });
+  expect(minutesAt('10:45')).toBe(minutes);
+});
+
+it("deleting an earlier session never raises the bar's total", () => {
+  const ids = (
+    [
+      ['09:00', '09:30', pauseWork],
+      ['10:00', '10:10', stopWork],
+      ['11:00', '11:05', pauseWork],
+      ['12:00', '12:07', pauseWork],
+    ] as const
+  ).map(([from, to, end]) => {
+    account.save(startWork(at(from), report));
+    account.save(end(at(to)));
+    return latestId();
+  });
+  account.save(startWork(at('13:00'), report));
+  const totals = [1, 3, 2].map((which) => {
+    account.save(deleteSession(at('13:10'), ids[which]!));
+    return currentWork(account.records)!.earlierMs / 60_000;
+  });
+  expect(totals).toEqual([12, 5, 0]);
+});
+
+it('offers to add the half hour just gone, or the one after the last work of an earlier day', () => {
+  account.work('2027-01-10T14:00:00Z', '2027-01-10T15:09:30Z');
+  const offered = (date: string, clock: string) =>
+    Object.values(suggestTimes(account.ledger, date, at(clock).now)).map((t) => t.slice(8, 16));
+  at('12:00');
+  expect(offered('2027-01-11', '12:00')).toEqual(['11T11:30', '11T12:00']);
+  expect(offered('2027-01-11', '00:10')).toEqual(['11T00:00', '11T00:10']);
+  expect(offered('2027-01-10', '12:00')).toEqual(['10T15:10', '10T15:40']);
+  expect(offered('2027-01-09', '12:00')).toEqual(['09T09:00', '09T09:30']);
 });
 
 it.each([

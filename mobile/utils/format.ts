@@ -7,7 +7,7 @@ export function formatter(options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
   return (date: string, time = '12:00') => {
     format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    return format.format(new Date(`${date}T${time}:00Z`));
+    return format.format(new Date(`${date}T${time}Z`));
   };
 }
 

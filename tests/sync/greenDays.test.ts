@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { changeGreenSettings, setDayByHand, setDayNote } from '@gtd/core/greenDays/edits';
+import {
+  setFinishedOn,
+  setRestDays,
+  setWeeklyRest,
+  weeklyRestDays,
+} from '@gtd/core/greenDays/edits';
 import { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
 import { getLive, type RuleInput } from '@gtd/core/records/reader';
-import { startWork } from '@gtd/core/workSessions/edits';
-import { currentWork } from '@gtd/core/workSessions/sessions';
+import { addTime, correctSession, startWork } from '@gtd/core/workSessions/edits';
+import { currentWork, latestSession } from '@gtd/core/workSessions/sessions';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startBackendProcess, type BackendProcess } from '../support/backendProcess';
 import { NodeDevice } from '../support/nodeDevice';
@@ -79,6 +85,50 @@ describe.each(['A', 'B'])('after changes on two offline devices, with %s online 
     for (const device of [a, b]) {
       expect(inputOf(device).user.timezone).toBe('Asia/Tokyo');
       expect([dayOn(device, '2025-01-10').threshold, dayOn(device).threshold]).toEqual([3, 7]);
+    }
+  });
+
+  it('weekly rest days from both hold, and so do a holiday and a note on one of its days', async () => {
+    await a.save(...setWeeklyRest(inputOf(a, time('09:00')), 6, true));
+    await b.save(...setWeeklyRest(inputOf(b, time('09:30')), 0, true));
+    await a.save(...setRestDays(inputOf(a), '2025-01-14', '2025-01-15', true));
+    await b.save(...setRestDays(inputOf(b), '2025-01-15', '2025-01-16', true));
+    await b.save(...setDayNote(inputOf(b), '2025-01-14', 'Coast'));
+    await reconnect();
+    for (const device of [a, b]) {
+      expect(weeklyRestDays(inputOf(device).user).sort()).toEqual([0, 6]);
+      const resting = [5, 11, 12, 13, 14, 15, 16, 17].filter(
+        (day) => dayOn(device, `2025-01-${String(day).padStart(2, '0')}`).rest,
+      );
+      expect(resting).toEqual([11, 12, 14, 15, 16]);
+      expect(dayOn(device, '2025-01-14').record?.note).toBe('Coast');
+      expect(device.all('conflict')).toEqual([]);
+    }
+  });
+
+  it('added time, a corrected start and a new Finished on count on both, and the timer runs on', async () => {
+    await finish(a, 1);
+    await a.save(...startWork(inputOf(a, time('11:00')), null));
+    await reconnect();
+    for (const device of [a, b]) device.goOffline();
+    const { id } = latestSession(a.engine.records)!;
+    const done = b.all('item').find(({ status }) => status === 'done')!;
+    await a.save(...correctSession(inputOf(a), id, { startedAt: time('10:30') }));
+    await a.save(
+      ...addTime(inputOf(a), null, { startedAt: time('08:00'), endedAt: time('08:20') }),
+    );
+    await b.save(
+      ...addTime(inputOf(b), done.id, { startedAt: time('11:10'), endedAt: time('11:20') }),
+    );
+    await b.save(...setFinishedOn(inputOf(b), done.id, '2025-01-09'));
+    await reconnect();
+    for (const device of [a, b]) {
+      expect(currentWork(device.engine.records)).toMatchObject({
+        state: 'running',
+        session: { id },
+      });
+      expect(dayOn(device)).toMatchObject({ minutes: 110, actions: 0 });
+      expect(dayOn(device, '2025-01-09').actions).toBe(1);
     }
   });
 

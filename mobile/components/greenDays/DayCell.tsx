@@ -15,71 +15,73 @@ interface DayCellProps extends TappableProps {
   /** Whether the days before and after stand beside this one, so that a streak can run on to them. */
   hasLeft: boolean;
   hasRight: boolean;
+  /** The width of the mark with its halo. */
+  size?: number;
   ref?: Ref<View>;
 }
 
-const MARK = 34;
-const HALO = MARK + 8;
+/** A day's `size` where there is room. */
+export const DAY_SIZE = 42;
+const HALO = 4;
+const NOT_BEGUN = { green: false, reason: 'notMarked', progress: 0 } as const;
 
-/** One day of a week's row. A band joins it to its green neighbours. */
-export default function DayCell({ date, selected, hasLeft, hasRight, ...rest }: DayCellProps) {
+/** One day of a week's row. A band joins it to its neighbours in a streak. */
+export default function DayCell(props: DayCellProps) {
+  const { date, selected, hasLeft, hasRight, size = DAY_SIZE, ...pressable } = props;
   const colors = useColors();
-  const { day, isToday, isFuture, joinsLeft, joinsRight } = useLedger((ledger) => {
-    const shownGreen = (other: string) => other <= ledger.lastDate && ledger.day(other).green;
-    return {
-      day: ledger.day(date),
-      isToday: date === ledger.today,
-      isFuture: date > ledger.lastDate,
-      joinsLeft: hasLeft && shownGreen(addDaysTo(date, -1)),
-      joinsRight: hasRight && shownGreen(addDaysTo(date, 1)),
-    };
-  });
-  const green = day.green && !isFuture;
-  const ink = green ? 'onFill' : isToday ? 'accentText' : 'text';
+  const { judged, isToday, isFuture, joinsLeft, joinsRight } = useLedger((ledger) => ({
+    judged: ledger.day(date),
+    isToday: date === ledger.today,
+    isFuture: date > ledger.lastDate,
+    joinsLeft: hasLeft && ledger.streakRunsOn(addDaysTo(date, -1)),
+    joinsRight: hasRight && ledger.streakRunsOn(date),
+  }));
+  const day = isFuture ? { ...judged, ...NOT_BEGUN } : judged;
+  const joined = joinsLeft || joinsRight;
+  const ink = day.green ? 'onFill' : isToday ? 'accentText' : isFuture ? 'secondary' : 'text';
   const tint = { backgroundColor: colors.streak };
-  const halo = { borderRadius: markRadius(day, MARK) + 4 };
-
-  const number = (
-    <AppText
-      variant="label"
-      color={ink}
-      maxFontSizeMultiplier={1.3}
-      style={(green || isToday) && styles.bold}
-    >
-      {Number(date.slice(8))}
-    </AppText>
-  );
+  const mark = size - 2 * HALO;
 
   return (
     <Tappable
-      aria-label={dayLabel({ date, green })}
+      aria-label={dayLabel(day)}
       aria-current={isToday ? 'date' : undefined}
       accessibilityHint={day.reason === 'setByHand' ? 'Set by hand' : undefined}
-      disabled={isFuture}
-      {...rest}
-      style={[styles.cell, rest.style]}
+      {...pressable}
+      style={[styles.cell, pressable.style]}
     >
-      {green && (joinsLeft || joinsRight) && (
-        <View style={[styles.band, joinsLeft && styles.left, joinsRight && styles.right, tint]} />
+      {joined && (
+        <View
+          style={[
+            styles.band,
+            joinsLeft && styles.left,
+            joinsRight && styles.right,
+            { height: size },
+            tint,
+          ]}
+        />
       )}
       <View
         style={[
           styles.halo,
-          halo,
-          green ? tint : isToday && { backgroundColor: colors.accentTint },
-          (selected || (isToday && green)) && [
+          { width: size, height: size, borderRadius: markRadius(day, mark) + HALO },
+          day.green || joined ? tint : isToday && { backgroundColor: colors.accentTint },
+          (selected || (isToday && (day.green || joined))) && [
             styles.outlined,
             { borderColor: selected ? colors.text : colors.accent },
           ],
         ]}
       >
-        {isFuture ? (
-          number
-        ) : (
-          <DayMark day={day} size={MARK}>
-            {number}
-          </DayMark>
-        )}
+        <DayMark day={day} size={mark}>
+          <AppText
+            variant="label"
+            color={ink}
+            maxFontSizeMultiplier={1.3}
+            style={(day.green || isToday) && styles.bold}
+          >
+            {Number(date.slice(8))}
+          </AppText>
+        </DayMark>
         {day.record?.note.trim() ? (
           <View style={[styles.note, { backgroundColor: colors[ink] }]} />
         ) : null}
@@ -97,11 +99,11 @@ const styles = StyleSheet.create({
     borderRadius: 12,
   },
   // Bands overlap by a pixel, or a seam shows where cells have fractional widths.
-  band: { position: 'absolute', start: '50%', end: '50%', height: HALO },
+  band: { position: 'absolute', start: '50%', end: '50%' },
   left: { start: -1 },
   right: { end: 0 },
-  halo: { width: HALO, height: HALO, alignItems: 'center', justifyContent: 'center' },
+  halo: { alignItems: 'center', justifyContent: 'center' },
   outlined: { borderWidth: 2 },
   bold: { fontFamily: FONTS.semibold },
-  note: { position: 'absolute', top: '50%', marginTop: 9, width: 4, height: 4, borderRadius: 2 },
+  note: { position: 'absolute', top: '50%', marginTop: 8, width: 4, height: 4, borderRadius: 2 },
 });

@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/shell/useColors';
 import ProgressRing from './ProgressRing';
 
 interface DayMarkProps {
-  day: Pick<Day, 'green' | 'reason' | 'progress' | 'threshold'>;
+  day: Pick<Day, 'green' | 'rest' | 'reason' | 'progress' | 'threshold'>;
   size: number;
   /** Draws the empty ring of a day with nothing done yet. */
   ringed?: boolean;
@@ -17,26 +17,29 @@ export function markRadius({ reason }: Pick<Day, 'reason'>, size: number): numbe
   return size * (reason === 'setByHand' ? 0.24 : 0.5);
 }
 
-/** A day's state as a shape, which needs no colour: filled if green, and an arc while under way. */
+/** A day's state as a shape, which needs no colour: filled if green, a diamond at rest, an arc while under way. */
 export default function DayMark({ day, size, ringed, children }: DayMarkProps) {
   const colors = useColors();
-  const byHand = day.reason === 'setByHand';
-  const hollow = byHand ? [styles.turnedOff, { borderColor: colors.outline }] : null;
+
+  function shape() {
+    const whole = [styles.whole, { borderRadius: markRadius(day, size) }];
+    if (day.green) return <View style={[whole, { backgroundColor: colors.greenFill }]} />;
+    if (day.rest) {
+      const side = { width: size * 0.82, height: size * 0.82, borderRadius: size * 0.2 };
+      const look = { backgroundColor: colors.raised, borderColor: colors.outline };
+      return <View style={[styles.diamond, side, look]} />;
+    }
+    if (day.reason === 'setByHand') {
+      return <View style={[whole, styles.turnedOff, { borderColor: colors.outline }]} />;
+    }
+    if (!ringed && day.progress === 0) return null;
+    const stroke = Math.max(2.5, size / 13);
+    return <ProgressRing share={day.progress / day.threshold} size={size} stroke={stroke} />;
+  }
+
   return (
-    <View
-      style={[
-        styles.mark,
-        { width: size, height: size, borderRadius: markRadius(day, size) },
-        day.green ? { backgroundColor: colors.greenFill } : hollow,
-      ]}
-    >
-      {!day.green && !byHand && (ringed || day.progress > 0) && (
-        <ProgressRing
-          share={day.progress / day.threshold}
-          size={size}
-          stroke={Math.max(2.5, size / 13)}
-        />
-      )}
+    <View style={[styles.mark, { width: size, height: size }]}>
+      {shape()}
       {children}
     </View>
   );
@@ -44,5 +47,7 @@ export default function DayMark({ day, size, ringed, children }: DayMarkProps) {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },
+  whole: { position: 'absolute', inset: 0 },
+  diamond: { position: 'absolute', borderWidth: 1, transform: [{ rotate: '45deg' }] },
   turnedOff: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

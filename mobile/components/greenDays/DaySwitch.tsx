@@ -3,11 +3,9 @@ import { isOverridden, type Day } from '@gtd/core/greenDays/judgeDay';
 import { dateInZone } from '@gtd/core/time/zone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/hooks/shell/useColors';
 import { act } from '@/stores/editing/edits';
-import { SIZES } from '@/utils/theme';
 import Button from '../Button';
-import Tappable from '../Tappable';
+import Toggle from './Toggle';
 
 interface DaySwitchProps {
   day: Day;
@@ -19,8 +17,6 @@ interface DaySwitchProps {
 
 /** Sets a day by hand, and offers to hand it back to the rule. */
 export default function DaySwitch({ day, followsToday, children }: DaySwitchProps) {
-  const colors = useColors();
-
   function flip() {
     void act((input) => {
       const date = followsToday ? dateInZone(input.now, input.user.timezone) : day.date;
@@ -32,23 +28,7 @@ export default function DaySwitch({ day, followsToday, children }: DaySwitchProp
     <View style={styles.stack}>
       <View style={styles.line}>
         {children}
-        <Tappable
-          role="switch"
-          aria-label="Green Day"
-          aria-checked={day.green}
-          onPress={flip}
-          style={styles.target}
-        >
-          <View
-            style={[
-              styles.track,
-              day.green && styles.on,
-              { backgroundColor: day.green ? colors.greenFill : colors.outline },
-            ]}
-          >
-            <View style={[styles.thumb, { backgroundColor: colors.onFill }]} />
-          </View>
-        </Tappable>
+        <Toggle label="Green Day" hue="green" on={day.green} onPress={flip} />
       </View>
       {isOverridden(day) && (
         <Button
@@ -62,10 +42,6 @@ export default function DaySwitch({ day, followsToday, children }: DaySwitchProp
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 12 },
+  stack: { gap: 8 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  target: { height: SIZES.touch, justifyContent: 'center', borderRadius: 22 },
-  track: { width: 51, padding: 2, borderRadius: 16, alignItems: 'flex-start' },
-  on: { alignItems: 'flex-end' },
-  thumb: { width: 27, height: 27, borderRadius: 14 },
 });

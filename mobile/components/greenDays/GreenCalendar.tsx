@@ -1,29 +1,35 @@
 import { monthOf } from '@gtd/core/time/dates';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLedger } from '@/hooks/greenDays/useGreenDays';
+import { useCalendarCursor } from '@/hooks/greenDays/useCalendarCursor';
+import { useToday } from '@/hooks/shell/useToday';
 import { useWide } from '@/hooks/shell/useWide';
+import AfterFirstFrame from './AfterFirstFrame';
 import DayPane from './DayPane';
 import DaySheet from './DaySheet';
 import MonthCard from './MonthCard';
+import WeekCard from './WeekCard';
 import YearCard from './YearCard';
 
-/** The month, the year, and a day's summary: beside the month on the desktop, in a sheet on a phone. */
+/** The month, the week, the year, and a day's summary: beside the month on the desktop, in a sheet on a phone. */
 export default function GreenCalendar() {
   const wide = useWide();
-  const { today, lastDate } = useLedger(({ today, lastDate }) => ({ today, lastDate }));
-  // Null until the user moves, so that an untouched calendar follows today over midnight.
-  const [moved, setMoved] = useState<string | null>(null);
+  const today = useToday();
+  const [cursor, moveCursor] = useCalendarCursor(today);
+  // Null until the user turns to a day, so that an untouched summary follows today over midnight.
   const [opened, setOpened] = useState<string | null>(null);
   const [sheetOpen, setSheetOpen] = useState(false);
-  const cursor = moved === null || moved > lastDate ? today : moved;
-
   const selected = opened ?? today;
 
   function open(date: string) {
-    setMoved(date);
+    moveCursor(date);
     setOpened(date);
     setSheetOpen(!wide);
+  }
+
+  function backToToday() {
+    moveCursor(null);
+    setOpened(null);
   }
 
   return (
@@ -32,13 +38,17 @@ export default function GreenCalendar() {
         <MonthCard
           cursor={cursor}
           selected={wide ? selected : null}
-          onMove={setMoved}
+          onMove={moveCursor}
           onOpen={open}
+          onToday={backToToday}
           style={wide && styles.month}
         />
-        {wide && <DayPane date={selected} />}
+        {wide && <DayPane date={selected} onUse={setOpened} />}
       </View>
-      <YearCard month={monthOf(cursor)} onShow={setMoved} />
+      <AfterFirstFrame>
+        <WeekCard date={selected} />
+        <YearCard month={monthOf(cursor)} onShow={moveCursor} />
+      </AfterFirstFrame>
       {sheetOpen && !wide && <DaySheet date={selected} onClose={() => setSheetOpen(false)} />}
     </>
   );
@@ -46,5 +56,5 @@ export default function GreenCalendar() {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
-  month: { flexGrow: 1, flexBasis: 330 },
+  month: { flexGrow: 1, flexShrink: 1, flexBasis: 330, minWidth: 0 },
 });

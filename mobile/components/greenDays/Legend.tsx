@@ -7,6 +7,7 @@ const KEYS = [
   { name: 'Part way', green: false, reason: 'short' },
   { name: 'Marked', green: true, reason: 'setByHand' },
   { name: 'Turned off', green: false, reason: 'setByHand' },
+  { name: 'Rest day', green: false, reason: 'short', rest: true },
 ] as const;
 
 /** What the calendar's shapes mean. */
@@ -15,7 +16,7 @@ export default function Legend() {
     <View style={styles.legend} aria-hidden>
       {KEYS.map(({ name, ...day }) => (
         <View key={name} style={styles.key}>
-          <DayMark day={{ ...day, progress: 2, threshold: 3 }} size={13} />
+          <DayMark day={{ rest: false, progress: 2, threshold: 3, ...day }} size={13} />
           <AppText variant="caption" color="secondary">
             {name}
           </AppText>

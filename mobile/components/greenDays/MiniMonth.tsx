@@ -32,7 +32,6 @@ export default memo(function MiniMonth({ month, weekStart, shown, onShow }: Mini
   return (
     <Tappable
       aria-label={`${formatMonth(month)}: ${countOf(colours.filter(Boolean).length, 'green day')}`}
-      disabled={colours.length === 0}
       onPress={() => onShow(month)}
       style={[styles.month, shown && { backgroundColor: colors.raised }]}
     >

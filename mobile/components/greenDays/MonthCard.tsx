@@ -16,28 +16,28 @@ interface MonthCardProps {
   selected: string | null;
   onMove(date: string): void;
   onOpen(date: string): void;
+  onToday(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 const SWIPE_PX = 32;
 
 /** The calendar: one month, turned by its arrows or by a swipe. */
-export default function MonthCard({ style, ...grid }: MonthCardProps) {
-  const { cursor, onMove } = grid;
+export default function MonthCard({ style, onToday, ...grid }: MonthCardProps) {
+  const { cursor, selected, onMove } = grid;
   const month = monthOf(cursor);
-  const { today, isLast, greenDays } = useLedger((ledger) => ({
+  const { today, greenDays } = useLedger((ledger) => ({
     today: ledger.today,
-    isLast: month >= monthOf(ledger.lastDate),
     greenDays: ledger.greenCount(month),
   }));
+  const isAway = month !== monthOf(today) || (selected ?? today) !== today;
   const turn = (step: number) => onMove(addMonthsTo(cursor, step));
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
     .failOffsetY([-SWIPE_PX, SWIPE_PX])
     .onEnd(({ translationX }, finished) => {
-      if (finished && translationX > 0) turn(-1);
-      else if (finished && translationX < 0 && !isLast) turn(1);
+      if (finished && translationX !== 0) turn(translationX > 0 ? -1 : 1);
     });
 
   return (
@@ -46,16 +46,15 @@ export default function MonthCard({ style, ...grid }: MonthCardProps) {
         title={formatMonth(month)}
         subtitle={countOf(greenDays, 'green day')}
         unit="month"
-        isLast={isLast}
         onTurn={turn}
       >
-        {month !== monthOf(today) && (
+        {isAway && (
           <Button
             look="plain"
             label="Today"
             aria-label="Back to today"
             style={styles.today}
-            onPress={() => onMove(today)}
+            onPress={onToday}
           />
         )}
       </Pager>

@@ -1,11 +1,11 @@
 import { addDaysTo, addMonthsTo, columnOf, monthOf } from '@gtd/core/time/dates';
-import { createContext, use, useLayoutEffect, useRef, type RefObject } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
-import { useLedger, useWeekStart } from '@/hooks/greenDays/useGreenDays';
+import { useWeekStart } from '@/hooks/greenDays/useGreenDays';
 import { useWide } from '@/hooks/shell/useWide';
-import DayCell from './DayCell';
+import DayCell, { DAY_SIZE } from './DayCell';
 import WeekdayNames from './WeekdayNames';
 
 interface MonthGridProps {
@@ -18,6 +18,7 @@ interface MonthGridProps {
 
 interface Grid extends MonthGridProps {
   weekStart: number;
+  daySize: number;
   /** Set while the cursor's cell is yet to take the focus. */
   wantsFocus: RefObject<boolean>;
 }
@@ -54,6 +55,7 @@ function GridDay({ date: data }: { date?: DateData }) {
     <DayCell
       ref={cell}
       date={date}
+      size={grid.daySize}
       selected={date === grid.selected}
       hasLeft={column > 0 && date !== monthOf(date)}
       hasRight={column < 6 && monthOf(addDaysTo(date, 1)) === monthOf(date)}
@@ -75,20 +77,23 @@ function GridDay({ date: data }: { date?: DateData }) {
 /** A month of days. It is one tab stop; the arrow and page keys move within it. */
 export default function MonthGrid(props: MonthGridProps) {
   const weekStart = useWeekStart();
-  const lastDate = useLedger((ledger) => ledger.lastDate);
+  const [daySize, setDaySize] = useState(DAY_SIZE);
   const wantsFocus = useRef(false);
   const month = monthOf(props.cursor);
 
-  function onMove(wanted: string) {
-    const date = wanted > lastDate ? lastDate : wanted;
-    wantsFocus.current = date !== props.cursor;
+  function onMove(date: string) {
+    wantsFocus.current = true;
     props.onMove(date);
   }
 
   return (
-    <View>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setDaySize(Math.min(DAY_SIZE, Math.floor(nativeEvent.layout.width / 7)))
+      }
+    >
       <WeekdayNames from={addDaysTo(month, -columnOf(month, weekStart))} />
-      <GridContext value={{ ...props, onMove, weekStart, wantsFocus }}>
+      <GridContext value={{ ...props, onMove, weekStart, daySize, wantsFocus }}>
         <Calendar
           key={month}
           current={month}

@@ -6,14 +6,14 @@ import IconButton from '../IconButton';
 interface PagerProps {
   title: string;
   subtitle: string;
-  unit: 'month' | 'year';
-  isLast: boolean;
+  unit: 'week' | 'month' | 'year';
+  isLast?: boolean;
   onTurn(step: -1 | 1): void;
   /** Stands before the arrows. */
   children?: ReactNode;
 }
 
-/** The head of a month or a year, with arrows to the one before and after. */
+/** The head of a week, a month or a year, with arrows to the one before and after. */
 export default function Pager({ title, subtitle, unit, isLast, onTurn, children }: PagerProps) {
   return (
     <View style={styles.pager}>

@@ -13,12 +13,11 @@ import DayMark, { markRadius } from './DayMark';
 
 interface TodayMarkProps {
   day: Day;
+  size: number;
 }
 
-const SIZE = 52;
-
 /** Today's ring. When the day turns green, one ripple spreads from it, unless motion is reduced. */
-export default function TodayMark({ day }: TodayMarkProps) {
+export default function TodayMark({ day, size }: TodayMarkProps) {
   const { green } = useColors();
   const spread = useSharedValue(1);
   const wasGreen = useRef(day.green);
@@ -40,14 +39,14 @@ export default function TodayMark({ day }: TodayMarkProps) {
       <Animated.View
         style={[
           styles.ripple,
-          { backgroundColor: green, borderRadius: markRadius(day, SIZE) },
+          { backgroundColor: green, borderRadius: markRadius(day, size) },
           ripple,
         ]}
       />
-      <DayMark day={day} size={SIZE} ringed>
+      <DayMark day={day} size={size} ringed>
         <Icon
-          name={day.green ? 'check' : 'leaf'}
-          size={20}
+          name={day.green ? 'check' : day.rest ? 'moon-o' : 'leaf'}
+          size={size * 0.4}
           color={day.green ? 'onFill' : 'secondary'}
         />
       </DayMark>
@@ -56,5 +55,5 @@ export default function TodayMark({ day }: TodayMarkProps) {
 }
 
 const styles = StyleSheet.create({
-  ripple: { position: 'absolute', width: SIZE, height: SIZE, pointerEvents: 'none' },
+  ripple: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -15,21 +15,14 @@ interface YearCardProps {
 }
 
 /** The shown month's year at a glance, and the quick way to a distant month. */
-export default function YearCard({ month, onShow }: YearCardProps) {
-  // The year is drawn after the month, which is what the user is waiting for.
-  const drawn = useDeferredValue<string | null>(month, null);
-  return drawn ? <Year month={drawn} onShow={onShow} /> : null;
-}
-
-const Year = memo(function Year({ month, onShow }: YearCardProps) {
+export default memo(function YearCard({ month: wanted, onShow }: YearCardProps) {
+  // The year follows a turned month, which is what the user is waiting for.
+  const month = useDeferredValue(wanted);
   const weekStart = useWeekStart();
   const width = useWide() ? '16.66%' : '25%';
   const year = month.slice(0, 4);
   const january = `${year}-01-01`;
-  const { greenDays, isLast } = useLedger((ledger) => ({
-    greenDays: ledger.greenCount(january, 12),
-    isLast: year >= ledger.lastDate.slice(0, 4),
-  }));
+  const greenDays = useLedger((ledger) => ledger.greenCount(january, 12));
 
   return (
     <Section style={styles.card}>
@@ -37,7 +30,6 @@ const Year = memo(function Year({ month, onShow }: YearCardProps) {
         title={year}
         subtitle={countOf(greenDays, 'green day')}
         unit="year"
-        isLast={isLast}
         onTurn={(step) => onShow(addMonthsTo(month, 12 * step))}
       />
       <View style={styles.months}>

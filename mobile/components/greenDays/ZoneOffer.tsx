@@ -1,13 +1,9 @@
-import { changeGreenSettings } from '@gtd/core/greenDays/edits';
-import { dateInZone } from '@gtd/core/time/zone';
 import { keepSameTime, zoneCity } from '@gtd/core/time/zoneNames';
 import { useDeviceZone } from '@/hooks/greenDays/useGreenDays';
 import { useZone } from '@/hooks/records/useRecords';
 import { useNow } from '@/hooks/shell/useToday';
-import { act } from '@/stores/editing/edits';
 import { setLocalValue, useLocalValue } from '@/stores/shell/localValues';
-import Banner from '../Banner';
-import Button from '../Button';
+import ZoneSwitch from './ZoneSwitch';
 
 const DECLINED = 'declinedZoneOffer';
 
@@ -20,25 +16,12 @@ export default function ZoneOffer() {
   const offer = `${zone} ${timezone}`;
   if (!timezone || declined === offer || keepSameTime(zone, timezone, now)) return null;
 
-  const endsToday = dateInZone(now, timezone) > dateInZone(now, zone);
-  const text = `This device is on ${zoneCity(timezone)} time, and your days follow ${zoneCity(zone)}.`;
   return (
-    <Banner
+    <ZoneSwitch
       flush
-      hue="accent"
-      icon="globe"
-      text={endsToday ? `${text} Switching now ends today early.` : text}
-    >
-      <Button
-        look="plain"
-        label="Switch time zone"
-        onPress={() => void act((input) => changeGreenSettings(input, { timezone }))}
-      />
-      <Button
-        look="plain"
-        label={`Keep ${zoneCity(zone)}`}
-        onPress={() => setLocalValue(DECLINED, offer)}
-      />
-    </Banner>
+      timezone={timezone}
+      lead={`This device is on ${zoneCity(timezone)} time, and your days follow ${zoneCity(zone)}.`}
+      onAnswer={(switched) => switched || setLocalValue(DECLINED, offer)}
+    />
   );
 }

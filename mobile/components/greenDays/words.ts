@@ -3,13 +3,30 @@ import { isOverridden, type Day } from '@gtd/core/greenDays/judgeDay';
 import type { Streaks } from '@gtd/core/greenDays/streaks';
 import { countOf, formatDate, formatLongDay, formatter } from '@/utils/format';
 
+/** A day's state in a word or two. */
+export function dayState({ green, rest }: Pick<Day, 'green' | 'rest'>): string {
+  return green ? 'green' : rest ? 'rest day' : 'not green';
+}
+
 /** A day's name for screen readers: "2027-01-31, green". */
-export function dayLabel({ date, green }: Pick<Day, 'date' | 'green'>): string {
-  return `${date}, ${green ? 'green' : 'not green'}`;
+export function dayLabel(day: Pick<Day, 'date' | 'green' | 'rest'>): string {
+  return `${day.date}, ${dayState(day)}`;
+}
+
+/** The first line of the card on Today. */
+export function todayHeadline(day: Day): string {
+  if (day.green) return 'Today is green';
+  if (isOverridden(day)) return 'Turned off by hand';
+  return day.rest ? 'Rest day' : 'Green Day';
+}
+
+/** Its second line. */
+export function todayProgress(day: Day): string {
+  return day.rule === 'manual' ? 'You decide each day' : progressText(day);
 }
 
 /** How far a day has come under an automatic rule: "2 of 3 actions". */
-export function progressText({ rule, progress, threshold }: Day): string {
+function progressText({ rule, progress, threshold }: Day): string {
   return `${progress.toLocaleString()} of ${countOf(threshold, unitOf(rule))}`;
 }
 
@@ -38,6 +55,7 @@ export function encourage(today: Day, { current, best }: Streaks): string {
       ? 'Today is green. This is your best streak yet.'
       : 'Today is green.';
   }
+  if (today.rest) return `Today is a rest day.${current > 0 ? ' Your streak is safe.' : ''}`;
   if (today.reason === 'short') {
     return `${remaining(today)} to ${current > 0 ? 'keep it going' : 'start a streak'}.`;
   }
@@ -49,14 +67,29 @@ function remaining({ threshold, progress, rule }: Day): string {
   return countOf(threshold - progress, `${progress > 0 ? 'more ' : ''}${unitOf(rule)}`);
 }
 
-function unitOf(rule: GreenRule): string {
+/** What a rule counts. */
+export function unitOf(rule: GreenRule): string {
   return rule === 'minutes' ? 'minute' : 'action';
 }
 
-/** "Mon", "Jan" and "January 2027", in the device's locale. */
+/** "Mon", "Monday", "Jan" and "January 2027", in the device's locale. */
 export const formatWeekday = formatter({ weekday: 'short' });
+export const formatLongWeekday = formatter({ weekday: 'long' });
 export const formatShortMonth = formatter({ month: 'short' });
 export const formatMonth = formatter({ month: 'long', year: 'numeric' });
+
+const formatMonthDay = formatter({ month: 'short', day: 'numeric' });
+
+/** A date such as "Jan 11", with its year only if that is not this one. */
+export function shortDate(date: string, today: string): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(date) : formatDate(date);
+}
+
+/** Some days in a row: "Jan 11 – Jan 17". */
+export function dateRange(first: string, last: string, today: string): string {
+  const end = shortDate(last, today);
+  return first === last ? end : `${formatMonthDay(first)} – ${end}`;
+}
 
 /** A day's heading, with its year only if that is not this one. */
 export function dayTitle(date: string, today: string): string {

@@ -1,3 +1,4 @@
+import { dateInZone } from '@gtd/core/time/zone';
 import { StyleSheet, View } from 'react-native';
 import { useAgenda } from '@/hooks/lists/useAgenda';
 import { useColors } from '@/hooks/shell/useColors';
@@ -10,11 +11,12 @@ import { countOf, formatMoment } from '@/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';
 import Fact from '../Fact';
+import WeekCard from '../greenDays/WeekCard';
 import ListRow from '../ListRow';
 import Screen from '../Screen';
 import { REVIEW_STEPS } from './steps';
 
-/** The five steps with how much each holds, and when they were last gone through. */
+/** The five steps with how much each holds, and when they were last gone through. A finished review ends here, with the week's picture. */
 export default function ReviewChecklist() {
   const { accentTint } = useColors();
   const { lastReviewAt, timezone } = useUser();
@@ -30,6 +32,7 @@ export default function ReviewChecklist() {
 
   return (
     <Screen title="Weekly review" subtitle={last ?? 'No review yet'}>
+      {lastReviewAt && dateInZone(lastReviewAt, timezone) === today && <WeekCard />}
       <View>
         {REVIEW_STEPS.map(({ key, title, noun }, index) => (
           <ListRow

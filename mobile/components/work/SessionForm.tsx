@@ -1,68 +1,39 @@
-import { correctSession, deleteSession } from '@gtd/core/workSessions/edits';
 import type { WorkSession } from '@gtd/core/records/types';
-import { countedEnd } from '@gtd/core/workSessions/sessions';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { act, commit, saveErrorText } from '@/stores/editing/edits';
+import { correctSession, deleteSession } from '@gtd/core/workSessions/edits';
+import type { SessionTimes } from '@gtd/core/workSessions/edits';
+import { act, commit } from '@/stores/editing/edits';
+import { dropValues } from '@/stores/editing/typedValue';
 import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import DateField from '../DateField';
+import TimesForm from './TimesForm';
 
 interface SessionFormProps {
   session: WorkSession;
-  /** The end to show for a session that has none. */
-  until: string;
+  /** The end to suggest for a session that has none and is no longer running. */
+  likelyEnd: string | null;
   saveLabel: string;
   onDone(): void;
 }
 
 /** A session's start and end, to correct or confirm, and the way to delete it. */
-export default function SessionForm({ session, until, saveLabel, onDone }: SessionFormProps) {
-  const [picked, setPicked] = useState({});
-  const [error, setError] = useState<string | null>(null);
-  const endedAt = new Date(countedEnd(session, until)).toISOString();
-  const times = { startedAt: session.startedAt, endedAt, ...picked };
+export default function SessionForm({ session, likelyEnd, saveLabel, onDone }: SessionFormProps) {
+  const { id, startedAt } = session;
+  const endedAt = session.endedAt ?? likelyEnd;
 
-  const pick = (name: keyof typeof times) => (at: string | null) => {
-    setPicked({ ...picked, [name]: at });
-    setError(null);
-  };
-
-  function save() {
-    commit((input) => correctSession(input, session.id, times)).then(onDone, (refusal) =>
-      setError(saveErrorText(refusal)),
-    );
+  async function save(changed: Partial<SessionTimes>) {
+    await commit((input) => correctSession(input, id, { endedAt, ...changed }), {
+      undo: 'Work session saved',
+    });
+    onDone();
   }
 
   function remove() {
-    void act((input) => deleteSession(input, session.id), { undo: 'Work session deleted' });
+    dropValues();
+    void act((input) => deleteSession(input, id), { undo: 'Work session deleted' });
   }
 
   return (
-    <View style={styles.form}>
-      <DateField
-        withTime
-        required
-        label="Start"
-        value={times.startedAt}
-        onChange={pick('startedAt')}
-      />
-      <DateField
-        withTime
-        required
-        label="End"
-        value={times.endedAt}
-        onChange={pick('endedAt')}
-        error={error}
-      />
-      <ButtonRow>
-        <Button hue="red" label="Delete session" onPress={remove} />
-        <Button look="filled" label={saveLabel} onPress={save} />
-      </ButtonRow>
-    </View>
+    <TimesForm times={{ startedAt, endedAt }} saveLabel={saveLabel} save={save}>
+      <Button hue="red" label="Delete session" onPress={remove} />
+    </TimesForm>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: 12, paddingBottom: 8 },
-});

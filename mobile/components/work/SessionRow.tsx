@@ -1,10 +1,11 @@
-import type { WorkSpan } from '@gtd/core/greenDays/GreenLedger';
+import type { CountedSpan } from '@gtd/core/greenDays/GreenLedger';
 import { MINUTE_MS } from '@gtd/core/time/units';
+import { wallClock } from '@gtd/core/time/zone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWorkTitle } from '@/hooks/greenDays/useWork';
 import { formatMinutes } from '@/utils/duration';
-import { formatTime } from '@/utils/format';
+import { formatter, formatTime } from '@/utils/format';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -13,18 +14,33 @@ import Tappable from '../Tappable';
 import SessionForm from './SessionForm';
 
 interface SessionRowProps {
-  span: WorkSpan;
+  span: CountedSpan;
+  /** The zone in which the session began. */
   zone: string;
+}
+
+const withSeconds = formatter({ hour: 'numeric', minute: '2-digit', second: '2-digit' });
+
+/** "9:00 – 10:00 · 1 h", with seconds only where the minutes would look wrong without them. */
+function describeSpan({ start, end, minutes, overlaps, running }: CountedSpan, zone: string) {
+  const onClocks = Math.floor(end / MINUTE_MS) - Math.floor(start / MINUTE_MS);
+  function clock(instant: number) {
+    const at = new Date(instant).toISOString();
+    if (running || overlaps || onClocks === minutes) return formatTime(at, zone);
+    const { date, time } = wallClock(at, zone);
+    return withSeconds(date, time + at.slice(16, 19));
+  }
+  const length = formatMinutes(minutes) + (running ? ' so far' : '');
+  return `${clock(start)} – ${clock(end)} · ${length}${overlaps ? ', not counting the overlap' : ''}`;
 }
 
 /** A day's part of a work session. Pressing it opens the session's times. */
 export default function SessionRow({ span, zone }: SessionRowProps) {
-  const { session, start, end, until, running } = span;
+  const { session, running } = span;
   const [editing, setEditing] = useState(false);
   const title = useWorkTitle(session);
-  const clock = (instant: number) => formatTime(new Date(instant).toISOString(), zone);
-  const length = formatMinutes(Math.floor((end - start) / MINUTE_MS));
-  const times = `${clock(start)} – ${clock(end)} · ${length}${running ? ' so far' : ''}`;
+  const times = describeSpan(span, zone);
+  const likelyEnd = running ? null : new Date(span.sessionEnd).toISOString();
 
   return (
     <>
@@ -49,7 +65,7 @@ export default function SessionRow({ span, zone }: SessionRowProps) {
       {editing && (
         <SessionForm
           session={session}
-          until={until}
+          likelyEnd={likelyEnd}
           saveLabel="Save"
           onDone={() => setEditing(false)}
         />

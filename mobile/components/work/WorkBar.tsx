@@ -1,26 +1,29 @@
 import { pauseWork, startWork, stopWork } from '@gtd/core/workSessions/edits';
-import { needsEndTime, type CurrentWork } from '@gtd/core/workSessions/sessions';
-import { useState } from 'react';
+import { type CurrentWork } from '@gtd/core/workSessions/sessions';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useRecord } from '@/hooks/records/useRecords';
-import { useNow } from '@/hooks/shell/useToday';
-import { useWork, useWorkTitle } from '@/hooks/greenDays/useWork';
+import { useForgottenSession, useWork, useWorkTitle } from '@/hooks/greenDays/useWork';
 import { openDetail } from '@/stores/shell/detail';
 import { act } from '@/stores/editing/edits';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
-import Button from '../Button';
 import IconButton from '../IconButton';
 import { columnStyle } from '../Screen';
 import Tappable from '../Tappable';
-import EndTimeQuestion from './EndTimeQuestion';
+import ForgottenWork from './ForgottenWork';
 import Stopwatch from './Stopwatch';
 
-/** The running or paused work, on every screen and every device. */
+/** The running, paused or forgotten work, on every screen and every device. */
 export default function WorkBar() {
   const work = useWork();
-  return work ? <Bar work={work} /> : null;
+  const forgotten = useForgottenSession();
+  return (
+    <>
+      {forgotten && <ForgottenWork key={forgotten.session.id} {...forgotten} />}
+      {work && <Bar work={work} />}
+    </>
+  );
 }
 
 function Bar({ work }: { work: CurrentWork }) {
@@ -28,8 +31,6 @@ function Bar({ work }: { work: CurrentWork }) {
   const colors = useColors();
   const title = useWorkTitle(session);
   const item = useRecord('item', session.itemId);
-  const forgotten = needsEndTime(session, useNow());
-  const [putOffId, setPutOffId] = useState<string | null>(null);
   const running = state === 'running';
   const control = { backgroundColor: colors.accentTint };
 
@@ -49,34 +50,25 @@ function Bar({ work }: { work: CurrentWork }) {
           </AppText>
           <Stopwatch key={session.id + state} work={work} />
         </Tappable>
-        {forgotten ? (
-          <Button hue="amber" label="Set end time" onPress={() => setPutOffId(null)} />
-        ) : (
-          <>
-            <IconButton
-              icon={running ? 'pause' : 'play'}
-              label={running ? 'Pause' : 'Resume'}
-              size={16}
-              color="accentText"
-              style={control}
-              onPress={() =>
-                void act(running ? pauseWork : (input) => startWork(input, session.itemId))
-              }
-            />
-            <IconButton
-              icon="stop"
-              label="Stop"
-              size={16}
-              color="accentText"
-              style={control}
-              onPress={() => void act(stopWork)}
-            />
-          </>
-        )}
+        <IconButton
+          icon={running ? 'pause' : 'play'}
+          label={running ? 'Pause' : 'Resume'}
+          size={16}
+          color="accentText"
+          style={control}
+          onPress={() =>
+            void act(running ? pauseWork : (input) => startWork(input, session.itemId))
+          }
+        />
+        <IconButton
+          icon="stop"
+          label="Stop"
+          size={16}
+          color="accentText"
+          style={control}
+          onPress={() => void act(stopWork)}
+        />
       </View>
-      {forgotten && putOffId !== session.id && (
-        <EndTimeQuestion session={session} onClose={() => setPutOffId(session.id)} />
-      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
+import { compareWeeks, type WeekComparison } from '@gtd/core/greenDays/week';
 import { getCalendars, useCalendars, useLocales } from 'expo-localization';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -17,6 +18,16 @@ export function useLedger<T>(read: (ledger: GreenLedger) => T): T {
   return useStore(
     ledgerStoreOf(useAccount()),
     useShallow(({ ledger }: { ledger: GreenLedger }) => read(ledger)),
+  );
+}
+
+/** The week that begins on `first`, and the one before. It redraws on every change to the records. */
+export function useWeeks(first: string): WeekComparison {
+  const account = useAccount();
+  const state = useStore(ledgerStoreOf(account));
+  return useMemo(
+    () => compareWeeks(state.ledger, account.engine.records, first),
+    [state, account, first],
   );
 }
 

@@ -1,0 +1,83 @@
+import type { ProjectTally, Tally } from '@gtd/core/greenDays/week';
+import { useState } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { useColors } from '@/hooks/shell/useColors';
+import { formatMinutes } from '@/utils/duration';
+import { countOf } from '@/utils/format';
+import AppText from '../AppText';
+import Button from '../Button';
+
+interface WeekProjectsProps {
+  projects: ProjectTally[];
+}
+
+const FIRST_SHOWN = 5;
+
+function say({ actions, minutes }: Tally): string {
+  const parts = [actions && countOf(actions, 'action'), minutes && formatMinutes(minutes)];
+  return parts.filter(Boolean).join(' · ') || 'nothing';
+}
+
+/** Where a week's actions and time went. The bars show time, or actions if none was recorded. */
+export default function WeekProjects({ projects }: WeekProjectsProps) {
+  const colors = useColors();
+  const [showsAll, setShowsAll] = useState(false);
+  if (projects.length === 0) {
+    return (
+      <AppText variant="small" color="secondary">
+        Finish an action or start work on one, and it shows here under its project.
+      </AppText>
+    );
+  }
+
+  const tallies = projects.flatMap(({ week, before }) => [week, before]);
+  const measure = tallies.some(({ minutes }) => minutes > 0) ? 'minutes' : 'actions';
+  const most = Math.max(...tallies.map((tally) => tally[measure]));
+  const widthOf = (tally: Tally): DimensionValue => `${(100 * tally[measure]) / most}%`;
+
+  return (
+    <View style={styles.list}>
+      <AppText variant="label" color="secondary">
+        By project
+      </AppText>
+      {projects.slice(0, showsAll ? undefined : FIRST_SHOWN).map(({ id, name, week, before }) => (
+        <View
+          key={id ?? ''}
+          role="group"
+          accessible
+          aria-label={`${name ?? 'No project'}: ${say(week)}, the week before: ${say(before)}`}
+          style={styles.project}
+        >
+          <View style={styles.words}>
+            <AppText variant="label" numberOfLines={1} style={styles.name}>
+              {name ?? 'No project'}
+            </AppText>
+            <AppText variant="small">{say(week)}</AppText>
+          </View>
+          <View style={[styles.track, { backgroundColor: colors.raised }]}>
+            <View style={[styles.track, { width: widthOf(week), backgroundColor: colors.green }]} />
+          </View>
+          <AppText variant="caption" color="secondary" style={styles.before}>
+            was {say(before)}
+          </AppText>
+        </View>
+      ))}
+      {!showsAll && projects.length > FIRST_SHOWN && (
+        <Button
+          look="plain"
+          label={`Show ${projects.length - FIRST_SHOWN} more`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+  project: { gap: 4 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  track: { height: 6, borderRadius: 3 },
+  before: { textAlign: 'right' },
+});

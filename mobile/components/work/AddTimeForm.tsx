@@ -1,0 +1,45 @@
+import { addTime, suggestTimes, type SessionTimes } from '@gtd/core/workSessions/edits';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLedger } from '@/hooks/greenDays/useGreenDays';
+import { commit, ruleInput } from '@/stores/editing/edits';
+import { dropValues } from '@/stores/editing/typedValue';
+import Button from '../Button';
+import ActionPicker from './ActionPicker';
+import TimesForm from './TimesForm';
+
+interface AddTimeFormProps {
+  date: string;
+  onDone(): void;
+}
+
+/** Records work that was done on a day without the timer. */
+export default function AddTimeForm({ date, onDone }: AddTimeFormProps) {
+  const ledger = useLedger((whole) => whole);
+  const [times] = useState(() => suggestTimes(ledger, date, ruleInput().now));
+  const [itemId, setItemId] = useState<string | null>(null);
+
+  async function save({ startedAt, endedAt }: Partial<SessionTimes>) {
+    const chosen = { startedAt: startedAt ?? times.startedAt, endedAt: endedAt ?? times.endedAt };
+    await commit((input) => addTime(input, itemId, chosen), { undo: 'Time added' });
+    onDone();
+  }
+
+  function cancel() {
+    dropValues();
+    onDone();
+  }
+
+  return (
+    <View role="group" aria-label="Add time" style={styles.form}>
+      <ActionPicker date={date} value={itemId} onChange={setItemId} />
+      <TimesForm times={times} saveLabel="Save" save={save}>
+        <Button label="Cancel" onPress={cancel} />
+      </TimesForm>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 12, paddingTop: 8 },
+});
