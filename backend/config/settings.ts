@@ -64,6 +64,7 @@ const environmentSchema = z.object({
   SIGNUP: word.pipe(z.enum(['open', 'closed'], 'must be open or closed')).default('open'),
   REGION: word.pipe(z.enum(regionSchema.options, 'must be eu, na or custom')).default('custom'),
   AUTH_CALLS_PER_MINUTE: wholeNumber(1, 1_000_000).default(120),
+  ACCOUNT_MB: wholeNumber(1, 1_000_000).default(100),
   LOG_LEVEL: word
     .pipe(
       z.enum(

@@ -3,6 +3,7 @@ import { addSessionFacts, createAccountTables } from '../accounts/tables';
 import { OperatorError } from '../config/operatorError';
 import { createReminderTables } from '../reminders/tables';
 import { createSyncTables } from '../sync/tables';
+import { addUsage } from '../sync/usage';
 import type { Database, Dialect } from './database';
 import { sampleNoUserText } from './postgresScrub';
 
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<voi
   '004-statistics': async (db, dialect) => {
     if (dialect === 'postgres') await sampleNoUserText(db);
   },
+  '005-usage': addUsage,
   '007-session-facts': addSessionFacts,
 };
 

@@ -25,9 +25,21 @@ export class HttpError extends Error {
 }
 
 /** A refusal for now, which says in seconds when to try again. */
-export class TooManyCalls extends HttpError {
-  constructor(readonly retryAfter: number) {
-    super(429, 'rate_limited', 'Too many attempts. Wait a minute, then try again.');
+export class TryLater extends HttpError {
+  constructor(
+    status: number,
+    code: string,
+    message: string,
+    readonly retryAfter: number,
+  ) {
+    super(status, code, message);
+  }
+}
+
+/** The answer to a caller who asks too much or too often. */
+export class TooManyCalls extends TryLater {
+  constructor(retryAfter: number, message = 'Too many attempts. Wait a minute, then try again.') {
+    super(429, 'rate_limited', message, retryAfter);
   }
 }
 
@@ -75,7 +87,7 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   const { status, body } = toHttpError(error);
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  if (error instanceof TooManyCalls) reply.header('retry-after', error.retryAfter);
+  if (error instanceof TryLater) reply.header('retry-after', error.retryAfter);
   reply.code(status).header('cache-control', 'no-store').type('application/json');
   void discardBody(request.raw).then(() => void reply.send(body));
 }

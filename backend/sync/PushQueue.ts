@@ -29,7 +29,7 @@ export class PushQueue {
   private awaited: Waiting[] | undefined;
   private scheduled = false;
 
-  constructor(private readonly services: Pick<Services, 'db' | 'dialect'>) {}
+  constructor(private readonly services: Pick<Services, 'db' | 'dialect' | 'settings'>) {}
 
   /** Resolves once the push is on disk. */
   commit(push: Push): Promise<Commit> {

@@ -27,6 +27,13 @@ export class PushResults {
     this.add({ entryId, status: 'held' });
   }
 
+  copy(): PushResults {
+    const copy = new PushResults();
+    copy.results.push(...this.results);
+    copy.bytes = this.bytes;
+    return copy;
+  }
+
   toReply(mark: string): string {
     return `{"mark":"${mark}","results":[${this.results.join()}]}`;
   }

@@ -16,6 +16,7 @@ import {
   type FoundRow,
   type Row,
 } from './rows';
+import { countRecord, type Usage } from './usage';
 
 type Key = Pick<Row, 'entity' | 'id'>;
 
@@ -24,6 +25,8 @@ export interface Held extends Tracked {
   body: string;
   seq: number;
 }
+
+const LIGHT_WORK_BYTES = 256 * 1024;
 
 const keyOf = ({ entity, id }: Key) => entity + id;
 
@@ -40,6 +43,8 @@ export class Workspace {
   private heldBytes = 0;
   private spilled = false;
   private seq: number;
+  /** The account's usage, with what was put so far. */
+  readonly usage: Usage;
 
   constructor(
     private readonly trx: Database,
@@ -47,6 +52,12 @@ export class Workspace {
     private readonly now: number,
   ) {
     this.seq = head.seq;
+    this.usage = { ...head.usage };
+  }
+
+  /** Whether it has handled so little that no delay can be of its making. */
+  get isLight(): boolean {
+    return !this.spilled && this.heldBytes <= LIGHT_WORK_BYTES;
   }
 
   /** Takes what was found under these keys. A large record is read when its turn comes. */
@@ -71,6 +82,9 @@ export class Workspace {
     const changed = record !== before?.record;
     const seq = changed ? ++this.seq : before.seq;
     const row = toRow(this.head.userId, entity, { record, history }, seq);
+    const replaced = this.held.get(keyOf(row));
+    if (replaced) countRecord(this.usage, replaced.record, -Buffer.byteLength(replaced.body));
+    countRecord(this.usage, record, row.size);
     this.unwritten.set(keyOf(row), row);
     this.hold(row, { record, history }, row.body, seq);
     if (changed) this.writes.push({ entity, before: before?.record, after: record });
@@ -108,7 +122,7 @@ export class Workspace {
     const { userId, seq: start } = this.head;
     const rows = await this.takeUnwritten();
     if (this.seq === start) return { rows, after: this.head, page: undefined };
-    const after = newHead(userId, this.seq);
+    const after = newHead(userId, this.seq, this.usage);
     const changed = rows.filter(({ seq }) => seq > start).sort((a, b) => a.seq - b.seq);
     const fits = !this.spilled && changed.length <= LIMITS.recordsPerPage;
     return { rows, after, page: fits ? toPage(changesOf(changed), after) : undefined };

@@ -21,8 +21,9 @@ export async function createUserRecord(
   const meta = { id, version: 1, createdAt, updatedAt: createdAt, deleted: false };
   const own = { email, region, deletionRequestedAt: null };
   const record = { ...FIELD_SCHEMAS.user.parse(fields), ...own, ...meta };
-  await writeRows(trx, [toRow(id, 'user', { record, history: NO_HISTORY }, 1)]);
-  await writeHeads(trx, [newHead(id, 1)]);
+  const row = toRow(id, 'user', { record, history: NO_HISTORY }, 1);
+  await writeRows(trx, [row]);
+  await writeHeads(trx, [newHead(id, 1, { liveBytes: row.size, trashBytes: 0 })]);
   return record;
 }
 

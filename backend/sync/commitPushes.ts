@@ -1,4 +1,6 @@
 import { InvalidInput } from '@gtd/core/records/validation';
+import type { PushEntry } from '@gtd/core/wire/sync';
+import type { Settings } from '../config/settings';
 import type { Database } from '../database/database';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Services } from '../services';
@@ -6,17 +8,25 @@ import { findAccepted, rememberAccepted, type AcceptedEntry } from './acceptedEn
 import { applyEntry, replayEntry } from './applyEntry';
 import { lockUsers, readHeads, writeHeads, type Head } from './marks';
 import type { TextPage } from './pages';
-import { PushResults } from './PushResults';
+import { PushProgress } from './PushProgress';
 import type { Push } from './readPush';
 import { findRows, SMALL_RECORD_BYTES, writeRows, type Row } from './rows';
+import { fullPart, type FullPart } from './usage';
 import { Workspace } from './Workspace';
 
-/** A push that is on disk. `page` holds its changes, unless there are none or too many. */
+// Everyone waits for a transaction, so after this long a costly push leaves its rest to the next.
+const TURN_MS = 20;
+
+/** What one transaction stored of a push. `page` holds its changes, unless there are none or too many. */
 export interface Commit {
   before: Head;
   after: Head;
   page: TextPage | undefined;
-  results: PushResults;
+  progress: PushProgress;
+  /** How many of the push's entries it dealt with. */
+  count: number;
+  /** Those of them that the server had not accepted before. */
+  accepted: AcceptedEntry[];
 }
 
 /**
@@ -24,7 +34,7 @@ export interface Commit {
  * They share every statement, so a push costs less the more of them arrive together.
  */
 export function commitPushes(
-  { db, dialect }: Pick<Services, 'db' | 'dialect'>,
+  { db, dialect, settings }: Pick<Services, 'db' | 'dialect' | 'settings'>,
   pushes: Push[],
 ): Promise<(Commit | HttpError)[]> {
   const callers = pushes.map(({ sender, mark }) => ({ userId: sender.userId, mark }));
@@ -37,6 +47,7 @@ export function commitPushes(
     const replayed = await findAccepted(trx, keys);
     const stored = await findRows(trx, keys, SMALL_RECORD_BYTES);
 
+    const rules = { settings, deadline: performance.now() + TURN_MS };
     const outcomes = [];
     for (const [index, push] of pushes.entries()) {
       const isOwn = ({ userId }: { userId: string }) => userId === push.sender.userId;
@@ -47,8 +58,8 @@ export function commitPushes(
       }
       const workspace = new Workspace(trx, head, push.sender.now);
       workspace.load(push.keys, stored.filter(isOwn));
-      const { results, accepted } = await applyEntries(workspace, push, replayed.filter(isOwn));
-      outcomes.push({ before: head, results, accepted, ...(await workspace.finish()) });
+      const applied = await applyEntries(workspace, push, replayed.filter(isOwn), rules);
+      outcomes.push({ before: head, ...applied, ...(await workspace.finish()) });
     }
 
     await store(
@@ -59,7 +70,7 @@ export function commitPushes(
   });
 }
 
-async function store(trx: Database, done: (Commit & { accepted: AcceptedEntry[]; rows: Row[] })[]) {
+async function store(trx: Database, done: (Commit & { rows: Row[] })[]) {
   await rememberAccepted(
     trx,
     done.flatMap(({ accepted }) => accepted),
@@ -76,21 +87,30 @@ async function store(trx: Database, done: (Commit & { accepted: AcceptedEntry[];
 
 async function applyEntries(
   workspace: Workspace,
-  { sender, entries }: Push,
+  push: Push,
   replayed: AcceptedEntry[],
+  { settings, deadline }: { settings: Settings; deadline: number },
 ) {
+  const { sender, entries } = push;
   const statuses = new Map(replayed.map(({ entryId, status }) => [entryId, status]));
-  const results = new PushResults();
-  const blocked = new Set<string>();
+  const progress = new PushProgress(push.progress);
+  const { results, blocked } = progress;
   const accepted: AcceptedEntry[] = [];
+  let count = 0;
 
   for (const { entryId, recordKey, entry } of entries) {
+    if (count > 0 && !workspace.isLight && performance.now() > deadline) break;
+    count++;
     try {
       if (entry instanceof InvalidInput) throw entry;
       const known = statuses.get(entry.entryId);
+      const full = fullPart(workspace.usage, settings);
       if (known) results.accept(entryId, await replayEntry(workspace, entry, known));
       else if (blocked.has(recordKey)) results.hold(entryId);
-      else {
+      else if (full && !(await isDeleting(workspace, push, entry, full))) {
+        progress.full = full;
+        blocked.add(recordKey);
+      } else {
         const result = await applyEntry(workspace, entry, sender);
         statuses.set(entry.entryId, result.status);
         accepted.push({ userId: sender.userId, entryId: entry.entryId, status: result.status });
@@ -103,5 +123,22 @@ async function applyEntries(
     }
     await workspace.makeRoom();
   }
-  return { results, accepted };
+  return { progress, count, accepted };
+}
+
+/**
+ * Whether an entry goes through in a full account. A delete always does, and while the trash has
+ * room so do the edits before it, which it can't overtake.
+ */
+async function isDeleting(
+  workspace: Workspace,
+  { entries }: Push,
+  entry: PushEntry,
+  full: FullPart,
+) {
+  const { entity, id, op } = entry;
+  // Deleting a record that the server lacks would store it.
+  if (full === 'trash') return op === 'delete' && Boolean(await workspace.get(entity, id));
+  const last = entries.findLast(({ recordKey }) => recordKey === entity + id)?.entry;
+  return !(last instanceof InvalidInput) && last?.op === 'delete';
 }

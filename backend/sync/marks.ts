@@ -3,6 +3,7 @@ import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { sql } from 'kysely';
 import type { Database, Dialect } from '../database/database';
 import { accountDeleted, HttpError } from '../http/errors';
+import type { Usage } from './usage';
 import { values, wanted } from './valuesList';
 
 /** A user's latest write: their counter, and the mark that names it. */
@@ -10,6 +11,7 @@ export interface Head {
   userId: string;
   seq: number;
   mark: string;
+  usage: Usage;
 }
 
 const MARK = /^(\d{1,15})\./;
@@ -39,10 +41,13 @@ interface Caller {
 /** Each caller's head, in order, or the refusal if their mark is not on the way there. */
 export async function readHeads(db: Database, callers: Caller[]) {
   const keys = callers.map(({ userId, mark }) => [userId, MARK.exec(mark ?? '')?.[1] ?? '0']);
-  const marks = sql`select seq || '.' || tag from "syncMarks" where "userId" = column1`;
+  const own = sql`from "syncMarks" where "userId" = column1`;
+  // The latest mark and its usage come as one text, since each subquery is another lookup.
   const { rows } = await sql<{ userId: string; latest: string | null; known: string | null }>`
-    select column1 as "userId", (${marks} order by seq desc limit 1) as latest,
-      (${marks} and seq = cast(column2 as bigint)) as known
+    select column1 as "userId",
+      (select seq || '.' || tag || ' ' || "liveBytes" || ' ' || "trashBytes" ${own}
+        order by seq desc limit 1) as latest,
+      (select seq || '.' || tag ${own} and seq = cast(column2 as bigint)) as known
     from ${wanted(keys)}
   `.execute(db);
 
@@ -51,19 +56,29 @@ export async function readHeads(db: Database, callers: Caller[]) {
     const { latest, known } = found.get(userId) ?? {};
     // An account that was erased has no head.
     if (!latest) return accountDeleted();
-    if (!seen || seen === known) return { userId, seq: parseInt(latest), mark: latest };
-    return rewound();
+    if (seen && seen !== known) return rewound();
+    const [mark = '', live, trash] = latest.split(' ');
+    const usage = { liveBytes: Number(live), trashBytes: Number(trash) };
+    return { userId, seq: parseInt(mark), mark, usage };
   });
 }
 
 /** A head at `seq`. Its tag is random, so a restored server never makes the same mark again. */
-export function newHead(userId: string, seq: number): Head {
-  return { userId, seq, mark: `${seq}.${randomUUID().slice(-12)}` };
+export function newHead(userId: string, seq: number, usage: Usage): Head {
+  return { userId, seq, mark: `${seq}.${randomUUID().slice(-12)}`, usage };
 }
 
 /** Adds new heads to their users' histories. */
 export async function writeHeads(trx: Database, heads: Head[]): Promise<void> {
   if (heads.length === 0) return;
-  const rows = heads.map(({ userId, seq, mark }) => [userId, seq, mark.split('.')[1]]);
-  await sql`insert into "syncMarks" ("userId", seq, tag) ${values(rows)}`.execute(trx);
+  const rows = heads.map(({ userId, seq, mark, usage }) => [
+    userId,
+    seq,
+    mark.split('.')[1],
+    usage.liveBytes,
+    usage.trashBytes,
+  ]);
+  await sql`insert into "syncMarks" ("userId", seq, tag, "liveBytes", "trashBytes") ${values(rows)}`.execute(
+    trx,
+  );
 }

@@ -38,7 +38,7 @@ export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' 
 
 async function purgeBatch(trx: Database, userId: string, cutoff: number): Promise<number> {
   const rows = await purgeable(trx, cutoff)
-    .select(['entity', 'seq', 'body', 'history'])
+    .select(['entity', 'seq', 'size', 'body', 'history'])
     .where('userId', '=', userId)
     .limit(BATCH)
     .execute();
@@ -48,6 +48,11 @@ async function purgeBatch(trx: Database, userId: string, cutoff: number): Promis
     return toRow(userId, entity, { record: toStub(entity, record), history }, seq);
   });
   await writeRows(trx, stubs);
+  const freed = rows.reduce((sum, { size }) => sum + size, 0);
+  await sql`
+    update "syncMarks" set "trashBytes" = "trashBytes" - ${freed}
+    where "userId" = ${userId} and seq = (select max(seq) from "syncMarks" where "userId" = ${userId})
+  `.execute(trx);
   return stubs.length;
 }
 

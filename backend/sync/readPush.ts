@@ -6,6 +6,7 @@ import type { Values } from '@gtd/core/sync/fieldGroups';
 import { pushEntrySchema, pushEnvelopeSchema, type PushEntry } from '@gtd/core/wire/sync';
 import * as z from 'zod';
 import { HttpError } from '../http/errors';
+import type { PushProgress } from './PushProgress';
 import type { RowKey } from './rows';
 
 /** One entry of a push, readable or not. */
@@ -23,6 +24,8 @@ export interface Push {
   mark: string | null | undefined;
   entries: Received[];
   keys: (RowKey & { entryId: string })[];
+  /** Set on the rest of a push whose first entries are on disk. */
+  progress?: PushProgress;
 }
 
 const isObject = (value: unknown) => typeof value === 'object' && !Array.isArray(value);
@@ -52,13 +55,27 @@ export function readPush(body: unknown, userId: string, now: number): Push {
     throw new HttpError(413, 'too_large', message, 'entries');
   }
   const received = entries.map(receive);
-  const keys = received.flatMap(({ entry }) =>
+  const sender = { userId, device: deviceId, now, clockShift: clockShift(sentAt, now) };
+  return { sender, mark, entries: received, keys: keysOf(received, userId) };
+}
+
+/** What remains of a push after its first `count` entries. */
+export function restOf(
+  { sender, entries }: Push,
+  count: number,
+  mark: string,
+  progress: PushProgress,
+): Push {
+  const rest = entries.slice(count);
+  return { sender, mark, entries: rest, keys: keysOf(rest, sender.userId), progress };
+}
+
+function keysOf(received: Received[], userId: string): Push['keys'] {
+  return received.flatMap(({ entry }) =>
     entry instanceof InvalidInput
       ? []
       : { userId, entity: entry.entity, id: entry.id, entryId: entry.entryId },
   );
-  const sender = { userId, device: deviceId, now, clockShift: clockShift(sentAt, now) };
-  return { sender, mark, entries: received, keys };
 }
 
 function receive(sent: unknown): Received {

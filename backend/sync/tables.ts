@@ -1,6 +1,7 @@
 import type { Entity } from '@gtd/core/records/types';
 import { sql } from 'kysely';
 import type { Database, Dialect } from '../database/database';
+import type { Usage } from './usage';
 
 /** Every record, and what makes syncing it safe to repeat and to restore. */
 export interface SyncTables {
@@ -21,7 +22,7 @@ export interface SyncTables {
     body: string;
   };
   /** One row for each commit that changed records. A user's highest `seq` is their counter. */
-  syncMarks: { userId: string; seq: number; tag: string };
+  syncMarks: { userId: string; seq: number; tag: string } & Usage;
   /** Every entry that was ever accepted. */
   syncEntries: { userId: string; entryId: string; status: 'applied' | 'conflict' };
 }

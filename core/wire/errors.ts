@@ -21,4 +21,8 @@ export const ERROR_CODES = {
   linkExpired: 'link_expired',
   passwordNeeded: 'password_needed',
   wrongCredentials: 'wrong_credentials',
+  /** With 429: changes wait until something is deleted. */
+  accountFull: 'account_full',
+  /** With 503: the backend can't write just now, and no change is to blame. */
+  unavailable: 'unavailable',
 } as const;

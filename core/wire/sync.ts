@@ -98,6 +98,7 @@ export const CLOSE_CODES = {
   accountDeleted: 4410,
   badMessage: 4400,
   noHello: 4408,
+  tooManyStreams: 4429,
 } as const;
 
 /** How often the server pings, the silence that ends a link, and how long a hello may take. */
