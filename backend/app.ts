@@ -62,7 +62,7 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
   app.decorateRequest('session');
 
   await applyBrowserPolicy(app, services.settings);
-  compressLargeReplies(app);
+  compressLargeReplies(app, services.settings);
   await addApiRoutes(app, services);
   await serveWebApp(app, services.settings.WEB_DIR);
   return app;
@@ -70,7 +70,7 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
 
 /** Every route of the API. */
 export async function addApiRoutes(app: App, services: Services): Promise<void> {
+  healthRoutes(app, services);
   await syncRoutes(app, services);
-  for (const addRoutes of [healthRoutes, authRoutes, accountRoutes, exportRoutes])
-    addRoutes(app, services);
+  for (const addRoutes of [authRoutes, accountRoutes, exportRoutes]) addRoutes(app, services);
 }

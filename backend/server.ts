@@ -1,5 +1,6 @@
 import { Server as TlsServer } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@gtd/core/time/units';
 import { buildApp } from './app';
 import { loadCertificate } from './config/certificate';
@@ -46,9 +47,9 @@ export async function startServer(services: Services) {
 
   return {
     async stop() {
+      const graceOver = sleep(CLOSING_GRACE_MS, undefined, { ref: false });
       await Promise.all([closeApp(), ...stopJobs.map((stop) => stop())]);
-
-      await services.mailer.settle();
+      await Promise.race([services.mailer.settle(), graceOver]);
     },
   };
 }

@@ -19,3 +19,15 @@ export const LIMITS = {
   attempts: 5,
   trashDays: 30,
 } as const;
+
+/** What one account may ask of a node, so that it can't hurt the others. Its size is a setting. */
+export const ACCOUNT_LIMITS = {
+  entriesPerDay: 500_000,
+  streams: 32,
+  /** A push with a body over this size counts as large. */
+  smallPushBytes: 64 * 1024,
+  queuedPushes: 200,
+  largePushes: { atOnce: 2, waiting: 50 },
+  pulls: { atOnce: 4, waiting: 200 },
+  exports: { atOnce: 1, waiting: 3 },
+} as const;

@@ -1,5 +1,5 @@
 import type { Services } from '../services';
-import { eraseUserRecords } from '../sync/accountRecords';
+import { eraseUserRecords, thinOutUserRecords } from '../sync/accountRecords';
 
 const TABLES_BY_USER = ['sessions', 'devices', 'magicLinks', 'reminders'] as const;
 
@@ -22,6 +22,7 @@ export async function purgeDeletedAccounts({ db, dialect, scrub, now }: Services
     .execute();
 
   for (const { id } of accounts) {
+    await thinOutUserRecords(db, id);
     await db.transaction().execute(async (trx) => {
       await trx
         .updateTable('accounts')

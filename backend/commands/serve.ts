@@ -27,6 +27,8 @@ export async function serve(given: Settings, builtWebDir: string): Promise<void>
     await stopSignal;
     await server.stop();
   });
+  // The socket to a mail relay that never answers would keep the process alive.
+  process.exit();
 }
 
 function greeting({

@@ -3,9 +3,10 @@ import type { AccountTables } from '../accounts/tables';
 import type { EventBus } from '../events/eventBus';
 import type { ReminderTables } from '../reminders/tables';
 import type { SyncTables } from '../sync/tables';
+import type { ServerStateTables } from './serverState';
 
 /** Every table. Each feature declares its own. */
-export type Tables = AccountTables & ReminderTables & SyncTables;
+export type Tables = AccountTables & ReminderTables & ServerStateTables & SyncTables;
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;

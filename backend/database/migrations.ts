@@ -6,6 +6,7 @@ import { createSyncTables } from '../sync/tables';
 import { addUsage } from '../sync/usage';
 import type { Database, Dialect } from './database';
 import { sampleNoUserText } from './postgresScrub';
+import { createServerState } from './serverState';
 
 /** Applied in this order, each once. Add to the end, and never change one that was released. */
 const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<void>> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<voi
     if (dialect === 'postgres') await sampleNoUserText(db);
   },
   '005-usage': addUsage,
+  '006-server-state': createServerState,
   '007-session-facts': addSessionFacts,
 };
 
@@ -33,15 +35,20 @@ export async function migrate(db: Database, dialect: Dialect): Promise<void> {
     await sql`create table if not exists migrations (name text primary key)`.execute(trx);
     const { rows } = await sql<{ name: string }>`select name from migrations`.execute(trx);
     const applied = rows.map(({ name }) => name);
-    if (applied.some((name) => !(name in MIGRATIONS))) {
-      throw new OperatorError('This database was written by a newer version. Upgrade the server.');
-    }
+    requireKnownMigrations(applied);
     for (const [name, apply] of Object.entries(MIGRATIONS)) {
       if (applied.includes(name)) continue;
       await apply(trx, dialect);
       await sql`insert into migrations (name) values (${name})`.execute(trx);
     }
   });
+}
+
+/** Throws if a database has had a migration that this version lacks. */
+export function requireKnownMigrations(applied: string[]): void {
+  if (applied.some((name) => !(name in MIGRATIONS))) {
+    throw new OperatorError('This database was written by a newer version. Upgrade the server.');
+  }
 }
 
 /** In any other encoding, the first note with an emoji in it would fail to sync. */

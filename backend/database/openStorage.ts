@@ -8,8 +8,10 @@ import type { Settings } from '../config/settings';
 import type { Storage } from './database';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
+import { isSound } from './sqliteCheck';
 
-const sqlitePath = (settings: Settings) => join(settings.DATA_DIR, 'organizer.sqlite');
+/** Where the SQLite database is, or would be. */
+export const sqlitePath = (settings: Settings) => join(settings.DATA_DIR, 'organizer.sqlite');
 
 /** The SQLite file, for commands that make no sense on a new, empty one. */
 export function existingSqlitePath(settings: Settings): string {
@@ -29,6 +31,12 @@ export async function openStorage(settings: Settings, log: Logger): Promise<Stor
     // SQLite gives its side files the permissions of this one, which a restore may have loosened.
     await appendFile(sqlitePath(settings), '', { mode: 0o600 });
     await chmod(sqlitePath(settings), 0o600);
+    if (!(await isSound(sqlitePath(settings)))) {
+      throw new OperatorError(
+        `${sqlitePath(settings)} is damaged, as happens when a backup is copied over a running ` +
+          'server or beside an old -wal file. Run "gtd-organizer restore FILE" with a backup.',
+      );
+    }
     return openSqlite(sqlitePath(settings), log);
   });
 }

@@ -1,11 +1,14 @@
+import { closeSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql } from 'kysely';
+import { Kysely } from 'kysely';
 import { createEventBus } from '../events/eventBus';
 import type { Logger } from 'pino';
 import type { Storage, Tables } from './database';
 import { QueuedSqliteDialect } from './sqliteDialect';
+import { logEmptier } from './sqliteLog';
+import { scrubSqlite } from './sqliteScrub';
 
-const OUTSIDE_WRITE_CHECK_MS = 1000;
+const WATCH_MS = 1000;
 
 /** Opens an SQLite file, or `:memory:`. */
 export function openSqlite(path: string, log: Logger): Storage {
@@ -17,6 +20,8 @@ export function openSqlite(path: string, log: Logger): Storage {
   // One large push fills the usual 1,000 pages, and its reply would then wait for a checkpoint.
   file.pragma('wal_autocheckpoint = 4000');
   file.pragma('secure_delete = ON');
+  // Open for as long as SQLite's own, since closing any descriptor drops the process's locks on the file.
+  let fd = file.memory ? undefined : openSync(path, 'r+');
 
   const db = new Kysely<Tables>({ dialect: new QueuedSqliteDialect(file) });
   const events = createEventBus(log);
@@ -24,29 +29,32 @@ export function openSqlite(path: string, log: Logger): Storage {
   // Another process, such as `reset-password`, can't reach this one's bus.
   const dataVersion = file.prepare('pragma data_version').pluck();
   let seen = dataVersion.get();
+  let failing = false;
+  const emptyLogIfIdle = logEmptier(file);
   const watch = setInterval(() => {
     const previous = seen;
     try {
       seen = dataVersion.get();
+      emptyLogIfIdle();
+      failing = false;
     } catch (err) {
-      log.warn({ err }, 'The database could not be read');
+      if (!failing) log.warn({ err }, 'The database could not be read or checkpointed');
+      failing = true;
     }
     if (seen !== previous) events.publish({ type: 'resync' });
-  }, OUTSIDE_WRITE_CHECK_MS).unref();
+  }, WATCH_MS).unref();
 
   return {
     db,
     dialect: 'sqlite',
     events,
-    async scrub() {
-      // secure_delete misses the copies that a row leaves behind when it moves between pages.
-      await sql`vacuum`.execute(db);
-      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-      return rows[0]?.busy === 0;
-    },
+    scrub: async () => fd === undefined || scrubSqlite(db, file, fd),
     async close() {
       clearInterval(watch);
       await db.destroy();
+      file.close();
+      if (fd !== undefined) closeSync(fd);
+      fd = undefined;
     },
   };
 }

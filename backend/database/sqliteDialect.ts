@@ -14,20 +14,27 @@ const CACHED_SQL_LENGTH = 4000;
 export class QueuedSqliteDialect extends SqliteDialect {
   private readonly database: SqliteDatabase;
 
-  constructor(file: Sqlite.Database) {
+  constructor(private readonly file: Sqlite.Database) {
     const database = withStatementCache(file);
     super({ database });
     this.database = database;
   }
 
   override createDriver() {
-    return new QueuedDriver({ database: this.database });
+    return new QueuedDriver(this.database, this.file);
   }
 }
 
 class QueuedDriver extends SqliteDriver {
   private busy = false;
   private readonly waiting: (() => void)[] = [];
+
+  constructor(
+    database: SqliteDatabase,
+    private readonly file: Sqlite.Database,
+  ) {
+    super({ database });
+  }
 
   // The stock lock wakes every waiter at each release, which is quadratic when thousands wait.
   override async acquireConnection() {
@@ -46,6 +53,11 @@ class QueuedDriver extends SqliteDriver {
   // A deferred transaction fails, instead of waiting, if another process writes after its first read.
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // On a full disk SQLite has rolled back by itself, and a second rollback's error would hide why.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 

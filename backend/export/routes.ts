@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
 import { buildExport } from '@gtd/core/export/buildExport';
+import { ACCOUNT_LIMITS } from '@gtd/core/limits';
 import { listDevices } from '../accounts/devices';
+import { accountGate } from '../http/accountGate';
 import { BEARER, type Routes } from '../http/routes';
 import { readUserRecord } from '../sync/accountRecords';
 import { exportText } from './exportText';
@@ -8,9 +10,16 @@ import { readOutlines } from './outlines';
 
 /** `/export`: all that the server holds for the caller, sent as fast as the caller reads it. */
 export const exportRoutes: Routes = (app, { db, auth, now }) => {
+  const gate = accountGate(
+    ACCOUNT_LIMITS.exports,
+    'This account has several exports under way. Try again when they are done.',
+  );
   app.get(
     '/export',
-    { onRequest: auth.guard, schema: { summary: 'Export the whole account', security: BEARER } },
+    {
+      onRequest: [auth.guard, gate],
+      schema: { summary: 'Export the whole account', security: BEARER },
+    },
     async ({ session: { userId } }, reply) => {
       const outlined = buildExport({
         records: await readOutlines(db, userId),

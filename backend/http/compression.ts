@@ -1,6 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { constants, createGzip, gzip } from 'node:zlib';
+import { isLoopback, type Settings } from '../config/settings';
 import type { App } from './routes';
 
 const WORTH_COMPRESSING = 4096;
@@ -9,8 +10,10 @@ const LOOPBACK = /^(127\.|::ffff:127\.|::1$)/;
 const QUICKLY = { level: constants.Z_BEST_SPEED };
 const compress = promisify(gzip);
 
-/** Compresses large JSON replies to GET, except on loopback, where sending them costs less. */
-export function compressLargeReplies(app: App): void {
+/** Compresses large JSON replies to GET, except to this machine, where sending them costs less. */
+export function compressLargeReplies(app: App, { PUBLIC_URL, TRUST_PROXY }: Settings): void {
+  // A proxy on this machine need not say whom it speaks for.
+  const mayBeProxied = TRUST_PROXY.length > 0 || !isLoopback(new URL(PUBLIC_URL).hostname);
   app.addHook('onSend', (request, reply, payload, done) => {
     // A stream with a length is a file of the web app, which has its own compressed copy.
     const isLarge =
@@ -22,7 +25,7 @@ export function compressLargeReplies(app: App): void {
       request.method === 'GET' &&
       reply.statusCode === 200 &&
       ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '') &&
-      !LOOPBACK.test(request.ip);
+      (mayBeProxied || !LOOPBACK.test(request.ip));
     if (!pays) return done();
 
     function send(compressed: Buffer | Readable) {

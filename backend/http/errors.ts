@@ -5,6 +5,7 @@ import { InvalidInput } from '@gtd/core/records/validation';
 import { ERROR_CODES, type WireError } from '@gtd/core/wire/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { isOutage } from '../database/outages';
 
 const BODY_WAIT_MS = 2000;
 
@@ -53,9 +54,19 @@ export const accountDeleted = () =>
 /** The answer to an address that leads nowhere. */
 export const notFound = () => new HttpError(404, 'not_found', 'There is nothing at this address.');
 
+/** The answer while the database or its disk is out of order. */
+export const unavailable = () =>
+  new TryLater(
+    503,
+    ERROR_CODES.unavailable,
+    "The backend can't save just now. Try again later.",
+    5,
+  );
+
 /** Any failure, as the client should get it. */
 function toHttpError(error: Error): HttpError {
   if (error instanceof HttpError) return error;
+  if (isOutage(error)) return unavailable();
   if (error instanceof InvalidInput)
     return new HttpError(400, 'invalid', error.message, error.field);
   if (hasZodFastifySchemaValidationErrors(error)) return fromSchemaIssue(error.validation[0]);
@@ -84,10 +95,12 @@ function fromFramework({ statusCode = 500, code }: Partial<FastifyError>): HttpE
 
 /** Answers any failure in the one error format. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
-  const { status, body } = toHttpError(error);
-  if (status >= 500)
+  const refusal = toHttpError(error);
+  const { status, body } = refusal;
+  // An outage is logged once, by /health's watch, as its disk may be full.
+  if (status === 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  if (error instanceof TryLater) reply.header('retry-after', error.retryAfter);
+  if (refusal instanceof TryLater) reply.header('retry-after', refusal.retryAfter);
   reply.code(status).header('cache-control', 'no-store').type('application/json');
   void discardBody(request.raw).then(() => void reply.send(body));
 }

@@ -4,14 +4,22 @@ import { purgeRateLimits } from '../accounts/rateLimits';
 import { purgeIdleSessions } from '../accounts/sessions';
 import type { Services } from '../services';
 import { purgeTombstones } from '../sync/purge';
+import { believedTime } from './believedTime';
+
+/** For a step whose loss would last, had the clock leapt ahead by mistake. */
+const byBelievedTime =
+  (step: (services: Services) => Promise<unknown>) => async (services: Services) => {
+    const time = await believedTime(services);
+    return step({ ...services, now: () => time });
+  };
 
 // Accounts go before links, whose step then removes their stored mail.
 const STEPS = {
   purgeRateLimits,
   purgeDeletedAccounts,
   purgeMagicLinks,
-  purgeIdleSessions,
-  purgeTombstones,
+  purgeIdleSessions: byBelievedTime(purgeIdleSessions),
+  purgeTombstones: byBelievedTime(purgeTombstones),
 };
 
 /** Erases all that is no longer needed. Nodes may run it at once, and a failed step stops no other. */

@@ -15,8 +15,16 @@ export function repeat(job: Job, log: Logger): () => Promise<void> {
   const waited = (ms: number) => sleep(ms, true, { signal: stopping.signal }).catch(() => false);
 
   async function loop() {
+    let failing = false;
     for (let ms = job.firstAfterMs ?? job.everyMs; await waited(ms); ms = job.everyMs) {
-      await job.run().catch((err: unknown) => log.error({ err, job: job.name }, 'A job failed'));
+      try {
+        await job.run();
+        failing = false;
+      } catch (err) {
+        // Once for a run of failures, or an outage would add a line every second.
+        if (!failing) log.error({ err, job: job.name }, 'A job failed');
+        failing = true;
+      }
     }
   }
 

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import { pageMembers, type TextPage } from './pages';
 import { readPage, type Position } from './pull';
 import type { StreamSocket } from './StreamSocket';
+import type { Turns } from './Turns';
 
 // Smaller than a pull's page, since it stays in memory for as long as the client does not read it.
 const STREAM_PAGE_BYTES = 1024 * 1024;
@@ -26,6 +27,7 @@ export class Feed {
 
   constructor(
     private readonly services: Services,
+    private readonly turns: Turns,
     readonly socket: StreamSocket,
     readonly session: Session,
     private readonly hello: Hello,
@@ -66,7 +68,10 @@ export class Feed {
     if (this.reading) return;
     this.reading = true;
     try {
-      while (this.behind) await this.sendNextPage();
+      while (this.behind) {
+        if (this.socket.congested) await this.sent;
+        await this.turns.take(this.session.userId, () => this.sendNextPage());
+      }
     } catch (error) {
       this.socket.fail(error);
     }
@@ -74,7 +79,6 @@ export class Feed {
   }
 
   private async sendNextPage() {
-    if (this.socket.congested) await this.sent;
     this.behind = false;
     if (!this.isLive()) return;
     const { db } = this.services;

@@ -1,3 +1,5 @@
+import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
+import { CLOSE_CODES } from '@gtd/core/wire/sync';
 import type { ServerEvent } from '../events/eventBus';
 import { accountDeleted, unauthorized } from '../http/errors';
 import { changesMessage, type Feed } from './Feed';
@@ -12,16 +14,23 @@ export class Feeds {
   private readonly unchecked = new Set<Feed>();
   private checkers = 0;
 
-  /** Keeps a feed until its socket closes. */
+  /**
+   * Keeps a feed until its socket closes. Past the account's limit the oldest goes, and not this
+   * one, since a phone that changes networks leaves dead streams behind.
+   */
   add(feed: Feed) {
     const { userId } = feed.session;
     const feeds = this.byUser.get(userId) ?? new Set();
     this.byUser.set(userId, feeds.add(feed));
     feed.socket.onClose(() => {
       this.unchecked.delete(feed);
-      feeds.delete(feed);
-      if (feeds.size === 0) this.byUser.delete(userId);
+      if (feeds.delete(feed) && feeds.size === 0) this.byUser.delete(userId);
     });
+    const [oldest] = feeds;
+    if (oldest && feeds.size > ACCOUNT_LIMITS.streams) {
+      feeds.delete(oldest);
+      oldest.socket.drop(CLOSE_CODES.tooManyStreams, 'too_many_streams');
+    }
   }
 
   /**
@@ -34,6 +43,8 @@ export class Feeds {
     const encode = () => (message ??= Buffer.from(changesMessage(page)));
     const isSender = (feed: Feed) => Number(feed.deviceId === sender);
     const feeds = [...(this.byUser.get(before.userId) ?? [])];
+    // Each socket encrypts a copy of its own, so much data for many streams has to go in turns.
+    if (page.changes.length * feeds.length > LIMITS.pageBytes) return;
     for (const feed of feeds.sort((a, b) => isSender(a) - isSender(b))) {
       feed.hand(before.mark, page, encode);
     }

@@ -1,5 +1,5 @@
-import { LIMITS } from '@gtd/core/limits';
-import { HttpError } from '../http/errors';
+import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
+import { HttpError, TooManyCalls } from '../http/errors';
 import type { Services } from '../services';
 import { commitPushes, type Commit } from './commitPushes';
 import type { Push } from './readPush';
@@ -9,6 +9,8 @@ interface Waiting {
   resolve(commit: Commit): void;
   reject(error: unknown): void;
 }
+
+export const TOO_MANY_PUSHES = 'This account has too many pushes under way. Try again shortly.';
 
 const PUSHES_PER_GROUP = 100;
 // SQLite has one writer. On PostgreSQL, a group that waits for a lock must not stop all others.
@@ -35,6 +37,9 @@ export class PushQueue {
   commit(push: Push): Promise<Commit> {
     return new Promise((resolve, reject) => {
       const own = this.waiting.get(push.sender.userId) ?? [];
+      if (own.length >= ACCOUNT_LIMITS.queuedPushes && !push.progress) {
+        throw new TooManyCalls(1, TOO_MANY_PUSHES);
+      }
       own.push({ push, resolve, reject });
       this.waiting.set(push.sender.userId, own);
       this.schedule();

@@ -66,6 +66,12 @@ export class StreamSocket {
     this.socket.close(code, reason);
   }
 
+  /** Closes without waiting for a client that does not read, and so frees what is queued for it. */
+  drop(code: number, reason: string) {
+    if (this.congested) this.socket.terminate();
+    else this.close(code, reason);
+  }
+
   /** Closes with the code that tells the client what to do about a failure. */
   fail(error: unknown) {
     const code = fatalCode(error);

@@ -15,7 +15,9 @@ const BATCH = 50;
  * Turns old tombstones into stubs, and resolves to their number. Versions and the counter stay as
  * they are, so no device is sent anything. Several nodes may run it at once.
  */
-export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' | 'now'>) {
+export async function purgeTombstones(
+  services: Pick<Services, 'db' | 'dialect' | 'now' | 'scrub'>,
+) {
   const { db, dialect } = services;
   const cutoff = services.now() - LIMITS.trashDays * DAY_MS;
   const owners = await purgeable(db, cutoff).select('userId').distinct().execute();
@@ -31,8 +33,8 @@ export async function purgeTombstones(services: Pick<Services, 'db' | 'dialect' 
       if (count === BATCH || owners.length > 1) await nextTurn();
     }
   }
-  // Until a checkpoint, SQLite's main file holds the pages as they were.
-  if (total > 0 && dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  // PostgreSQL's scrub locks tables, and is kept for deleted accounts.
+  if (total > 0 && dialect === 'sqlite') await services.scrub();
   return total;
 }
 

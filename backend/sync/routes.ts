@@ -1,21 +1,27 @@
 import websocket from '@fastify/websocket';
-import { LIMITS } from '@gtd/core/limits';
+import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
 import { pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
+import { accountGate } from '../http/accountGate';
 import { HttpError } from '../http/errors';
 import { BEARER, type App } from '../http/routes';
 import type { Services } from '../services';
+import { EntryAllowance } from './EntryAllowance';
 import { Feeds } from './Feeds';
 import { pull } from './pull';
 import { push, type Committer } from './push';
-import { PushQueue } from './PushQueue';
+import { PushQueue, TOO_MANY_PUSHES } from './PushQueue';
 import { serveStream } from './stream';
+import { Turns } from './Turns';
 
 /** Push, pull and the live stream. */
 export async function syncRoutes(app: App, services: Services): Promise<void> {
   const feeds = new Feeds();
   const queue = new PushQueue(services);
+  const allowance = new EntryAllowance();
+  const turns = new Turns();
   const committer: Committer = async (one) => {
     const commit = await queue.commit(one);
+    allowance.spend(one.sender.userId, commit.accepted.length);
     feeds.deliver(commit, one.sender.device);
     return commit;
   };
@@ -26,10 +32,17 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     options: { maxPayload: LIMITS.streamMessageBytes, autoPong: false },
   });
 
+  const largePushGate = accountGate(ACCOUNT_LIMITS.largePushes, TOO_MANY_PUSHES);
+  const admitPush: typeof largePushGate = (request, reply, done) => {
+    allowance.check(request.session.userId);
+    if (Number(request.headers['content-length']) <= ACCOUNT_LIMITS.smallPushBytes) done();
+    else largePushGate(request, reply, done);
+  };
+
   app.post(
     '/sync/push',
     {
-      onRequest: services.auth.guard,
+      onRequest: [services.auth.guard, admitPush],
       schema: { summary: 'Send Outbox entries', body: pushRequestSchema, security: BEARER },
       // `push` checks the body itself, entry by entry.
       validatorCompiler: () => (value) => ({ value }),
@@ -43,15 +56,23 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
   app.get(
     '/sync/pull',
     {
-      onRequest: services.auth.guard,
+      onRequest: [
+        services.auth.guard,
+        accountGate(
+          ACCOUNT_LIMITS.pulls,
+          'This account has too many pulls under way. Try again shortly.',
+        ),
+      ],
       schema: {
         summary: 'Fetch the records changed since a cursor',
         querystring: pullQuerySchema,
         security: BEARER,
       },
     },
-    async ({ session, query }, reply) =>
-      reply.type('application/json').send(await pull(services, session.userId, query)),
+    async ({ session: { userId }, query }, reply) => {
+      const text = await turns.take(userId, () => pull(services, userId, query));
+      return reply.type('application/json').send(text);
+    },
   );
 
   app.route({
@@ -64,7 +85,7 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
       if (request.ws) reply.raw.detachSocket(request.socket);
       done();
     },
-    wsHandler: (socket) => serveStream(socket.removeAllListeners('error'), services, feeds),
+    wsHandler: (socket) => serveStream(socket.removeAllListeners('error'), services, feeds, turns),
     async handler() {
       throw new HttpError(426, 'upgrade_required', 'Open this address as a WebSocket.');
     },

@@ -5,9 +5,10 @@ import type { Services } from '../services';
 import { Feed } from './Feed';
 import type { Feeds } from './Feeds';
 import { StreamSocket } from './StreamSocket';
+import type { Turns } from './Turns';
 
 /** Serves one connection to the stream: a hello from the device, then pages to it. */
-export function serveStream(webSocket: WebSocket, services: Services, feeds: Feeds) {
+export function serveStream(webSocket: WebSocket, services: Services, feeds: Feeds, turns: Turns) {
   const socket = new StreamSocket(webSocket, services.log);
   const silence = setTimeout(
     () => socket.close(CLOSE_CODES.noHello, 'no_hello'),
@@ -20,7 +21,7 @@ export function serveStream(webSocket: WebSocket, services: Services, feeds: Fee
     const hello = parseInput(helloSchema, message);
     const session = await services.auth.verify(hello.token);
     if (!socket.open) return;
-    const feed = new Feed(services, socket, session, hello);
+    const feed = new Feed(services, turns, socket, session, hello);
     feeds.add(feed);
     // A sign-out between the first check and joining the feeds would have gone unheard.
     await feed.verify();

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { copyFile, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { copyFile, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -47,8 +47,18 @@ test('a backup made while serving restores, and a device brings back what came a
     device.tokens = (await httpClient(backend).post('/auth/refresh', device.tokens)).data;
   }
 
-  await backend.kill('SIGTERM');
+  expect(await run(['restore', copy])).toEqual({
+    code: 1,
+    output: expect.stringContaining('Stop it first'),
+  });
+
+  // By hand it goes wrong: the log of a server that was killed just after a write is left beside it.
+  await httpClient(backend).post('/auth/signup', { email: 'last@example.org', password: PASSWORD });
+  await backend.kill();
   await copyFile(copy, join(backend.dataDir, 'organizer.sqlite'));
+  await expect(backend.start()).rejects.toThrow('gtd-organizer restore FILE');
+  expect(await run(['restore', copy])).toMatchObject({ code: 0 });
+  expect((await readdir(backend.dataDir)).join()).toContain('organizer.sqlite.replaced-');
   await backend.start();
   const { accessToken } = (await httpClient(backend).post('/auth/refresh', device.tokens)).data;
   const titles = async () =>
@@ -56,6 +66,15 @@ test('a backup made while serving restores, and a device brings back what came a
   expect(await titles()).toEqual(['Before the backup']);
   device.goOnline();
   await expect.poll(titles, { timeout: 20_000 }).toEqual(['Before the backup', 'After the backup']);
+});
+
+test('a database with a damaged page stops the start', async () => {
+  const damaged = await startBackendProcess();
+  onTestFinished(damaged.stop);
+  await damaged.kill('SIGTERM');
+  const path = join(damaged.dataDir, 'organizer.sqlite');
+  await writeFile(path, (await readFile(path)).fill(7, 5 * 4096, 6 * 4096));
+  await expect(damaged.start()).rejects.toThrow('is damaged');
 });
 
 test('reset-password prints a password that works, and signs every device out', async () => {
@@ -79,6 +98,9 @@ test.each([
   ['no such file or directory', () => run(['backup', 'missing/copy.sqlite'])],
   ['pg_dump', () => run(['backup', 'copy.sqlite'], { DATABASE_URL: 'postgres://127.0.0.1/gtd' })],
   ['There is no database', () => run(['backup', 'copy.sqlite'], { DATA_DIR: folder })],
+  ['no such file or directory', () => run(['restore', 'missing.sqlite'])],
+  ['is damaged, or is no backup', () => run(['restore', join(backend.dataDir, 'certificate.pem')])],
+  ['pg_restore', () => run(['restore', 'copy.dump'], { DATABASE_URL: 'postgres://127.0.0.1/gtd' })],
   ['No account has', () => run(['reset-password', 'nobody@example.org'])],
   ['Usage', () => run(['backup'])],
 ])('a command that cannot work fails and says why: %s', async (reason, command) => {

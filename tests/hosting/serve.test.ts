@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { readdir, stat } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -125,13 +126,32 @@ test('the purge runs at start', async () => {
   expect((await signUp(email)).user.email).toBe(email);
 });
 
-test('behind a proxy it speaks plain http', async () => {
+test('a mail relay that never answers does not hold up the shutdown', async () => {
+  const relay = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => void relay.close());
+  await once(relay, 'listening');
+  // Left alone, the mail would wait for far longer than this test may take.
+  const SMTP_URL = `smtp://127.0.0.1:${relay.address().port}?greetingTimeout=600000`;
+  const mailing = await startBackendProcess({ env: { SMTP_URL } });
+  onTestFinished(mailing.stop);
+  const [http, email] = [httpClient(mailing), 'silent@example.org'];
+  await http.post('/auth/signup', { email, password });
+  await Promise.all([once(relay, 'connection'), http.post('/auth/magic-link', { email })]);
+  expect(await mailing.kill('SIGTERM')).toBe(0);
+});
+
+test('behind a proxy it speaks plain http, and compresses though no client is named', async () => {
   const proxied = await startBackendProcess({
     env: { TRUST_PROXY: '127.0.0.1', PUBLIC_URL: 'https://gtd.example.org' },
   });
   onTestFinished(proxied.stop);
   expect((await httpClient(proxied).get('/health')).status).toBe(200);
   expect(proxied.output()).toContain('running at https://gtd.example.org');
+
+  const email = 'proxied@example.org';
+  const { data } = await httpClient(proxied).post('/auth/signup', { email, password });
+  const reply = await httpClient(proxied, data.accessToken).get('/export', { decompress: false });
+  expect(reply.headers['content-encoding']).toBe('gzip');
 });
 
 test.each([
