@@ -1,14 +1,8 @@
 import { titleAndNotes } from '../capture/capture';
+import { deleteIntoTrash, withdrawRecord } from '../lists/withdrawal';
 import { successorId } from '../records/derivedIds';
-import {
-  createRecord,
-  deleteRecord,
-  deriveRecord,
-  updateRecord,
-  type Edit,
-  type Patch,
-} from '../records/edits';
-import { getLive, type RuleInput } from '../records/reader';
+import { createRecord, deriveRecord, updateRecord, type Edit, type Patch } from '../records/edits';
+import { getLive, whole, type RecordReader, type RuleInput } from '../records/reader';
 import type { FieldsInput, Item } from '../records/types';
 import { dateInZone } from '../time/zone';
 import { stopSessionsFor } from '../workSessions/edits';
@@ -50,9 +44,19 @@ export function finishItem(input: RuleInput, id: string): Edit[] {
   ];
   const successor = successorOf({ ...item, ...becomes }, now, user.timezone);
   if (successor && !getLive(records, 'item', successorId(id))) {
-    edits.push(deriveRecord('item', successorId(id), successor, []));
+    // It replaces the one in the Trash, if there is one, whose own words must not be lost with it.
+    const trashed = whole<'item'>(records.get('item', successorId(id)));
+    const words = trashed && !trashed.withdrawn && { title: trashed.title, notes: trashed.notes };
+    edits.push(deriveRecord('item', successorId(id), { ...successor, ...words }, []));
   }
   return edits;
+}
+
+/** The first instance after this one that is still open, if the series has one. */
+export function nextOpenInstance(records: RecordReader, id: string): Item | undefined {
+  let next = getLive(records, 'item', successorId(id));
+  while (next && next.status !== 'open') next = getLive(records, 'item', successorId(next.id));
+  return next;
 }
 
 /** Takes a tick back, and with it the next instance if no one has touched that. */
@@ -63,14 +67,14 @@ export function reopenItem({ records, user }: RuleInput, id: string): Edit[] {
   const edits = [updateRecord('item', id, { status: 'open', completedAt: null })];
   const successor = getLive(records, 'item', successorId(id));
   if (successor?.status === 'open' && isUntouched(successor, item, user.timezone)) {
-    edits.push(deleteRecord('item', successor.id));
+    edits.push(...withdrawRecord('item', successor.id));
   }
   return edits;
 }
 
 /** Moves an item to the trash, and stops work on it. */
 export function trashItem(input: RuleInput, id: string): Edit[] {
-  return [deleteRecord('item', id), ...stopSessionsFor(input, id)];
+  return [...deleteIntoTrash(input.records, 'item', id), ...stopSessionsFor(input, id)];
 }
 
 /** Changes fields by hand. A new due date or repeat rule makes the series count from the due date. */
@@ -87,10 +91,10 @@ export function changeItem({ records }: RuleInput, id: string, patch: Patch<'ite
   return [updateRecord('item', id, moves ? { ...patch, repeatAnchor } : patch)];
 }
 
-/** Moves an item to another list. One that becomes an action goes to the end of its group. */
+/** Moves an item to another list, also out of Done. An action goes to the end of its group. */
 export function moveToKind(input: RuleInput, id: string, kind: Item['kind']): Edit[] {
   const place = kind === 'action' ? { sortOrder: sortOrderAt(input.now) } : {};
-  return changeItem(input, id, { kind, ...place });
+  return [...reopenItem(input, id), ...changeItem(input, id, { kind, ...place })];
 }
 
 /** Moves an overdue repeating action on to its series' first date from today on. */

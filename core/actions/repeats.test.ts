@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { successorId } from '../records/derivedIds';
-import { inverseOf } from '../records/edits';
 import { allLive } from '../records/reader';
 import type { FieldsInput } from '../records/types';
 import { addDaysTo, daysBetween } from '../time/dates';
@@ -36,12 +35,12 @@ test('two devices make the same successor, and neither overwrites the other', ()
 });
 
 test.each(['undo', 'reopen'])('finish, %s, finish leaves one successor', (way) => {
-  const { account, id, finish, open } = start({ repeatRule: 'FREQ=DAILY', dueDate: '2027-01-06' });
+  const { account, id, open } = start({ repeatRule: 'FREQ=DAILY', dueDate: '2027-01-06' });
   for (let round = 0; round < 3; round++) {
-    const undo = inverseOf(finishItem(account, id), account.records);
-    finish();
+    const undo = account.saveUndoably(finishItem(account, id));
     expect(open()).toMatchObject([{ dueDate: '2027-01-07' }]);
-    account.save(way === 'undo' ? undo : reopenItem(account, id));
+    if (way === 'undo') undo();
+    else account.save(reopenItem(account, id));
     expect(open()).toMatchObject([{ id, completedAt: null }]);
   }
 });

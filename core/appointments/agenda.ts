@@ -1,4 +1,4 @@
-import { compareText, earliestFirst, latestFirst } from '../records/order';
+import { compareText, earliestFirst } from '../records/order';
 import type { Appointment } from '../records/types';
 import { addDaysTo } from '../time/dates';
 import { dateAt, dateInZone, startOfDate } from '../time/zone';
@@ -12,6 +12,8 @@ export interface AgendaDay {
 
 /** An agenda repeats a long appointment on this many days at most, so a mistyped year can't flood it. */
 const MOST_DAYS_LISTED = 31;
+
+const EARLIEST_DATE = '1000-01-01';
 
 const byStart = earliestFirst(({ startsAt, endsAt }: Appointment) => startsAt + endsAt);
 
@@ -55,19 +57,15 @@ export function agenda(
   return toDays(days).sort((a, b) => compareText(a.date, b.date));
 }
 
-/** The appointments that were over before `today`, under the day they began, latest first. */
+/** The days before `today` that have appointments, latest first. */
 export function pastAgenda(
   appointments: readonly Appointment[],
   zone: string,
   today: string,
 ): AgendaDay[] {
-  const midnight = startOfDate(today, zone);
-  const past = appointments.filter(({ endsAt }) => endsAt <= midnight);
-  const days = new Map<string, Appointment[]>();
-  for (const appointment of past.sort(latestFirst(({ startsAt }: Appointment) => startsAt))) {
-    addTo(days, dateInZone(appointment.startsAt, zone), appointment);
-  }
-  return toDays(days);
+  return agenda(appointments, zone, EARLIEST_DATE, addDaysTo(today, -1))
+    .map(({ date, appointments }) => ({ date, appointments: appointments.reverse() }))
+    .reverse();
 }
 
 function addTo(days: Map<string, Appointment[]>, date: string, appointment: Appointment) {

@@ -23,7 +23,7 @@ test('an appointment that crosses midnight is on both days, and one that ends th
   expect(on('2027-01-07', 'America/New_York')).toEqual([]);
 });
 
-test('an appointment is on just the days it touches, and is either upcoming or past', () => {
+test('an appointment is on just the days it touches, in Upcoming and in Past', () => {
   // The fortnight in which New York, Berlin and Havana (at midnight) put their clocks back.
   const first = Date.parse('2027-10-28T00:00:00Z');
   const zones = fc.constantFrom(BERLIN, 'America/New_York', 'America/Havana', 'Asia/Kathmandu');
@@ -40,7 +40,9 @@ test('an appointment is on just the days it touches, and is either upcoming or p
       const today = '2027-11-04';
       const upcoming = touched.filter((date) => date >= today);
       expect(datesIn(agenda(list, zone, today))).toEqual(upcoming);
-      expect(datesIn(pastAgenda(list, zone, today))).toEqual(upcoming.length ? [] : [touched[0]]);
+      expect(datesIn(pastAgenda(list, zone, today))).toEqual(
+        touched.filter((date) => date < today).reverse(),
+      );
     }),
   );
 });

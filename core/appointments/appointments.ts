@@ -6,7 +6,7 @@ import { addMsTo, nextFullHour } from '../time/instants';
 import { HOUR_MS } from '../time/units';
 
 /** An appointment as its editor holds it. */
-export type AppointmentDraft = Fields<'appointment'>;
+export type AppointmentDraft = Omit<Fields<'appointment'>, 'withdrawn'>;
 
 /** When and where an appointment is, and its reminder. */
 export type AppointmentTiming = Omit<AppointmentDraft, 'title' | 'notes'>;

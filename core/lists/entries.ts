@@ -25,5 +25,14 @@ export function entriesWhere(
   return entries;
 }
 
+/** The item, project or appointment of this id, even from the Trash. */
+export function entryOf(records: RecordReader, id: string): Entry | undefined {
+  for (const entity of ENTRY_ENTITIES) {
+    const record = whole<typeof entity>(records.get(entity, id));
+    if (record) return { entity, record } as Entry;
+  }
+  return undefined;
+}
+
 /** What an item, project or appointment is called. */
 export const titleOf = (record: Entry['record']) => ('name' in record ? record.name : record.title);

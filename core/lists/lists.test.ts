@@ -1,15 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
-import { finishItem } from '../actions/edits';
+import { finishItem, reopenItem } from '../actions/edits';
 import { appointmentIdFor, projectIdFor, successorId } from '../records/derivedIds';
-import {
-  deleteRecord,
-  deriveRecord,
-  inverseOf,
-  restoreRecord,
-  updateRecord,
-} from '../records/edits';
+import { deleteRecord, deriveRecord, restoreRecord, updateRecord } from '../records/edits';
 import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
 import { titleOf } from './entries';
@@ -89,27 +83,24 @@ test.each([
   const account = new MemoryAccount();
   const { id } = account.add('item', { title: 'Trip' });
   const conversion = [derive(id), deleteRecord('item', id)];
-  const undo = inverseOf(conversion, account.records);
-  account.save(conversion);
+  const undo = account.saveUndoably(conversion);
   expect(trashOf(account)).toEqual([]);
 
   wait(account, 1000);
   account.save([deleteRecord(entity, derive(id).id)]);
   expect(trashOf(account)).toEqual([`${entity} Trip`]);
 
-  account.save(undo);
+  undo();
   wait(account, 1000);
   account.save([deleteRecord('item', id)]);
   expect(trashOf(account)).toContain('item Trip');
 });
 
-test('taking back a tick leaves no next instance in the Trash, unless the user wrote in it', () => {
+test('taking back a tick leaves no next instance in the Trash, and loses no words of its own', () => {
   const account = new MemoryAccount();
   const { id } = account.add('item', { kind: 'action', title: 'Run', repeatRule: 'FREQ=DAILY' });
-  const tick = finishItem(account, id);
-  const undo = inverseOf(tick, account.records);
-  account.save(tick);
-  account.save(undo);
+  const undo = account.saveUndoably(finishItem(account, id));
+  undo();
   expect(trashOf(account)).toEqual([]);
 
   account.save(finishItem(account, id));
@@ -117,6 +108,10 @@ test('taking back a tick leaves no next instance in the Trash, unless the user w
   expect(trashOf(account)).toEqual(['item Run']);
 
   account.save([updateRecord('item', successorId(id), { notes: 'By the river' })]);
-  account.save(undo);
+  account.save([deleteRecord('item', successorId(id))]);
+  account.save(reopenItem(account, id));
   expect(trashOf(account)).toEqual(['item Run']);
+
+  account.save(finishItem(account, id));
+  expect(account.get('item', successorId(id)).notes).toBe('By the river');
 });

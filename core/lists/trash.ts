@@ -1,14 +1,15 @@
 import { trashItem } from '../actions/edits';
 import { LIMITS } from '../limits';
-import { appointmentIdFor, projectIdFor, successorId } from '../records/derivedIds';
-import { deleteRecord, type Edit } from '../records/edits';
+import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
+import type { Edit } from '../records/edits';
 import { latestFirst } from '../records/order';
-import { whole, type RecordReader, type RuleInput } from '../records/reader';
+import type { RecordReader, RuleInput } from '../records/reader';
 import type { Entity, Item, Stored } from '../records/types';
 import { addMsTo } from '../time/instants';
 import { DAY_MS } from '../time/units';
 import { deleteSession } from '../workSessions/edits';
 import { entriesWhere, type Entry } from './entries';
+import { deleteIntoTrash } from './withdrawal';
 
 const KEPT_MS = LIMITS.trashDays * DAY_MS;
 
@@ -16,17 +17,16 @@ const KEPT_MS = LIMITS.trashDays * DAY_MS;
 export function trashRecord(input: RuleInput, entity: Entity, id: string): Edit[] {
   if (entity === 'item') return trashItem(input, id);
   if (entity === 'workSession') return deleteSession(input, id);
-  return [deleteRecord(entity, id)];
+  return deleteIntoTrash(input.records, entity, id);
 }
 
 /** What was deleted in the last 30 days and can be restored, latest first. */
 export function trashEntries(records: RecordReader, now: string): Entry[] {
   const cutoff = addMsTo(now, -KEPT_MS);
   const byDeletion = latestFirst((record: Entry['record']) => record.updatedAt);
-  const takenBack = takenBackIds(records);
-  const livesOn = (item: Item) => wasConverted(item, records) || takenBack.has(item.id);
   return entriesWhere(records, (record) => record.deleted && record.updatedAt > cutoff)
-    .filter((entry) => entry.entity !== 'item' || !livesOn(entry.record))
+    .filter(({ record }) => !record.withdrawn)
+    .filter((entry) => entry.entity !== 'item' || !wasConverted(entry.record, records))
     .sort((a, b) => byDeletion(a.record, b.record));
 }
 
@@ -36,30 +36,14 @@ export function daysLeftInTrash(record: Entry['record'], now: string): number {
   return Math.min(LIMITS.trashDays, Math.max(1, Math.ceil(left / DAY_MS)));
 }
 
-/**
- * Taking back a repeating action's tick deletes the next instance, which the user never threw away.
- * One that has words of its own stays in the Trash.
- */
-function takenBackIds(records: RecordReader): Set<string> {
-  const ids = new Set<string>();
-  for (const stored of records.all('item')) {
-    const item = whole<'item'>(stored);
-    if (!item?.repeatRule || item.status !== 'open') continue;
-    const next = whole<'item'>(records.get('item', idsFrom(item).successor));
-    if (next?.title === item.title && next.notes === item.notes) ids.add(next.id);
-  }
-  return ids;
-}
-
 // Deriving an id hashes, which is too slow to repeat for a full Trash at every change.
-const derivedIds = new WeakMap<Item, Record<'project' | 'appointment' | 'successor', string>>();
+const derivedIds = new WeakMap<Item, Record<'project' | 'appointment', string>>();
 
 function idsFrom(item: Item) {
   const { id } = item;
   const ids = derivedIds.get(item) ?? {
     project: projectIdFor(id),
     appointment: appointmentIdFor(id),
-    successor: successorId(id),
   };
   derivedIds.set(item, ids);
   return ids;

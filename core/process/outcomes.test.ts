@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { isInInbox } from '../capture/inbox';
 import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
-import { inverseOf, updateRecord } from '../records/edits';
+import { updateRecord } from '../records/edits';
 import { allLive } from '../records/reader';
 import { addDaysTo } from '../time/dates';
 import { dateInZone } from '../time/zone';
@@ -59,6 +59,19 @@ describe('each outcome', () => {
     ]);
   });
 
+  test.each([
+    ['Get a quote', 'Get a quote'],
+    [' ', 'Fix the roof'],
+  ])("a project's first action %j takes the item's dates", (firstAction, title) => {
+    const account = new MemoryAccount();
+    const dates = { dueDate: '2027-02-01', reminderAt: '2027-01-31T09:00:00.000Z' };
+    const { id } = account.add('item', { title: 'Fix the roof', ...dates });
+    account.save(processItem(account, id, { to: 'project', firstAction, contextId: null }));
+    expect(allLive(account.records, 'item')).toMatchObject([
+      { title, kind: 'action', projectId: projectIdFor(id), ...dates },
+    ]);
+  });
+
   test('an appointment takes the words and the times', () => {
     const { account, id } = processed({ to: 'appointment', timing });
     expect(liveRecords(account)).toMatchObject([
@@ -105,9 +118,7 @@ test('every outcome empties the Inbox, keeps the words unless it is Trash, and c
       const account = new MemoryAccount();
       const item = account.add('item', { title, notes });
       const edits = processItem(account, item.id, outcome);
-      const undo = inverseOf(edits, account.records);
-
-      account.save(edits);
+      const undo = account.saveUndoably(edits);
       expect(allLive(account.records, 'item').filter(isInInbox)).toEqual([]);
       expect(processItem(account, item.id, outcome)).toEqual([]);
       const holders = liveRecords(account).filter(
@@ -115,7 +126,7 @@ test('every outcome empties the Inbox, keeps the words unless it is Trash, and c
       );
       expect(holders).toHaveLength(outcome.to === 'trash' ? 0 : 1);
 
-      account.save(undo);
+      undo();
       expect(liveRecords(account)).toEqual([{ ...item, version: expect.any(Number) }]);
     }),
     { numRuns: 200 },

@@ -66,12 +66,15 @@ function toProject(input: RuleInput, item: Item, firstAction: string, contextId:
   const { head: name, rest } = splitText(item.title, LIMITS.projectName);
   // A title too long for a name is kept whole, as the outcome.
   const fields = { name, outcome: rest ? item.title : '', notes: item.notes };
+  // A project has no dates, so its first action takes the item's. They need an action even unasked.
+  const { startDate, dueDate, reminderAt, repeatRule, repeatAnchor, priority } = item;
+  const plans = { startDate, dueDate, reminderAt, repeatRule, repeatAnchor, priority };
+  const unasked = (startDate ?? dueDate ?? reminderAt ?? repeatRule) && { title: item.title };
+  const words = isBlank(firstAction) ? unasked : titleAndNotes(firstAction);
   return [
     deleteRecord('item', item.id),
     deriveRecord('project', projectId, fields, retyped(item, fields, ['name', 'outcome', 'notes'])),
-    ...(isBlank(firstAction)
-      ? []
-      : newAction(input, { ...titleAndNotes(firstAction), projectId, contextId })),
+    ...(words ? newAction(input, { ...words, ...plans, projectId, contextId }) : []),
   ];
 }
 

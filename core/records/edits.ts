@@ -1,4 +1,3 @@
-import { live, whole, type RecordReader } from './reader';
 import type { Entity, Fields, FieldsInput } from './types';
 
 /** New values for some fields of a record. `deleted: false` brings it back. */
@@ -58,21 +57,4 @@ export function deleteRecord(entity: Entity, id: string): Edit {
 /** Brings a record back from the trash. */
 export function restoreRecord(entity: Entity, id: string): Edit {
   return { op: 'update', entity, id, fields: { deleted: false } };
-}
-
-/** The edits that take `edits` back. Call it before saving them, while `records` is unchanged. */
-export function inverseOf(edits: readonly Edit[], records: RecordReader): Edit[] {
-  return edits.flatMap((edit) => invert(edit, records)).reverse();
-}
-
-function invert(edit: Edit, records: RecordReader): Edit[] {
-  const { entity, id } = edit;
-  const stored = records.get(entity, id);
-  if (edit.op === 'delete') return live(stored) ? [restoreRecord(entity, id)] : [];
-
-  const before: Record<string, unknown> | undefined = live(stored) && { ...whole(stored) };
-  if (!before) return [deleteRecord(entity, id)];
-  const names = edit.op === 'create' && edit.chosen ? edit.chosen : Object.keys(edit.fields);
-  const fields = Object.fromEntries(names.map((name) => [name, before[name]]));
-  return names.length > 0 ? [{ op: 'update', entity, id, fields }] : [];
 }

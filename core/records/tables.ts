@@ -51,6 +51,13 @@ const notes = {
 
 const sortOrder = { schema: z.int().default(0), holds: 'value', notice: 'never' } satisfies Field;
 
+// On a deleted record: it was taken back, not thrown away. See lists/withdrawal.ts.
+const withdrawn = {
+  schema: z.boolean().default(false),
+  holds: 'value',
+  notice: 'never',
+} satisfies Field;
+
 const user = {
   greenRule: {
     schema: greenRule.default('actions'),
@@ -197,6 +204,7 @@ const item = {
     inherited: false,
   },
   sortOrder: { ...sortOrder, inherited: true },
+  withdrawn: { ...withdrawn, inherited: false },
 } satisfies Record<string, ItemField>;
 
 const project = {
@@ -212,6 +220,7 @@ const project = {
     holds: 'value',
     notice: ['Status', 'projectStatus'],
   },
+  withdrawn,
 } satisfies Record<string, Field>;
 
 const appointment = {
@@ -221,6 +230,7 @@ const appointment = {
   location: { schema: optionalText('The location'), holds: 'line', notice: ['Location', 'text'] },
   notes,
   reminderOffsetMin: { schema: reminderOffset, holds: 'value', notice: ['Reminder', 'offset'] },
+  withdrawn,
 } satisfies Record<string, Field>;
 
 const workSession = {

@@ -43,12 +43,9 @@ export function reminderFor(entity: Entity, stored: Stored | undefined): Reminde
   return { entity: 'appointment', id, at, title, span };
 }
 
-/**
- * Whether the record was written well after its reminder's time. Someone has then had it in hand,
- * or set a time already past, so a device that only now learns of the reminder stays quiet.
- */
-export const isOvertaken = (reminder: Reminder, updatedAt: string) =>
-  Date.parse(updatedAt) > Date.parse(reminder.at) + MINUTE_MS;
+/** Whether a moment is well after a reminder's time. */
+export const isWellAfter = (moment: string, { at }: Reminder) =>
+  Date.parse(moment) > Date.parse(at) + MINUTE_MS;
 
 /** What a device does with its reminders now. Both lists are in time order. */
 export interface Agenda {

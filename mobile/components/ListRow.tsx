@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OnTap } from '@/hooks/lists/useHold';
 import { useColors } from '@/hooks/shell/useColors';
+import { releaseAfterPause } from '@/stores/shell/heldList';
 import type { KeyBindings } from '@/utils/keys';
 import AppText from './AppText';
+import HoldingRow from './HoldingRow';
 import Tappable from './Tappable';
 
 interface ListRowProps {
@@ -31,7 +34,7 @@ export default function ListRow(props: ListRowProps) {
   const colors = useColors();
   const border = selected ? colors.accent : colors.border;
   return (
-    <View
+    <HoldingRow
       dataSet={{ card: '' }}
       style={[
         styles.card,
@@ -41,26 +44,29 @@ export default function ListRow(props: ListRowProps) {
       {edge ? <View style={[styles.edge, { backgroundColor: edge }]} /> : null}
       <View style={styles.line}>
         {leading}
-        <Tappable
-          onPress={onPress}
-          keys={props.keys}
-          dataSet={{ row: id }}
-          style={[styles.main, !leading && styles.unled]}
-        >
-          <AppText
-            variant="row"
-            color={finished ? 'secondary' : 'text'}
-            numberOfLines={2}
-            style={finished && styles.finished}
+        {/* Opening a row holds nothing: a pane may be about to change its width. */}
+        <OnTap value={releaseAfterPause}>
+          <Tappable
+            onPress={onPress}
+            keys={props.keys}
+            dataSet={{ row: id }}
+            style={[styles.main, !leading && styles.unled]}
           >
-            {title}
-          </AppText>
-          {meta ? <View style={styles.meta}>{meta}</View> : null}
-        </Tappable>
+            <AppText
+              variant="row"
+              color={finished ? 'secondary' : 'text'}
+              numberOfLines={2}
+              style={finished && styles.finished}
+            >
+              {title}
+            </AppText>
+            {meta ? <View style={styles.meta}>{meta}</View> : null}
+          </Tappable>
+        </OnTap>
         {trailing}
       </View>
       {below}
-    </View>
+    </HoldingRow>
   );
 }
 

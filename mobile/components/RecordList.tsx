@@ -1,22 +1,26 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { ListHold, useHold } from '@/hooks/lists/useHold';
 import { columnStyle } from './Screen';
 
 type ListProps = Omit<FlatListProps<string>, 'data' | 'renderItem' | 'keyExtractor'>;
 
 interface RecordListProps extends ListProps {
   ids: readonly string[];
-  /** Draws a memoised row that reads its own record. Keep this function's identity stable. */
-  renderRow(row: { item: string; index: number }): ReactElement | null;
+  /** Draws a memoised row that reads its own record, even a deleted one. Keep its identity stable. */
+  renderRow(row: { item: string }): ReactElement | null;
   ref?: Ref<FlatList<string>>;
 }
 
 const idOf = (id: string) => id;
 
-/** A virtualised list of rows, in the page's column. */
+/** A virtualised list of rows, in the page's column. It stands still while the user taps in it. */
 export default function RecordList({ ids, renderRow, ...rest }: RecordListProps) {
+  const { shown, hold } = useHold(ids);
   return (
-    <FlatList data={ids} renderItem={renderRow} keyExtractor={idOf} {...listProps} {...rest} />
+    <ListHold value={hold}>
+      <FlatList data={shown} renderItem={renderRow} keyExtractor={idOf} {...listProps} {...rest} />
+    </ListHold>
   );
 }
 

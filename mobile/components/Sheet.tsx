@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OnTap } from '@/hooks/lists/useHold';
 import { useColors } from '@/hooks/shell/useColors';
 import { LayerContext } from '@/hooks/shell/useLayer';
 import { useSheetLayer } from '@/hooks/shell/useSheetLayer';
 import { useWide } from '@/hooks/shell/useWide';
+import { releaseList } from '@/stores/shell/heldList';
+import { acceptTap, tapOf } from '@/utils/doubleTap';
 import { SIZES } from '@/utils/theme';
 import ToastHost from './ToastHost';
 
@@ -27,6 +31,11 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
   const centred = useWide() || size === 'confirmation';
   const { layer, shown, onShow } = useSheetLayer();
   if (!shown) return null;
+
+  function tapBackdrop(event: GestureResponderEvent) {
+    const tap = tapOf(event);
+    if (!tap || acceptTap(tap)) onClose();
+  }
 
   return (
     <Modal
@@ -52,10 +61,10 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
                   { backgroundColor: colors.surface, borderColor: colors.border },
                 ]}
               >
-                {children}
+                <OnTap value={releaseList}>{children}</OnTap>
               </View>
               <Pressable
-                onPress={onClose}
+                onPress={tapBackdrop}
                 tabIndex={-1}
                 accessible={false}
                 aria-hidden

@@ -45,7 +45,7 @@ for (const newer of ['A', 'B'] as const) {
     if (newer === 'A') await expectAccessible(B);
     await button(B, 'Use the other').click();
     await expect(B.getByText(WORDS)).toHaveCount(0);
-    await expect(B.getByText(`Title from ${older}`)).toBeVisible();
+    await expect(B.getByText(`Title from ${older}`, { exact: true })).toBeVisible();
 
     await setOffline(B, false);
     await expect(A.getByText(`Title from ${older}`)).toBeVisible();
@@ -109,5 +109,5 @@ test('an edit that lost to a deletion is restored from the top bar', async ({
   await expect(side(page, 'Replaced: Notes')).toContainText('Window seat');
   await button(page, 'Use the other').click();
   await expect.poll(() => account.item(id)?.notes).toBe('Window seat');
-  await expect(page.getByText('Book flights')).toBeVisible();
+  await expect(page.getByText('Book flights', { exact: true })).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { live, whole, type RecordReader, type RuleInput } from '@gtd/core/record
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Entity, FieldsInput, Records, Stored, User } from '@gtd/core/records/types';
 import { parseInput } from '@gtd/core/records/validation';
+import { takeBack, watchStep } from '@gtd/core/undo/steps';
 
 /** One account's records in memory, to hand to a rule. Saving checks fields as the real engine does. */
 export class MemoryAccount implements RuleInput {
@@ -58,6 +59,18 @@ export class MemoryAccount implements RuleInput {
       const checked = parseInput(FIELD_SCHEMAS[edit.entity], { ...kept, ...fields });
       this.put(edit.entity, { ...checked, ...meta } as Stored);
     }
+  }
+
+  /** Saves edits, and returns their Undo, which says whether it could be done. */
+  saveUndoably(edits: readonly Edit[]): () => boolean {
+    const stepMade = watchStep(edits, this.records);
+    this.save(edits);
+    const step = stepMade();
+    return () => {
+      const result = takeBack(step, this.records);
+      if ('edits' in result) this.save(result.edits);
+      return 'edits' in result;
+    };
   }
 
   /** Takes a record as it comes from the server. */

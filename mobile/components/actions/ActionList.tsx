@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { useDragList } from '@/hooks/actions/useDragList';
+import { ListHold, useHold } from '@/hooks/lists/useHold';
 import { moveAction } from '@/stores/actions/nextActions';
 import { listProps } from '../RecordList';
 import ActionGroupHeader from './ActionGroupHeader';
@@ -26,7 +27,9 @@ function renderLine({ item, drag, isActive }: RenderItemParams<string>) {
 }
 
 /** The virtualised lines of Next Actions, with drag to reorder. */
-export default memo(function ActionList({ lines, header }: ActionListProps) {
+export default memo(function ActionList(props: ActionListProps) {
+  const { shown, hold } = useHold(props);
+  const { lines, header } = shown;
   const list = useRef<FlatList<string>>(null);
   const dragProps = useDragList(list, lines, (from, to) => {
     const dragged = readLine(lines[from] ?? '');
@@ -44,16 +47,18 @@ export default memo(function ActionList({ lines, header }: ActionListProps) {
   useEffect(() => showField(), [fieldLine]);
 
   return (
-    <DraggableFlatList
-      {...listProps}
-      {...dragProps}
-      ref={list}
-      renderItem={renderLine}
-      ListHeaderComponent={header}
-      onScrollToIndexFailed={() => undefined}
-      containerStyle={styles.fill}
-      style={styles.fill}
-    />
+    <ListHold value={hold}>
+      <DraggableFlatList
+        {...listProps}
+        {...dragProps}
+        ref={list}
+        renderItem={renderLine}
+        ListHeaderComponent={header}
+        onScrollToIndexFailed={() => undefined}
+        containerStyle={styles.fill}
+        style={styles.fill}
+      />
+    </ListHold>
   );
 });
 

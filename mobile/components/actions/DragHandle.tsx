@@ -27,6 +27,7 @@ export default function DragHandle({ onGrab, onStep }: DragHandleProps) {
         onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
       keys={{ ArrowUp: () => onStep(-1), ArrowDown: () => onStep(1) }}
+      repeats
       onPress={() => undefined}
       {...grab}
       style={[styles.handle, Platform.OS === 'web' && inBrowser]}

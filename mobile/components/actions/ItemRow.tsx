@@ -46,7 +46,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
       onPress={() => openDetail('item', id)}
       keys={rowKeys}
       selected={selected}
-      finished={item.status !== 'open'}
+      finished={item.status !== 'open' || item.deleted}
       edge={context?.color}
       leading={toggle && <DoneCheckbox item={item} onPress={toggle} keys={rowKeys} />}
       below={<NoticeMark entity="item" id={id} flush />}

@@ -28,9 +28,8 @@ export default function NextActions() {
 
   const hasContexts = groups.some(({ context }) => context);
   const filter = hasContexts ? groups.find(({ key }) => key === filterKey) : undefined;
-  const shown = (filter ? onlyGroup(groups, filter.key) : groups).filter(
-    ({ key, actions }) => actions.length > 0 || key === adding,
-  );
+  const filtered = filter ? onlyGroup(groups, filter.key) : groups;
+  const shown = filtered.filter(({ key, actions }) => actions.length > 0 || key === adding);
   const lines = useSteady(linesOf(shown, flipped, adding));
 
   const first = shown.find(({ key }) => key !== SCHEDULED);
@@ -58,7 +57,7 @@ export default function NextActions() {
       scrollsItself
       pinned={hasContexts && <ContextFilter selected={filter?.key ?? ''} />}
     >
-      <ShownGroups value={shown}>
+      <ShownGroups value={filtered}>
         <ActionList key={filter?.key} lines={lines} header={empty} />
       </ShownGroups>
     </Screen>

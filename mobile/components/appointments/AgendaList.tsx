@@ -17,7 +17,7 @@ const EMPTY = {
     hint: 'Add one with New, or process an inbox item as “Appointment”.',
   },
   twoWeeks: { title: 'No appointments in the coming two weeks' },
-  past: { title: 'No past appointments', hint: 'An appointment moves here the day after it ends.' },
+  past: { title: 'No past appointments', hint: 'An appointment moves here once its day is over.' },
 };
 
 /** Appointments under the days that they are on. */

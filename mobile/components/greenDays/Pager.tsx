@@ -29,6 +29,7 @@ export default function Pager({ title, subtitle, unit, isLast, onTurn, children 
         size={14}
         color="accentText"
         label={`Previous ${unit}`}
+        repeats
         onPress={() => onTurn(-1)}
       />
       <IconButton
@@ -37,6 +38,7 @@ export default function Pager({ title, subtitle, unit, isLast, onTurn, children 
         color={isLast ? 'secondary' : 'accentText'}
         label={`Next ${unit}`}
         disabled={isLast}
+        repeats
         onPress={() => onTurn(1)}
       />
     </View>

@@ -1,6 +1,8 @@
+import { isInInbox } from '@gtd/core/capture/inbox';
+import { whole } from '@gtd/core/records/reader';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecord } from '@/hooks/records/useRecords';
+import { useRecordValue } from '@/hooks/records/useRecords';
 import { openProcess, settleFromList } from '@/stores/capture/process';
 import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
@@ -15,11 +17,13 @@ interface InboxRowProps {
 
 /** An unprocessed item. A tap opens the Process sheet, and a swipe shows Process and Delete. */
 export default memo(function InboxRow({ id }: InboxRowProps) {
-  const item = useRecord('item', id);
+  const item = useRecordValue((records) => whole<'item'>(records.get('item', id)));
   if (!item) return null;
 
   const preview = previewOf(item.notes);
-  const open = () => openProcess(id);
+  // A row that has left the Inbox keeps its place while the user taps in the list.
+  const left = item.deleted || !isInInbox(item);
+  const open = () => left || openProcess(id);
   const remove = () => settleFromList(id, 'trash');
 
   return (
@@ -34,10 +38,11 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
         <ListRow
           id={id}
           title={item.title}
+          finished={left}
           meta={preview ? <Fact icon="align-left" text={preview} /> : null}
           trailing={
             <View style={styles.chevron}>
-              <Icon name="angle-right" color="outline" />
+              <Icon name={item.deleted ? 'trash-o' : 'angle-right'} color="outline" />
             </View>
           }
           below={<NoticeMark entity="item" id={id} flush />}

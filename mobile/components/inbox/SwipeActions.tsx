@@ -13,6 +13,7 @@ import { create } from 'zustand';
 import { useColors } from '@/hooks/shell/useColors';
 import type { Hue } from '@/utils/theme';
 import Button from '../Button';
+import HoldingRow from '../HoldingRow';
 import SwipeArea from '../SwipeArea';
 
 interface SwipeActionsProps {
@@ -36,7 +37,9 @@ function Drawer({ pulled, children }: { pulled: SharedValue<number>; children: R
   const backgroundColor = useColors().surface;
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: WIDTH - pulled.get() }] }));
   return (
-    <Animated.View style={[styles.drawer, { backgroundColor }, slid]}>{children}</Animated.View>
+    <Animated.View style={[styles.drawer, { backgroundColor }, slid]}>
+      <HoldingRow style={styles.buttons}>{children}</HoldingRow>
+    </Animated.View>
   );
 }
 
@@ -123,8 +126,7 @@ const styles = StyleSheet.create({
     width: WIDTH,
     padding: 4,
     borderRadius: 8,
-    flexDirection: 'row',
-    gap: 4,
   },
+  buttons: { flex: 1, flexDirection: 'row', gap: 4 },
   button: { flex: 1, paddingHorizontal: 4 },
 });

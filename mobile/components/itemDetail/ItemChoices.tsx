@@ -1,4 +1,5 @@
 import { changeItem, moveToKind } from '@gtd/core/actions/edits';
+import { listOf } from '@gtd/core/lists/itemLists';
 import type { Patch } from '@gtd/core/records/edits';
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Item } from '@gtd/core/records/types';
@@ -22,11 +23,12 @@ const LISTS = KINDS.map((value) => ({ value, label: LIST_NAMES[value] }));
 
 /** The fields of an item that are picked rather than typed. */
 export default memo(function ItemChoices({ item }: ItemChoicesProps) {
-  const { id, kind } = item;
+  const { id } = item;
+  const list = listOf(item);
   const set = (patch: Patch<'item'>) => void act((input) => changeItem(input, id, patch));
 
   function move(to: Item['kind']) {
-    if (to === kind) return;
+    if (to === list) return;
     void act((input) => moveToKind(input, id, to), { undo: `Moved to ${LIST_NAMES[to]}` });
   }
 
@@ -38,7 +40,12 @@ export default memo(function ItemChoices({ item }: ItemChoicesProps) {
       <ProjectPicker value={item.projectId} onChange={(projectId) => set({ projectId })} />
       <RepeatField item={item} onChange={(repeatRule) => set({ repeatRule })} />
       <ReminderField item={item} />
-      <ChoiceChips label="List" choices={LISTS} value={kind} onChange={move} />
+      <ChoiceChips
+        label="List"
+        choices={LISTS}
+        value={list === 'done' ? null : list}
+        onChange={move}
+      />
     </>
   );
 });

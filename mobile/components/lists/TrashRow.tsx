@@ -16,6 +16,7 @@ export default memo(function TrashRow(entry: Entry) {
   const { entity, record } = entry;
   const title = titleOf(record);
   const daysLeft = daysLeftInTrash(record, useNow());
+  const label = record.deleted ? 'Restore' : 'Restored';
   return (
     <ListRow
       id={record.id}
@@ -26,15 +27,16 @@ export default memo(function TrashRow(entry: Entry) {
       meta={
         <>
           <Fact {...homeOf(entry)} />
-          <Fact text={`${countOf(daysLeft, 'day')} left`} />
+          {record.deleted && <Fact text={`${countOf(daysLeft, 'day')} left`} />}
         </>
       }
       trailing={
         <Button
-          label="Restore"
-          aria-label={`Restore ${title}`}
+          label={label}
+          aria-label={`${label} ${title}`}
+          hue={record.deleted ? 'accent' : 'green'}
           look="plain"
-          onPress={() => restoreFromTrash(entity, record.id)}
+          onPress={() => record.deleted && restoreFromTrash(entity, record.id)}
         />
       }
     />

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { undoLast } from '@/stores/editing/edits';
 import { singleKeysOn } from '@/stores/shell/keyboard';
 import { PAGE_LAYER, topLayer } from '@/stores/shell/layers';
-import { runToastAction } from '@/stores/shell/toasts';
 import { runBinding, type KeyBindings } from '@/utils/keys';
 import { isComposing } from '@/utils/submitOnEnter';
 
@@ -13,7 +13,6 @@ const MAY_REPEAT = /^(Arrow\w+|Page\w+|Tab|j|k)$/;
 
 const ONCE = { capture: true, once: true };
 const swallow = (press: Event) => press.stopPropagation();
-const undo = () => runToastAction('undo');
 
 /**
  * Sees each key in the browser before any control does. It drops held keys, leaves a field on Esc,
@@ -51,7 +50,10 @@ export function useKeyFilter(afterG: KeyBindings): void {
         runBinding(afterG, press);
       } else if (!(press.shiftKey && modified)) {
         const startSequence = () => void (gPressedAt = press.timeStamp);
-        runBinding({ u: undo, 'Mod+z': undo, g: onPage ? startSequence : undefined }, press);
+        runBinding(
+          { u: undoLast, 'Mod+z': undoLast, g: onPage ? startSequence : undefined },
+          press,
+        );
       }
     }
 

@@ -1,6 +1,6 @@
-import type { RecordReader } from '@gtd/core/records/reader';
+import { whole, type RecordReader } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
-import { isOvertaken, reminderFor, type Reminder } from '@gtd/core/reminders/agenda';
+import { isWellAfter, reminderFor, type Reminder } from '@gtd/core/reminders/agenda';
 import type { RecordChange } from '../sync/contract';
 
 /** The account's reminders, found by one scan and then kept up from changes alone. */
@@ -11,11 +11,11 @@ export function createReminderIndex(records: RecordReader) {
     if (entity !== 'item' && entity !== 'appointment') return false;
     const reminder = reminderFor(entity, record);
     const slot = `${entity}/${id}`;
-    if (!record || !reminder) return byRecord.delete(slot);
+    const createdAt = whole(record)?.createdAt;
+    // A reminder that was past when its record was made, as in an overdue series, never came due.
+    if (!createdAt || !reminder || isWellAfter(createdAt, reminder)) return byRecord.delete(slot);
 
     const known = byRecord.get(slot);
-    const isNew = known?.at !== reminder.at;
-    if (isNew && isOvertaken(reminder, record.updatedAt)) return byRecord.delete(slot);
     byRecord.set(slot, reminder);
     return JSON.stringify(known) !== JSON.stringify(reminder);
   }

@@ -229,6 +229,15 @@ describe.each(['phone', 'browser'])('on a %s', (kind) => {
     expect([device.system.shown, device.inApp]).toEqual([[], []]);
   });
 
+  test('a due reminder outlasts changes to its action, until it is dismissed', async () => {
+    const device = new Device(kind);
+    const { id } = await device.remind('Call', MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    await device.save([updateRecord('item', id, { sortOrder: 7 })]);
+    await device.relaunch();
+    expect([device.system.shown, device.inApp]).toEqual([['Call'], ['Call']]);
+  });
+
   test('an appointment reminds its offset before the start, and not once it is over', async () => {
     const device = new Device(kind);
     const times = { startsAt: fromNow(HOUR_MS), endsAt: fromNow(2 * HOUR_MS) };

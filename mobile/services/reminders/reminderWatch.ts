@@ -1,5 +1,6 @@
 import {
   agendaOf,
+  isWellAfter,
   LATE_ALERT_MS,
   LINGER_MS,
   parseReminderKey,
@@ -99,9 +100,13 @@ export function watchReminders(parts: WatchParts) {
     }
   }
 
+  // Someone who has changed a record since its reminder's time needs no alert. It shows in the app.
+  const isNews = (reminder: Reminder) =>
+    !isWellAfter(records.get(reminder.entity, reminder.id)?.updatedAt ?? reminder.at, reminder);
+
   // If the system refuses an alert, the reminder still shows in the app.
   async function alert({ due, upcoming }: Agenda, now: number) {
-    for (const late of due.map(alertFor)) {
+    for (const late of due.filter(isNews).map(alertFor)) {
       if (ledger.alerted.has(late.key) || now - Date.parse(late.at) > LATE_ALERT_MS) continue;
       ledger.alerted.add(late.key);
       await notifier.showNow(late).catch(() => {});

@@ -1,10 +1,10 @@
-import { finishItem, reopenItem, skipMissed } from '@gtd/core/actions/edits';
-import { hasMissedDates, nextSchedule } from '@gtd/core/actions/series';
+import { finishItem, nextOpenInstance, reopenItem, skipMissed } from '@gtd/core/actions/edits';
+import { hasMissedDates } from '@gtd/core/actions/series';
 import { isStalled } from '@gtd/core/projects/projects';
-import { successorId } from '@gtd/core/records/derivedIds';
-import { getLive } from '@gtd/core/records/reader';
+import { getLive, type RuleInput } from '@gtd/core/records/reader';
 import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
+import { quoted } from '@gtd/core/undo/stepWords';
 import { formatDay } from '@/utils/format';
 import { closeDetailOf, openDetail } from '@/stores/shell/detail';
 import { act, ruleInput } from '@/stores/editing/edits';
@@ -21,12 +21,17 @@ export async function toggleDone(id: string): Promise<void> {
     return;
   }
   const today = dateInZone(now, user.timezone);
-  const next = nextSchedule(item, today, user.timezone);
-  const undo = next ? `Marked done. Next: ${formatDay(next.dueDate, today)}` : 'Marked done';
-  if (!(await act((input) => finishItem(input, id), { undo }))) return;
+  if (!(await act((input) => finishItem(input, id), { undo: finishedWords(item, today) }))) return;
   closeDetailOf(id);
   offerWhatFollows(item, today);
 }
+
+const finishedWords =
+  ({ id, title }: Item, today: string) =>
+  ({ records }: RuleInput) => {
+    const dueDate = nextOpenInstance(records, id)?.dueDate;
+    return `Marked done: ${quoted(title)}${dueDate ? `. Next: ${formatDay(dueDate, today)}` : ''}`;
+  };
 
 /** Catches an overdue repeating action up with today. */
 export function skipMissedDates(id: string): void {
@@ -39,7 +44,7 @@ const openActionsOf = (id: string) =>
 
 function offerWhatFollows(finished: Item, today: string) {
   const { records } = ruleInput();
-  const successor = getLive(records, 'item', successorId(finished.id));
+  const successor = nextOpenInstance(records, finished.id);
   const project = getLive(records, 'project', finished.projectId);
 
   if (successor && hasMissedDates(successor, today)) {

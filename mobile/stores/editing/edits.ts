@@ -1,20 +1,23 @@
-import { inverseOf, type Edit } from '@gtd/core/records/edits';
+import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { InvalidInput } from '@gtd/core/records/validation';
+import { takeBack, watchStep, type Step } from '@gtd/core/undo/steps';
+import { describeStep, stepMessage, subjectWords } from '@gtd/core/undo/stepWords';
 import { randomUUID } from 'expo-crypto';
 import { currentAccount, currentUserId, useAccountStore, userOf } from '@/stores/account/account';
-import { showToast } from '@/stores/shell/toasts';
+import { dismissToast, showToast } from '@/stores/shell/toasts';
+import { forget, isRemembered, lastAction, remember, type Undoable } from './undoStack';
 
 /** A user action: a rule of core, given the account as it is at that moment. */
 export type Rule = (input: RuleInput) => readonly Edit[];
 
 export interface CommitOptions {
-  /** Shows this message with Undo for eight seconds. */
-  undo?: string;
-  /** How to undo, where putting the old values back is not right. */
-  undoWith?: Rule;
-  /** Runs when Undo is chosen. */
+  /** Shows these words and the record's name, with Undo. A function is asked once the save is made. */
+  undo?: string | ((input: RuleInput) => string);
+  /** Gives the user's input back on Undo, so the records made from it leave no copy in the Trash. */
   onUndo?(): void;
+  /** Successive saves with the same token, as of one field's typing, are undone as one. */
+  joins?: object | string;
 }
 
 /** The account as it is now, for a rule that only reads. */
@@ -38,21 +41,67 @@ export async function claimWriting(userId = currentUserId()): Promise<void> {
   if (!canWrite(userId)) throw new InvalidInput('Not saved: this account was signed out.');
 }
 
-/** Saves a user action. The screen changes at once; a refusal or a failed write is thrown. */
+/** Shows edits at once. `saved` settles when they are on disk. */
+function save(edits: readonly Edit[]): { step: Step; saved: Promise<void> } {
+  const { engine } = currentAccount();
+  const stepMade = watchStep(edits, engine.records);
+  const saved = engine.save(edits);
+  return { step: stepMade(), saved };
+}
+
+/**
+ * Saves a user action, and remembers it for Undo. The screen changes at once; a refusal or a failed
+ * write is thrown.
+ */
 export async function commit(rule: Rule, options: CommitOptions = {}): Promise<void> {
   if (!canWrite()) await claimWriting();
   const input = ruleInput();
   const edits = rule(input);
   if (edits.length === 0) return;
-  const inverse = options.undo ? inverseOf(edits, input.records) : [];
-  await currentAccount().engine.save(edits);
+  const { step, saved } = save(edits);
+  if (step.changes.length === 0) return saved;
 
-  if (!options.undo) return;
-  const undo = () => {
-    void act(options.undoWith ?? (() => inverse));
-    options.onUndo?.();
-  };
-  showToast('undo', { message: options.undo, action: { label: 'Undo', run: undo } });
+  const { undo, onUndo, joins } = options;
+  const madeCopies = step.madeCopies || onUndo !== undefined;
+  const action = remember({ step: { ...step, madeCopies }, onUndo, joins });
+  const message = stepMessage(step, typeof undo === 'function' ? undo(input) : undo, input.records);
+  await saved;
+  if (!message || !isRemembered(action)) return;
+  showToast('undo', { message, action: { label: 'Undo', run: () => void undoAction(action) } });
+}
+
+/** Takes back the latest action of this device that has not been taken back yet. */
+export function undoLast(): void {
+  const action = lastAction();
+  if (action) void undoAction(action);
+  else showToast('undo', { message: 'Nothing to undo' });
+}
+
+async function undoAction(action: Undoable): Promise<void> {
+  forget(action);
+  dismissToast('offer');
+  const what = describeStep(action.step);
+  try {
+    if (!canWrite()) await claimWriting();
+    const { step, saved } = save(editsTakingBack(action.step));
+    await saved;
+    action.onUndo?.();
+    const redo = () => void act(() => editsTakingBack(step), { undo: `Redone: ${what}` });
+    // Input that was given back is redone by sending it again.
+    const offer =
+      action.onUndo || step.changes.length === 0 ? undefined : { label: 'Redo', run: redo };
+    showToast('undo', { message: `Undone: ${what}`, action: offer });
+  } catch (error) {
+    // Only a failed write is worth another try.
+    if (!(error instanceof InvalidInput)) remember(action);
+    showToast('undo', { message: saveErrorText(error) });
+  }
+}
+
+function editsTakingBack(step: Step): Edit[] {
+  const result = takeBack(step, currentAccount().engine.records);
+  if ('edits' in result) return result.edits;
+  throw new InvalidInput(`Left as it is: there is later work on ${subjectWords(result.blocked)}.`);
 }
 
 /** Like `commit`, for actions with no field to show an error beside. Says whether it was saved. */

@@ -30,12 +30,11 @@ export function dismissToast(slot: ToastSlot): void {
   useToasts.setState({ [slot]: undefined });
 }
 
-/** Does what a slot's toast offers, if it is still shown. Undoing also withdraws what was offered. */
+/** Does what a slot's toast offers, if it is still shown. */
 export function runToastAction(slot: ToastSlot): void {
   const action = useToasts.getState()[slot]?.action;
   if (!action) return;
   dismissToast(slot);
-  if (slot === 'undo') dismissToast('offer');
   action.run();
 }
 

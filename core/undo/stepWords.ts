@@ -1,0 +1,81 @@
+import { isOpenAction } from '../actions/nextActions';
+import { getLive, type RecordReader } from '../records/reader';
+import type { Entity, Item } from '../records/types';
+import { changedFields, type Change, type Step } from './steps';
+
+const LONGEST_NAME = 40;
+
+const UNNAMED: Partial<Record<Entity, string>> = {
+  user: 'the settings',
+  workSession: 'a work session',
+  dayRecord: 'a day',
+  conflict: 'a notice',
+};
+
+/** A title or name in quotes, cut to fit a message. */
+export function quoted(name: string): string {
+  const letters = Array.from(name);
+  const cut = letters.length > LONGEST_NAME;
+  return `“${cut ? `${letters.slice(0, LONGEST_NAME).join('').trimEnd()}…` : name}”`;
+}
+
+function nameIn({ before, after }: Change): string | undefined {
+  const record = after ?? before;
+  if (record && 'title' in record) return record.title;
+  return record && 'name' in record ? record.name : undefined;
+}
+
+/** What a message calls the record of a change. */
+export function subjectWords(change: Change): string {
+  const name = nameIn(change);
+  return name ? quoted(name) : (UNNAMED[change.entity] ?? '');
+}
+
+/** The change that the user aimed at: the others followed from it. A paste has none. */
+function subjectOf({ changes }: Step): Change | undefined {
+  const named = changes.filter(nameIn);
+  const existing = named.find(({ before }) => before);
+  if (existing || named.length > 1) return existing ?? named.find((one) => one.entity !== 'item');
+  return named[0] ?? changes.at(-1);
+}
+
+const itemIn = (record: Change['after']) => (record && 'kind' in record ? record : undefined);
+
+/**
+ * The message after an action: its own words, with the record's name and with whatever keeps the
+ * record out of sight. Empty if there is nothing to say.
+ */
+export function stepMessage(step: Step, words: string | undefined, records: RecordReader): string {
+  const subject = subjectOf(step);
+  const name = subject && nameIn(subject);
+  if (!name) return words ?? '';
+
+  const hider = hidingProject(itemIn(subject.after), records);
+  const wasHidden = hidingProject(itemIn(subject.before), records);
+  const hidden = hider && `hidden from Next Actions while ${quoted(hider.name)} is on hold.`;
+  if (!words) return hidden && !wasHidden ? `${quoted(name)} is ${hidden}` : '';
+  const said = words.includes(quoted(name)) || words.endsWith(` ${name}`);
+  const named = said ? words : `${words}: ${quoted(name)}`;
+  return hidden ? `${named}. It is ${hidden}` : named;
+}
+
+function hidingProject(item: Item | undefined, records: RecordReader) {
+  const project = item && isOpenAction(item) ? getLive(records, 'project', item.projectId) : null;
+  return project?.status === 'onhold' ? project : undefined;
+}
+
+/** What a step did, to follow "Undone:". */
+export function describeStep(step: Step): string {
+  const subject = subjectOf(step);
+  if (!subject) return `adding ${step.changes.length.toLocaleString('en-US')} items`;
+  return `${verbFor(subject, step)} ${subjectWords(subject)}`;
+}
+
+function verbFor(change: Change, step: Step): string {
+  if (!change.before) return change.restored ? 'restoring' : 'adding';
+  if (!change.after) return step.madeCopies ? 'processing' : 'deleting';
+  const fields = changedFields(change);
+  const item = itemIn(change.after);
+  if (item && fields.includes('status')) return item.status === 'open' ? 'reopening' : 'finishing';
+  return fields.includes('kind') || fields.join() === 'sortOrder' ? 'moving' : 'the change to';
+}
