@@ -1,8 +1,9 @@
+import type { TextTarget } from '@gtd/core/editing/typedText';
 import { useAutosave } from '@/hooks/editing/useAutosave';
-import type { DraftTarget, DraftWriter } from '@/stores/editing/fieldDraft';
+import type { DraftWriter } from '@/stores/editing/fieldDraft';
 import TextField, { type TextFieldProps } from './TextField';
 
-interface AutosaveFieldProps extends Omit<TextFieldProps, 'id'>, DraftTarget {
+interface AutosaveFieldProps extends Omit<TextFieldProps, 'id'>, TextTarget {
   /** Replaces the plain update of this one field. */
   write?: DraftWriter;
 }

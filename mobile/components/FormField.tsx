@@ -6,6 +6,8 @@ import AppText from './AppText';
 interface FormFieldProps {
   label?: string;
   error?: string | null;
+  /** Stands where the error would, while there is none. */
+  hint?: string;
   /** Lets the control name its error as its description. */
   errorId?: string;
   style?: StyleProp<ViewStyle>;
@@ -13,7 +15,8 @@ interface FormFieldProps {
 }
 
 /** A control with its label above and its error below. */
-export default function FormField({ label, error, errorId, style, children }: FormFieldProps) {
+export default function FormField(props: FormFieldProps) {
+  const { label, error, hint, errorId, style, children } = props;
   useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
@@ -26,6 +29,11 @@ export default function FormField({ label, error, errorId, style, children }: Fo
       {error ? (
         <AppText variant="small" color="redText" role="alert" id={errorId}>
           {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="small" color="secondary" role="status">
+          {hint}
         </AppText>
       ) : null}
     </View>

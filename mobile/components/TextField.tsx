@@ -10,6 +10,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   hideLabel?: boolean;
   error?: string | null;
+  hint?: string;
   /** A button beside the field. */
   trailing?: ReactNode;
   /** An icon button inside the field, at its end. */
@@ -20,12 +21,12 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export default function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, trailing, inset, wraps, style, ...rest } = props;
+  const { label, hideLabel, error, hint, trailing, inset, wraps, style, ...rest } = props;
   const colors = useColors();
   const box = useInputStyle(Boolean(error));
   const errorId = useId();
   return (
-    <FormField label={hideLabel ? undefined : label} error={error} errorId={errorId}>
+    <FormField label={hideLabel ? undefined : label} error={error} hint={hint} errorId={errorId}>
       <View style={styles.line}>
         <TextInput
           aria-label={label}

@@ -12,7 +12,8 @@ export function formatter(options: Intl.DateTimeFormatOptions) {
 }
 
 const thisYear = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
-const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+let clockTime = formatter(CLOCK);
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** A date such as "Jan 11, 2027", in the device's locale. */
@@ -25,6 +26,12 @@ export const formatLongDay = formatter({ weekday: 'long', month: 'long', day: 'n
 export function formatDay(date: string, today: string): string {
   const sameYear = date.slice(0, 4) === today.slice(0, 4);
   return NEAR_DAYS[daysBetween(today, date)] ?? (sameYear ? thisYear(date) : formatDate(date));
+}
+
+/** Shows times on the clock that the phone is set to. Without a setting, the locale decides. */
+export function setClockStyle(uses24Hours: boolean | null | undefined): void {
+  const hourCycle = uses24Hours ? 'h23' : 'h12';
+  clockTime = formatter(typeof uses24Hours === 'boolean' ? { ...CLOCK, hourCycle } : CLOCK);
 }
 
 /** The time of day of an instant, in a zone. */

@@ -68,10 +68,12 @@ test('every field saves, and bad input is refused inline and stays', async ({
 
   for (const choice of ['Phone', 'Move', 'Medium', 'Monthly']) await button(sheet, choice).tap();
   await field(sheet, 'Repeat interval').fill('0');
+  await page.keyboard.press('Enter');
   await expect(alert).toHaveText('The interval must be a whole number from 1 to 999.');
   await expect(field(sheet, 'Repeat interval')).toHaveValue('0');
   await expectAccessible(page);
   await field(sheet, 'Repeat interval').fill('2');
+  await page.keyboard.press('Enter');
   await expect(sheet).toContainText('May 5, 2047');
   await field(sheet, 'Reminder').fill('2047-03-04T09:30');
 

@@ -1,13 +1,12 @@
-import type { Times } from '@gtd/core/appointments/appointments';
-import { updateRecord } from '@gtd/core/records/edits';
+import { updateRecord, type Patch } from '@gtd/core/records/edits';
 import { lineOrNull } from '@gtd/core/records/fields';
-import { useState } from 'react';
-import { useRecord } from '@/hooks/records/useRecords';
+import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import { closeDetail } from '@/stores/shell/detail';
-import { act, commit, saveErrorText } from '@/stores/editing/edits';
-import { moveToTrash } from '@/stores/lists/trash';
+import { trashEdited, unlessDeleted } from '@/stores/editing/editedRecord';
+import { act, commit } from '@/stores/editing/edits';
 import AutosaveField from '../AutosaveField';
 import Button from '../Button';
+import ElsewhereNote from '../ElsewhereNote';
 import GoneDetail from '../lists/GoneDetail';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
@@ -20,26 +19,21 @@ interface AppointmentDetailProps {
 
 /** The editor of a saved appointment. It saves as you go. */
 export default function AppointmentDetail({ id }: AppointmentDetailProps) {
-  const appointment = useRecord('appointment', id);
-  // Times that could not be saved stay on screen, beside the reason, until they are put right.
-  const [refused, setRefused] = useState<{ times: Times; error: string } | null>(null);
+  const { record: appointment, elsewhere } = useEditedRecord('appointment', id);
   if (!appointment) return <GoneDetail entity="appointment" id={id} />;
 
-  async function move(times: Times) {
-    setRefused(null);
-    try {
-      await commit(() => [updateRecord('appointment', id, times)]);
-    } catch (error) {
-      setRefused({ times, error: saveErrorText(error) });
-    }
-  }
-
+  const change = (patch: Patch<'appointment'>) =>
+    unlessDeleted('appointment', id, () => [updateRecord('appointment', id, patch)]);
   const target = { entity: 'appointment', id } as const;
   return (
-    <Panel title="Appointment" onClose={closeDetail}>
+    <Panel
+      title="Appointment"
+      onClose={closeDetail}
+      footer={elsewhere && <ElsewhereNote {...target} happened={elsewhere} />}
+    >
       <NoticeMark {...target} />
       <AutosaveField {...target} field="title" label="Title" wraps />
-      <StartAndEnd value={refused?.times ?? appointment} error={refused?.error} onChange={move} />
+      <StartAndEnd value={appointment} onChange={(times) => commit(change(times))} />
       <AutosaveField
         {...target}
         field="location"
@@ -50,17 +44,12 @@ export default function AppointmentDetail({ id }: AppointmentDetailProps) {
       />
       <ReminderOffsetPicker
         value={appointment.reminderOffsetMin}
-        onChange={(reminderOffsetMin) =>
-          void act(() => [updateRecord('appointment', id, { reminderOffsetMin })])
-        }
+        onChange={(reminderOffsetMin) => void act(change({ reminderOffsetMin }))}
       />
       <AutosaveField {...target} field="notes" label="Notes" multiline />
-      <Button
-        label="Delete"
-        hue="red"
-        icon="trash-o"
-        onPress={() => moveToTrash('appointment', id)}
-      />
+      {!appointment.deleted && (
+        <Button label="Delete" hue="red" icon="trash-o" onPress={() => trashEdited(target)} />
+      )}
     </Panel>
   );
 }

@@ -1,11 +1,13 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { newAppointment, type AppointmentDraft } from '@gtd/core/appointments/appointments';
 import { useRef, useState } from 'react';
+import { useSubmit } from '@/hooks/editing/useSubmit';
 import { useZone } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 import { dropDraft, keepDraft, openDraft } from '@/stores/lists/appointmentDraft';
 import { commit } from '@/stores/editing/edits';
 import { messageAt, refusalOf, type Refusal } from '@/stores/editing/refusal';
+import { dropValues } from '@/stores/editing/typedValue';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import ErrorBanner from '../ErrorBanner';
@@ -36,6 +38,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
   }
 
   function discard() {
+    dropValues();
     dropDraft();
     onClose();
   }
@@ -53,6 +56,8 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
     }
   }
 
+  const onSave = useSubmit(save);
+
   // The field at fault may have scrolled out of view.
   const notSaved = error?.field ? 'Not saved. Check the marked field.' : error?.message;
   const footer = (
@@ -60,7 +65,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
       <ErrorBanner text={notSaved} />
       <ButtonRow>
         <Button label="Discard" look="plain" onPress={discard} />
-        <Button label="Save" look="filled" onPress={save} />
+        <Button label="Save" look="filled" onPress={onSave} />
       </ButtonRow>
     </>
   );

@@ -1,8 +1,9 @@
 import { canBeTicked } from '@gtd/core/actions/nextActions';
 import type { Item } from '@gtd/core/records/types';
 import { StyleSheet, View } from 'react-native';
+import { useSubmit } from '@/hooks/editing/useSubmit';
 import { toggleDone } from '@/stores/actions/itemCommands';
-import { moveToTrash } from '@/stores/lists/trash';
+import { trashEdited } from '@/stores/editing/editedRecord';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import StartWorkButton from '../work/StartWorkButton';
@@ -17,12 +18,8 @@ interface ItemButtonsProps {
 export default function ItemButtons({ item, saveTexts }: ItemButtonsProps) {
   const { id, kind } = item;
   const open = item.status === 'open';
-  const toggle = () => saveTexts() && void toggleDone(id);
-
-  function remove() {
-    saveTexts();
-    void moveToTrash('item', id);
-  }
+  const toggle = useSubmit(() => saveTexts() && toggleDone(id));
+  const remove = () => trashEdited({ entity: 'item', id });
 
   return (
     <View style={styles.row}>

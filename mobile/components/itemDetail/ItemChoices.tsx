@@ -5,8 +5,10 @@ import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Item } from '@gtd/core/records/types';
 import { LIST_NAMES } from '@gtd/core/words';
 import { memo } from 'react';
+import { unlessDeleted } from '@/stores/editing/editedRecord';
 import { act } from '@/stores/editing/edits';
 import ChoiceChips from '../ChoiceChips';
+import FinishedOnField from '../greenDays/FinishedOnField';
 import ContextPicker from '../pickers/ContextPicker';
 import PriorityPicker from '../pickers/PriorityPicker';
 import ProjectPicker from '../pickers/ProjectPicker';
@@ -25,15 +27,20 @@ const LISTS = KINDS.map((value) => ({ value, label: LIST_NAMES[value] }));
 export default memo(function ItemChoices({ item }: ItemChoicesProps) {
   const { id } = item;
   const list = listOf(item);
-  const set = (patch: Patch<'item'>) => void act((input) => changeItem(input, id, patch));
+  const set = (patch: Patch<'item'>) =>
+    void act(unlessDeleted('item', id, (input) => changeItem(input, id, patch)));
 
   function move(to: Item['kind']) {
     if (to === list) return;
-    void act((input) => moveToKind(input, id, to), { undo: `Moved to ${LIST_NAMES[to]}` });
+    void act(
+      unlessDeleted('item', id, (input) => moveToKind(input, id, to)),
+      { undo: `Moved to ${LIST_NAMES[to]}` },
+    );
   }
 
   return (
     <>
+      {item.status === 'done' && <FinishedOnField item={item} />}
       <ContextPicker value={item.contextId} onChange={(contextId) => set({ contextId })} />
       <ItemDates item={item} />
       <PriorityPicker value={item.priority} onChange={(priority) => set({ priority })} />

@@ -1,7 +1,8 @@
 import { changeItem } from '@gtd/core/actions/edits';
+import type { Patch } from '@gtd/core/records/edits';
 import type { Item } from '@gtd/core/records/types';
-import { useState } from 'react';
-import { commit, saveErrorText } from '@/stores/editing/edits';
+import { unlessDeleted } from '@/stores/editing/editedRecord';
+import { commit } from '@/stores/editing/edits';
 import DateField from '../DateField';
 import DuePicker from '../pickers/DuePicker';
 
@@ -9,43 +10,18 @@ interface ItemDatesProps {
   item: Item;
 }
 
-type DateName = 'startDate' | 'dueDate';
-
-interface Refused {
-  dates: Partial<Pick<Item, DateName>>;
-  /** The date that was picked last, beside which the reason shows. */
-  beside: DateName;
-  reason: string;
-}
-
-/** The due and start dates. A refused one stays on screen, and is saved once the other makes room. */
-export default function ItemDates({ item }: ItemDatesProps) {
-  const [refused, setRefused] = useState<Refused | null>(null);
-  const { startDate, dueDate } = { ...item, ...refused?.dates };
-  const errorOf = (name: DateName) => (refused?.beside === name ? refused.reason : null);
-
-  async function pick(name: DateName, date: string | null) {
-    const dates = { ...refused?.dates, [name]: date };
-    setRefused(null);
-    try {
-      await commit((input) => changeItem(input, item.id, dates));
-    } catch (error) {
-      setRefused({ dates, beside: name, reason: saveErrorText(error) });
-    }
-  }
+/** The due and start dates. */
+export default function ItemDates({ item: { id, dueDate, startDate } }: ItemDatesProps) {
+  const set = (dates: Patch<'item'>) =>
+    commit(unlessDeleted('item', id, (input) => changeItem(input, id, dates)));
 
   return (
     <>
-      <DuePicker
-        value={dueDate}
-        onChange={(date) => pick('dueDate', date)}
-        error={errorOf('dueDate')}
-      />
+      <DuePicker value={dueDate} onChange={(date) => set({ dueDate: date })} />
       <DateField
         label="Start date"
         value={startDate}
-        onChange={(date) => pick('startDate', date)}
-        error={errorOf('startDate')}
+        onChange={(date) => set({ startDate: date })}
       />
     </>
   );

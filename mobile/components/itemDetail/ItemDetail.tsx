@@ -1,4 +1,4 @@
-import { useRecord } from '@/hooks/records/useRecords';
+import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import GoneDetail from '../lists/GoneDetail';
 import ItemForm from './ItemForm';
 
@@ -8,6 +8,7 @@ interface ItemDetailProps {
 
 /** The detail of an item of any kind. */
 export default function ItemDetail({ id }: ItemDetailProps) {
-  const item = useRecord('item', id);
-  return item ? <ItemForm item={item} /> : <GoneDetail entity="item" id={id} />;
+  const { record, elsewhere } = useEditedRecord('item', id);
+  if (!record) return <GoneDetail entity="item" id={id} />;
+  return <ItemForm item={record} elsewhere={elsewhere} />;
 }

@@ -1,9 +1,11 @@
 import { updateRecord } from '@gtd/core/records/edits';
 import { lineOrNull } from '@gtd/core/records/fields';
 import type { Item } from '@gtd/core/records/types';
+import { useState } from 'react';
 import { useAutosave } from '@/hooks/editing/useAutosave';
 import { useItemWords } from '@/hooks/editing/useItemWords';
 import { closeDetail } from '@/stores/shell/detail';
+import ElsewhereNote from '../ElsewhereNote';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import WaitingOnField from '../pickers/WaitingOnField';
@@ -13,6 +15,8 @@ import ItemChoices from './ItemChoices';
 
 interface ItemFormProps {
   item: Item;
+  /** What another device has done with it meanwhile. */
+  elsewhere: string | null;
 }
 
 const TITLES: Record<Item['kind'], string> = {
@@ -24,15 +28,18 @@ const TITLES: Record<Item['kind'], string> = {
 };
 
 /** Every field of an item. Each saves as it is changed. */
-export default function ItemForm({ item }: ItemFormProps) {
+export default function ItemForm({ item, elsewhere }: ItemFormProps) {
   const { id, kind } = item;
   const { title, notes, saveWords } = useItemWords(id);
   const waitingOn = useAutosave({ entity: 'item', id, field: 'waitingOn' }, (_, text, basedOn) => [
     updateRecord('item', id, { waitingOn: lineOrNull(text) }, basedOn),
   ]);
 
+  // Once in use, the field stays even if another device moves the item to another list.
+  const [usedWaitingOn, setUsedWaitingOn] = useState(false);
+
   // On a phone a tap on a button leaves the focus in the field. Its last words must be saved first,
-  // or they would miss the next instance, or bring a deleted item back.
+  // or they would miss the next instance.
   function saveTexts() {
     waitingOn.onBlur();
     return saveWords();
@@ -42,12 +49,19 @@ export default function ItemForm({ item }: ItemFormProps) {
     <Panel
       title={TITLES[kind]}
       onClose={closeDetail}
-      footer={<ItemButtons item={item} saveTexts={saveTexts} />}
+      footer={
+        <>
+          {elsewhere && <ElsewhereNote entity="item" id={id} happened={elsewhere} />}
+          {!item.deleted && <ItemButtons item={item} saveTexts={saveTexts} />}
+        </>
+      }
     >
       <NoticeMark entity="item" id={id} />
       <TextField label="Title" wraps {...title} />
       <TextField label="Notes" multiline {...notes} />
-      {kind === 'waiting' && <WaitingOnField {...waitingOn} />}
+      {(kind === 'waiting' || (usedWaitingOn && elsewhere)) && (
+        <WaitingOnField {...waitingOn} onFocus={() => setUsedWaitingOn(true)} />
+      )}
       <ItemChoices item={item} />
     </Panel>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useCaptureOnArrival } from '@/hooks/keys/useCaptureOnArrival';
 import { useKeyFilter } from '@/hooks/keys/useKeyFilter';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useRowFocus } from '@/hooks/lists/useRowFocus';
@@ -26,6 +27,7 @@ export default function Shortcuts() {
   const closeHelp = () => setHelpOpen(false);
 
   useKeyFilter(AFTER_G);
+  useCaptureOnArrival();
   useRowFocus();
   useKeys({ '?': openHelp, '/': () => router.navigate('/search'), e: editOpenDetail });
 

@@ -1,9 +1,8 @@
-import { contextNamed, NAME_TAKEN } from '@gtd/core/contexts/edits';
+import { NAME_TAKEN } from '@gtd/core/contexts/edits';
 import { contextCalled } from '@gtd/core/process/namedChoice';
 import { StyleSheet, View } from 'react-native';
 import { useNameField, type RecordPickerProps } from '@/hooks/editing/useNameField';
 import { useList } from '@/hooks/records/useRecords';
-import { ruleInput } from '@/stores/editing/edits';
 import { CONTEXTS } from '@/stores/records/queries';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -14,42 +13,51 @@ import TextField from '../TextField';
 /** Chooses a context, or none by tapping the chosen one again. A typed name makes a new one. */
 export default function ContextPicker(props: RecordPickerProps) {
   const contexts = useList(CONTEXTS);
-  const { text, fieldProps, choose, enter, refuse } = useNameField(props, contextCalled);
-
-  function add() {
-    const taken = contextNamed(ruleInput().records, text);
-    if (!taken) return void enter();
-    props.onChange(taken.id);
-    refuse(NAME_TAKEN);
-  }
+  const { name, wasFound, area, fieldProps, toggle, addNew } = useNameField(props, {
+    noun: 'context',
+    options: contexts,
+    make: contextCalled,
+  });
 
   return (
-    <FormField label="Context">
-      <ChipRow>
-        {contexts.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            label={name}
-            dot={color}
-            selected={id === props.value}
-            onPress={() => choose(id === props.value && !text ? null : id)}
-          />
-        ))}
-        <View style={[styles.field, fieldProps.error !== null && styles.wholeLine]}>
-          <TextField
-            {...fieldProps}
-            label="New context"
-            placeholder={contexts.length > 0 ? 'New context' : 'New context, such as Phone or Home'}
-            onSubmitEditing={add}
-            trailing={text ? <Button label="Add" aria-label="Add context" onPress={add} /> : null}
-          />
-        </View>
-      </ChipRow>
-    </FormField>
+    <View {...area}>
+      <FormField
+        label="Context"
+        error={fieldProps.error}
+        hint={wasFound ? `${NAME_TAKEN} It is chosen.` : fieldProps.hint}
+      >
+        <ChipRow>
+          {contexts.map(({ id, name, color }) => (
+            <Chip
+              key={id}
+              label={name}
+              dot={color}
+              selected={id === props.value}
+              onPress={() => toggle(id)}
+            />
+          ))}
+          <View style={styles.field}>
+            <TextField
+              {...fieldProps}
+              // Under the whole row, a message moves neither the chips nor the field.
+              error={null}
+              hint={undefined}
+              aria-invalid={Boolean(fieldProps.error)}
+              label="New context"
+              placeholder={
+                contexts.length > 0 ? 'New context' : 'New context, such as Phone or Home'
+              }
+              trailing={
+                name ? <Button label="Add" aria-label="Add context" onPress={addNew} /> : null
+              }
+            />
+          </View>
+        </ChipRow>
+      </FormField>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 190 },
-  wholeLine: { flexBasis: '100%' },
 });

@@ -1,20 +1,23 @@
 import { quickDueDates } from '@gtd/core/process/suggestions';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '@/hooks/shell/useToday';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
-import DateField from '../DateField';
+import DateField, { type DateFieldHandle } from '../DateField';
 import FormField from '../FormField';
 
 interface DuePickerProps {
   value: string | null;
-  onChange(date: string | null): void;
+  /** To refuse a date, throw or reject with InvalidInput. */
+  onChange(date: string | null): unknown;
   error?: string | null;
 }
 
 /** A due date: the usual ones in one tap, and any other in the platform's picker. */
 export default function DuePicker({ value, onChange, error }: DuePickerProps) {
   const today = useToday();
+  const field = useRef<DateFieldHandle>(null);
   return (
     <FormField label="Due date" error={error}>
       <ChipRow>
@@ -23,10 +26,11 @@ export default function DuePicker({ value, onChange, error }: DuePickerProps) {
             key={label}
             label={label}
             selected={date === value}
-            onPress={() => onChange(date === value ? null : date)}
+            onPress={() => field.current?.pick(date === value ? null : date)}
           />
         ))}
         <DateField
+          ref={field}
           label="Due date"
           hideLabel
           value={value}

@@ -1,8 +1,8 @@
 import { quickDueDates } from '@gtd/core/process/suggestions';
 import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useImperativeHandle, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { useKeys } from '@/hooks/keys/useKeys';
-import type { PickerHandle } from '@/hooks/editing/useNameField';
 import { useIds } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 import { CONTEXTS } from '@/stores/records/queries';
@@ -18,12 +18,12 @@ const after = (values: readonly string[], value: string | null) =>
   values[value === null ? 0 : values.indexOf(value) + 1] ?? null;
 
 /** The choices for a next action. They start from what the item already has. */
-export default function ActionForm({ item, form, onChange, ref }: FormProps) {
+export default function ActionForm({ item, form, onChange, onSave, ref }: FormProps) {
   const { contextId, projectId, dueDate, priority } = { ...item, ...form };
   const contexts = useIds(CONTEXTS);
   const dates = quickDueDates(useToday()).map(({ date }) => date);
-  const context = useRef<PickerHandle>(null);
-  const project = useRef<PickerHandle>(null);
+  const context = useRef<TextInput>(null);
+  const project = useRef<TextInput>(null);
 
   useKeys({
     c: () => onChange({ contextId: after(contexts, contextId) }),
@@ -34,12 +34,7 @@ export default function ActionForm({ item, form, onChange, ref }: FormProps) {
   });
 
   useImperativeHandle(ref, () => ({
-    async outcome() {
-      const contextId = await context.current?.settle();
-      const projectId = await project.current?.settle();
-      if (contextId === undefined || projectId === undefined) return undefined;
-      return { to: 'action', choices: { contextId, projectId, dueDate, priority } };
-    },
+    outcome: () => ({ to: 'action', choices: { contextId, projectId, dueDate, priority } }),
   }));
 
   return (
@@ -48,6 +43,7 @@ export default function ActionForm({ item, form, onChange, ref }: FormProps) {
         ref={context}
         value={contextId}
         onChange={(id) => onChange({ contextId: id })}
+        onSubmit={onSave}
       />
       <DuePicker
         value={dueDate}
@@ -59,6 +55,7 @@ export default function ActionForm({ item, form, onChange, ref }: FormProps) {
         ref={project}
         value={projectId}
         onChange={(id) => onChange({ projectId: id })}
+        onSubmit={onSave}
       />
     </>
   );

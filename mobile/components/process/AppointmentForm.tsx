@@ -11,7 +11,7 @@ export default function AppointmentForm({ form, onChange, ref }: FormProps) {
     return suggestedTiming(user, now);
   });
   const timing = form.timing ?? suggested;
-  useImperativeHandle(ref, () => ({ outcome: async () => ({ to: 'appointment', timing }) }));
+  useImperativeHandle(ref, () => ({ outcome: () => ({ to: 'appointment', timing }) }));
 
   return (
     <AppointmentTimeFields

@@ -7,11 +7,11 @@ import Sheet from '../Sheet';
 import ProcessPanel from './ProcessPanel';
 
 function ProcessSheet({ wanted }: { wanted: string }) {
-  const { id, inbox } = useItemInProcess(wanted);
+  const { id, inbox, takenAway } = useItemInProcess(wanted);
   if (!id) return null;
   return (
     <Sheet label="Process" size="tall" onClose={closeProcess}>
-      <ProcessPanel key={id} id={id} inbox={inbox} />
+      <ProcessPanel key={id} id={id} inbox={inbox} takenAway={takenAway} />
     </Sheet>
   );
 }

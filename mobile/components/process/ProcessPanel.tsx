@@ -1,10 +1,14 @@
 import { itemAfter } from '@gtd/core/capture/inbox';
 import type { Outcome } from '@gtd/core/process/outcomes';
+import { putBackInInbox } from '@gtd/core/process/putBack';
+import { whole } from '@gtd/core/records/reader';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useItemWords } from '@/hooks/editing/useItemWords';
+import { useSubmit } from '@/hooks/editing/useSubmit';
 import { useKeys } from '@/hooks/keys/useKeys';
-import { useRecord } from '@/hooks/records/useRecords';
+import { useSaveKeys } from '@/hooks/keys/useSaveKeys';
+import { useRecordValue } from '@/hooks/records/useRecords';
 import {
   asksForMore,
   changeForm,
@@ -13,11 +17,13 @@ import {
   openProcess,
   useProcess,
 } from '@/stores/capture/process';
-import { runBinding, type KeyPress } from '@/utils/keys';
+import { act } from '@/stores/editing/edits';
+import { dropValues } from '@/stores/editing/typedValue';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ElsewhereNote from '../ElsewhereNote';
 import ErrorBanner from '../ErrorBanner';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
@@ -32,6 +38,8 @@ import WaitingForm from './WaitingForm';
 interface ProcessPanelProps {
   id: string;
   inbox: readonly string[];
+  /** Set once another device has taken the item out of the Inbox. */
+  takenAway?: { happened: string; next: string | undefined };
 }
 
 const FORMS = {
@@ -44,9 +52,11 @@ const FORMS = {
 /** The fields that show their own refusal. Any other shows over the buttons. */
 const FIELDS_IN_FORMS = ['dueDate', 'endsAt', 'location', 'waitingOn'];
 
+const TAKEN_AWAY = { message: 'Not saved: this has left the Inbox. Put it back, or skip it.' };
+
 /** One inbox item in the Process sheet: its words, the outcomes, and the chosen outcome's form. */
-export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
-  const item = useRecord('item', id);
+export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps) {
+  const item = useRecordValue((records) => whole<'item'>(records.get('item', id)));
   const form = useProcess(({ forms }) => forms[id]) ?? {};
   const { title, notes, saveWords } = useItemWords(id);
   const titleField = useRef<TextInput>(null);
@@ -56,13 +66,11 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
   const Form = FORMS[to];
 
   function conclude(outcome: Outcome) {
-    if (saveWords()) void decide(id, outcome);
-    else titleField.current?.focus();
-  }
-
-  async function save() {
-    const outcome = await shownForm.current?.outcome();
-    if (outcome) conclude(outcome);
+    if (!saveWords()) return titleField.current?.focus();
+    if (takenAway) return changeForm(id, { refusal: TAKEN_AWAY });
+    // An outcome that takes one tap has no use for the choices in the form.
+    dropValues();
+    void decide(id, outcome);
   }
 
   function pick(picked: Outcome['to']) {
@@ -71,31 +79,43 @@ export default function ProcessPanel({ id, inbox }: ProcessPanelProps) {
   }
 
   function skip() {
-    const next = itemAfter(inbox, id);
+    const next = takenAway ? takenAway.next : itemAfter(inbox, id);
     if (next) openProcess(next);
     else closeProcess();
   }
 
-  const onSave = () => void save();
-  useKeys({ 'Mod+Enter': onSave, s: skip, e: () => titleField.current?.focus() });
-  // A field keeps its keys from the bindings above, so this one is also caught on the way down.
-  const saveKey = {
-    onKeyDownCapture: (press: KeyPress) => runBinding({ 'Mod+Enter': onSave }, press),
-  };
+  function putBack() {
+    changeForm(id, {});
+    void act((input) => putBackInInbox(input, id));
+  }
+
+  const onSave = useSubmit(() => shownForm.current && conclude(shownForm.current.outcome()));
+  const saveKeys = useSaveKeys(onSave);
+  useKeys({ s: skip, e: () => titleField.current?.focus() });
 
   if (!item) return null;
   return (
-    <View style={styles.fill} {...saveKey}>
+    <View style={styles.fill} {...saveKeys}>
       <Panel
         title="Process"
         onClose={closeProcess}
         accessory={
-          <AppText variant="label" color="secondary">
-            {inbox.indexOf(id) + 1} of {inbox.length}
-          </AppText>
+          !takenAway && (
+            <AppText variant="label" color="secondary">
+              {inbox.indexOf(id) + 1} of {inbox.length}
+            </AppText>
+          )
         }
         footer={
           <>
+            {takenAway && (
+              <ElsewhereNote
+                entity="item"
+                id={id}
+                happened={takenAway.happened}
+                action={<Button label="Put back" look="plain" onPress={putBack} />}
+              />
+            )}
             {refusal && !FIELDS_IN_FORMS.includes(refusal.field ?? '') && (
               <ErrorBanner text={refusal.message} />
             )}

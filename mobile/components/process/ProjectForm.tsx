@@ -1,5 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
-import type { PickerHandle } from '@/hooks/editing/useNameField';
+import { useImperativeHandle } from 'react';
 import ContextPicker from '../pickers/ContextPicker';
 import TextField from '../TextField';
 import type { FormProps } from './formProps';
@@ -7,14 +6,7 @@ import type { FormProps } from './formProps';
 /** Asks for a new project's first action, so that it does not start stalled. */
 export default function ProjectForm({ item, form, onChange, onSave, ref }: FormProps) {
   const { firstAction = '', contextId = item.contextId } = form;
-  const context = useRef<PickerHandle>(null);
-
-  useImperativeHandle(ref, () => ({
-    async outcome() {
-      const contextId = await context.current?.settle();
-      return contextId === undefined ? undefined : { to: 'project', firstAction, contextId };
-    },
-  }));
+  useImperativeHandle(ref, () => ({ outcome: () => ({ to: 'project', firstAction, contextId }) }));
 
   return (
     <>
@@ -29,9 +21,9 @@ export default function ProjectForm({ item, form, onChange, onSave, ref }: FormP
         onSubmitEditing={onSave}
       />
       <ContextPicker
-        ref={context}
         value={contextId}
         onChange={(id) => onChange({ contextId: id })}
+        onSubmit={onSave}
       />
     </>
   );

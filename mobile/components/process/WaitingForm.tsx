@@ -6,7 +6,7 @@ import type { FormProps } from './formProps';
 /** Whom the item waits on. */
 export default function WaitingForm({ item, form, onChange, onSave, ref }: FormProps) {
   const waitingOn = form.waitingOn ?? item.waitingOn ?? '';
-  useImperativeHandle(ref, () => ({ outcome: async () => ({ to: 'waiting', waitingOn }) }));
+  useImperativeHandle(ref, () => ({ outcome: () => ({ to: 'waiting', waitingOn }) }));
 
   return (
     <WaitingOnField

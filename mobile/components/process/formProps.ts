@@ -5,8 +5,7 @@ import type { ProcessForm } from '@/stores/capture/process';
 
 /** What Save asks of the form in view. */
 export interface FormHandle {
-  /** Undefined if the form has refused something, and says so. */
-  outcome(): Promise<Outcome | undefined>;
+  outcome(): Outcome;
 }
 
 /** The props of each outcome's form. */

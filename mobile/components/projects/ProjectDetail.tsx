@@ -1,21 +1,24 @@
 import { newAction } from '@gtd/core/actions/edits';
 import { isStalled, partKey } from '@gtd/core/projects/projects';
-import { updateRecord } from '@gtd/core/records/edits';
+import { updateRecord, type Patch } from '@gtd/core/records/edits';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIds, useRecord } from '@/hooks/records/useRecords';
+import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
+import { useIds } from '@/hooks/records/useRecords';
 import { useWide } from '@/hooks/shell/useWide';
 import { closeDetail } from '@/stores/shell/detail';
+import { trashEdited, unlessDeleted } from '@/stores/editing/editedRecord';
 import { act } from '@/stores/editing/edits';
 import { PROJECT_PARTS } from '@/stores/records/queries';
-import { moveToTrash } from '@/stores/lists/trash';
 import ItemRow from '../actions/ItemRow';
 import AutosaveField from '../AutosaveField';
 import Button from '../Button';
 import ChoiceChips from '../ChoiceChips';
+import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
 import AddField from '../lists/AddField';
 import GoneDetail from '../lists/GoneDetail';
+import NameField from '../NameField';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import RecordList from '../RecordList';
@@ -27,7 +30,7 @@ interface ProjectDetailProps {
 
 /** A project's name, outcome, actions, notes and status. It saves as you go. */
 export default function ProjectDetail({ id }: ProjectDetailProps) {
-  const project = useRecord('project', id);
+  const { record: project, elsewhere } = useEditedRecord('project', id);
   const actions = useIds(PROJECT_PARTS, partKey(id, 'actions'));
   const others = useIds(PROJECT_PARTS, partKey(id, 'others'));
   const closed = useIds(PROJECT_PARTS, partKey(id, 'closed'));
@@ -57,10 +60,11 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
   }
 
   const target = { entity: 'project', id } as const;
+  const update = (patch: Patch<'project'>) => [updateRecord('project', id, patch)];
   const header = (
     <View style={styles.header}>
       <NoticeMark {...target} />
-      <AutosaveField {...target} field="name" label="Name" wraps />
+      <NameField {...target} rename={(_input, name) => update({ name })} />
       <AutosaveField
         {...target}
         field="outcome"
@@ -87,14 +91,21 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
         label="Status"
         choices={PROJECT_STATUSES}
         value={project.status}
-        onChange={(status) => void act(() => [updateRecord('project', id, { status })])}
+        onChange={(status) => void act(unlessDeleted('project', id, () => update({ status })))}
       />
-      <Button label="Delete" hue="red" icon="trash-o" onPress={() => moveToTrash('project', id)} />
+      {!project.deleted && (
+        <Button label="Delete" hue="red" icon="trash-o" onPress={() => trashEdited(target)} />
+      )}
     </View>
   );
 
   return (
-    <Panel title="Project" onClose={closeDetail} scrollsItself>
+    <Panel
+      title="Project"
+      onClose={closeDetail}
+      footer={elsewhere && <ElsewhereNote {...target} happened={elsewhere} />}
+      scrollsItself
+    >
       <RecordList
         ids={rows}
         renderRow={renderRow}

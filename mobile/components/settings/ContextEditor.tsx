@@ -1,47 +1,63 @@
 import { deleteContext, recolorContext, renameContext } from '@gtd/core/contexts/edits';
 import { CONTEXT_COLORS } from '@gtd/core/contexts/palette';
-import type { Context } from '@gtd/core/records/types';
+import { useEffect } from 'react';
+import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
+import { useSubmit } from '@/hooks/editing/useSubmit';
+import { unlessDeleted } from '@/stores/editing/editedRecord';
 import { act } from '@/stores/editing/edits';
-import type { DraftWriter } from '@/stores/editing/fieldDraft';
+import { dropValues } from '@/stores/editing/typedValue';
 import AppText from '../AppText';
-import AutosaveField from '../AutosaveField';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
+import ElsewhereNote from '../ElsewhereNote';
 import FormField from '../FormField';
+import NameField from '../NameField';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import Sheet from '../Sheet';
 
 interface ContextEditorProps {
-  context: Context;
+  id: string;
   onClose(): void;
 }
 
-/** A context's name and colour, saved as they change. */
-export default function ContextEditor({ context, onClose }: ContextEditorProps) {
-  const { id, name, color } = context;
-  const rename: DraftWriter = (input, typed, basedOn) =>
-    renameContext(input, id, typed).map((edit) => ({ ...edit, basedOn }));
+/** A context's name and colour. */
+export default function ContextEditor({ id, onClose }: ContextEditorProps) {
+  const { record: context, elsewhere } = useEditedRecord('context', id);
+  const done = useSubmit(onClose);
+  useEffect(() => {
+    if (!context) onClose();
+  });
+  if (!context) return null;
+  const { name, color } = context;
 
   function remove() {
+    dropValues();
     onClose();
     void act(() => deleteContext(id), { undo: `Deleted ${name}` });
   }
 
   const buttons = (
-    <ButtonRow>
-      <Button label="Delete" hue="red" onPress={remove} />
-      <Button label="Done" look="filled" onPress={onClose} />
-    </ButtonRow>
+    <>
+      {elsewhere && <ElsewhereNote entity="context" id={id} happened={elsewhere} />}
+      <ButtonRow>
+        {!context.deleted && <Button label="Delete" hue="red" onPress={remove} />}
+        <Button label="Done" look="filled" onPress={done} />
+      </ButtonRow>
+    </>
   );
 
   return (
     <Sheet label="Edit context" onClose={onClose}>
       <Panel title="Edit context" onClose={onClose} footer={buttons}>
         <NoticeMark entity="context" id={id} />
-        <AutosaveField label="Name" entity="context" id={id} field="name" write={rename} />
+        <NameField
+          entity="context"
+          id={id}
+          rename={(input, typed) => renameContext(input, id, typed)}
+        />
         <FormField label="Colour">
           <ChipRow>
             {CONTEXT_COLORS.map((choice) => (
@@ -50,7 +66,9 @@ export default function ContextEditor({ context, onClose }: ContextEditorProps) 
                 label={choice.name}
                 dot={choice.value}
                 selected={choice.value === color}
-                onPress={() => void act(() => recolorContext(id, choice.value))}
+                onPress={() =>
+                  void act(unlessDeleted('context', id, () => recolorContext(id, choice.value)))
+                }
               />
             ))}
           </ChipRow>

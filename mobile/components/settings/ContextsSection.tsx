@@ -17,7 +17,6 @@ import ContextEditor from './ContextEditor';
 export default function ContextsSection() {
   const contexts = useList(CONTEXTS);
   const [openId, setOpenId] = useState<string | null>(null);
-  const open = contexts.find(({ id }) => id === openId);
 
   const moveButton = (id: string, name: string, way: 'up' | 'down', to: number) => (
     <IconButton
@@ -56,7 +55,7 @@ export default function ContextsSection() {
         </View>
       )}
       <AddField label="New context" labelAbove draftKey="newContext" add={addContext} />
-      {open && <ContextEditor context={open} onClose={() => setOpenId(null)} />}
+      {openId && <ContextEditor id={openId} onClose={() => setOpenId(null)} />}
     </Section>
   );
 }

@@ -1,20 +1,18 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { storedText, type TextTarget } from '@gtd/core/editing/typedText';
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import {
-  FieldDraft,
-  storedText,
-  type DraftTarget,
-  type DraftWriter,
-} from '@/stores/editing/fieldDraft';
 import { useRecordValue } from '@/hooks/records/useRecords';
+import { FieldDraft, type DraftWriter } from '@/stores/editing/fieldDraft';
 
 /** A record's text field that saves as it is typed. Another device's change never replaces a draft. */
-export function useAutosave({ entity, id, field }: DraftTarget, write: DraftWriter) {
+export function useAutosave({ entity, id, field }: TextTarget, write: DraftWriter) {
   const stored = useRecordValue((records) => storedText(records, { entity, id, field }));
   const draft = useMemo(() => FieldDraft.of({ entity, id, field }), [entity, id, field]);
   const { text, error } = useSyncExternalStore(draft.subscribe, draft.snapshot);
+  const resume = useEffectEvent(() => draft.resume(write));
 
   useEffect(() => {
+    resume();
     const appState = AppState.addEventListener('change', () => void draft.save());
     return () => {
       appState.remove();

@@ -1,70 +1,95 @@
-import type { NamedChoice } from '@gtd/core/process/namedChoice';
+import { matchName, type NamedChoice } from '@gtd/core/process/namedChoice';
 import type { RuleInput } from '@gtd/core/records/reader';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
-import { commit, ruleInput, saveErrorText } from '@/stores/editing/edits';
-
-/** What a form can ask of a picker that has a field for a name. */
-export interface PickerHandle {
-  focus(): void;
-  /** The choice, counting a name that was typed but not entered; undefined if that name is refused. */
-  settle(): Promise<string | null | undefined>;
-}
+import { commit, ruleInput } from '@/stores/editing/edits';
+import type { Finish } from '@/stores/editing/typedValue';
+import { useTypedValue } from './useTypedValue';
 
 /** The props of a picker that chooses a record, or makes one on the spot. */
 export interface RecordPickerProps {
   value: string | null;
   onChange(id: string | null): void;
-  ref?: Ref<PickerHandle>;
+  /** Runs on Enter in the empty field. */
+  onSubmit?(): void;
+  /** The field for a name. */
+  ref?: Ref<TextInput>;
 }
 
-type Resolve = (input: RuleInput, name: string) => NamedChoice;
+interface Choices<Option> {
+  noun: 'context' | 'project';
+  options: readonly Option[];
+  make(input: RuleInput, name: string): NamedChoice;
+}
 
-/** A picker's field for a name. `resolve` says which record an entered name stands for. */
-export function useNameField({ value, onChange, ref }: RecordPickerProps, resolve: Resolve) {
-  const field = useRef<TextInput>(null);
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string | null>(null);
+interface TypedName {
+  name: string;
+  /** The user asked for a new record, whatever else begins with this name. */
+  isNew?: boolean;
+}
 
-  function type(typed: string, refusal: string | null = null) {
-    setText(typed);
-    setError(refusal);
-  }
+/**
+ * A picker's field for a name. A finished name chooses the record of that name, or makes one. The
+ * beginning of a name is completed only by Enter, and only as the hint under the field says.
+ */
+export function useNameField<Option extends { id: string; name: string }>(
+  { value, onChange, onSubmit, ref }: RecordPickerProps,
+  { noun, options, make }: Choices<Option>,
+) {
+  const [foundId, setFoundId] = useState<string | null>(null);
 
-  function choose(id: string | null) {
-    type('');
+  async function add(name: string) {
+    const { id, edits } = make(ruleInput(), name);
+    const saved = commit(() => edits);
     onChange(id);
-  }
-
-  async function enter(how = resolve) {
-    let chosen = value;
     try {
-      const { id, edits } = how(ruleInput(), text);
-      const saved = commit(() => edits);
-      choose((chosen = id));
       await saved;
-      return id;
     } catch (refusal) {
-      if (chosen !== value) onChange(value);
-      type(text, saveErrorText(refusal));
-      return undefined;
+      onChange(value);
+      throw refusal;
     }
   }
 
-  useImperativeHandle(ref, () => ({
-    focus: () => field.current?.focus(),
-    settle: async () => (text.trim() ? enter() : value),
-  }));
+  function save({ name, isNew }: TypedName, how: Finish) {
+    if (!name.trim()) return;
+    const { exact, completion } = matchName(options, name);
+    setFoundId(exact?.id ?? null);
+    if (exact) return onChange(exact.id);
+    if (!completion || isNew) return add(name);
+    if (how === 'entered') return onChange(completion.id);
+    throw new InvalidInput(`Choose a ${noun} that matches, or add this one as new.`);
+  }
 
-  const fieldProps = {
-    ref: field,
-    value: text,
-    error,
-    hideLabel: true,
-    autoComplete: 'off',
-    returnKeyType: 'done',
-    onChangeText: (typed: string) => type(typed),
-  } as const;
+  const field = useTypedValue(`The ${noun}`, save);
+  const text = field.typed?.name ?? '';
+  const match = matchName(options, text);
+  const wasFound = !text && foundId !== null && foundId === value;
 
-  return { text, fieldProps, choose, enter, refuse: (why: string) => type(text, why) };
+  return {
+    ...match,
+    name: text.trim(),
+    /** Whether the chosen record's name has just been typed in full. */
+    wasFound,
+    area: { ref: field.area, onBlur: field.leave },
+    addNew: () => void field.pick({ name: text, isNew: true }),
+    /** A tap on a chip. On the chosen one it chooses none. */
+    toggle(id: string) {
+      field.drop();
+      setFoundId(null);
+      onChange(id === value && !text ? null : id);
+    },
+    fieldProps: {
+      ref,
+      value: text,
+      error: field.error,
+      hint: match.completion && `Enter chooses “${match.completion.name}”.`,
+      hideLabel: true,
+      autoComplete: 'off',
+      returnKeyType: 'done',
+      onChangeText: (name: string) => (name ? field.type({ name }) : field.drop()),
+      onSubmitEditing: () => (text.trim() ? field.enter() : onSubmit?.()),
+      onBlur: field.leave,
+    } as const,
+  };
 }

@@ -10,6 +10,7 @@ import { keepAvailableOffline } from '@/services/platform/installation';
 import { runAccountCompanions } from '@/stores/account/accountCompanions';
 import { runClock } from '@/stores/shell/clock';
 import { startSession, useSession } from '@/stores/account/session';
+import { useClockStyle } from './useClockStyle';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...FontAwesome.font };
 
@@ -18,6 +19,7 @@ export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const sessionLoaded = useSession(({ phase }) => phase !== 'starting');
 
+  useClockStyle();
   useEffect(runAccountCompanions, []);
   useEffect(() => {
     startCrashReports();
