@@ -186,9 +186,9 @@ test('With a full disk, incoming changes show, and are stored once there is room
   b.storage.full = true;
   b.haste = 10;
   await a.editItem(id, { title: 'Not stored yet' });
-  await b.until(() => b.engine.status().storageFull && b.item(id)!.title === 'Not stored yet');
+  await b.until(() => b.engine.status().storageFault && b.item(id)!.title === 'Not stored yet');
   b.storage.full = false;
-  await b.until(() => !b.engine.status().storageFull);
+  await b.until(() => !b.engine.status().storageFault);
   b.goOffline();
   await b.restart({ killed: true });
   expect(b.item(id)!.title).toBe('Not stored yet');

@@ -4,9 +4,9 @@ import Banner from '../Banner';
 
 /** Says so when the device is offline, out of space, or still receiving the account. */
 export default function SyncBanner() {
-  const { link, pending, firstSyncCount, storageFull } = useSyncStatus((status) => status);
+  const { link, pending, firstSyncCount, storageFault } = useSyncStatus((status) => status);
 
-  if (storageFull) {
+  if (storageFault) {
     const text = "This device's storage is full. Free some space to go on syncing.";
     return <Banner flush hue="red" icon="exclamation-triangle" text={text} />;
   }

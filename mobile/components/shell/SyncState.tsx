@@ -18,8 +18,8 @@ const STATES = {
 /** The sync state in a word. It leads to the details in Settings. */
 export default function SyncState() {
   const running = useAccountStore((state) => state.running);
-  const name = useSyncStatus(({ link, pending, failed, firstSyncCount, storageFull }) => {
-    if (failed.length > 0 || storageFull) return 'failed';
+  const name = useSyncStatus(({ link, pending, failed, firstSyncCount, storageFault }) => {
+    if (failed.length > 0 || storageFault) return 'failed';
     if (link === 'offline' || link === 'connecting') return link;
     return pending > 0 || firstSyncCount !== null ? 'syncing' : 'synced';
   });

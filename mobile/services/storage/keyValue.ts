@@ -6,3 +6,12 @@ export interface KeyValueStore {
   remove(key: string): Promise<void>;
   keys(): Promise<string[]>;
 }
+
+/** Why the store did not take a write. */
+export type StorageFault = 'full' | 'unavailable';
+
+/** AsyncStorage passes on only a message: SQLite's, Cocoa's or the browser's. */
+export function storageFaultOf(error: unknown): StorageFault {
+  const message = error instanceof Error ? error.message : '';
+  return /\bfull\b|quota|space/i.test(message) ? 'full' : 'unavailable';
+}

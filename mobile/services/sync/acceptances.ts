@@ -1,13 +1,24 @@
+import type { Stored } from '@gtd/core/records/types';
 import { missedValues } from '@gtd/core/sync/fieldGroups';
 import type { PushResult } from '@gtd/core/wire/sync';
 import { laterMark } from './checkpoint';
 import type { SyncEvent } from './contract';
 import { refOf, type OutboxEntry } from './entry';
-import type { Confirmation, LocalCopy } from './localCopy';
+import type { LocalCopy } from './localCopy';
+import { keepUnknownFields } from './olderBackend';
 import { keyOf } from './tables';
 
-/** The server's answer for an entry that it took. */
-export type Acceptance = Confirmation & Pick<PushResult, 'status' | 'losingFields'>;
+/** The server's answer for an entry that it took, with the record as it then stood. */
+export interface Acceptance extends Pick<PushResult, 'status' | 'losingFields'> {
+  entry: OutboxEntry;
+  record: Stored;
+}
+
+export interface AcceptancesOptions {
+  local: LocalCopy;
+  newId: () => string;
+  emit: (event: SyncEvent) => void;
+}
 
 /**
  * Takes accepted entries out of the Outbox. Where another device had a hand in the record, a value
@@ -19,10 +30,7 @@ export class Acceptances {
   private waitingRecords = new Set<string>();
   private caughtUpTo: string | undefined;
 
-  constructor(
-    private readonly local: LocalCopy,
-    private readonly emit: (event: SyncEvent) => void,
-  ) {}
+  constructor(private readonly options: AcceptancesOptions) {}
 
   get waitingCount(): number {
     return this.waiting.size;
@@ -34,7 +42,7 @@ export class Acceptances {
 
   /** Takes what one reply accepted. */
   take(acceptances: Acceptance[], mark: string): void {
-    this.local.confirmed.seeMark(mark);
+    this.options.local.confirmed.seeMark(mark);
     const isCaughtUp = this.covers(mark);
     const ready = acceptances.filter((acceptance) => {
       if (isCaughtUp || !this.needsPage(acceptance)) return true;
@@ -68,17 +76,18 @@ export class Acceptances {
   }
 
   private needsPage({ entry, record, status }: Acceptance): boolean {
-    const held = this.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
+    const held = this.options.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
     if (status === 'conflict' || record.version > held + 1) return true;
     return this.waitingRecords.size > 0 && this.waitingRecords.has(keyOf(refOf(entry)));
   }
 
   private confirm(acceptances: Acceptance[]): void {
-    this.local.takeConfirmations(acceptances);
+    const { local, newId, emit } = this.options;
+    local.takeConfirmations(acceptances, keepUnknownFields(acceptances, local.outbox, newId));
     for (const { entry, status, losingFields = {} } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
       const lostSomething = Object.keys(missedValues(entry.entity, losingFields)).length > 0;
-      this.emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
+      emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
     }
   }
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../storage/keyValue';
 
-/** The version of the stored format. Every stored value carries it. */
-const FORMAT = 1;
+/** Every stored value carries it. Format 1 differs only in that its entries hold whole records. */
+const FORMAT = 2;
 const KEYS_PER_READ = 64;
 
 /** The start of every storage key of one account on one backend. */
@@ -33,13 +33,20 @@ export async function eraseConfirmedRecords(
 }
 
 /** What the engine stores: numbered values of a few kinds. */
-export type FileKind = 'records' | 'outbox' | 'unfinished' | 'recovery';
+export type FileKind = 'records' | 'outbox' | 'unfinished' | 'recovery' | 'lastSync';
 
-/** The stored values of one kind, by rising number. */
-export type FileList<Content> = [number: number, content: Content][];
+/** One stored value. A damaged one has no `content`, and one that is missing no `text` either. */
+export interface StoredFile<Content> {
+  number: number;
+  content: Content | undefined;
+  text: string;
+}
 
-/** Hands out what was read at start, each kind once, so that it is not kept in memory. */
-export type StoredFiles = <Content>(kind: FileKind) => FileList<Content>;
+/** Hands out what was read at start, by rising number, and each kind once, to free the memory. */
+export type StoredFiles = <Content>(
+  kind: FileKind,
+  isSound?: (content: Content) => boolean,
+) => StoredFile<Content>[];
 
 /** The engine's share of one account's storage. */
 export class SyncFiles {
@@ -62,36 +69,39 @@ export class SyncFiles {
     return this.storage.remove(`${this.prefix}${kind}:${number}`);
   }
 
-  /** Reads everything, or throws: a value that can't be read is never taken for an absent one. */
+  /** Reads everything. It throws if the storage fails, or if a newer app has written to it. */
   async readAll(): Promise<StoredFiles> {
     const keys = (await this.storage.keys()).filter((key) => key.startsWith(this.prefix));
-    let files: { kind?: string; number: number; content: unknown }[] = [];
+    let files: (StoredFile<unknown> & { kind?: string })[] = [];
     for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
       const group = keys.slice(start, start + KEYS_PER_READ);
       const texts = await this.storage.getMany(group);
       group.forEach((key, index) => {
         const [kind, number] = key.slice(this.prefix.length).split(':');
-        files.push({ kind, number: Number(number), content: parseFile(texts[index]) });
+        const text = texts[index] ?? '';
+        files.push({ kind, number: Number(number), content: parse(text), text });
       });
     }
     files.sort((a, b) => a.number - b.number);
-    return <Content>(kind: FileKind): FileList<Content> => {
-      const taken = files.filter((file) => file.kind === kind);
+    return <Content>(kind: FileKind, isSound: (content: Content) => boolean = () => true) => {
+      const taken = files.filter((file) => file.kind === kind) as StoredFile<Content>[];
       files = files.filter((file) => file.kind !== kind);
-      return taken.map(({ number, content }) => [number, content as Content]);
+      return taken.map((file) =>
+        file.content && isSound(file.content) ? file : { ...file, content: undefined },
+      );
     };
   }
 }
 
-function parseFile(text: string | null | undefined): unknown {
+function parse(text: string): unknown {
   let content: { format?: unknown } | null;
   try {
-    content = JSON.parse(text ?? '');
+    content = JSON.parse(text);
   } catch {
-    // The parser's own error would quote the user's text.
-    throw new Error("The data on this device can't be read.");
+    return undefined;
   }
-  if (content?.format === FORMAT) return content;
+  if (typeof content?.format !== 'number') return undefined;
+  if (content.format <= FORMAT) return content;
   throw new Error(
     'The data on this device was saved by a newer version of the app. Update the app.',
   );

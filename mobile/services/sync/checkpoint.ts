@@ -7,7 +7,14 @@ export interface Checkpoint {
   mark?: string;
   /** Whether a first sync has ever reached its last page. */
   hasSynced?: boolean;
+  /** The kinds of record that the app knew when it moved the cursor. It passed over any others. */
+  entities?: readonly string[];
+  /** Set once the device has purged a tombstone by its own clock. */
+  hasPurged?: boolean;
 }
+
+/** The checkpoint from which every record is fetched again. */
+export const fromTheStart = ({ mark, hasSynced }: Checkpoint): Checkpoint => ({ mark, hasSynced });
 
 /** The later of two marks. A tie keeps the first, which the server has yet to vouch for. */
 export function laterMark(held: string | undefined, seen: string | undefined): string | undefined {

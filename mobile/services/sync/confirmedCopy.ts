@@ -1,9 +1,15 @@
+import { isStub } from '@gtd/core/records/reader';
+import { ENTITIES } from '@gtd/core/records/schemas';
 import type { Entity, Stored } from '@gtd/core/records/types';
+import { withDefaults } from '@gtd/core/records/versions';
 import type { Page } from '@gtd/core/wire/sync';
-import type { FileList, SyncFiles } from './accountStorage';
-import { laterMark, type Checkpoint } from './checkpoint';
-import { createSlot, RecordLog, type RecordsFile, type Slot } from './recordLog';
+import type { StoredFiles, SyncFiles } from './accountStorage';
+import { fromTheStart, laterMark, type Checkpoint } from './checkpoint';
+import { createSlot, RecordLog, type Slot } from './recordLog';
 import { createTables } from './tables';
+
+/** What a checkpoint of format 1, which names no kinds of record, was made with. */
+const FIRST_ENTITIES = 'user context item project appointment workSession dayRecord conflict';
 
 /** The records as the server last gave them. Memory changes at once; `store` brings the disk up. */
 export class ConfirmedCopy {
@@ -12,13 +18,16 @@ export class ConfirmedCopy {
   private slots = createTables<Slot>();
   private unstored: Slot[] = [];
 
-  constructor(files: SyncFiles, stored: FileList<RecordsFile>) {
+  constructor(files: SyncFiles, stored: StoredFiles) {
     this.log = new RecordLog(files);
-    for (const slot of this.log.load(stored)) {
-      if (this.isNews(slot.entity, slot.record)) this.place(slot);
+    const { slots, checkpoint } = this.log.load(stored);
+    for (const slot of slots) {
+      if (slot.entity in this.slots && this.isNews(slot.entity, slot.record)) this.place(slot);
       else this.log.retire(slot);
     }
-    this.checkpoint = this.log.checkpoint;
+    const { entities = FIRST_ENTITIES.split(' ') } = checkpoint;
+    const hasSkipped = ENTITIES.some((entity) => !entities.includes(entity));
+    this.checkpoint = hasSkipped ? fromTheStart(checkpoint) : checkpoint;
   }
 
   get(entity: Entity, id: string): Stored | undefined {
@@ -29,7 +38,7 @@ export class ConfirmedCopy {
     return Object.values(this.slots).flatMap((table) => [...table.values()]);
   }
 
-  /** Takes a record if its version is higher than the one held, and says whether it did. */
+  /** Takes a record if it is news, and says whether it was. */
   accept(entity: Entity, record: Stored): boolean {
     if (!this.isNews(entity, record)) return false;
     const slot = createSlot(entity, record);
@@ -49,7 +58,7 @@ export class ConfirmedCopy {
     const held = this.checkpoint;
     const hasSynced = held.hasSynced || !more;
     if (cursor !== held.cursor || cursorMark !== held.cursorMark || hasSynced !== held.hasSynced) {
-      this.checkpoint = { ...held, cursor, cursorMark, hasSynced };
+      this.checkpoint = { ...held, cursor, cursorMark, hasSynced, entities: ENTITIES };
     }
   }
 
@@ -86,12 +95,23 @@ export class ConfirmedCopy {
     return this.log.erase();
   }
 
+  /** Has `tidy` remove the stored content of the records that are stubs by now. */
+  dropPurgedContent(): void {
+    this.log.condemn(({ entity, record, replaced }) => {
+      const current = replaced && entity in this.slots && this.get(entity, record.id);
+      return !!current && isStub(current) && !isStub(record);
+    });
+  }
+
+  // The purge raises no version, so a stub and its tombstone take each other's place.
   private isNews(entity: Entity, record: Stored): boolean {
     const held = this.get(entity, record.id);
+    if (held?.version === record.version) return isStub(held) !== isStub(record);
     return !held || record.version > held.version;
   }
 
   private place(slot: Slot): void {
+    slot.record = withDefaults(slot.entity, slot.record);
     const table = this.slots[slot.entity];
     const held = table.get(slot.record.id);
     if (held) this.log.retire(held);

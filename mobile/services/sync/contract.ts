@@ -3,6 +3,7 @@ import type { RecordReader } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { Change, ReminderMessage } from '@gtd/core/wire/sync';
+import type { StorageFault } from '../storage/keyValue';
 
 /** How one record changed on screen. `after` is undefined when a discarded entry had made it. */
 export interface RecordChange<E extends Entity = Entity> {
@@ -18,13 +19,26 @@ export interface RecordView extends RecordReader {
   subscribe(listener: (changes: readonly RecordChange[]) => void): () => void;
 }
 
-/** An Outbox entry that has used up its attempts. */
+/** An Outbox entry that has used up its attempts, or that the backend is too old for. */
 export interface FailedEntry {
   entryId: string;
   entity: Entity;
   id: string;
+  /** The whole record after the change. */
   payload: Record<string, unknown>;
   error: WireError;
+}
+
+/** A stored part of the Outbox that can't be read. It stays as it is until it is discarded. */
+export interface DamagedValue {
+  number: number;
+  text: string;
+}
+
+/** What the platform says of the network, and of the app. */
+export interface Conditions {
+  online: boolean;
+  foreground: boolean;
 }
 
 export interface SyncStatus {
@@ -33,10 +47,19 @@ export interface SyncStatus {
   /** Records with Outbox entries. */
   pending: number;
   failed: readonly FailedEntry[];
-  /** Records received so far while a first sync is under way; otherwise null. */
+  /** Entries with a field or value that the backend doesn't know. They go once it is updated. */
+  awaitingUpdate: readonly FailedEntry[];
+  damaged: readonly DamagedValue[];
+  /** Why the backend takes no changes for now. They wait, and go by themselves. */
+  refusal: WireError | null;
+  /** False until a first sync has ended, and while damaged records are fetched again. */
+  hasAllRecords: boolean;
+  /** Records received so far while such a sync is under way; otherwise null. */
   firstSyncCount: number | null;
-  /** Set while incoming changes can't be stored, as on a full disk. */
-  storageFull: boolean;
+  /** When the device last knew that it had every change, to within a minute. */
+  lastSyncAt: string | null;
+  /** Set while incoming changes can't be stored. */
+  storageFault: StorageFault | null;
 }
 
 /** What the engine tells the app, beside changed records. */
@@ -65,11 +88,15 @@ export interface SyncEngine {
   /** The `basedOn` for an edit of `field`, or of any field, that is begun now. */
   versionOf(entity: Entity, id: string, field?: string): number;
 
+  /** The first of the records whose changes wait, as they are shown. */
+  waiting(limit: number): Change[];
+
   retry(entryId: string): Promise<void>;
   discard(entryId: string): Promise<void>;
+  discardDamaged(number: number): Promise<void>;
 
   /** Starts syncing, or reconnects at once; tell it whenever either condition changes. */
-  setConditions(conditions: { online: boolean; foreground: boolean }): void;
+  setConditions(conditions: Conditions): void;
 
   /** Stops syncing, and resolves when the writes under way are on disk. */
   close(): Promise<void>;

@@ -1,18 +1,20 @@
 import type { Edit } from '@gtd/core/records/edits';
 import type { User } from '@gtd/core/records/types';
+import type { Change } from '@gtd/core/wire/sync';
 import type { KeyValueStore } from '../storage/keyValue';
 import { SyncFiles, type StoredFiles } from './accountStorage';
-import { versionFor } from './basis';
+import type { SyncClient } from './calls';
 import { systemClock, type Clock } from './clock';
-import type { SyncClient } from './connection';
-import type { RecordView, SyncEngine, SyncEvent, SyncStatus } from './contract';
+import type { SyncEngine, SyncEvent } from './contract';
 import { Emitter } from './emitter';
 import { entryIdAt } from './entry';
 import { Link } from './link';
 import { LocalCopy } from './localCopy';
-import type { Conditions } from './pacing';
+import { versionOfField, versionOfRecord } from './overlay';
+import { startPurging } from './purge';
 import { Recovery } from './recovery';
 import { Saver } from './saver';
+import { statusReader } from './status';
 
 /** Added to `versionOf` for each recovery, so that a version from before one can be told. */
 const VERSIONS_PER_HISTORY = 2 ** 32;
@@ -45,32 +47,23 @@ function createEngine(
   const emit = (event: SyncEvent) => events.emit(event);
 
   const local = new LocalCopy({ files, stored, user, clock, onChange });
-  const onStored = () => link.wake();
-  const saver = new Saver(local, { userId: user.id, newId, now: () => clock.now(), onStored });
+  const onWritten = () => link.wake();
+  const saver = new Saver({ local, userId: user.id, newId, now: () => clock.now(), onWritten });
   const recovery = new Recovery({ files, stored, local, saver, newId });
-  const link: Link = new Link({ local, recovery, client, clock, deviceId, emit, onChange });
+  const link: Link = new Link({ local, recovery, client, clock, deviceId, newId, emit, onChange });
+  const stopPurging = startPurging(local, clock);
 
+  const readStatus = statusReader(local, link);
   let status = readStatus();
   let closing: Promise<void> | undefined;
 
-  function readStatus(): SyncStatus {
-    const inFirstSync = !local.confirmed.checkpoint.hasSynced && link.state !== 'offline';
-    return {
-      link: link.state,
-      pending: local.outbox.recordCount,
-      failed: local.outbox.failed,
-      firstSyncCount: inFirstSync ? link.puller.received : null,
-      storageFull: local.storageFull,
-    };
+  function onChange(): void {
+    const before = status;
+    status = readStatus();
+    if (status !== before) emit({ type: 'status', status });
   }
 
-  function onChange(): void {
-    const next = readStatus();
-    const names = Object.keys(next) as (keyof SyncStatus)[];
-    if (names.every((name) => next[name] === status[name])) return;
-    status = next;
-    emit({ type: 'status', status });
-  }
+  const failedEntry = (entryId: string) => local.outbox.failed.find(({ id }) => id === entryId);
 
   // Typing that began before a recovery is based on a version that the server never had.
   function rebased(edit: Edit): Edit {
@@ -83,7 +76,7 @@ function createEngine(
   }
 
   return {
-    records: local.view satisfies RecordView,
+    records: local.view,
     status: () => status,
     subscribe: events.subscribe,
 
@@ -98,31 +91,48 @@ function createEngine(
     },
 
     versionOf(entity, id, field) {
-      const version = versionFor(local.baseOf({ entity, id }).basis, field ? [field] : undefined);
+      const layers = local.layersOf({ entity, id });
+      const version = field ? versionOfField(layers, field) : versionOfRecord(layers);
       return recovery.count * VERSIONS_PER_HISTORY + version;
+    },
+
+    waiting(limit) {
+      const found: Change[] = [];
+      for (const [entry] of local.outbox.queues()) {
+        if (!entry || found.length === limit) break;
+        const record = local.view.get(entry.entity, entry.entityId);
+        if (record) found.push({ entity: entry.entity, record });
+      }
+      return found;
     },
 
     async retry(entryId) {
       assertOpen();
-      const entry = local.outbox.get(entryId);
+      const entry = failedEntry(entryId);
       if (!entry) return;
-      local.setAttempts(entry, 0, entry.failure);
+      link.pusher.retry(entry);
       link.wake();
     },
 
     async discard(entryId) {
       assertOpen();
-      const entry = local.outbox.get(entryId);
+      const entry = failedEntry(entryId);
       if (!entry) return;
-      local.discard([entry]);
+      local.discard(entry);
       link.wake();
       await local.onDisk(() => local.outboxFiles.update());
     },
 
-    setConditions: (conditions: Conditions) => link.setConditions(conditions),
+    async discardDamaged(number) {
+      assertOpen();
+      await local.onDisk(() => local.outboxFiles.removeDamaged(number));
+    },
+
+    setConditions: (conditions) => link.setConditions(conditions),
 
     close() {
       link.stop();
+      stopPurging();
       return (closing ??= saver.finish().then(() => local.close()));
     },
   };

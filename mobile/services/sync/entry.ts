@@ -1,28 +1,31 @@
 import { LIMITS } from '@gtd/core/limits';
-import type { Entity, Stored } from '@gtd/core/records/types';
+import type { Entity } from '@gtd/core/records/types';
+import { withGroups, type Values } from '@gtd/core/sync/fieldGroups';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { PushEntry } from '@gtd/core/wire/sync';
-import type { Basis } from './basis';
+
+/** Why an entry's last attempt failed. */
+export interface Failure {
+  error: WireError;
+  /** The server's verdict on this very entry, as opposed to a fault of the call. */
+  rejected: boolean;
+  /** The entry is sound, and the backend too old for it. */
+  outdated?: true;
+}
 
 /** One change that waits for the server, as it is stored. */
-export interface OutboxEntry {
+export interface OutboxEntry extends Pick<
+  PushEntry,
+  'op' | 'version' | 'changed' | 'origins' | 'recover'
+> {
   id: string;
   entity: Entity;
   entityId: string;
-  op: 'upsert' | 'delete';
-  /** The whole record after the change. */
-  payload: Stored;
-  /** The server version that the change is based on. */
-  version: number;
-  /** What the payload is built on, where that is more than `version` says. */
-  basis?: Basis;
-  /** The fields that the user set; all of them when left out. */
-  changed?: string[];
-  recover?: true;
+  /** A new record whole; of any other, the changed fields and those that are checked with them. */
+  payload: Values;
   createdAt: string;
   attempts: number;
-  /** Why the last attempt failed. `rejected` is the server's verdict on this very entry. */
-  failure?: { rejected: boolean; error: WireError };
+  failure?: Failure;
   /** The ids of the entries whose place this one takes. */
   replaces?: string[];
 }
@@ -38,44 +41,27 @@ export function entryIdAt(now: Date, randomId: string): string {
 
 export const refOf = ({ entity, entityId }: OutboxEntry) => ({ entity, id: entityId });
 
-/** A record as the user sees it, and what that is built on. */
-export interface Base {
-  record: Stored | undefined;
-  basis: Basis;
-}
+/** Whether the payload is a record by itself. */
+export const holdsRecord = ({ payload }: OutboxEntry) => 'id' in payload;
 
-/** What a further edit of the entry's record starts from. */
-export const baseAfter = ({ payload, version, basis = { version } }: OutboxEntry): Base => ({
-  record: payload,
-  basis,
-});
+/** The fields that the entry sets. */
+export const fieldsSetBy = ({ entity, changed, payload }: OutboxEntry): string[] =>
+  changed ? [...changed, ...withGroups(entity, changed)] : Object.keys(payload);
 
 /** Whether the entry has used up its attempts. */
 export const hasFailed = (entry: OutboxEntry) => entry.attempts >= LIMITS.attempts;
 
-export function toPushEntry(entry: OutboxEntry): PushEntry {
-  const { id, entity, entityId, op, version, changed, payload, recover } = entry;
-  return {
-    entryId: id,
-    entity,
-    id: entityId,
-    op,
-    version,
-    changed,
-    payload: { ...payload },
-    recover,
-  };
+/** Whether the entry is set aside until the backend is updated. */
+export const awaitsUpdate = (entry: OutboxEntry) => hasFailed(entry) && !!entry.failure?.outdated;
+
+/** Whether changes to the record's other fields go on without it. */
+export const mayBeOvertaken = (entry: OutboxEntry) => awaitsUpdate(entry) && !holdsRecord(entry);
+
+/** Whether a later entry for the same record must not overtake this one. */
+export function precedes(entry: OutboxEntry, later: OutboxEntry): boolean {
+  if (!mayBeOvertaken(entry)) return true;
+  return fieldsSetBy(later).some((name) => fieldsSetBy(entry).includes(name));
 }
 
-/** One entry in place of a rejected one, those held behind it, and the edit that follows them. */
-export function replacementFor(earlier: readonly OutboxEntry[], edit: OutboxEntry): OutboxEntry {
-  const entries = [...earlier, edit];
-  const setsAll = entries.some(({ changed }) => !changed);
-  return {
-    ...edit,
-    version: entries.reduce((lowest, { version }) => Math.min(lowest, version), edit.version),
-    changed: setsAll ? undefined : [...new Set(entries.flatMap(({ changed }) => changed ?? []))],
-    recover: earlier[0]?.recover,
-    replaces: earlier.flatMap(({ id, replaces = [] }) => [id, ...replaces]),
-  };
-}
+/** New values for some members of some entries. */
+export type Amendments = Map<OutboxEntry, Partial<OutboxEntry>>;

@@ -1,86 +1,147 @@
 import type { Edit } from '@gtd/core/records/edits';
+import { longTextsOf, textsOf } from '@gtd/core/records/fieldLists';
 import { live, whole } from '@gtd/core/records/reader';
-import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
-import type { Entity, Stored } from '@gtd/core/records/types';
-import { InvalidInput, parseInput } from '@gtd/core/records/validation';
+import { SPANS } from '@gtd/core/records/schemas';
+import type { Entity, Values } from '@gtd/core/records/types';
+import { InvalidInput } from '@gtd/core/records/validation';
+import { checkChange, checkNew } from '@gtd/core/records/versions';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
-import { sameValue, type Values } from '@gtd/core/sync/fieldGroups';
-import { oldestVersion, typedAt, versionFor } from './basis';
-import type { Base, OutboxEntry } from './entry';
+import { pick, revives, sameValue, withGroups } from '@gtd/core/sync/fieldGroups';
+import { originOf, textBefore } from '@gtd/core/sync/textOrigin';
+import { holdsRecord, mayBeOvertaken, precedes, type OutboxEntry } from './entry';
+import { oldestVersion, shownRecord, versionOfField, versionOfRecord } from './overlay';
+import type { Layers } from './overlay';
 
-type Write = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'basis' | 'changed'>;
+type Update = Omit<Extract<Edit, { op: 'update' }>, 'op'>;
+type Content = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'changed' | 'origins' | 'replaces'>;
 
-interface Stamp {
+/** Who saves, and when. */
+export interface Occasion {
   userId: string;
   now: string;
   newId: () => string;
+  /** Whether an entry has certainly not been sent. */
+  isUnsent: (entry: OutboxEntry) => boolean;
 }
 
-/** The Outbox entry that makes an edit, or none if the edit changes nothing. Throws InvalidInput. */
-export function entryFor(edit: Edit, base: Base, stamp: Stamp): OutboxEntry | undefined {
-  const write = writeFor(edit, base, stamp);
-  if (!write) return undefined;
+/** The Outbox entries that make an edit; none if it changes nothing. Throws InvalidInput. */
+export function entriesFor(edit: Edit, layers: Layers, occasion: Occasion): OutboxEntry[] {
   const { entity, id: entityId } = edit;
-  return { id: stamp.newId(), entity, entityId, ...write, createdAt: stamp.now, attempts: 0 };
+  return contentsFor(edit, layers, occasion).map((content) => {
+    const id = occasion.newId();
+    const entry = { id, entity, entityId, ...content, createdAt: occasion.now, attempts: 0 };
+    const earlier = replacedBy(entry, layers.entries, occasion);
+    return earlier.length > 0 ? inPlaceOf(earlier, entry, layers) : entry;
+  });
 }
 
-function writeFor(edit: Edit, base: Base, { userId, now }: Stamp): Write | undefined {
+function contentsFor(edit: Edit, layers: Layers, { userId, now }: Occasion): Content[] {
   const { entity, id } = edit;
-  const { record, basis } = base;
-
+  const record = shownRecord(layers);
   if (edit.op === 'delete') {
-    if (!record || record.deleted) return undefined;
-    const payload = { ...record, deleted: true, updatedAt: now };
-    return {
-      op: 'delete',
-      payload,
-      version: oldestVersion(basis),
-      basis: basis.older && basis,
-      changed: ['deleted'],
-    };
+    const payload = { deleted: true, updatedAt: now };
+    const version = oldestVersion(layers);
+    return live(record) ? [{ op: 'delete', payload, version, changed: ['deleted'] }] : [];
   }
-
-  if (edit.op === 'update') return update(entity, base, edit.fields, now, edit.basedOn);
-
+  if (edit.op === 'update') return update(edit, whole(record), layers, now);
   if (live(record)) {
-    const chosen = edit.chosen?.map((name) => [name, edit.fields[name]]);
-    return update(entity, base, chosen ? Object.fromEntries(chosen) : edit.fields, now);
+    const fields = edit.chosen ? pick(edit.fields, edit.chosen) : edit.fields;
+    return update({ entity, id, fields }, record, layers, now);
   }
 
-  const version = versionFor(basis);
+  const version = versionOfRecord(layers);
+  const fields = checkNew(entity, edit.fields);
   const meta = { id, userId, version, createdAt: now, updatedAt: now, deleted: false };
-  const payload = { ...meta, ...checked(entity, edit.fields) } as Stored;
+  const payload = { ...meta, ...fields, ...derivedFields(entity, fields) };
   // Over a tombstone every field is sent, or the server would bring the old values back.
-  return { op: 'upsert', payload, version, changed: record ? undefined : edit.chosen };
+  return [{ op: 'upsert', payload, version, changed: record ? undefined : edit.chosen }];
 }
 
-function update(
-  entity: Entity,
-  base: Base,
-  patch: Values,
-  now: string,
-  basedOn = Infinity,
-): Write | undefined {
-  const before: Values | undefined = whole(base.record) && { ...base.record };
-  if (!before) throw new InvalidInput('This has been deleted for good.');
+/** One entry for each version that the changed fields were seen at, which is nearly always one. */
+function update(edit: Update, record: object | undefined, layers: Layers, now: string): Content[] {
+  if (!record) throw new InvalidInput('This has been deleted for good.');
+  const { entity, fields, basedOn = Infinity, grewFrom } = edit;
+  const before: Values = { ...record };
+  const after = checkChange(entity, before, fields);
+  const changed = Object.keys(fields).filter((name) => !sameValue(before[name], after[name]));
+  if (before.deleted && !revives(changed)) return [];
 
-  const names = Object.keys(patch).filter((name) => patch[name] !== undefined);
-  const wanted = Object.fromEntries(names.map((name) => [name, patch[name]]));
-  const after: Values = { ...before, ...checked(entity, { ...before, ...wanted }) };
-  if (patch.deleted === false) after.deleted = false;
-
-  const changed = names.filter((name) => !sameValue(before[name], after[name]));
-  const movesOnly = changed.every((name) => name === 'sortOrder');
-  if (changed.length === 0 || (before.deleted && movesOnly)) return undefined;
-
-  // Any other edit of a tombstone brings the record back, here as on the server.
-  const payload = { ...base.record, ...after, deleted: false, updatedAt: now } as Stored;
-  const version = Math.min(basedOn, versionFor(base.basis, changed));
-  const basis = typedAt(base.basis, entity, changed, version);
-  return { op: 'upsert', payload, version, basis: basis.older && basis, changed };
+  const byVersion = new Map<
+    number,
+    Required<Pick<Content, 'changed'>> & Pick<Content, 'origins'>
+  >();
+  for (const name of changed) {
+    const onScreen = versionOfField(layers, name);
+    const version = Math.min(basedOn, onScreen);
+    const part = byVersion.get(version) ?? { changed: [] };
+    byVersion.set(version, part);
+    part.changed.push(name);
+    // A guess at the text that the typing began with could remove the other side's lines.
+    const begun = grewFrom?.[name] ?? (version === onScreen ? before[name] : undefined);
+    if (typeof begun === 'string' && longTextsOf(entity).includes(name)) {
+      part.origins = { ...part.origins, [name]: originOf(begun, String(after[name])) };
+    }
+  }
+  return [...byVersion].map(([version, part]) => {
+    const payload = { ...checkedWith(entity, part.changed, after), deleted: false, updatedAt: now };
+    return { op: 'upsert', payload, version, ...part };
+  });
 }
 
-function checked(entity: Entity, fields: Values): Values {
-  const valid = parseInput(FIELD_SCHEMAS[entity], fields);
-  return { ...valid, ...derivedFields(entity, valid) };
+/** The changed fields, with those that keep them valid whatever else changes meanwhile. */
+function checkedWith(entity: Entity, changed: string[], record: Values): Values {
+  const span = SPANS[entity];
+  const ends = span ? [span.from, span.to] : [];
+  const partners = ends.some((name) => changed.includes(name)) ? ends : [];
+  return pick(record, withGroups(entity, [...changed, ...partners]));
+}
+
+/** The waiting entries whose place a new one takes. A delete can't carry values, so it takes none. */
+function replacedBy(entry: OutboxEntry, queue: readonly OutboxEntry[], { isUnsent }: Occasion) {
+  const [first] = queue;
+  if (!first || entry.op === 'delete') return [];
+  // The edit may mend what the server refused.
+  if (first.failure?.rejected && !mayBeOvertaken(first)) return queue;
+  const setAside = queue.filter((earlier) => mayBeOvertaken(earlier) && precedes(earlier, entry));
+  if (setAside.length > 0) return setAside;
+
+  const [field, ...others] = entry.changed ?? [];
+  if (!field || others.length > 0 || !textsOf(entry.entity).includes(field)) return [];
+  const last = queue.findLast(
+    (earlier) => field in earlier.payload || earlier.changed?.includes('deleted'),
+  );
+  const isDraft =
+    last?.changed?.join() === field &&
+    !holdsRecord(last) &&
+    last.version === entry.version &&
+    (!last.origins || grownFrom(entry, field) === last.payload[field]);
+  return isDraft && isUnsent(last) ? [last] : [];
+}
+
+/** One entry with the changes of the earlier ones and its own. */
+function inPlaceOf(earlier: readonly OutboxEntry[], entry: OutboxEntry, layers: Layers) {
+  const all = [...earlier, entry];
+  const names = Object.keys(Object.assign({}, ...all.map(({ payload }) => payload)));
+  const record = { ...shownRecord(layers), ...entry.payload };
+  const payload = pick(record, names);
+  const origins = longTextsOf(entry.entity).flatMap((name) => {
+    const first = all.find(({ changed }) => !changed || changed.includes(name));
+    const begun = first && grownFrom(first, name);
+    return begun === undefined ? [] : [[name, originOf(begun, String(payload[name]))] as const];
+  });
+  const setsAll = all.some(({ changed }) => !changed);
+  return {
+    ...entry,
+    payload,
+    version: all.reduce((lowest, { version }) => Math.min(lowest, version), entry.version),
+    changed: setsAll ? undefined : [...new Set(all.flatMap(({ changed }) => changed ?? []))],
+    origins: origins.length > 0 ? Object.fromEntries(origins) : undefined,
+    recover: earlier[0]?.recover,
+    replaces: earlier.map(({ id }) => id),
+  };
+}
+
+function grownFrom({ origins, payload }: OutboxEntry, field: string): string | undefined {
+  const origin = origins?.[field];
+  return origin && textBefore(String(payload[field]), origin);
 }

@@ -1,6 +1,7 @@
 import { whole } from '@gtd/core/records/reader';
+import type { Stored } from '@gtd/core/records/types';
 import type { Change } from '@gtd/core/wire/sync';
-import type { Base, OutboxEntry } from './entry';
+import type { OutboxEntry } from './entry';
 
 /**
  * The Outbox entry for a record from an import. It keeps the record's own times, so the server's
@@ -8,7 +9,7 @@ import type { Base, OutboxEntry } from './entry';
  */
 export function importedEntry(
   { entity, record }: Change,
-  { record: held }: Base,
+  held: Stored | undefined,
   { id, createdAt }: Pick<OutboxEntry, 'id' | 'createdAt'>,
 ): OutboxEntry {
   const op = record.deleted ? 'delete' : 'upsert';

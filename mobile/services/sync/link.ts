@@ -2,26 +2,27 @@ import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { CLOSE_CODES, type StreamMessage } from '@gtd/core/wire/sync';
 import { BackendError } from '../api/backendError';
 import { Acceptances } from './acceptances';
-import { Alarm, type Clock } from './clock';
 import {
+  askHealth,
   Interrupted,
+  isRefusal,
   mayBeEntriesFault,
   signOutReason,
-  unlessInterrupted,
   type SignOutReason,
   type SyncClient,
-} from './connection';
-import type { SyncEvent, SyncStatus } from './contract';
+} from './calls';
+import type { Clock } from './clock';
+import type { Conditions, SyncEvent, SyncStatus } from './contract';
 import type { LocalCopy } from './localCopy';
-import { jittered, pollDelay, reconnectDelay, type Conditions } from './pacing';
+import { jittered, pollDelay, reconnectDelay, retryAfter } from './pacing';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
 import type { Recovery } from './recovery';
+import { Rounds, type Pause } from './rounds';
 import { Stream } from './stream';
 
-const AFTER_FAILED_PUSH_MS = 50;
-const AFTER_FAILED_RECOVERY_MS = 5000;
-const LONGEST_RETRY_AFTER_MS = 60_000;
+const AFTER_FAILED_PUSH: Pause = { ms: 50 };
+const AFTER_FAILED_RECOVERY: Pause = { ms: 5000, firm: true };
 
 export interface LinkOptions {
   local: LocalCopy;
@@ -29,42 +30,37 @@ export interface LinkOptions {
   client: SyncClient;
   clock: Clock;
   deviceId: string;
+  newId: () => string;
   emit: (event: SyncEvent) => void;
   onChange: () => void;
 }
 
-/** Keeps the local copy in step: push, pull, then listen. Only one call is under way at a time. */
+/** Keeps the local copy in step, in rounds: push, pull, then listen on the stream. */
 export class Link {
   state: SyncStatus['link'] = 'connecting';
   readonly puller: Puller;
-  private readonly pusher: Pusher;
+  readonly pusher: Pusher;
   private readonly acceptances: Acceptances;
   private readonly stream: Stream;
-  private readonly nextRound: Alarm;
-  private conditions: Conditions | undefined;
-  private calls = new AbortController();
+  private readonly rounds: Rounds;
+  private conditions: Conditions = { online: false, foreground: false };
+  /** Rounds in a row that did not reach the backend. */
   private failures = 0;
-  private answeredHealth = false;
-  private busy = false;
-  private wanted = false;
-  /** Set during a pause that new work must not cut short. */
-  private holding = false;
-  private stopped = false;
 
   constructor(private readonly options: LinkOptions) {
-    const { local, client, clock, emit, onChange } = options;
-    const acceptances = (this.acceptances = new Acceptances(local, emit));
+    const { local, client, clock, onChange } = options;
+    const acceptances = (this.acceptances = new Acceptances(options));
+    this.rounds = new Rounds(clock, (signal) =>
+      this.round(signal).catch((error: unknown) =>
+        signal.aborted ? this.offlinePause() : this.onFailure(error),
+      ),
+    );
     this.puller = new Puller(local, client, ({ mark, more }) => {
       if (!more && acceptances.catchUp(mark) && local.outbox.recordCount > 0) this.wake();
+      if (!more) local.noteInStep();
       onChange();
     });
-    this.pusher = new Pusher({
-      ...options,
-      acceptances,
-      senderId: () => options.recovery.senderId(options.deviceId),
-      onDue: () => this.wake(),
-    });
-    this.nextRound = new Alarm(clock, () => void this.work());
+    this.pusher = new Pusher({ ...options, acceptances, onDue: () => this.wake() });
     this.stream = new Stream({
       client,
       clock,
@@ -75,59 +71,41 @@ export class Link {
   }
 
   setConditions(conditions: Conditions): void {
-    if (this.stopped) return;
     const before = this.conditions;
     const { online, foreground } = (this.conditions = conditions);
-
-    if (before?.online && !online) {
+    if (!online && (before.online || this.state === 'connecting')) {
       // Only a hint, since a backend on this machine or network may still answer.
       this.interrupt();
       this.setState('offline');
-      this.pause(reconnectDelay(1, conditions), true);
-    } else if (!before || (online && !before.online) || (foreground && !before.foreground)) {
+      this.rounds.pause(this.offlinePause());
+    }
+    if (!online && before.online) return;
+    if ((online && !before.online) || (foreground && !before.foreground)) {
       this.interrupt();
       this.failures = 0;
       this.pusher.reprieve();
-      if (!online && !before) this.setState('offline');
-      void this.work();
+      this.rounds.run();
     } else if (online && this.state === 'offline') {
-      void this.work();
+      this.rounds.run();
     }
   }
 
   /** There may be something to send. */
   wake(): void {
-    if (this.conditions && !this.holding) void this.work();
+    this.rounds.wake();
   }
 
   stop(): void {
-    this.stopped = true;
-    this.interrupt();
+    this.rounds.stop();
+    this.stream.reset();
     this.pusher.stop();
-    this.nextRound.clear();
   }
 
-  private async work(): Promise<void> {
-    this.wanted = true;
-    this.holding = false;
-    if (this.busy) return;
-    this.busy = true;
-    while (this.wanted && this.conditions && !this.stopped) {
-      this.wanted = false;
-      this.nextRound.clear();
-      try {
-        await this.round(this.calls.signal, this.conditions);
-      } catch (error) {
-        if (!(error instanceof Interrupted)) this.onFailure(error, this.conditions);
-      }
-    }
-    this.busy = false;
-  }
-
-  private async round(signal: AbortSignal, conditions: Conditions): Promise<void> {
+  private async round(signal: AbortSignal): Promise<Pause | undefined> {
     const { local, recovery, deviceId } = this.options;
     if (recovery.isDue) await recovery.run();
     const pushedAll = await this.pushOutbox(signal);
+    if (signal.aborted) throw new Interrupted();
 
     if (this.stream.state === 'open') {
       const { cursor, mark } = local.confirmed.checkpoint;
@@ -135,19 +113,28 @@ export class Link {
     } else if (!this.isLive()) {
       if (this.puller.isCursorInDoubt) await this.puller.vouchForCursor(signal);
       const more = await this.puller.pull(signal);
-      if (signal.aborted) return;
+      if (signal.aborted) throw new Interrupted();
       this.onReached();
-      if (more) this.wanted = true;
+      if (more) this.rounds.run();
       else if (!this.stream.open() && !this.isLive()) this.setState('polling');
     }
-    if (!pushedAll) this.pause(AFTER_FAILED_PUSH_MS);
-    else if (!this.isLive()) this.pause(pollDelay(conditions, this.state));
+    if (!pushedAll) return AFTER_FAILED_PUSH;
+    return this.isLive() ? undefined : { ms: pollDelay(this.conditions, this.state) };
   }
 
   /** Pushes until nothing is due or a push fails, and says whether all went well. */
   private async pushOutbox(signal: AbortSignal): Promise<boolean> {
     const { local, client } = this.options;
+    let isInDoubt = this.failures > 0 || !this.conditions.online;
+    // Coming from offline, the first push may be a moment too early.
+    let isExcused = this.state === 'offline';
     for (let batch; (batch = this.pusher.nextBatch());) {
+      if (isInDoubt && batch.entries.some((entry) => local.outbox.stageOf(entry) === 'unsent')) {
+        // A push with no answer may have arrived, and then no later draft can replace its entries.
+        await askHealth(client, signal);
+        isInDoubt = false;
+        continue;
+      }
       if (this.puller.isCursorInDoubt) {
         await this.puller.vouchForCursor(signal);
         continue;
@@ -157,17 +144,16 @@ export class Link {
         await this.pusher.send(batch, signal);
       } catch (error) {
         if (!mayBeEntriesFault(error)) throw error;
-        const wasAnswering = this.answeredHealth;
-        this.answeredHealth = false;
-        await unlessInterrupted(signal, () => client.health({ signal }));
-        this.answeredHealth = true;
-        // Coming from offline, the first push may have been a moment too early.
-        if (this.state !== 'offline' || wasAnswering) this.pusher.blame(batch, error);
+        await askHealth(client, signal);
+        if (isExcused) {
+          isExcused = false;
+          continue;
+        }
+        this.pusher.blame(batch, error);
         return false;
       }
       if (signal.aborted) break;
       this.puller.noteAccepted(sentMark);
-      this.answeredHealth = false;
       this.onReached();
       const { mark, cursorMark } = local.confirmed.checkpoint;
       if (mark !== cursorMark) this.stream.awaitEcho();
@@ -179,30 +165,33 @@ export class Link {
     this.failures = 0;
     if (this.state !== 'offline') return;
     this.setState('connecting');
-    this.pusher.reprieve();
-    if (this.options.local.outbox.failed.length > 0) this.wanted = true;
+    if (this.pusher.reprieve()) this.rounds.run();
   }
 
-  private onFailure(error: unknown, conditions: Conditions): void {
-    if (this.stopped) return;
-    if (!(error instanceof BackendError)) return this.pause(AFTER_FAILED_RECOVERY_MS, true);
+  private onFailure(error: unknown): Pause | undefined {
+    const { local, clock } = this.options;
+    const { conditions } = this;
+    if (!(error instanceof BackendError)) return AFTER_FAILED_RECOVERY;
     const reason = signOutReason(error);
-    if (reason) return this.signOut(reason);
+    if (reason) return void this.signOut(reason);
     // With no mark there is no history to disagree on, and recovering again would never end.
-    const { mark } = this.options.local.confirmed.checkpoint;
-    if (error.code === ERROR_CODES.rewound && mark) return this.onRewound();
+    if (error.code === ERROR_CODES.rewound && local.confirmed.checkpoint.mark) {
+      return void this.onRewound();
+    }
+    // A backend that takes no changes may still give them.
+    if (isRefusal(error) && this.pusher.standBy(error)) return { ms: 0 };
 
     const backoff = reconnectDelay(++this.failures, conditions);
-    if (error.status === 429) {
-      return this.pause(Math.min(error.retryAfterMs ?? 1000, LONGEST_RETRY_AFTER_MS), true);
-    }
+    if (error.status === 429) return { ms: retryAfter(error), firm: true };
+    if (!isRefusal(error)) this.pusher.refusal = null;
     this.stream.reset();
     this.setState('offline');
-    this.pause(jittered(backoff, this.options.clock.random()), !conditions.online);
+    return { ms: jittered(backoff, clock.random()), firm: !conditions.online };
   }
 
   private onStreamMessage(message: StreamMessage): void {
     if (message.type === 'reminder') this.options.emit(message);
+    if (message.type === 'ping' && this.isLive()) this.options.local.noteInStep();
     if (message.type !== 'changes') return;
     this.setState('live');
     this.puller.takeFromStream(message);
@@ -222,7 +211,7 @@ export class Link {
     this.acceptances.forget();
     this.interrupt();
     this.setState('connecting');
-    void this.work();
+    this.rounds.run();
   }
 
   private signOut(reason: SignOutReason): void {
@@ -232,16 +221,13 @@ export class Link {
   }
 
   private interrupt(): void {
-    this.calls.abort();
-    this.calls = new AbortController();
+    this.rounds.interrupt();
     this.stream.reset();
   }
 
-  private pause(ms: number, holding = false): void {
-    if (this.stopped) return;
-    this.holding = holding;
-    if (holding) this.wanted = false;
-    this.nextRound.set(ms);
+  private offlinePause(): Pause | undefined {
+    if (this.conditions.online) return undefined;
+    return { ms: reconnectDelay(1, this.conditions), firm: true };
   }
 
   private isLive(): boolean {

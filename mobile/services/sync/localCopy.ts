@@ -1,21 +1,23 @@
-import type { Stored, User } from '@gtd/core/records/types';
+import { isStub, whole } from '@gtd/core/records/reader';
+import type { Entity, Stored, User } from '@gtd/core/records/types';
+import { withDefaults } from '@gtd/core/records/versions';
+import { MINUTE_MS } from '@gtd/core/time/units';
 import type { Page } from '@gtd/core/wire/sync';
+import { storageFaultOf, type StorageFault } from '../storage/keyValue';
 import type { StoredFiles, SyncFiles } from './accountStorage';
 import { Alarm, type Clock } from './clock';
 import { ConfirmedCopy } from './confirmedCopy';
-import { baseAfter, refOf, type Base, type OutboxEntry } from './entry';
+import { holdsRecord, refOf, type Amendments, type OutboxEntry } from './entry';
 import { Outbox } from './outbox';
 import { OutboxFiles } from './outboxFiles';
-import type { RecordRef } from './tables';
+import { shownRecord, type Layers } from './overlay';
+import { keyOf, type RecordRef } from './tables';
 import { View } from './view';
 
 const STORE_RETRY_MS = 5000;
 
-/** An entry that the server has accepted, with the record as it then stood. */
-export interface Confirmation {
-  entry: OutboxEntry;
-  record: Stored;
-}
+const recordsOf = (entries: OutboxEntry[]) =>
+  new Map(entries.map(refOf).map((ref) => [keyOf(ref), ref])).values();
 
 export interface LocalCopyOptions {
   files: SyncFiles;
@@ -34,93 +36,98 @@ export class LocalCopy {
   readonly confirmed: ConfirmedCopy;
   readonly outbox = new Outbox();
   readonly outboxFiles: OutboxFiles;
-  readonly view = new View((ref) => this.baseOf(ref).record);
-  storageFull = false;
+  readonly view = new View((ref) => shownRecord(this.layersOf(ref)));
+  storageFault: StorageFault | null = null;
+  lastSyncAt: string | null;
 
-  private readonly unstored = new Set<OutboxEntry>();
+  private readonly user: User;
   /** Accepted entries, which stay on disk until the records that confirm them are there. */
-  private accepted: OutboxEntry[] = [];
+  private readonly accepted: OutboxEntry[] = [];
   private readonly storeAlarm: Alarm;
   private diskWork: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly options: LocalCopyOptions) {
     const { files, stored, user, clock } = options;
-    this.confirmed = new ConfirmedCopy(files, stored('records'));
+    this.user = withDefaults('user', user);
+    this.confirmed = new ConfirmedCopy(files, stored);
     this.outboxFiles = new OutboxFiles(files, stored, () => this.confirmed.checkpoint.mark);
     this.confirmed.seeMark(this.outboxFiles.storedMark);
-    this.outbox.append(this.outboxFiles.entries());
-    this.storeAlarm = new Alarm(clock, () => void this.storeInBackground());
+    this.outbox.append(this.outboxFiles.entries(), 'maybeSent');
+    this.lastSyncAt = stored<{ at: string }>('lastSync')[0]?.content?.at ?? null;
+    this.storeAlarm = new Alarm(clock, () => {
+      this.store().catch(() => this.storeAlarm.set(STORE_RETRY_MS));
+    });
 
     this.view.refresh(
       this.confirmed.all().map(({ entity, record }) => ({ entity, id: record.id })),
     );
-    this.view.refresh([...this.outbox.entries()].map(refOf));
+    this.view.refresh(recordsOf([...this.outbox.entries()]));
     this.view.refresh([{ entity: 'user', id: user.id }]);
   }
 
-  /** The last Outbox entry's payload and version, or else the confirmed record's. */
-  baseOf(ref: RecordRef): Base {
-    const entry = this.outbox.entriesFor(ref).at(-1);
-    if (entry) return baseAfter(entry);
-    const { user } = this.options;
-    const record =
-      this.confirmed.get(ref.entity, ref.id) ??
-      (ref.entity === 'user' && ref.id === user.id ? user : undefined);
-    return { record, basis: { version: record?.version ?? 0 } };
+  layersOf(ref: RecordRef): Layers {
+    const { entity, id } = ref;
+    const isUser = entity === 'user' && id === this.user.id;
+    const confirmed = this.confirmed.get(entity, id) ?? (isUser ? this.user : undefined);
+    return { confirmed, entries: this.outbox.entriesFor(ref) };
   }
 
-  /** Whether the entry is on disk, and so may be sent. */
-  isStored(entry: OutboxEntry): boolean {
-    return !this.unstored.has(entry);
-  }
-
-  addUnstored(entries: OutboxEntry[]): void {
-    for (const entry of entries) this.unstored.add(entry);
-    this.outbox.append(entries);
+  /** Shows new entries. They are not sent, and replace nothing, until `markStored`. */
+  add(entries: OutboxEntry[]): void {
+    this.outbox.append(entries, 'storing');
     this.show(entries);
   }
 
   markStored(entries: OutboxEntry[]): void {
-    for (const entry of entries) this.unstored.delete(entry);
-    const replaced = entries.flatMap(({ replaces = [] }) => replaces);
-    if (replaced.length > 0) this.discard(replaced.flatMap((id) => this.outbox.get(id) ?? []));
+    this.outbox.advance(entries, 'unsent');
+    const replaced = entries.flatMap((entry) =>
+      this.outbox.entriesFor(refOf(entry)).filter(({ id }) => entry.replaces?.includes(id)),
+    );
+    if (replaced.length > 0) this.remove(replaced);
   }
 
-  /** Removes entries that could not be stored. */
-  takeBack(entries: OutboxEntry[]): void {
-    for (const entry of entries) this.unstored.delete(entry);
-    this.discard(entries);
-  }
-
-  discard(entries: OutboxEntry[]): void {
+  remove(entries: OutboxEntry[]): void {
     this.outbox.remove(entries);
     this.outboxFiles.drop(entries);
     this.storeSoon();
     this.show(entries);
   }
 
-  setAttempts(entry: OutboxEntry, attempts: number, failure?: OutboxEntry['failure']): void {
-    this.outbox.setAttempts(entry, attempts, failure);
-    this.outboxFiles.touch([entry]);
-    this.storeSoon();
-    this.options.onChange();
+  /** Gives an entry up. If it made its record, the next one for that record now does. */
+  discard(entry: OutboxEntry): void {
+    const { confirmed, entries } = this.layersOf(refOf(entry));
+    const next = entries[entries.indexOf(entry) + 1];
+    if (next && !confirmed && holdsRecord(entry)) {
+      this.amend(new Map([[next, { payload: { ...entry.payload, ...next.payload } }]]));
+    }
+    this.remove([entry]);
   }
 
-  takeConfirmations(confirmations: Confirmation[]): void {
-    for (const { entry, record } of confirmations) {
-      this.confirmed.accept(entry.entity, record);
-      this.accepted.push(entry);
-    }
-    const entries = confirmations.map(({ entry }) => entry);
-    this.outbox.remove(entries);
+  amend(amendments: Amendments): void {
+    if (amendments.size === 0) return;
+    for (const [entry, values] of amendments) Object.assign(entry, values);
+    const entries = [...amendments.keys()];
+    this.outbox.listFailed(entries);
+    this.outboxFiles.touch(entries);
     this.storeSoon();
     this.show(entries);
+  }
+
+  /** Takes the records that confirm these entries, and removes all but those that `remain`. */
+  takeConfirmations(confirmations: { entry: OutboxEntry; record: Stored }[], remain: Amendments) {
+    const done = confirmations.map(({ entry }) => entry).filter((entry) => !remain.has(entry));
+    this.outbox.remove(done);
+    for (const entry of done) this.accepted.push(entry);
+    for (const { entry, record } of confirmations) this.accept(entry.entity, record);
+    this.amend(remain);
+    this.storeSoon();
+    this.show(done);
   }
 
   takePage(page: Page): void {
     const news: RecordRef[] = [];
     for (const { entity, record } of page.changes) {
-      if (this.confirmed.accept(entity, record)) news.push({ entity, id: record.id });
+      if (this.accept(entity, record)) news.push({ entity, id: record.id });
     }
     this.confirmed.passPage(page);
     // The next page is asked for first, so this one is stored while the server prepares that one.
@@ -128,13 +135,26 @@ export class LocalCopy {
     this.view.refresh(news);
   }
 
+  /** The device has every change that the server has. */
+  noteInStep(): void {
+    const { clock, files, onChange } = this.options;
+    const now = clock.now();
+    if (Math.abs(now.getTime() - Date.parse(this.lastSyncAt ?? '')) < MINUTE_MS) return;
+    const at = (this.lastSyncAt = now.toISOString());
+    // Only a time for display is at stake.
+    this.diskWork = this.diskWork.then(() => files.write('lastSync', 0, { at }).catch(() => {}));
+    onChange();
+  }
+
   /** Runs work on the stored files after all earlier such work, and notes whether the disk took it. */
   onDisk(work: () => Promise<void>): Promise<void> {
     const done = this.diskWork.then(work);
-    this.diskWork = done.then(
-      () => this.setStorageFull(false),
-      () => this.setStorageFull(true),
-    );
+    this.diskWork = done
+      .then(() => null, storageFaultOf)
+      .then((fault) => {
+        this.storageFault = fault;
+        this.options.onChange();
+      });
     return done;
   }
 
@@ -145,13 +165,8 @@ export class LocalCopy {
     this.outboxFiles.drop(this.accepted.splice(0, count));
   }
 
-  /** Brings the disk up to date with memory. */
-  store(): Promise<void> {
-    return this.onDisk(async () => {
-      await this.releaseAccepted(() => this.confirmed.store());
-      await this.outboxFiles.update();
-      await this.confirmed.tidy();
-    });
+  storeSoon(): void {
+    if (!this.storeAlarm.isSet) this.storeAlarm.set(0);
   }
 
   /** Stores what it can; the rest will be fetched again. */
@@ -160,21 +175,27 @@ export class LocalCopy {
     this.storeAlarm.clear();
   }
 
-  private storeSoon(): void {
-    if (!this.storageFull || !this.storeAlarm.isSet) this.storeAlarm.set(0);
+  /** Brings the disk up to date with memory. */
+  private store(): Promise<void> {
+    return this.onDisk(async () => {
+      await this.releaseAccepted(() => this.confirmed.store());
+      await this.outboxFiles.update();
+      await this.confirmed.tidy();
+    });
   }
 
-  private storeInBackground(): Promise<void> {
-    return this.store().catch(() => this.storeAlarm.set(STORE_RETRY_MS));
+  // Waiting entries need content to lie over, so under them a stub stays a whole tombstone.
+  private accept(entity: Entity, record: Stored): boolean {
+    const { id } = record;
+    const isNeeded = isStub(record) && this.outbox.entriesFor({ entity, id }).length > 0;
+    const content = isNeeded && whole(this.view.get(entity, id));
+    if (!content) return this.confirmed.accept(entity, record);
+    const { version, updatedAt } = record;
+    return this.confirmed.accept(entity, { ...content, version, updatedAt, deleted: true });
   }
 
   private show(entries: OutboxEntry[]): void {
-    this.view.refresh(entries.map(refOf));
-    this.options.onChange();
-  }
-
-  private setStorageFull(full: boolean): void {
-    this.storageFull = full;
+    this.view.refresh(recordsOf(entries));
     this.options.onChange();
   }
 }

@@ -1,82 +1,83 @@
-import type { FailedEntry } from './contract';
 import { hasFailed, refOf, type OutboxEntry } from './entry';
 import { keyOf, type RecordRef } from './tables';
 
+/** How far an entry has come. One that was read from disk may have been sent before. */
+export type EntryStage = 'storing' | 'unsent' | 'maybeSent';
+
 /** The entries that wait for the server, in memory, in the order of sending. */
 export class Outbox {
-  private byId = new Map<string, OutboxEntry>();
+  private stages = new Map<OutboxEntry, EntryStage>();
   private byRecord = new Map<string, OutboxEntry[]>();
-  private readonly failedById = new Map<string, FailedEntry>();
-  private failedList: FailedEntry[] | undefined;
+  private readonly failedSet = new Set<OutboxEntry>();
+  private failedList: OutboxEntry[] | undefined;
 
-  entries(): Iterable<OutboxEntry> {
-    return this.byId.values();
+  /** The entries that have used up their attempts. The list is the same object until it changes. */
+  get failed(): readonly OutboxEntry[] {
+    return (this.failedList ??= [...this.failedSet]);
   }
 
-  get(entryId: string): OutboxEntry | undefined {
-    return this.byId.get(entryId);
+  entries(): Iterable<OutboxEntry> {
+    return this.stages.keys();
   }
 
   entriesFor(ref: RecordRef): readonly OutboxEntry[] {
     return (this.byRecord.size > 0 && this.byRecord.get(keyOf(ref))) || [];
   }
 
+  /** The entries of each record that has any. */
+  queues(): Iterable<readonly OutboxEntry[]> {
+    return this.byRecord.values();
+  }
+
   get recordCount(): number {
     return this.byRecord.size;
   }
 
-  /** The entries that have used up their attempts. The list is the same object until it changes. */
-  get failed(): readonly FailedEntry[] {
-    return (this.failedList ??= [...this.failedById.values()]);
+  /** Undefined once the entry has left the Outbox. */
+  stageOf(entry: OutboxEntry): EntryStage | undefined {
+    return this.stages.get(entry);
   }
 
-  append(entries: Iterable<OutboxEntry>): void {
+  advance(entries: readonly OutboxEntry[], stage: EntryStage): void {
+    for (const entry of entries) if (this.stages.has(entry)) this.stages.set(entry, stage);
+  }
+
+  append(entries: readonly OutboxEntry[], stage: EntryStage): void {
     for (const entry of entries) {
       const key = keyOf(refOf(entry));
       const queue = this.byRecord.get(key);
       if (queue) queue.push(entry);
       else this.byRecord.set(key, [entry]);
-      this.byId.set(entry.id, entry);
-      this.listIfFailed(entry);
+      this.stages.set(entry, stage);
     }
+    this.listFailed(entries);
   }
 
-  prepend(entries: OutboxEntry[]): void {
-    const all = entries.concat([...this.byId.values()]);
-    this.byId = new Map();
+  prepend(entries: readonly OutboxEntry[]): void {
+    const others = this.stages;
+    this.stages = new Map();
     this.byRecord = new Map();
-    this.append(all);
+    this.append(entries, 'maybeSent');
+    for (const [entry, stage] of others) this.append([entry], stage);
   }
 
-  remove(entries: Iterable<OutboxEntry>): void {
+  remove(entries: readonly OutboxEntry[]): void {
     for (const entry of entries) {
-      if (!this.byId.delete(entry.id)) continue;
+      if (!this.stages.delete(entry)) continue;
       const key = keyOf(refOf(entry));
       const queue = this.byRecord.get(key) ?? [];
       queue.splice(queue.indexOf(entry), 1);
       if (queue.length === 0) this.byRecord.delete(key);
-      this.unlist(entry);
     }
+    this.listFailed(entries);
   }
 
-  setAttempts(entry: OutboxEntry, attempts: number, failure: OutboxEntry['failure']): void {
-    Object.assign(entry, { attempts, failure });
-    this.unlist(entry);
-    this.listIfFailed(entry);
-  }
-
-  private listIfFailed(entry: OutboxEntry): void {
-    if (!hasFailed(entry) || !entry.failure) return;
-    this.failedById.set(entry.id, {
-      entryId: entry.id,
-      ...refOf(entry),
-      payload: { ...entry.payload },
-      error: entry.failure.error,
-    });
-    this.failedList = undefined;
-  }
-
-  private unlist(entry: OutboxEntry): void {
-    if (this.failedById.delete(entry.id)) this.failedList = undefined;
+  /** Brings `failed` up to date with what has happened to these entries. */
+  listFailed(entries: readonly OutboxEntry[]): void {
+    for (const entry of entries) {
+      const isFailed = hasFailed(entry) && this.stages.has(entry);
+      if (this.failedSet.delete(entry) || isFailed) this.failedList = undefined;
+      if (isFailed) this.failedSet.add(entry);
+    }
   }
 }

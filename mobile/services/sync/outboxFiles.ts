@@ -1,6 +1,8 @@
+import { ENTITIES } from '@gtd/core/records/schemas';
 import type { StoredFiles, SyncFiles } from './accountStorage';
 import { laterMark } from './checkpoint';
 import { splitIntoFiles, weigh } from './chunks';
+import type { DamagedValue } from './contract';
 import type { OutboxEntry } from './entry';
 
 interface OutboxFile {
@@ -14,10 +16,17 @@ interface UnfinishedFile {
   last: number;
 }
 
+const isEntry = (entry: Partial<OutboxEntry> | null) =>
+  !!entry?.id && !!entry.entityId && !!entry.payload && ENTITIES.some((e) => e === entry.entity);
+
+const isSound = ({ entries }: OutboxFile) => Array.isArray(entries) && entries.every(isEntry);
+
 /** The Outbox on disk: numbered files in the order of sending, each with whole user actions. */
 export class OutboxFiles {
   /** The latest mark in the files that were read at start. */
   readonly storedMark: string | undefined;
+  /** Values that can't be read. Their numbers stay taken, so nothing overwrites them. */
+  damaged: readonly DamagedValue[] = [];
   private readonly contents = new Map<number, Set<OutboxEntry>>();
   private readonly homes = new Map<OutboxEntry, number>();
   private readonly outdated = new Set<number>();
@@ -31,16 +40,21 @@ export class OutboxFiles {
     stored: StoredFiles,
     private readonly currentMark: () => string | undefined,
   ) {
-    const unfinished = stored<UnfinishedFile>('unfinished');
-    for (const [first, range] of unfinished) {
-      this.abandoned.set(first, range);
-      this.reserve(first, range.last);
+    for (const { number, content } of stored<UnfinishedFile>('unfinished')) {
+      // Where the range is lost, part of an action is better than none.
+      const last = content?.last ?? number - 1;
+      this.abandoned.set(number, { last });
+      this.reserve(number, Math.max(number, last));
     }
-    for (const [number, { mark, entries }] of stored<OutboxFile>('outbox')) {
+    const unfinished = [...this.abandoned];
+    for (const { number, content, text } of stored<OutboxFile>('outbox', isSound)) {
       if (unfinished.some(([first, { last }]) => number >= first && number <= last)) continue;
       this.reserve(number, number);
-      this.adopt(number, entries);
-      this.storedMark = laterMark(this.storedMark, mark);
+      if (content) this.adopt(number, content.entries);
+      else if (text) this.damaged = [...this.damaged, { number, text }];
+      // A key with no value is a removal that iOS was killed in.
+      else this.outdate(number);
+      this.storedMark = laterMark(this.storedMark, content?.mark);
     }
     const replaced = new Set(this.entries().flatMap(({ replaces = [] }) => replaces));
     this.drop(this.entries().filter(({ id }) => replaced.has(id)));
@@ -86,6 +100,12 @@ export class OutboxFiles {
       this.contents.get(number)?.delete(entry);
       this.outdate(number);
     }
+  }
+
+  async removeDamaged(number: number): Promise<void> {
+    if (!this.damaged.some((value) => value.number === number)) return;
+    await this.files.remove('outbox', number);
+    this.damaged = this.damaged.filter((value) => value.number !== number);
   }
 
   /**

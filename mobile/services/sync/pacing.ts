@@ -1,6 +1,5 @@
-import type { SyncEngine, SyncStatus } from './contract';
-
-export type Conditions = Parameters<SyncEngine['setConditions']>[0];
+import type { BackendError } from '../api/backendError';
+import type { Conditions, SyncStatus } from './contract';
 
 const doubling = (firstMs: number, failures: number, mostMs: number) =>
   Math.min(mostMs, firstMs * 2 ** (failures - 1));
@@ -24,6 +23,9 @@ export function pollDelay({ foreground }: Conditions, link: SyncStatus['link']):
   if (!foreground) return 30_000;
   return link === 'connecting' ? 200 : 1000;
 }
+
+/** The wait that the backend has asked for, up to a minute. */
+export const retryAfter = ({ retryAfterMs = 1000 }: BackendError) => Math.min(retryAfterMs, 60_000);
 
 /** The wait before a socket is tried again; polling covers it. */
 export const socketDelay = (failures: number) => doubling(250, failures, 30_000);

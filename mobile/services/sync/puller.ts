@@ -1,8 +1,11 @@
 import type { Page, PullQuery } from '@gtd/core/wire/sync';
 import { BackendError, CLIENT_CODES } from '../api/backendError';
-import { unlessInterrupted, type SyncClient } from './connection';
+import { askHealth, unlessInterrupted, type SyncClient } from './calls';
 import type { LocalCopy } from './localCopy';
 import { pullTimeout } from './pacing';
+
+/** After a timeout pages are this small, so that a slow link shows progress. */
+const SLOW_PAGE = 500;
 
 /** Takes in the server's changes, by pull or from the stream. */
 export class Puller {
@@ -25,8 +28,7 @@ export class Puller {
    */
   async vouchForCursor(signal: AbortSignal): Promise<void> {
     const { cursor, cursorMark } = this.local.confirmed.checkpoint;
-    await this.fetch({ cursor, mark: cursorMark, limit: 1 }, signal);
-    this.vouched = cursorMark;
+    if (await this.fetch({ cursor, mark: cursorMark, limit: 1 }, signal)) this.vouched = cursorMark;
   }
 
   get isCursorInDoubt(): boolean {
@@ -43,7 +45,9 @@ export class Puller {
   async pull(signal: AbortSignal): Promise<boolean> {
     const { cursor, mark } = this.local.confirmed.checkpoint;
     const { streamPages } = this;
-    const page = await this.fetch({ cursor, mark }, signal);
+    const limit = this.timeouts > 0 ? SLOW_PAGE : undefined;
+    const page = await this.fetch({ cursor, mark, limit }, signal);
+    if (!page) return true;
     if (streamPages !== this.streamPages) return false;
     if (!page.more) this.timeouts = 0;
     this.take(page);
@@ -61,13 +65,15 @@ export class Puller {
     this.onPage(page);
   }
 
-  private async fetch(query: PullQuery, signal: AbortSignal): Promise<Page> {
+  /** Gives no page if that took too long although the backend answers: slow is not offline. */
+  private async fetch(query: PullQuery, signal: AbortSignal): Promise<Page | undefined> {
     const limits = { signal, timeout: pullTimeout(this.timeouts) };
     try {
       return await unlessInterrupted(signal, () => this.client.pull(query, limits));
     } catch (error) {
-      if (error instanceof BackendError && error.code === CLIENT_CODES.timedOut) this.timeouts++;
-      throw error;
+      if (!(error instanceof BackendError) || error.code !== CLIENT_CODES.timedOut) throw error;
+      this.timeouts++;
+      return void (await askHealth(this.client, signal));
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { Entity, Stored } from '@gtd/core/records/types';
-import type { FileList, SyncFiles } from './accountStorage';
-import type { Checkpoint } from './checkpoint';
+import type { StoredFiles, SyncFiles } from './accountStorage';
+import { fromTheStart, type Checkpoint } from './checkpoint';
 import { FILE_WEIGHT, splitIntoFiles, weigh } from './chunks';
 
 /** Files that hold less than this of current records are worth folding together. */
@@ -24,7 +24,7 @@ interface LogFile {
 }
 
 /** A file as it is stored. */
-export interface RecordsFile {
+interface RecordsFile {
   checkpoint: Checkpoint;
   records: [Entity, Stored][];
 }
@@ -32,6 +32,9 @@ export interface RecordsFile {
 export function createSlot(entity: Entity, record: Stored): Slot {
   return { entity, record, weight: undefined, replaced: false, file: undefined };
 }
+
+const isSound = ({ checkpoint, records }: RecordsFile) =>
+  !!checkpoint && Array.isArray(records) && records.every((pair) => pair?.[1]?.id);
 
 const weightOf = (slot: Slot) => (slot.weight ??= weigh(slot.record));
 
@@ -45,18 +48,28 @@ export class RecordLog {
   checkpoint: Checkpoint = {};
   private readonly all = new Set<LogFile>();
   private readonly thin = new Set<LogFile>();
+  /** Files to fold whatever their weight: they are damaged, or hold content that was purged. */
+  private readonly condemned = new Set<LogFile>();
   private nextNumber = 0;
 
   constructor(private readonly files: SyncFiles) {}
 
-  /** Takes over the stored files, and returns every copy of a record in them. */
-  load(stored: FileList<RecordsFile>): Slot[] {
-    return stored.flatMap(([number, { checkpoint, records }]) => {
-      const slots = records.map(([entity, record]) => createSlot(entity, record));
-      this.adopt(number, slots, checkpoint);
+  /** Takes over the stored files. Gives every copy of a record in them, and where to sync from. */
+  load(stored: StoredFiles): { slots: Slot[]; checkpoint: Checkpoint } {
+    const slots = stored<RecordsFile>('records', isSound).flatMap(({ number, content }) => {
+      const slots = content?.records.map(([entity, record]) => createSlot(entity, record)) ?? [];
+      const file = this.adopt(number, slots, content?.checkpoint ?? this.checkpoint);
+      if (!content) this.condemned.add(file);
       this.nextNumber = number + 1;
       return slots;
     });
+    if (this.condemned.size === 0) return { slots, checkpoint: this.checkpoint };
+    return { slots, checkpoint: { ...fromTheStart(this.checkpoint), hasSynced: false } };
+  }
+
+  /** Has the next folds remove every file with such a copy. */
+  condemn(isUnwanted: (slot: Slot) => boolean): void {
+    for (const file of this.all) if (file.slots.some(isUnwanted)) this.condemned.add(file);
   }
 
   /** Notes that a higher version has taken this one's place. */
@@ -82,12 +95,15 @@ export class RecordLog {
   }
 
   get needsFolding(): boolean {
-    return this.thin.size >= FILES_PER_FOLD;
+    return this.condemned.size > 0 || this.thin.size >= FILES_PER_FOLD;
   }
 
   /** Folds some thin files into full ones. Every retired slot's successor must be on disk. */
   async fold(): Promise<void> {
-    const folded = [...this.thin].slice(0, FILES_PER_FOLD);
+    const folded = [...(this.condemned.size > 0 ? this.condemned : this.thin)].slice(
+      0,
+      FILES_PER_FOLD,
+    );
     const current = folded.flatMap((file) =>
       file.slots.filter((slot) => !slot.replaced && slot.file === file),
     );
@@ -100,7 +116,7 @@ export class RecordLog {
     this.checkpoint = {};
   }
 
-  private adopt(number: number, slots: Slot[], checkpoint: Checkpoint): void {
+  private adopt(number: number, slots: Slot[], checkpoint: Checkpoint): LogFile {
     const file = { number, slots, currentWeight: 0 };
     for (const slot of slots) {
       slot.file = file;
@@ -109,6 +125,7 @@ export class RecordLog {
     this.all.add(file);
     if (file.currentWeight < THIN_WEIGHT) this.thin.add(file);
     this.checkpoint = checkpoint;
+    return file;
   }
 
   private async removeFiles(files: LogFile[]): Promise<void> {
@@ -116,6 +133,7 @@ export class RecordLog {
       await this.files.remove('records', file.number);
       this.all.delete(file);
       this.thin.delete(file);
+      this.condemned.delete(file);
     }
   }
 }

@@ -30,7 +30,7 @@ export class Recovery {
   private stage: Stage | undefined;
 
   constructor(private readonly options: RecoveryOptions) {
-    const [, file] = options.stored<RecoveryFile>('recovery')[0] ?? [];
+    const [file] = options.stored<RecoveryFile>('recovery').map(({ content }) => content);
     this.count = file?.count ?? 0;
     this.stage = file?.stage;
     // What is left of the files may be older copies, which must not be offered as current.
@@ -85,8 +85,7 @@ export class Recovery {
 
   private async forgetVersions(): Promise<void> {
     const { local, saver } = this.options;
-    for (const entry of local.outbox.entries())
-      Object.assign(entry, { version: 0, basis: undefined });
+    for (const entry of local.outbox.entries()) entry.version = 0;
     local.confirmed.forget();
     this.count++;
     await saver.finish();
@@ -100,7 +99,7 @@ export class Recovery {
       entity,
       entityId: record.id,
       op: record.deleted ? 'delete' : 'upsert',
-      payload: record,
+      payload: { ...record },
       version: 0,
       recover: true,
       createdAt: record.updatedAt,

@@ -1,7 +1,7 @@
 import type { Edit } from '@gtd/core/records/edits';
 import type { Change } from '@gtd/core/wire/sync';
-import { baseAfter, refOf, replacementFor, type OutboxEntry } from './entry';
-import { entryFor } from './entryFor';
+import type { OutboxEntry } from './entry';
+import { entriesFor } from './entryFor';
 import { importedEntry } from './importedEntry';
 import type { LocalCopy } from './localCopy';
 import { keyOf } from './tables';
@@ -13,10 +13,12 @@ interface Group {
 }
 
 export interface SaverOptions {
+  local: LocalCopy;
   userId: string;
   newId: () => string;
   now: () => Date;
-  onStored: () => void;
+  /** Called when a write has ended, well or not. */
+  onWritten: () => void;
 }
 
 /** Turns user actions into stored Outbox entries. Actions saved during a write share the next one. */
@@ -24,23 +26,37 @@ export class Saver {
   private waiting: Group | undefined;
   private lastWrite: Promise<void> | undefined;
 
-  constructor(
-    private readonly local: LocalCopy,
-    private readonly options: SaverOptions,
-  ) {}
+  constructor(private readonly options: SaverOptions) {}
 
   async save(edits: readonly Edit[]): Promise<void> {
-    return this.store(this.entriesFor(edits));
+    const { local, userId, newId, now } = this.options;
+    const isUnsent = (entry: OutboxEntry) => local.outbox.stageOf(entry) !== 'maybeSent';
+    const occasion = { userId, newId, now: now().toISOString(), isUnsent };
+    // An edit builds on those before it, which are not in the Outbox yet.
+    const queues = new Map<string, readonly OutboxEntry[]>();
+    const entries = edits.flatMap((edit) => {
+      const { confirmed, entries: stored } = local.layersOf(edit);
+      const entries = queues.get(keyOf(edit)) ?? stored;
+      const made = entriesFor(edit, { confirmed, entries }, occasion);
+      queues.set(keyOf(edit), [...entries, ...made]);
+      return made;
+    });
+    return this.store(entries);
   }
 
   async saveImported(changes: readonly Change[]): Promise<void> {
-    const { newId, now } = this.options;
+    const { local, newId, now } = this.options;
     const createdAt = now().toISOString();
     const entries = changes.map((change) => {
-      const base = this.local.baseOf({ entity: change.entity, id: change.record.id });
-      return importedEntry(change, base, { id: newId(), createdAt });
+      const held = local.view.get(change.entity, change.record.id);
+      return importedEntry(change, held, { id: newId(), createdAt });
     });
     return this.store(entries);
+  }
+
+  /** Resolves when no save is under way. */
+  async finish(): Promise<void> {
+    while (this.lastWrite) await this.lastWrite.catch(() => {});
   }
 
   private async store(entries: OutboxEntry[]): Promise<void> {
@@ -49,54 +65,29 @@ export class Saver {
 
     const group = (this.waiting ??= this.startGroup());
     for (const entry of entries) group.entries.push(entry);
-    this.local.addUnstored(entries);
+    this.options.local.add(entries);
     return group.written;
   }
 
-  /** Resolves when no save is under way. */
-  async finish(): Promise<void> {
-    while (this.lastWrite) await this.lastWrite.catch(() => {});
-  }
-
-  private entriesFor(edits: readonly Edit[]): OutboxEntry[] {
-    const { userId, newId, now } = this.options;
-    const stamp = { userId, newId, now: now().toISOString() };
-    const latest = new Map<string, OutboxEntry>();
-    return edits.flatMap((edit) => {
-      const earlier = latest.get(keyOf(edit));
-      const base = earlier ? baseAfter(earlier) : this.local.baseOf(edit);
-      const entry = entryFor(edit, base, stamp);
-      if (!entry) return [];
-      latest.set(keyOf(edit), entry);
-      return earlier ? entry : this.inPlaceOfRejected(entry);
-    });
-  }
-
-  // A delete can't carry the rejected entry's values, so it waits behind it like any later entry.
-  private inPlaceOfRejected(entry: OutboxEntry): OutboxEntry {
-    const queue = this.local.outbox.entriesFor(refOf(entry));
-    return queue[0]?.failure?.rejected && entry.op === 'upsert'
-      ? replacementFor(queue, entry)
-      : entry;
-  }
-
-  // A group fails with the one before it, because its payloads may be built on that one's.
+  // A group fails with the one before it, because its edits may be built on that one's.
   private startGroup(): Group {
+    const { local, onWritten } = this.options;
     const entries: OutboxEntry[] = [];
     const written: Promise<void> = (this.lastWrite ?? Promise.resolve())
       .then(() => {
         this.waiting = undefined;
-        return this.local.outboxFiles.add(entries, 'behind');
+        return local.outboxFiles.add(entries, 'behind');
       })
       .then(
         () => {
           if (this.lastWrite === written) this.lastWrite = undefined;
-          this.local.markStored(entries);
-          this.options.onStored();
+          local.markStored(entries);
+          onWritten();
         },
         (error: unknown) => {
           if (this.lastWrite === written) this.lastWrite = this.waiting = undefined;
-          this.local.takeBack(entries);
+          local.remove(entries);
+          onWritten();
           throw error;
         },
       );

@@ -1,7 +1,7 @@
 import { STREAM_TIMING, type Hello, type StreamMessage } from '@gtd/core/wire/sync';
 import type { StreamSocket } from '../api/streamSocket';
 import { Alarm, type Clock } from './clock';
-import type { SyncClient } from './connection';
+import type { SyncClient } from './calls';
 import { jittered, socketDelay } from './pacing';
 
 const OPENING_MS = 10_000;

@@ -1,7 +1,7 @@
 import { CLOSE_CODES, STREAM_TIMING, type Page } from '@gtd/core/wire/sync';
 import { BackendError, CLIENT_CODES, unreachable } from '@/services/api/backendError';
 import type { StreamHandlers, StreamSocket } from '@/services/api/streamSocket';
-import type { SyncClient } from '@/services/sync/connection';
+import type { SyncClient } from '@/services/sync/calls';
 import { HttpError } from '../../../backend/http/errors';
 import type { Position } from '../../../backend/sync/pull';
 import type { World } from './world';

@@ -61,8 +61,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'Recovery sets the version of waiting entries to 0',
     file: `${DEVICE}/recovery.ts`,
-    find: '{ version: 0, basis: undefined }',
-    put: '{}',
+    find: 'entry.version = 0;',
+    put: ';',
   },
   {
     rule: 'Every differing field of a recovered record is a clash, whoever wrote it last',
@@ -72,10 +72,10 @@ export const SABOTAGES: Sabotage[] = [
       if (write.recover && rival?.device[0] === write.device[0]) return draft.take(group);`,
   },
   {
-    rule: "A further edit takes the last entry's version",
-    file: `${DEVICE}/localCopy.ts`,
-    find: 'return baseAfter(entry);',
-    put: 'return { record: entry.payload, basis: { version: this.confirmed.get(ref.entity, ref.id)?.version ?? 0 } };',
+    rule: "A further edit of a field takes its last entry's version",
+    file: `${DEVICE}/overlay.ts`,
+    find: 'hiding?.version ?? ',
+    put: '',
   },
   {
     rule: 'A record is stored before the entry that it confirms is removed',
@@ -91,9 +91,9 @@ export const SABOTAGES: Sabotage[] = [
   },
   {
     rule: "A draft's older version holds for its own field only",
-    file: `${DEVICE}/entryFor.ts`,
-    find: 'version, basis: basis.older && basis, changed }',
-    put: 'version, changed }',
+    file: `${DEVICE}/overlay.ts`,
+    find: 'fieldsSetBy(entry).includes(field)',
+    put: 'true',
   },
   {
     rule: 'A device pushes under a new name after a recovery',

@@ -23,6 +23,14 @@ export function unlessInterrupted<Result>(signal: AbortSignal, call: () => Promi
   });
 }
 
+/** Throws unless the backend answers. */
+export const askHealth = (client: SyncClient, signal: AbortSignal) =>
+  unlessInterrupted(signal, () => client.health({ signal }));
+
+/** Whether the backend takes no changes for now: it can't write, or the account is full. */
+export const isRefusal = ({ code }: BackendError) =>
+  code === ERROR_CODES.unavailable || code === ERROR_CODES.accountFull;
+
 /** Why this failure ends the session, if it does. */
 export function signOutReason({ status, code }: BackendError): SignOutReason | undefined {
   if (status === 410) return code === ERROR_CODES.accountDeleted ? 'accountDeleted' : 'gone';
@@ -32,7 +40,7 @@ export function signOutReason({ status, code }: BackendError): SignOutReason | u
 
 /** Whether a push may have failed because of its entries, and not of the session or the history. */
 export function mayBeEntriesFault(error: unknown): error is BackendError {
-  if (!(error instanceof BackendError)) return false;
+  if (!(error instanceof BackendError) || isRefusal(error)) return false;
   if (error.code === ERROR_CODES.rewound || error.code === CLIENT_CODES.renewalFailed) return false;
   return error.status !== 401 && error.status !== 410 && error.status !== 429;
 }

@@ -1,0 +1,51 @@
+import { LIMITS } from '@gtd/core/limits';
+import { allLive, isStub } from '@gtd/core/records/reader';
+import type { Entity, Stored } from '@gtd/core/records/types';
+import { toStub } from '@gtd/core/sync/stubs';
+import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
+import { fromTheStart } from './checkpoint';
+import { Alarm, type Clock } from './clock';
+import type { LocalCopy } from './localCopy';
+
+const FIRST_PURGE_MS = 5000;
+
+/**
+ * Drops the content of expired tombstones, as the server's purge does, soon after the start and
+ * then hourly. Returns the function that stops it.
+ */
+export function startPurging(local: LocalCopy, clock: Clock): () => void {
+  const { confirmed, view, outbox } = local;
+  const deletedOnes = () => confirmed.all().filter(({ record }) => record.deleted);
+
+  function expiry(): (record: Stored) => boolean {
+    const cutoff = clock.now().getTime() - LIMITS.trashDays * DAY_MS;
+    const named = new Set(allLive(view, 'conflict').map(({ recordId }) => recordId));
+    return ({ id, updatedAt }) => Date.parse(updatedAt) < cutoff && !named.has(id);
+  }
+
+  function purge(): void {
+    const hasExpired = expiry();
+    const isWaiting = (entity: Entity, id: string) => outbox.entriesFor({ entity, id }).length > 0;
+    const expired = deletedOnes().filter(
+      ({ entity, record }) =>
+        !isStub(record) && hasExpired(record) && !isWaiting(entity, record.id),
+    );
+    for (const { entity, record } of expired) confirmed.accept(entity, toStub(entity, record));
+    if (expired.length > 0) confirmed.checkpoint = { ...confirmed.checkpoint, hasPurged: true };
+    view.refresh(expired.map(({ entity, record }) => ({ entity, id: record.id })));
+    confirmed.dropPurgedContent();
+    local.storeSoon();
+    alarm.set(HOUR_MS);
+  }
+
+  // A clock that was ahead, or a notice that came later, can prove a purge wrong.
+  if (confirmed.checkpoint.hasPurged) {
+    const hasExpired = expiry();
+    const wasWrong = deletedOnes().some(({ record }) => isStub(record) && !hasExpired(record));
+    if (wasWrong) confirmed.checkpoint = fromTheStart(confirmed.checkpoint);
+  }
+
+  const alarm = new Alarm(clock, purge);
+  alarm.set(FIRST_PURGE_MS);
+  return () => alarm.clear();
+}

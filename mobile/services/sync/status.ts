@@ -1,0 +1,45 @@
+import type { FailedEntry, SyncStatus } from './contract';
+import { awaitsUpdate, refOf, type OutboxEntry } from './entry';
+import type { Link } from './link';
+import type { LocalCopy } from './localCopy';
+import { wholePayload } from './overlay';
+
+/** Gives the function that reads the status, which is the same object until something changes. */
+export function statusReader(local: LocalCopy, link: Link): () => SyncStatus {
+  let last: SyncStatus | undefined;
+  let described: readonly OutboxEntry[] = [];
+  let stuck: Pick<SyncStatus, 'failed' | 'awaitingUpdate'> = { failed: [], awaitingUpdate: [] };
+
+  function describe(entry: OutboxEntry): FailedEntry[] {
+    const ref = refOf(entry);
+    const payload = wholePayload(local.layersOf(ref), entry);
+    return entry.failure
+      ? [{ entryId: entry.id, ...ref, payload, error: entry.failure.error }]
+      : [];
+  }
+
+  return () => {
+    const { failed, recordCount } = local.outbox;
+    if (failed !== described) {
+      described = failed;
+      stuck = {
+        failed: failed.filter((entry) => !awaitsUpdate(entry)).flatMap(describe),
+        awaitingUpdate: failed.filter(awaitsUpdate).flatMap(describe),
+      };
+    }
+    const hasAllRecords = !!local.confirmed.checkpoint.hasSynced;
+    const next: SyncStatus = {
+      link: link.state,
+      pending: recordCount,
+      ...stuck,
+      damaged: local.outboxFiles.damaged,
+      refusal: recordCount > 0 ? link.pusher.refusal : null,
+      hasAllRecords,
+      firstSyncCount: hasAllRecords || link.state === 'offline' ? null : link.puller.received,
+      lastSyncAt: local.lastSyncAt,
+      storageFault: local.storageFault,
+    };
+    const names = Object.keys(next) as (keyof SyncStatus)[];
+    return last && names.every((name) => next[name] === last?.[name]) ? last : (last = next);
+  };
+}
