@@ -3,6 +3,7 @@ import { contextKey } from '@gtd/core/records/derivedIds';
 import { live } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { Tracked } from '@gtd/core/sync/history';
+import { listDevices } from '../accounts/devices';
 import type { Database } from '../database/database';
 import { trackReminders, type RecordWrite } from '../reminders/queries';
 import { newHead, type Head } from './marks';
@@ -40,6 +41,7 @@ export class Workspace {
   private readonly unwritten = new Map<string, Row>();
   private writes: RecordWrite[] = [];
   private names: Map<string, string> | undefined;
+  private devices: { id: string; platform: string }[] | undefined;
   private heldBytes = 0;
   private spilled = false;
   private seq: number;
@@ -106,9 +108,20 @@ export class Workspace {
     return this.names;
   }
 
+  /** The platforms of the user's devices, by their ids. */
+  async platforms(): Promise<ReadonlyMap<string, string>> {
+    this.devices ??= await listDevices(this.trx, this.head.userId);
+    return new Map(this.devices.map(({ id, platform }) => [id, platform]));
+  }
+
+  /** Whether it holds less than a page, and so may read on. */
+  get hasRoom(): boolean {
+    return this.heldBytes <= LIMITS.pageBytes;
+  }
+
   /** Call it between entries: past a page's worth, it writes what it holds and lets go of it. */
   async makeRoom(): Promise<void> {
-    if (this.heldBytes <= LIMITS.pageBytes) return;
+    if (this.hasRoom) return;
     await writeRows(this.trx, await this.takeUnwritten());
     for (const [key, held] of this.held) {
       if (held && held.body.length > SMALL_RECORD_BYTES) this.held.delete(key);

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { whole } from '@gtd/core/records/reader';
-import type { Stored } from '@gtd/core/records/types';
+import type { Conflict, Stored } from '@gtd/core/records/types';
 import type { Values } from '@gtd/core/sync/fieldGroups';
-import { NO_HISTORY } from '@gtd/core/sync/history';
+import { authorOf, NO_HISTORY } from '@gtd/core/sync/history';
 import { merge } from '@gtd/core/sync/merge';
 import type { Sender } from '@gtd/core/sync/readEntry';
-import type { PushEntry } from '@gtd/core/wire/sync';
+import { registeredId, type PushEntry } from '@gtd/core/wire/sync';
+import { offspringOf } from './offspring';
 import type { Held, Workspace } from './Workspace';
 
 /** An accepted entry's result, with its record as JSON text. */
@@ -24,25 +25,31 @@ export async function applyEntry(
   sender: Sender,
 ): Promise<Accepted> {
   const current = await workspace.get(entry.entity, entry.id);
+  const offspring = await offspringOf(workspace, entry, sender);
   const scene = {
     sender,
+    offspring,
     noticeId: entry.entryId,
-    conflicts: current?.history.losses ? await conflictsOf(workspace, current, sender) : NONE,
+    conflicts: await conflictsOf(workspace, current ? [current, ...offspring] : [], sender),
     contextNames: entry.entity === 'context' ? await workspace.contextNames() : NONE,
   };
 
-  let outcome = merge(entry, current, scene);
+  let merged = merge(entry, current, scene);
   // After a restore, a device may have recovered the conflict that this entry once made.
-  if (outcome.notice && (await workspace.get('conflict', entry.entryId))) {
-    outcome = merge(entry, current, { ...scene, noticeId: randomUUID() });
+  if (await isAnyTaken(workspace, merged.notices)) {
+    merged = merge(entry, current, { ...scene, noticeId: randomUUID() });
   }
 
-  const { status, losingFields, notice, amended = [] } = outcome;
-  const record = workspace.put(entry.entity, outcome, current);
-  for (const conflict of notice ? [...amended, notice] : amended) {
+  const record = workspace.put(entry.entity, merged, current);
+  for (const changed of merged.offspring) {
+    const before = offspring.find(({ entity }) => entity === changed.entity);
+    workspace.put(changed.entity, changed, before);
+  }
+  for (const notice of merged.notices) await namePlatforms(workspace, notice);
+  for (const conflict of [...merged.amended, ...merged.notices]) {
     workspace.put('conflict', { record: conflict, history: NO_HISTORY }, undefined);
   }
-  return { status, record, losingFields };
+  return { status: merged.status, record, losingFields: merged.losingFields };
 }
 
 /** The result of an entry that was accepted before. What it lost is in its conflict record. */
@@ -57,13 +64,29 @@ export async function replayEntry(
   return { status, record, losingFields: conflict?.losingFields ?? {} };
 }
 
-async function conflictsOf(workspace: Workspace, { history }: Held, { device }: Sender) {
+/** The conflicts that hold what this device has lost in these records. */
+async function conflictsOf(workspace: Workspace, records: Held[], { device }: Sender) {
+  const losses = records.flatMap(({ history }) => history.losses ?? []);
+  if (losses.length === 0) return NONE;
   const conflicts = new Map<string, Stored<'conflict'>>();
-  for (const loss of history.losses ?? []) {
-    const conflict = loss.device === device && (await readConflict(workspace, loss.conflictId));
+  for (const loss of losses) {
+    const isOwn = authorOf(loss.device) === device;
+    const conflict = isOwn && (await readConflict(workspace, loss.conflictId));
     if (conflict) conflicts.set(loss.conflictId, conflict);
   }
   return conflicts;
+}
+
+async function isAnyTaken(workspace: Workspace, notices: Conflict[]) {
+  for (const { id } of notices) if (await workspace.get('conflict', id)) return true;
+  return false;
+}
+
+/** Devices don't know of each other, so a new notice says what kind each side was written on. */
+async function namePlatforms(workspace: Workspace, { sides }: Conflict) {
+  for (const side of Object.values(sides).flatMap(({ kept, lost }) => [kept, lost])) {
+    side.platform ??= (await workspace.platforms()).get(registeredId(side.deviceId)) ?? null;
+  }
 }
 
 async function readConflict(workspace: Workspace, id: string) {

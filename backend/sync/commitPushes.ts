@@ -8,6 +8,7 @@ import { findAccepted, rememberAccepted, type AcceptedEntry } from './acceptedEn
 import { applyEntry, replayEntry } from './applyEntry';
 import { lockUsers, readHeads, writeHeads, type Head } from './marks';
 import type { TextPage } from './pages';
+import { makerOfOffspring } from './offspring';
 import { PushProgress } from './PushProgress';
 import type { Push } from './readPush';
 import { findRows, SMALL_RECORD_BYTES, writeRows, type Row } from './rows';
@@ -98,6 +99,21 @@ async function applyEntries(
   const accepted: AcceptedEntry[] = [];
   let count = 0;
 
+  async function apply(entry: PushEntry) {
+    const result = await applyEntry(workspace, entry, sender);
+    statuses.set(entry.entryId, result.status);
+    accepted.push({ userId: sender.userId, entryId: entry.entryId, status: result.status });
+    return result;
+  }
+
+  // It gets its result, or its rejection, when its turn comes.
+  async function applyAhead(entry: PushEntry | undefined) {
+    if (!entry || statuses.has(entry.entryId) || blocked.has(entry.entity + entry.id)) return;
+    await apply(entry).catch((error: unknown) => {
+      if (!(error instanceof InvalidInput)) throw error;
+    });
+  }
+
   for (const { entryId, recordKey, entry } of entries) {
     if (count > 0 && !workspace.isLight && performance.now() > deadline) break;
     count++;
@@ -111,10 +127,8 @@ async function applyEntries(
         progress.full = full;
         blocked.add(recordKey);
       } else {
-        const result = await applyEntry(workspace, entry, sender);
-        statuses.set(entry.entryId, result.status);
-        accepted.push({ userId: sender.userId, entryId: entry.entryId, status: result.status });
-        results.accept(entryId, result);
+        if (!full) await applyAhead(await makerOfOffspring(workspace, push, entry));
+        results.accept(entryId, await apply(entry));
       }
     } catch (error) {
       if (!(error instanceof InvalidInput)) throw error;

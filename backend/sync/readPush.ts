@@ -31,10 +31,11 @@ export interface Push {
 const isObject = (value: unknown) => typeof value === 'object' && !Array.isArray(value);
 
 // What has an obvious meaning may be null or left out. The merge checks the payload.
-const { version, changed, recover } = pushEntrySchema.shape;
+const { version, changed, origins, recover } = pushEntrySchema.shape;
 const entrySchema = pushEntrySchema.extend({
   version: version.nullish().transform((value) => value ?? 0),
   changed: changed.nullish().transform((value) => value ?? undefined),
+  origins: origins.nullish().transform((value) => value ?? undefined),
   recover: recover.nullish().transform((value) => value ?? undefined),
   payload: z
     .custom<Values>(isObject, 'The payload must be an object.')

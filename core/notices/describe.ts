@@ -1,6 +1,9 @@
+import { laterFields, longTextsOf } from '../records/fieldLists';
 import { whole } from '../records/reader';
 import type { Entity } from '../records/types';
 import type { Values } from '../sync/fieldGroups';
+import { registeredId } from '../wire/sync';
+import { LIST_NAMES } from '../words';
 import { wordsOf, type Wording } from './fieldWords';
 import type { Notice } from './notice';
 
@@ -14,7 +17,13 @@ export interface Comparison {
   replaced: string;
   /** Whether these are the user's own texts, which may be long or empty. */
   typed: boolean;
+  /** What stands in for an empty side, if not that it is empty. */
+  blank?: string;
+  written?: Written;
 }
+
+/** Where and when each side was written. */
+type Written = [kept: string | undefined, replaced: string];
 
 const NOUNS: Record<Entity, string> = {
   user: 'Settings',
@@ -44,31 +53,111 @@ function nameOf(entity: Entity, record: Values, wording: Wording): string {
   return String(title ?? name ?? 'No longer available');
 }
 
+/** What a notice is about. Of two outcomes it is the one that stands. */
+export function describeNotice(
+  { conflict, kept, replaced, keptOutcome }: Notice,
+  wording: Wording,
+) {
+  return keptOutcome
+    ? describeSubject(keptOutcome.entity, { ...keptOutcome.record }, wording)
+    : describeSubject(conflict.entity, { ...replaced, ...kept }, wording);
+}
+
 /** The kept and the replaced values side by side, for the fields in which they differ. */
 export function compareNotice(notice: Notice, wording: Wording): Comparison[] {
-  const { conflict, record, kept, replaced, lostDeletion } = notice;
+  const { conflict, record, kept, replaced, lostDeletion, keptOutcome } = notice;
+  const isDeleted = record?.deleted ?? true;
+  if (!isDeleted && !lostDeletion) return compareFields(notice, wording);
+
   const other = { ...kept, ...replaced };
-  const fields = wordsOf(conflict.entity)
+  const written = whereAndWhen(
+    notice,
+    lostDeletion ? 'deleted' : Object.keys(replaced)[0],
+    wording,
+  );
+  if (keptOutcome) {
+    const made = describeOutcome(keptOutcome.entity, { ...keptOutcome.record }, wording);
+    const lost = describeOutcome(conflict.entity, other, wording);
+    return [{ label: 'Became', kept: made, replaced: lost, typed: false, written }];
+  }
+
+  const state = (deleted: boolean) => (deleted ? 'Deleted' : 'Not deleted');
+  const label = describeSubject(conflict.entity, kept, wording).kind;
+  const fate = {
+    label,
+    kept: state(isDeleted),
+    replaced: state(lostDeletion),
+    typed: false,
+    written,
+  };
+  // All that goes with the deletion, or comes back with the record, and not only what was edited.
+  const atStake = wordsOf(conflict.entity)
+    .filter(
+      ({ name }) =>
+        name in replaced || (longTextsOf(conflict.entity).includes(name) && other[name]),
+    )
+    .map(({ label, say, typed }) => ({
+      label,
+      kept: isDeleted ? '' : say(kept, wording),
+      replaced: lostDeletion ? '' : say(other, wording),
+      typed,
+      blank: '(deleted)',
+    }));
+  return [fate, ...atStake.filter((row) => row.kept !== row.replaced)];
+}
+
+function compareFields(notice: Notice, wording: Wording): Comparison[] {
+  const { conflict, kept, replaced } = notice;
+  const other = { ...kept, ...replaced };
+  const later = Object.keys(laterFields(conflict.entity, replaced)).map((name) => ({
+    name,
+    label: `${name} (from a newer version of the app)`,
+    say: ({ [name]: value }: Values) =>
+      typeof value === 'string' ? value : JSON.stringify(value ?? null),
+    typed: true,
+  }));
+  const rows = [...wordsOf(conflict.entity), ...later]
     .filter(({ name }) => name in replaced)
     // A due date set by hand moves the anchor with it, which needs no line of its own.
     .filter(({ name }) => name !== 'repeatAnchor' || !('dueDate' in replaced))
-    .map(({ label, say, typed }) => ({
+    .map(({ name, label, say, typed }) => ({
       label,
-      kept: record ? say(kept, wording) : '',
+      kept: say(kept, wording),
       replaced: say(other, wording),
       typed,
+      written: whereAndWhen(notice, name, wording),
     }));
+  const differing = rows.filter((row) => row.kept !== row.replaced);
+  return differing.length > 0 ? differing : rows;
+}
 
-  const state = (deleted: boolean) => (deleted ? 'Deleted' : 'Not deleted');
-  const deletion = {
-    label: describeSubject(conflict.entity, kept, wording).kind,
-    kept: state(record?.deleted ?? true),
-    replaced: state(lostDeletion),
-    typed: false,
+function describeOutcome(entity: Entity, record: Values, wording: Wording): string {
+  if (entity === 'project') return 'A project';
+  if (entity === 'appointment') return `An appointment, ${wording.moment(String(record.startsAt))}`;
+  const due = typeof record.dueDate === 'string' ? `, due ${wording.date(record.dueDate)}` : '';
+  if (record.status === 'done') return 'A finished action';
+  if (record.kind === 'action') return `A next action${due}`;
+  const list = Object.entries(LIST_NAMES).find(([kind]) => kind === record.kind)?.[1];
+  return `An item${list ? ` in ${list}` : ''}${due}`;
+}
+
+/** Such as "This phone, 10:20" and "Desktop, 10:21". A 1.0.0 server and a restore leave it unknown. */
+function whereAndWhen(
+  { conflict, record }: Notice,
+  field = '',
+  wording: Wording,
+): Written | undefined {
+  const sides = conflict.sides[field];
+  if (!sides) return undefined;
+  const say = ({ deviceId, platform, at }: typeof sides.kept) => {
+    const { id, platform: own } = wording.device;
+    // The web build runs on phones too.
+    const here = own === 'desktop' ? 'This device' : 'This phone';
+    const there = !platform ? 'Another device' : platform === 'desktop' ? 'Desktop' : 'Phone';
+    return `${registeredId(deviceId) === id ? here : there}, ${wording.briefMoment(at)}`;
   };
-  const differing = [deletion, ...fields].filter((row) => row.kept !== row.replaced);
-  if (differing.length > 0) return differing;
-  return fields.length > 0 ? fields : [deletion];
+  const editedSince = record !== undefined && record.updatedAt > conflict.createdAt;
+  return [editedSince ? undefined : say(sides.kept), say(sides.lost)];
 }
 
 /** The texts that the user typed into a record, for reading a change that could not be sent. */

@@ -9,8 +9,12 @@ import { LIST_NAMES, plural, PRIORITY_NAMES, PROJECT_STATUS_NAMES } from '../wor
 /** What wording needs beside the values: the names behind ids, and the device's way with dates. */
 export interface Wording {
   records: RecordReader;
+  /** The device that shows the words. */
+  device: { id: string; platform: string };
   date(date: string): string;
   moment(at: string): string;
+  /** The same, without the day if that is today. */
+  briefMoment(at: string): string;
 }
 
 /** Puts a value into words. It sees all of the record, for fields that go in groups. */

@@ -12,12 +12,14 @@ import { compareNotice } from './describe';
 import { wordsOf } from './fieldWords';
 import { readNotice } from './notice';
 import { canKeepBoth, keepBoth, keepThis, takeTheOther } from './resolve';
-import { differenceOf, joinTexts } from './textDifference';
+import { differenceOf, joinTexts, sideOf } from './textDifference';
 
 function lose(account: MemoryAccount, entity: Entity, recordId: string, losingFields: Values) {
   const { records } = account;
   const { id } = account.add('conflict', { entity, recordId, losingFields, losingDeviceId: 'b' });
-  const wording = { records, date: (at) => `<${at}>`, moment: (at) => `<${at.slice(11, 16)}>` };
+  const moment = (at) => `<${at.slice(11, 16)}>`;
+  const device = { id: 'a', platform: 'ios' };
+  const wording = { records, device, date: (at) => `<${at}>`, moment, briefMoment: moment };
   const notice = () => readNotice(records, id)!;
   const rows = () =>
     compareNotice(notice(), wording).map(({ label, kept, replaced }) => [label, kept, replaced]);
@@ -173,8 +175,8 @@ describe('Keep both', () => {
   test('the marked difference leaves both texts whole', () => {
     fc.assert(
       fc.property(texts, texts, (a, b) => {
-        const { before, middles, after } = differenceOf(a, b);
-        expect(middles.map((middle) => before + middle + after)).toEqual([a, b]);
+        const sides = ([0, 1] as const).map((side) => sideOf(differenceOf(a, b), side));
+        expect(sides.map((pieces) => pieces.map(({ text }) => text).join(''))).toEqual([a, b]);
       }),
     );
   });

@@ -4,19 +4,17 @@ import { settingsOf } from '../greenDays/history';
 import { LIMITS } from '../limits';
 import { trashRecord } from '../lists/trash';
 import { contextKey } from '../records/derivedIds';
-import { deleteRecord, updateRecord, type Edit } from '../records/edits';
+import { deleteRecord, updateRecord, type Edit, type Texts } from '../records/edits';
+import { longTextsOf, textsOf } from '../records/fieldLists';
 import { fitsLength } from '../records/fields';
 import { allLive, type RuleInput } from '../records/reader';
-import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Entity } from '../records/types';
-import { InvalidInput, parseInput } from '../records/validation';
+import { InvalidInput } from '../records/validation';
+import { checkChange } from '../records/versions';
 import { freeContextName } from '../sync/contextNames';
 import type { Values } from '../sync/fieldGroups';
 import { readNotice, type Notice } from './notice';
 import { joinTexts } from './textDifference';
-
-const LONG_TEXTS = ['notes', 'note', 'outcome'];
-const SHORT_TEXTS = ['title', 'name', 'waitingOn', 'location'];
 
 const textOf = (value: unknown) => (typeof value === 'string' ? value : '');
 
@@ -25,11 +23,21 @@ export function keepThis(conflictId: string): Edit[] {
   return [deleteRecord('conflict', conflictId)];
 }
 
-/** "Use the other": what lost is put back, be it values or a deletion. */
+/** "Use the other": what lost is put back, be it values, a deletion or what an item had become. */
 export function takeTheOther(input: RuleInput, conflictId: string): Edit[] {
   const notice = readNotice(input.records, conflictId);
   if (!notice?.record) return [];
-  const { conflict, lostDeletion, replaced } = notice;
+  const { conflict, lostDeletion, replaced, keptOutcome } = notice;
+  if (keptOutcome) {
+    const { entity, record } = keptOutcome;
+    // Notes that were written in the outcome that goes must not go with it.
+    const notes = joinTexts(textOf(notice.kept.notes), 'notes' in record ? record.notes : '');
+    return [
+      ...restoration(input, notice, { ...replaced, ...withinLimit({ notes }) }),
+      ...trashRecord(input, entity, record.id),
+      ...keepThis(conflictId),
+    ];
+  }
   const restores = !lostDeletion || Object.keys(replaced).length > 0;
   return [
     ...(restores ? restoration(input, notice, replaced) : []),
@@ -38,32 +46,45 @@ export function takeTheOther(input: RuleInput, conflictId: string): Edit[] {
   ];
 }
 
-/** Whether a notice offers "Keep both": notes lost, and the record has notes of its own. */
-export function canKeepBoth({ kept, replaced, lostDeletion }: Notice): boolean {
-  const clashes = (name: string) => kept[name] && replaced[name] && kept[name] !== replaced[name];
-  return !lostDeletion && LONG_TEXTS.some(clashes);
+/** What "Use the other" does, for the message that offers to undo it. */
+export function effectOfTheOther({ lostDeletion, keptOutcome }: Notice): string {
+  return lostDeletion ? 'Deleted' : keptOutcome ? 'Changed to the other' : 'Restored';
 }
 
-/** "Keep both": the notes are joined, and a title or name that lost goes into them too. */
+/** Whether a notice offers "Keep both": there are two outcomes, or notes that lost to other notes. */
+export function canKeepBoth({ conflict, kept, replaced, lostDeletion, keptOutcome }: Notice) {
+  const clashes = (name: string) => kept[name] && replaced[name] && kept[name] !== replaced[name];
+  return keptOutcome !== undefined || (!lostDeletion && longTextsOf(conflict.entity).some(clashes));
+}
+
+/** "Keep both": both outcomes live, or the notes are joined and a title or name that lost goes into them. */
 export function keepBoth(input: RuleInput, conflictId: string): Edit[] {
   const notice = readNotice(input.records, conflictId);
   if (!notice?.record) return [];
-  const { kept, replaced } = notice;
+  const values = notice.keptOutcome ? notice.replaced : withinLimit(joinedTexts(notice));
+  return [...restoration(input, notice, values), ...keepThis(conflictId)];
+}
 
-  const texts: Record<string, string> = {};
-  for (const name of LONG_TEXTS) {
-    if (name in replaced) texts[name] = joinTexts(textOf(kept[name]), textOf(replaced[name]));
+function joinedTexts({ conflict: { entity }, kept, replaced }: Notice): Texts {
+  const lost = textsOf(entity).filter((name) => replaced[name] && replaced[name] !== kept[name]);
+  const isLong = (name: string) => longTextsOf(entity).includes(name);
+  const texts: Texts = {};
+  for (const name of lost.filter(isLong)) {
+    texts[name] = joinTexts(textOf(kept[name]), textOf(replaced[name]));
   }
-  for (const name of SHORT_TEXTS) {
-    if (!replaced[name] || replaced[name] === kept[name]) continue;
+  for (const name of lost.filter((name) => !isLong(name))) {
     const notes = texts.notes ?? textOf(kept.notes);
     texts.notes = [notes, textOf(replaced[name])].filter(Boolean).join('\n\n');
   }
+  return texts;
+}
+
+function withinLimit(texts: Texts): Texts {
   if (!Object.values(texts).every((text) => fitsLength(text, LIMITS.longText))) {
     const limit = LIMITS.longText.toLocaleString('en-US');
     throw new InvalidInput(`Together the texts have over ${limit} characters. Shorten one first.`);
   }
-  return [...restoration(input, notice, texts), ...keepThis(conflictId)];
+  return texts;
 }
 
 /** Writes values back through the rules that an edit by hand would meet. */
@@ -87,7 +108,7 @@ function restoration(input: RuleInput, notice: Notice, values: Values): Edit[] {
 function restoreSettings(input: RuleInput, values: Values): Edit[] {
   const { user } = input;
   const { greenRule, greenThreshold, timezone, greenHistory, ...plain } = values;
-  const restored = { ...user, ...parseInput(FIELD_SCHEMAS.user, { ...user, ...values }) };
+  const restored = { ...user, ...checkChange('user', { ...user }, values) };
   return [
     ...changeGreenSettings(input, settingsOf(restored)),
     ...(Object.keys(plain).length > 0 ? [updateRecord('user', user.id, plain)] : []),

@@ -11,6 +11,9 @@ export const projectIdFor = (itemId: string) => derive(itemId, 'project');
 /** The appointment that an inbox item becomes. */
 export const appointmentIdFor = (itemId: string) => derive(itemId, 'appointment');
 
+/** The second notice that one entry raises. The first has the entry's id. */
+export const furtherNoticeId = (noticeId: string) => derive(noticeId, 'notice');
+
 /** A user's record for one date. */
 export const dayRecordId = (userId: string, date: string) => derive(userId, `day:${date}`);
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { textOriginSchema } from '../sync/textOrigin';
 import { ENTITIES, type Entity } from './entities';
 import {
   calendarDate,
@@ -97,6 +98,7 @@ const user = {
       .default([]),
     holds: 'value',
     notice: 'never',
+    joinedBy: ['since'],
   },
   // A list of its own, since release 1.0.0 would drop any new key from `greenHistory`'s entries.
   restHistory: {
@@ -112,6 +114,7 @@ const user = {
       .default([]),
     holds: 'value',
     notice: 'never',
+    joinedBy: ['since', 'weekday'],
   },
   lastReviewAt: { schema: orNull(timestamp), holds: 'value', notice: 'never' },
 } satisfies Record<string, Field>;
@@ -264,12 +267,38 @@ const dayRecord = {
   rest: { schema: orNull(z.boolean()), holds: 'value', notice: 'never' },
 } satisfies Record<string, Field>;
 
+const fieldName = z.string().max(64);
+
+/** Where and when one side of a clash was written. */
+const side = z.object({
+  deviceId: z.string().max(128),
+  platform: orNull(z.string().max(32)),
+  at: timestamp,
+});
+
 const conflict = {
   entity: { schema: z.enum(ENTITIES), holds: 'value', notice: 'never' },
   // The id of a record of `entity`.
   recordId: { schema: uuid, holds: 'value', notice: 'never' },
   losingFields: { schema: z.record(z.string(), z.unknown()), holds: 'value', notice: 'never' },
   losingDeviceId: { schema: z.string().max(128), holds: 'value', notice: 'never' },
+  sides: {
+    schema: z.record(fieldName, z.object({ kept: side, lost: side })).default({}),
+    holds: 'value',
+    notice: 'never',
+  },
+  // For a losing text of which only some lines lost: the way from it to the text that was kept.
+  origins: {
+    schema: z.record(fieldName, textOriginSchema).default({}),
+    holds: 'value',
+    notice: 'never',
+  },
+  // Where two devices made different things of an item: the record that stands in this one's place.
+  keptOutcome: {
+    schema: orNull(z.object({ entity: z.enum(ENTITIES), id: uuid })),
+    holds: 'value',
+    notice: 'never',
+  },
 } satisfies Record<string, Field>;
 
 /** The fields that a client may write, for each entity. */

@@ -30,6 +30,8 @@ export interface Field {
   notice: [label: string, phrasing: Phrasing] | 'withGroup' | 'never';
   /** An earlier field with which this one wins and loses, since they are only valid together. */
   mergedWith?: string;
+  /** For a list that only grows, and that a merge joins: the members that tell its entries apart. */
+  joinedBy?: string[];
 }
 
 export interface ItemField extends Field {

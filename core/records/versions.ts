@@ -29,7 +29,8 @@ export function checkChange(entity: Entity, before: Values, patch: Values): Valu
   for (const [name, value] of Object.entries(patch)) {
     if (value === undefined || value === before[name]) continue;
     const field = fieldsOf(entity).get(name);
-    after[name] = field ? parseInput(field.schema, value, name) : value;
+    // Nobody types a history, and its older entries may name what this device does not know.
+    after[name] = field && !field.joinedBy ? parseInput(field.schema, value, name) : value;
   }
   const span = SPANS[entity];
   if (span && !isInOrder(entity, after)) throw new InvalidInput(span.error, span.to);

@@ -12,6 +12,8 @@ export interface FieldStamp extends Stamp {
   fields: string[];
   /** The device only handed these values back after a restore; anyone may have typed them. */
   recovered?: true;
+  /** It stopped a work session, as opposed to correcting its times by hand. */
+  stops?: true;
 }
 
 /** A device's value that waits in a conflict record, beaten by the write of version `beatenAt`. */
@@ -20,6 +22,8 @@ export interface Loss {
   device: string;
   field: string;
   beatenAt: number;
+  /** It is a text that has other devices' lines in it too. */
+  shared?: true;
 }
 
 /** What the server remembers of a record's writes. It never leaves the server, and holds no text. */
@@ -41,7 +45,20 @@ export interface Tracked {
 /** The history of a record that no device has written. */
 export const NO_HISTORY: History = { stamps: [], writers: [] };
 
-type Moment = Omit<Stamp, 'version'>;
+/** Who wrote, and when. */
+export type Moment = Omit<Stamp, 'version'>;
+
+const RELAY = '~relay';
+
+/** Whether a write was made by the server, in a device's name. See relay.ts. */
+export const isRelay = (device: string) => device.endsWith(RELAY);
+
+/** The device behind a write. */
+export const authorOf = (device: string) =>
+  isRelay(device) ? device.slice(0, -RELAY.length) : device;
+
+/** The name under which the server writes for a device. Such a write is news even to that device. */
+export const relayOf = (device: string) => authorOf(device) + RELAY;
 
 /** Whether write `a` is newer than `b`. A tie goes to the greater device id. */
 export function isNewer(a: Moment, b: Moment): boolean {

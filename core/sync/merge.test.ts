@@ -53,7 +53,7 @@ class Server {
     };
     const outcome = deepFreeze(merge(entry, this.tracked, scene));
     this.tracked = outcome;
-    for (const conflict of [outcome.notice ?? [], outcome.amended ?? []].flat()) {
+    for (const conflict of [...outcome.notices, ...outcome.amended]) {
       this.conflicts.set(conflict.id, conflict);
     }
     return outcome;

@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import { laterFields } from '../records/fieldLists';
 import { whole } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Conflict, Fields, Stored } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import { fieldGroups, sameValue, type Values } from './fieldGroups';
+import { checkLaterFields } from './laterFields';
 import { newNotice, revised, type NoticeScene } from './notices';
 import type { Write } from './readEntry';
 import { toStub } from './stubs';
@@ -52,7 +54,8 @@ function withDeleted(conflict: Conflict, { deletes, at }: Write): Conflict {
 function restored(write: Write, fields: Fields<'conflict'>, scene: NoticeScene): Conflict {
   const updatedAt = new Date(write.at).toISOString();
   const { id, createdAt = updatedAt, deletes: deleted } = write;
-  return { ...newNotice(fields, scene), id, createdAt, updatedAt, deleted };
+  const later = laterFields('conflict', write.values);
+  return { ...later, ...newNotice(fields, scene), id, createdAt, updatedAt, deleted };
 }
 
 function stubFor({ id, at }: Write) {
@@ -67,6 +70,8 @@ function readConflict(values: Values): Fields<'conflict'> {
   const present = [...fieldGroups(fields.entity).flat(), 'deleted'].filter(
     (name) => name in fields.losingFields,
   );
+  const later = checkLaterFields(laterFields(fields.entity, fields.losingFields));
   const schema = z.object(Object.fromEntries(present.map((n) => [n, shape[n] ?? z.boolean()])));
-  return { ...fields, ...parseInput(z.object({ losingFields: schema }), fields) };
+  const losingFields = { ...later, ...parseInput(schema, fields.losingFields, 'losingFields') };
+  return { ...fields, losingFields };
 }

@@ -1,13 +1,16 @@
 import { DELETED, type Draft } from './Draft';
 import { fieldGroups, missedValues, pick, revives } from './fieldGroups';
-import { isNewer, newest } from './history';
+import { isNewer, isRelay, newest, type Moment } from './history';
 import { mergeFields } from './mergeFields';
 
 /** A delete of a live record. It gives way to a newer edit that its device had not seen. */
 export function deleteLive(draft: Draft) {
   const { write } = draft;
+  // Taking back a tick or a conversion deletes a copy. What was relayed to it is still in the original.
+  const isCopy = write.entity === 'item' || draft.values.withdrawn === true;
+  const counts = ({ device }: Moment) => !(isCopy && isRelay(device));
   const edits = [...fieldGroups(write.entity), DELETED].flatMap((group) => {
-    const rival = revives(group) ? draft.rivalFor(group) : undefined;
+    const rival = revives(group) ? newest(draft.rivalsFor(group).filter(counts)) : undefined;
     return rival ? [{ group, rival }] : [];
   });
   const edit = newest(edits.map(({ rival }) => rival));
@@ -31,7 +34,7 @@ export function deleteLive(draft: Draft) {
 export function deleteAgain(draft: Draft) {
   const { recover } = draft.write;
   const rival = draft.rivalFor(DELETED);
-  if (!recover || !rival || isNewer(draft.write, rival)) draft.takeDeleted(rival);
+  if (!recover || !rival || isNewer(draft.write, rival)) draft.takeDeleted('share');
   if (draft.whole) mergeFields(draft);
   // A recovered conflict may name this record, and can be restored only from its content.
   else if (recover) draft.supplyContent();
@@ -60,6 +63,6 @@ export function editDeleted(draft: Draft) {
 /** An edit of a live record. An Undo that finds it alive still counts against an older delete. */
 export function editLive(draft: Draft) {
   const { setsDeleted, recover } = draft.write;
-  if (setsDeleted && !recover) draft.takeDeleted(draft.rivalFor(DELETED));
+  if (setsDeleted && !recover) draft.takeDeleted('share');
   mergeFields(draft);
 }

@@ -1,13 +1,16 @@
 import * as z from 'zod';
+import { longTextsOf } from '../records/fieldLists';
 import { timestamp } from '../records/fields';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Entity } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
 import type { PushEntry } from '../wire/sync';
 import { writeTime } from './clocks';
-import { groupsOf, pick, withGroups, type Values } from './fieldGroups';
-import type { Tracked } from './history';
+import { groupsOf, pick, withGroups, type Group, type Values } from './fieldGroups';
+import type { FieldStamp, Tracked } from './history';
+import { readLaterFields } from './laterFields';
 import { completionOf } from './stubs';
+import { textBefore } from './textOrigin';
 
 /** Who sent an entry, and when it arrived. */
 export interface Sender {
@@ -31,12 +34,23 @@ export interface Write {
   /** The entry sets `deleted`, either way. */
   setsDeleted: boolean;
   createIfAbsent: boolean;
+  /** It stops a running work session, as opposed to correcting its times by hand. */
+  stops: boolean;
+  /** The fields that the entry names, if it does. */
+  named: readonly string[] | undefined;
   /** The field groups that it sets. */
-  groups: readonly (readonly string[])[];
+  groups: readonly Group[];
   /** All of the record's fields if `whole`. A delete may bring none. */
   values: Values;
   whole: boolean;
+  /** What fields held before the edit, where that is known: the texts that it grew from. */
+  was: Values;
+  /** Set on a write that is relayed from an item: the write that made this record of it. */
+  relayedPast?: FieldStamp;
 }
+
+// A stop ends a session as it is made. An end that is typed lies further back.
+const STOP_WITHIN_MS = 2000;
 
 const metaSchema = z.object({
   updatedAt: timestamp.nullish(),
@@ -54,6 +68,7 @@ export function readEntry(entry: PushEntry, sender: Sender, current: Tracked | u
   if (entity === 'user') checkUserEntry(id, deletes, sender);
 
   const { values, whole } = readValues(entry, deletes, current);
+  if (whole) Object.assign(values, readLaterFields(entry, current));
   const named = op === 'delete' && !recover ? [] : whole ? changed : Object.keys(values);
   // A version that the record has not reached belongs to a history that a restore undid.
   const known = !recover && entry.version <= (current?.record.version ?? 0);
@@ -68,10 +83,27 @@ export function readEntry(entry: PushEntry, sender: Sender, current: Tracked | u
     deletes,
     setsDeleted,
     createIfAbsent: !deletes && changed?.length === 0,
+    stops: entity === 'workSession' && !recover && isStop(changed, values, meta.updatedAt),
+    named,
     groups: groupsOf(entity, named?.filter((name) => name in values) ?? Object.keys(values)),
     values,
     whole,
+    was: whole && !recover ? readOrigins(entry, values) : {},
   };
+}
+
+function isStop(changed: string[] | undefined, { endedAt }: Values, updatedAt?: string | null) {
+  if (!changed?.includes('endedAt') || changed.includes('startedAt')) return false;
+  return Math.abs(Date.parse(String(endedAt)) - Date.parse(updatedAt ?? '')) <= STOP_WITHIN_MS;
+}
+
+function readOrigins({ entity, origins = {} }: PushEntry, values: Values): Values {
+  const was: Values = {};
+  for (const name of longTextsOf(entity)) {
+    const origin = origins[name];
+    if (origin) was[name] = textBefore(String(values[name]), origin);
+  }
+  return was;
 }
 
 function readLeniently({ updatedAt, createdAt }: Values): z.output<typeof metaSchema> {

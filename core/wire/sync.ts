@@ -11,6 +11,9 @@ const opaque = z.string().max(128);
 /** A device's id. Any short text serves; the app uses a UUID. */
 export const deviceIdSchema = opaque.min(1);
 
+/** The id under which a device registered. It pushes with `~1`, `~2` and so on after a restore. */
+export const registeredId = (deviceId: string) => deviceId.replace(/~\d+$/, '');
+
 /** One Outbox entry on the wire. */
 export const pushEntrySchema = z.object({
   entryId: uuid,

@@ -1,5 +1,11 @@
-import { compareNotice, describeSubject } from '@gtd/core/notices/describe';
-import { canKeepBoth, keepBoth, keepThis, takeTheOther } from '@gtd/core/notices/resolve';
+import { compareNotice, describeNotice } from '@gtd/core/notices/describe';
+import {
+  canKeepBoth,
+  effectOfTheOther,
+  keepBoth,
+  keepThis,
+  takeTheOther,
+} from '@gtd/core/notices/resolve';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
@@ -36,8 +42,8 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
     );
   }
 
-  const { conflict, record, kept, replaced } = notice;
-  const { kind, name } = describeSubject(conflict.entity, { ...replaced, ...kept }, wording);
+  const { conflict, record } = notice;
+  const { kind, name } = describeNotice(notice, wording);
 
   return (
     <View
@@ -66,7 +72,9 @@ export default function NoticeCard({ conflictId, ruled }: NoticeCardProps) {
           label="Use the other"
           hue="amber"
           disabled={!record}
-          onPress={() => void act((input) => takeTheOther(input, conflictId), { undo: 'Restored' })}
+          onPress={() =>
+            void act((input) => takeTheOther(input, conflictId), { undo: effectOfTheOther(notice) })
+          }
         />
       </ButtonRow>
       {canKeepBoth(notice) && (

@@ -1,6 +1,6 @@
 import type { Comparison } from '@gtd/core/notices/describe';
-import { differenceOf, excerptOf } from '@gtd/core/notices/textDifference';
-import { useState } from 'react';
+import { differenceOf, excerptOf, sideOf } from '@gtd/core/notices/textDifference';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import AppText from '../AppText';
@@ -16,16 +16,16 @@ interface SideBySideProps {
   comparison: Comparison;
 }
 
-/** One field's kept and replaced value. In a text, the words that differ are marked. */
+/** One field's kept and replaced value, with where and when each was written. In a text, what differs is marked. */
 export default function SideBySide({ comparison }: SideBySideProps) {
-  const { label, kept, replaced, typed } = comparison;
+  const { label, kept, replaced, typed, written, blank = '(empty)' } = comparison;
   const colors = useColors();
   const [inFull, setInFull] = useState(false);
 
-  const difference = differenceOf(kept, replaced);
-  const excerpt = excerptOf(difference);
-  const { before, middles, after } = inFull || !excerpt ? difference : excerpt;
-  const marked = typed && Boolean(before || after);
+  const difference = useMemo(() => differenceOf(kept, replaced), [kept, replaced]);
+  const excerpt = useMemo(() => excerptOf(difference), [difference]);
+  const shown = inFull || !excerpt ? difference : excerpt;
+  const marked = typed && difference.length > 1;
 
   return (
     <FormField label={label}>
@@ -40,17 +40,27 @@ export default function SideBySide({ comparison }: SideBySideProps) {
             <AppText variant="caption" color={`${hue}Text`}>
               {name}
             </AppText>
-            <AppText selectable>
-              {before}
-              <AppText
-                variant={marked ? 'strong' : 'body'}
-                style={marked && { backgroundColor: colors[`${hue}Tint`] }}
-              >
-                {middles[index]}
-              </AppText>
-              {after}
-              {[kept, replaced][index] === '' && <AppText color="secondary">(empty)</AppText>}
+            <AppText selectable style={styles.value}>
+              {sideOf(shown, index).map(({ text, differs }, place) =>
+                differs && marked ? (
+                  <AppText
+                    key={place}
+                    variant="strong"
+                    style={{ backgroundColor: colors[`${hue}Tint`] }}
+                  >
+                    {text}
+                  </AppText>
+                ) : (
+                  text
+                ),
+              )}
+              {[kept, replaced][index] === '' && <AppText color="secondary">{blank}</AppText>}
             </AppText>
+            {written?.[index] && (
+              <AppText variant="caption" color="secondary">
+                {written[index]}
+              </AppText>
+            )}
           </View>
         ))}
       </View>
@@ -67,5 +77,6 @@ export default function SideBySide({ comparison }: SideBySideProps) {
 
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: 8 },
-  side: { flex: 1, padding: 12, gap: 2, borderRadius: 4, borderWidth: 1, borderTopWidth: 3 },
+  side: { flex: 1, padding: 12, gap: 4, borderRadius: 4, borderWidth: 1, borderTopWidth: 3 },
+  value: { flexGrow: 1 },
 });

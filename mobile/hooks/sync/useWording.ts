@@ -1,13 +1,22 @@
 import type { Wording } from '@gtd/core/notices/fieldWords';
+import { dateInZone } from '@gtd/core/time/zone';
+import { registrationOf } from '@/services/platform/registration';
 import { useAccount } from '@/stores/account/account';
-import { formatDate, formatMoment } from '@/utils/format';
+import { formatDate, formatMoment, formatTime } from '@/utils/format';
 import { useZone } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 
 /** How this device puts a record's values into words. */
 export function useWording(): Wording {
-  const { records } = useAccount().engine;
+  const { engine, deviceId } = useAccount();
   const zone = useZone();
   const today = useToday();
-  return { records, date: formatDate, moment: (at) => formatMoment(at, zone, today) };
+  const moment = (at: string) => formatMoment(at, zone, today);
+  return {
+    records: engine.records,
+    device: registrationOf(deviceId),
+    date: formatDate,
+    moment,
+    briefMoment: (at) => (dateInZone(at, zone) === today ? formatTime(at, zone) : moment(at)),
+  };
 }

@@ -1,4 +1,5 @@
 import { NOTICE_WORDS } from '@gtd/core/notices/describe';
+import { isReadable, markedRecord } from '@gtd/core/notices/notice';
 import { compareText } from '@gtd/core/records/order';
 import type { Conflict, Entity } from '@gtd/core/records/types';
 import type { Account } from '@/stores/account/account';
@@ -8,15 +9,22 @@ import { dismissToast, showToast, useToasts } from '@/stores/shell/toasts';
 const newestFirst = (a: Conflict, b: Conflict) => compareText(b.createdAt, a.createdAt);
 
 /** Every notice that waits for an answer. */
-export const ALL_NOTICES = defineList({ entity: 'conflict', order: newestFirst });
+export const ALL_NOTICES = defineList({
+  entity: 'conflict',
+  where: isReadable,
+  order: newestFirst,
+});
 
 /** The key of one record's group in `NOTICES_BY_RECORD`. */
 export const noticeGroup = (entity: Entity, id: string) => `${entity}/${id}`;
 
-/** The same notices, by the record that they are about. */
+/** The same notices, by the record that they are marked on. */
 export const NOTICES_BY_RECORD = defineGroups({
   entity: 'conflict',
-  groupOf: ({ entity, recordId }) => noticeGroup(entity, recordId),
+  groupOf(conflict) {
+    const { entity, id } = markedRecord(conflict);
+    return noticeGroup(entity, id);
+  },
   order: newestFirst,
 });
 

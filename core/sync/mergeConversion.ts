@@ -1,0 +1,165 @@
+import { projectWords } from '../process/convertedWords';
+import type { Conflict } from '../records/types';
+import { DELETED, Draft } from './Draft';
+import { fieldGroups, missedValues, pick, type Group, type Values } from './fieldGroups';
+import { isNewer, isRelay, newest, type FieldStamp, type Moment } from './history';
+import { mergeFields } from './mergeFields';
+import { alsoSettle, madeWith, relay, writeFor } from './relay';
+import { settle, type Merged, type Relative, type Scene } from './settle';
+
+// An item becomes a project or an appointment by being deleted, while that record is made under an
+// id derived from its own. An unseen edit of its words follows it there. Any other unseen edit, such
+// as making it an action, is a second outcome: the newer stands, and one notice names both.
+
+const WORDS = ['title', 'notes'];
+
+/** Merges an entry that meets a conversion of its item. Undefined, with the draft untouched, for any other. */
+export function mergeConversion(draft: Draft, scene: Scene): Merged | undefined {
+  const { write, current } = draft;
+  const made = scene.offspring?.filter(({ entity }) => entity !== 'item') ?? [];
+  const own = made.find(({ history: { writers, claim } }) =>
+    [...writers, claim].some((stamp) => stamp?.device === write.device),
+  );
+  const target = own ?? made[0];
+  if (!target || write.recover || write.createIfAbsent) return undefined;
+  if (!current.record.deleted)
+    return write.deletes ? convertEdited(draft, target, scene) : undefined;
+
+  const conversion = draft.rivalFor(DELETED);
+  if (!conversion) return undefined;
+  if (!write.setsDeleted) return editConverted(draft, target, conversion, scene);
+  const other = made.find((record) => record !== own);
+  return write.deletes && own && other
+    ? convertAgain(draft, own, other, conversion, scene)
+    : undefined;
+}
+
+/** The conversion arrives after an edit that it had not seen. */
+function convertEdited(draft: Draft, target: Relative, scene: Scene): Merged {
+  const { write } = draft;
+  const unseen = fieldGroups('item').flatMap((group) => {
+    const rival = isDecision(group) && draft.rivalFor(group);
+    return rival ? { group, rival } : [];
+  });
+  const decision = newest(unseen.map(({ rival }) => rival));
+  if (decision && isNewer(decision, lastWork(target, write))) {
+    return displace(
+      settle(draft, scene),
+      target,
+      write,
+      { entity: 'item', ...draft.current },
+      decision,
+      scene,
+    );
+  }
+  for (const { group, rival } of unseen) draft.beat(group, rival);
+  draft.takeDeleted();
+  return relayUnseenWords(draft, naming(target, settle(draft, scene)), target, scene);
+}
+
+/** An edit arrives after a conversion that it had not seen. */
+function editConverted(draft: Draft, target: Relative, conversion: FieldStamp, scene: Scene) {
+  const { write } = draft;
+  const decided = write.groups.filter((group) => isDecision(group) && draft.differs(group));
+  if (decided.length > 0 && isNewer(write, lastWork(target, conversion))) {
+    draft.takeDeleted();
+    draft.supplyContent();
+    mergeFields(draft);
+    const merged = settle(draft, scene);
+    return displace(merged, target, conversion, { entity: 'item', ...merged }, write, scene);
+  }
+
+  const words = WORDS.filter((name) => draft.sets(name));
+  const known = words.filter((name) => !draft.rivalFor([name]));
+  const was = { ...pick(draft.values, known), ...write.was };
+  // The item keeps the words too, in case it comes back. A clash is raised once, where they now live.
+  if (draft.whole)
+    mergeFields(
+      draft,
+      words.map((name) => [name]),
+    );
+  draft.beaten = [];
+  if (decided.length > 0) {
+    draft.lose(pick(write.values, decided.flat()), conversion);
+    draft.supplyContent();
+  }
+  const values = wordsIn(target, pick(write.values, words));
+  const edit = {
+    by: write,
+    values,
+    was: { outcome: '', ...wordsIn(target, was) },
+    past: conversion,
+  };
+  return relay(naming(target, settle(draft, scene)), target, edit, scene);
+}
+
+/** One device made a project of the item, and another an appointment. */
+function convertAgain(
+  draft: Draft,
+  own: Relative,
+  other: Relative,
+  first: FieldStamp,
+  scene: Scene,
+) {
+  const { write } = draft;
+  draft.takeDeleted('share');
+  const merged = settle(draft, scene);
+  if (isNewer(lastWork(other, first), lastWork(own, write))) {
+    return displace(merged, own, write, other, first, scene);
+  }
+  const displaced = displace(merged, other, first, own, write, scene);
+  return draft.whole ? relayUnseenWords(draft, displaced, own, scene) : displaced;
+}
+
+/** Whether setting a group says what is to become of an item, as its list or a date does. */
+function isDecision([name = '']: Group): boolean {
+  return !WORDS.includes(name) && name in missedValues('item', { [name]: true });
+}
+
+/** The conversion, or a later edit of what it made: a project that is being worked on stands. */
+function lastWork({ history }: Relative, conversion: Moment): Moment {
+  return (
+    newest([conversion, ...history.stamps.filter(({ device }) => !isRelay(device))]) ?? conversion
+  );
+}
+
+function wordsIn({ entity }: Relative, { title, notes }: Values): Values {
+  const titles =
+    typeof title !== 'string' ? {} : entity === 'project' ? projectWords(title) : { title };
+  return notes === undefined ? titles : { ...titles, notes };
+}
+
+function relayUnseenWords(draft: Draft, merged: Merged, target: Relative, scene: Scene): Merged {
+  const { write } = draft;
+  const editor = newest(draft.rivalsFor(WORDS));
+  if (!editor) return merged;
+  const unseen = WORDS.filter((name) => draft.rivalFor([name]));
+  const values = wordsIn(target, pick(draft.values, unseen));
+  const was = madeWith(target, write, wordsIn(target, write.values));
+  return relay(merged, target, { by: editor, values, was, past: write }, scene);
+}
+
+/** Deletes the outcome that lost, and raises the notice from which it can be brought back. */
+function displace(
+  merged: Merged,
+  lost: Relative,
+  loser: Moment,
+  kept: Relative,
+  winner: Moment,
+  scene: Scene,
+) {
+  const draft = new Draft(writeFor(winner, lost, { deletes: true, setsDeleted: true }), lost);
+  const values = pick(draft.values, [lost.entity === 'project' ? 'name' : 'title']);
+  draft.beaten.push({ values, loser, winner, recovered: false, final: true });
+  draft.takeDeleted();
+  const both = alsoSettle(merged, draft, scene);
+  return naming(kept, both, lost.record.id);
+}
+
+/** Has the notice about a record name the outcome that stands in its place. */
+function naming({ entity, record }: Relative, merged: Merged, lostId = merged.record.id): Merged {
+  const keptOutcome = { entity, id: record.id };
+  const named = (notice: Conflict) =>
+    notice.recordId === lostId ? { ...notice, keptOutcome } : notice;
+  return { ...merged, notices: merged.notices.map(named) };
+}

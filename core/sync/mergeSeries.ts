@@ -1,0 +1,56 @@
+import { LIMITS } from '../limits';
+import { isInherited, longTextsOf } from '../records/fieldLists';
+import { fitsLength } from '../records/fields';
+import type { Draft } from './Draft';
+import { revives, sameValue, type Values } from './fieldGroups';
+import { newest, type Moment } from './history';
+import { mergeText } from './mergeText';
+import { madeWith, relay } from './relay';
+import type { Merged, Scene } from './settle';
+
+/**
+ * One device edited a repeating action while another finished it. Whichever arrives second, the edit
+ * goes on to the next instance, in the fields that have not been changed there.
+ */
+export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged {
+  const { write, current } = draft;
+  const next = scene.offspring?.find(({ entity }) => entity === 'item');
+  if (!next || write.recover || write.deletes || merged.record.deleted) return merged;
+
+  const before: Values = { ...current.record };
+  const after: Values = { ...merged.record };
+  const held: Values = { ...next.record };
+  const follow = (by: Moment, names: string[], was: Values) => {
+    const values: Values = {};
+    for (const name of names.filter((name) => isInherited(name) && revives([name]))) {
+      values[name] = followed(name, was[name], after[name], held[name]);
+    }
+    // As after a change by hand, a new rule counts from the instance's own due date.
+    if ('repeatRule' in values && values.repeatRule !== held.repeatRule) {
+      values.repeatAnchor = values.repeatRule && held.dueDate;
+    }
+    return relay(merged, next, { by, values, was: held, past: by }, scene);
+  };
+
+  // A device that finished the action itself is writing about that one instance.
+  const hasFinished = current.history.stamps.some(
+    ({ device, fields }) => device === write.device && fields.includes('status'),
+  );
+  if (before.status === 'done') {
+    const missedFinish = draft.rivalFor(['status']) && !hasFinished;
+    return missedFinish ? follow(write, write.groups.flat(), before) : merged;
+  }
+
+  const unseen = Object.keys(after).filter((name) => isInherited(name) && draft.rivalFor([name]));
+  const editor = newest(draft.rivalsFor(unseen));
+  const finishes = draft.sets('status') && write.values.status === 'done';
+  return editor && finishes ? follow(editor, unseen, madeWith(next, write, write.values)) : merged;
+}
+
+/** A field of the next instance, once an edit from `was` to `edited` has reached it. */
+function followed(name: string, was: unknown, edited: unknown, held: unknown): unknown {
+  if (sameValue(was, held)) return edited;
+  if (!longTextsOf('item').includes(name) || typeof was !== 'string') return held;
+  const text = mergeText(was, String(edited), String(held))?.kept;
+  return text !== undefined && fitsLength(text, LIMITS.longText) ? text : held;
+}

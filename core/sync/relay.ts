@@ -1,0 +1,70 @@
+import { furtherNoticeId } from '../records/derivedIds';
+import { Draft } from './Draft';
+import { groupsOf, sameValue, type Values } from './fieldGroups';
+import { relayOf, type FieldStamp, type Moment } from './history';
+import { mergeFields } from './mergeFields';
+import type { Write } from './readEntry';
+import { settle, type Merged, type Relative, type Scene } from './settle';
+
+// A device that edits an item may not know that another has made a project, an appointment or a next
+// instance of it. The server then relays the edit to that record, as a write of its own.
+
+/** An edit, in the terms of the record that it is relayed to. */
+export interface Relay {
+  by: Moment;
+  values: Values;
+  /** What each field held when it was edited, where that is known. */
+  was: Values;
+  /** The write that made the record. It is the rival for a value that no one is known to have set. */
+  past: Moment;
+}
+
+/** A write that the server makes in a device's name. It has seen nothing of the record. */
+export function writeFor(by: Moment, { entity, record }: Relative, more: Partial<Write>): Write {
+  return {
+    ...{ entity, id: record.id, device: relayOf(by.device), at: by.at, createdAt: undefined },
+    ...{ base: 0, recover: false, deletes: false, setsDeleted: false, createIfAbsent: false },
+    ...{ stops: false, named: undefined, groups: [], values: {}, was: {}, whole: false },
+    ...more,
+  };
+}
+
+/** Adds to an entry's result what a draft of one of the item's offspring comes to. */
+export function alsoSettle(merged: Merged, draft: Draft, scene: Scene): Merged {
+  const { entity } = draft.write;
+  const noticeId = merged.notices.length > 0 ? furtherNoticeId(scene.noticeId) : scene.noticeId;
+  const { record, history, notices, amended } = settle(draft, { ...scene, noticeId });
+  return {
+    ...merged,
+    notices: [...merged.notices, ...notices],
+    amended: [...merged.amended, ...amended],
+    offspring: [...merged.offspring, { entity, record, history }],
+  };
+}
+
+/** Merges an edit of an item into a record that was made of it. */
+export function relay(merged: Merged, target: Relative, edit: Relay, scene: Scene): Merged {
+  const { by, values, was, past } = edit;
+  const names = Object.keys(values).filter((name) => !sameValue(values[name], was[name]));
+  if (names.length === 0) return merged;
+  const relayedPast: FieldStamp = { device: past.device, at: past.at, version: 1, fields: names };
+  const groups = groupsOf(target.entity, names);
+  const draft = new Draft(writeFor(by, target, { groups, values, was, relayedPast }), target);
+  mergeFields(draft);
+  return alsoSettle(merged, draft, scene);
+}
+
+// The entries of one action are stamped within this time of each other.
+const ONE_ACTION_MS = 2000;
+
+/**
+ * The values with which a write's device made a record of the item. They are the record's own
+ * wherever nothing has been written since, and otherwise those that the device sent with the write.
+ */
+export function madeWith({ record, history }: Relative, write: Write, sent: Values): Values {
+  const later = history.stamps.filter(
+    ({ device, at }) => device !== write.device || Math.abs(at - write.at) > ONE_ACTION_MS,
+  );
+  const written = later.flatMap(({ fields }) => fields);
+  return { ...record, ...Object.fromEntries(written.map((name) => [name, sent[name]])) };
+}
