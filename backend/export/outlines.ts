@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isStub, type RecordReader } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
+import { withDefaults } from '@gtd/core/records/versions';
 import { completionOf } from '@gtd/core/sync/stubs';
 import type { Change } from '@gtd/core/wire/sync';
 import type { Database } from '../database/database';
@@ -43,7 +44,8 @@ export async function readOutlines(db: Database, userId: string): Promise<Record
       PAGE.bytes,
     );
     const changes: Change[] = JSON.parse(`[${page.changes}]`);
-    for (const { entity, record } of changes) {
+    for (const { entity, record: stored } of changes) {
+      const record = withDefaults(entity, stored);
       const kept =
         isStub(record) || KEPT_WHOLE.includes(entity) ? record : new Outline(entity, record);
       (tables[entity] ??= new Map()).set(record.id, kept);

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Entity, User } from '@gtd/core/records/types';
+import { withDefaults } from '@gtd/core/records/versions';
 import { NO_HISTORY } from '@gtd/core/sync/history';
 import { sql } from 'kysely';
 import type { Database, Dialect } from '../database/database';
@@ -43,7 +44,7 @@ export async function readUserRecord(db: Database, userId: string): Promise<User
     .where('userId', '=', userId)
     .where('entity', '=', 'user')
     .executeTakeFirstOrThrow(accountDeleted);
-  return JSON.parse(body);
+  return withDefaults<User>('user', JSON.parse(body));
 }
 
 /** Some records of one entity as JSON text, by id. */

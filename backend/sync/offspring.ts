@@ -60,7 +60,7 @@ export async function makerOfOffspring(workspace: Workspace, push: Push, entry: 
     .slice(start, start + LONGEST_ACTION)
     .map((received) => received.entry)
     .find((later) => later instanceof Error || later.id === id || ids.includes(later.id));
-  return next && !(next instanceof Error) && next.id !== id && next.op === 'upsert'
-    ? next
-    : undefined;
+  if (!next || next instanceof Error || next.id === id || next.op === 'delete') return undefined;
+  const made = await workspace.get(next.entity, next.id);
+  return made && !made.record.deleted ? undefined : next;
 }

@@ -75,11 +75,7 @@ export function compareNotice(notice: Notice, wording: Wording): Comparison[] {
     lostDeletion ? 'deleted' : Object.keys(replaced)[0],
     wording,
   );
-  if (keptOutcome) {
-    const made = describeOutcome(keptOutcome.entity, { ...keptOutcome.record }, wording);
-    const lost = describeOutcome(conflict.entity, other, wording);
-    return [{ label: 'Became', kept: made, replaced: lost, typed: false, written }];
-  }
+  if (keptOutcome) return compareOutcomes(notice, keptOutcome, written, wording);
 
   const state = (deleted: boolean) => (deleted ? 'Deleted' : 'Not deleted');
   const label = describeSubject(conflict.entity, kept, wording).kind;
@@ -131,14 +127,42 @@ function compareFields(notice: Notice, wording: Wording): Comparison[] {
   return differing.length > 0 ? differing : rows;
 }
 
+/** What an item became on each side, and what the outcome that lost has that the other lacks. */
+function compareOutcomes(
+  { conflict: { entity }, kept, replaced }: Notice,
+  outcome: NonNullable<Notice['keptOutcome']>,
+  written: Written | undefined,
+  wording: Wording,
+): Comparison[] {
+  const lost = { ...kept, ...replaced };
+  const made: Values = { ...outcome.record };
+  const standing: Values = { title: made.name, name: made.title, ...made };
+  const rows = wordsOf(entity)
+    .filter(
+      ({ name, typed }) =>
+        (typed || name in replaced) && lost[name] && lost[name] !== standing[name],
+    )
+    .filter(({ name }) => name !== 'kind' && name !== 'status')
+    .map(({ label, say, typed }) => ({
+      label,
+      kept: say(standing, wording),
+      replaced: say(lost, wording),
+      typed,
+    }));
+  const became = {
+    kept: describeOutcome(outcome.entity, made, wording),
+    replaced: describeOutcome(entity, lost, wording),
+  };
+  return [{ label: 'Became', ...became, typed: false, written }, ...rows];
+}
+
 function describeOutcome(entity: Entity, record: Values, wording: Wording): string {
   if (entity === 'project') return 'A project';
   if (entity === 'appointment') return `An appointment, ${wording.moment(String(record.startsAt))}`;
-  const due = typeof record.dueDate === 'string' ? `, due ${wording.date(record.dueDate)}` : '';
   if (record.status === 'done') return 'A finished action';
-  if (record.kind === 'action') return `A next action${due}`;
+  if (record.kind === 'action') return 'A next action';
   const list = Object.entries(LIST_NAMES).find(([kind]) => kind === record.kind)?.[1];
-  return `An item${list ? ` in ${list}` : ''}${due}`;
+  return list ? `An item in ${list}` : 'An item';
 }
 
 /** Such as "This phone, 10:20" and "Desktop, 10:21". A 1.0.0 server and a restore leave it unknown. */

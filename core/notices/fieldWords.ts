@@ -26,7 +26,9 @@ const LATER = 'From a newer version';
 const choice =
   (names: object): Say =>
   (value) =>
-    Object.entries(names).find(([key]) => key === String(value))?.[1] ?? LATER;
+    value === undefined
+      ? NONE
+      : (Object.entries(names).find(([key]) => key === String(value))?.[1] ?? LATER);
 
 const time =
   (as: 'date' | 'moment', none = NONE): Say =>

@@ -136,7 +136,7 @@ test('every outcome empties the Inbox, keeps the words unless it is Trash, and c
 test('a derived record claims the words only if they were edited since capture', () => {
   const account = new MemoryAccount();
   const { id } = account.add('item', { title: 'Roof' });
-  const chosen = (outcome: Outcome) => processItem(account, id, outcome)[1];
+  const chosen = (outcome: Outcome) => processItem(account, id, outcome)[0];
   const times = ['startsAt', 'endsAt', 'reminderOffsetMin'];
   expect(chosen(toProject)).toMatchObject({ chosen: [] });
   expect(chosen({ to: 'appointment', timing })).toMatchObject({ chosen: times });

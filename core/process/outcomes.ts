@@ -4,8 +4,6 @@ import type { AppointmentTiming } from '../appointments/appointments';
 import { titleAndNotes } from '../capture/capture';
 import { isInInbox } from '../capture/inbox';
 import { isBlank } from '../capture/lines';
-import { splitText } from '../capture/splitText';
-import { LIMITS } from '../limits';
 import { appointmentIdFor, projectIdFor } from '../records/derivedIds';
 import { deleteRecord, deriveRecord, type Edit } from '../records/edits';
 import { lineOrNull } from '../records/fields';
@@ -13,6 +11,7 @@ import { getLive, type RuleInput } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Item } from '../records/types';
 import { parseInput } from '../records/validation';
+import { projectWords } from './projectWords';
 
 /** What is chosen for a next action. */
 export type ActionChoices = Pick<Item, 'contextId' | 'projectId' | 'dueDate' | 'priority'>;
@@ -63,17 +62,16 @@ function toAction(input: RuleInput, item: Item, choices: ActionChoices): Edit[] 
 
 function toProject(input: RuleInput, item: Item, firstAction: string, contextId: string | null) {
   const projectId = projectIdFor(item.id);
-  const { head: name, rest } = splitText(item.title, LIMITS.projectName);
-  // A title too long for a name is kept whole, as the outcome.
-  const fields = { name, outcome: rest ? item.title : '', notes: item.notes };
+  const fields = { ...projectWords(item.title), notes: item.notes };
   // A project has no dates, so its first action takes the item's. They need an action even unasked.
   const { startDate, dueDate, reminderAt, repeatRule, repeatAnchor, priority } = item;
   const plans = { startDate, dueDate, reminderAt, repeatRule, repeatAnchor, priority };
   const unasked = (startDate ?? dueDate ?? reminderAt ?? repeatRule) && { title: item.title };
   const words = isBlank(firstAction) ? unasked : titleAndNotes(firstAction);
   return [
-    deleteRecord('item', item.id),
     deriveRecord('project', projectId, fields, retyped(item, fields, ['name', 'outcome', 'notes'])),
+    // Second, so that the server knows where another device's edit of the item is to go.
+    deleteRecord('item', item.id),
     ...(words ? newAction(input, { ...words, ...plans, projectId, contextId }) : []),
   ];
 }
@@ -86,11 +84,11 @@ function toAppointment(item: Item, timing: AppointmentTiming): Edit[] {
     notes: item.notes,
   });
   return [
-    deleteRecord('item', item.id),
     deriveRecord('appointment', appointmentIdFor(item.id), fields, [
       ...filledIn(fields, ['startsAt', 'endsAt', 'location', 'reminderOffsetMin']),
       ...retyped(item, fields, ['title', 'notes']),
     ]),
+    deleteRecord('item', item.id),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { projectWords } from '../process/convertedWords';
+import { projectWords } from '../process/projectWords';
 import type { Conflict } from '../records/types';
 import { DELETED, Draft } from './Draft';
 import { fieldGroups, missedValues, pick, type Group, type Values } from './fieldGroups';
@@ -135,7 +135,8 @@ function relayUnseenWords(draft: Draft, merged: Merged, target: Relative, scene:
   if (!editor) return merged;
   const unseen = WORDS.filter((name) => draft.rivalFor([name]));
   const values = wordsIn(target, pick(draft.values, unseen));
-  const was = madeWith(target, write, wordsIn(target, write.values));
+  // Where it is not known what a text began as, every line of both is kept.
+  const was = { notes: '', outcome: '', ...madeWith(target, write) };
   return relay(merged, target, { by: editor, values, was, past: write }, scene);
 }
 

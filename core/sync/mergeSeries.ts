@@ -44,7 +44,7 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
   const unseen = Object.keys(after).filter((name) => isInherited(name) && draft.rivalFor([name]));
   const editor = newest(draft.rivalsFor(unseen));
   const finishes = draft.sets('status') && write.values.status === 'done';
-  return editor && finishes ? follow(editor, unseen, madeWith(next, write, write.values)) : merged;
+  return editor && finishes ? follow(editor, unseen, madeWith(next, write)) : merged;
 }
 
 /** A field of the next instance, once an edit from `was` to `edited` has reached it. */

@@ -54,17 +54,13 @@ export function relay(merged: Merged, target: Relative, edit: Relay, scene: Scen
   return alsoSettle(merged, draft, scene);
 }
 
-// The entries of one action are stamped within this time of each other.
-const ONE_ACTION_MS = 2000;
-
 /**
- * The values with which a write's device made a record of the item. They are the record's own
- * wherever nothing has been written since, and otherwise those that the device sent with the write.
+ * The values with which a write's device made a record of the item: those that nothing has written
+ * since. The entries of one action have one time.
  */
-export function madeWith({ record, history }: Relative, write: Write, sent: Values): Values {
-  const later = history.stamps.filter(
-    ({ device, at }) => device !== write.device || Math.abs(at - write.at) > ONE_ACTION_MS,
-  );
-  const written = later.flatMap(({ fields }) => fields);
-  return { ...record, ...Object.fromEntries(written.map((name) => [name, sent[name]])) };
+export function madeWith({ record, history }: Relative, write: Write): Values {
+  const written = history.stamps
+    .filter(({ device, at }) => device !== write.device || at !== write.at)
+    .flatMap(({ fields }) => fields);
+  return Object.fromEntries(Object.entries(record).filter(([name]) => !written.includes(name)));
 }

@@ -22,7 +22,7 @@ export class SimulatedDevice {
   constructor(
     private readonly world: World,
     readonly name: string,
-    private readonly user: User,
+    readonly user: User,
   ) {
     this.network = new SimulatedNetwork(world, name);
   }

@@ -3,30 +3,42 @@ import { ENTITIES } from '@gtd/core/records/schemas';
 import type { Conflict } from '@gtd/core/records/types';
 import type { Change } from '@gtd/core/wire/sync';
 import type { SimulatedDevice } from './device';
-import type { Deed, Ledger, Value } from './ledger';
+import { has, INSTANCES, linesOf, type Deed, type Ledger, type Value } from './ledger';
 
 // Judges the end of a run by the three promises. It uses none of the merge's rules: only what each
 // person saw and did, and what is there now.
 
 type Plain = Record<string, unknown>;
 
-const has = (values: Value[], { id, field, value }: Value) =>
-  values.some((other) => other.id === id && other.field === field && other.value === value);
-
 const describe = ({ id, field, value }: Value) => `${field} ${JSON.stringify(value)} of ${id}`;
 
 const noticesIn = (final: Change[]) =>
   final.flatMap(({ entity, record }) => (entity === 'conflict' ? [record as Conflict] : []));
 
-const valuesIn = ({ recordId, losingFields = {} }: Conflict): Value[] =>
-  Object.entries(losingFields).map(([field, value]) => ({ id: recordId, field, value }));
+/**
+ * The values that a person can get to: those of live records, and those that a notice shows and can
+ * bring back. What is only in a deleted record is on no screen.
+ */
+function reachable(ledger: Ledger, records: Map<string, Plain>, final: Change[]): Value[] {
+  const standing = final.flatMap(({ entity, record }) =>
+    record.deleted || entity === 'conflict' ? [] : ledger.valuesOf(record.id, record),
+  );
+  const restorable = noticesIn(final).flatMap(
+    ({ deleted, recordId, losingFields, keptOutcome }) => {
+      const record = records.get(recordId);
+      if (deleted || !record?.createdAt) return [];
+      return [losingFields, keptOutcome ? record : {}].flatMap((one) =>
+        ledger.valuesOf(recordId, one),
+      );
+    },
+  );
+  return [...standing, ...restorable];
+}
 
-/** A saved value is on every device, or was knowingly replaced, or can be restored from a notice. */
+/** A saved value is on a screen of every device, or was knowingly replaced, dismissed or deleted. */
 export function findLosses(ledger: Ledger, final: Change[]): string[] {
   const records = new Map<string, Plain>(final.map(({ record }) => [record.id, { ...record }]));
-  const restorable = noticesIn(final)
-    .filter(({ deleted, recordId }) => !deleted && records.get(recordId)?.createdAt)
-    .flatMap(valuesIn);
+  const onScreen = reachable(ledger, records, final);
   // A refused save is on screen for a moment, and counts if someone went on from it.
   const wasBuiltOn = (value: Value) =>
     ledger.deeds.some(({ replaced, trashed }) => has([...replaced, ...trashed], value));
@@ -39,13 +51,15 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
     if (deed.outcome !== 'saved') return;
     const later = deeds.slice(index + 1);
     for (const typed of deed.typed) {
-      const record = records.get(typed.id);
-      if (record && !record.deleted && record[typed.field] === typed.value) continue;
-      if (has(restorable, typed)) continue;
+      if (has(onScreen, typed)) continue;
       if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed)))
         continue;
       // A record that is back from the trash has its values, unless a purge came in between.
-      const mayBeGone = !record || record.deleted || ledger.purges > 0;
+      const forms = [...records.values()].filter(
+        ({ id }) => ledger.itemOf(String(id)) === typed.id,
+      );
+      const mayBeGone =
+        forms.length === 0 || forms.some(({ deleted }) => deleted) || ledger.purges > 0;
       if (mayBeGone && later.some(({ trashed }) => has(trashed, typed))) continue;
       problems.push(`Lost: ${describe(typed)}`);
     }
@@ -53,6 +67,8 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
 
   for (const [id, { deleted }] of records) {
     const touching = deeds.filter((deed) => [...deed.deleted, ...deed.revived].includes(id));
+    // The server deletes what lost to another outcome.
+    if (ledger.itemOf(id) !== id || ledger.converted.has(id)) continue;
     if (deleted && touching.length > 0 && ledger.restores === 0 && allUndone(id, touching)) {
       problems.push(`Lost: every deletion of ${id} was undone, yet it is deleted`);
     }
@@ -67,6 +83,31 @@ function allUndone(id: string, deeds: Deed[]) {
     else if (outcome === 'saved') stillDeleting.delete(device);
   }
   return stillDeleting.size === 0;
+}
+
+/** Lines that were only ever added are all in what their item has become, once each. */
+export function findStrayLines(ledger: Ledger, final: Change[]): string[] {
+  if (ledger.restores > 0) return [];
+  const { list, converted } = ledger.shared;
+  return [[list], [converted], INSTANCES].flatMap((ids) => {
+    const current = final
+      .map(({ record }): Plain => ({ ...record }))
+      .filter(
+        ({ id, deleted, status }) =>
+          !deleted && status !== 'done' && ids.includes(ledger.itemOf(String(id))),
+      );
+    const lines = current.flatMap(({ notes }) => linesOf(notes));
+    const added = ledger.deeds
+      .flatMap(({ outcome, typed }) => (outcome === 'saved' ? typed : []))
+      .filter(({ id }) => ids.includes(id));
+    const counts = added.map((one) => ({
+      one,
+      count: lines.filter((line) => line === one.value).length,
+    }));
+    return counts.flatMap(({ one, count }) =>
+      count === 1 ? [] : `Stray: ${describe(one)} is there ${count} times`,
+    );
+  });
 }
 
 /** Once all are online and quiet, they show what the server holds. */
@@ -103,21 +144,29 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
     .map((id) => `Noise: a device was stale against itself on ${id}`);
 
   for (const notice of noticesIn(final)) {
-    const values = valuesIn(notice);
-    if (ledger.solo.has(notice.recordId) || ledger.divided.has(notice.recordId)) {
+    const values = ledger.valuesOf(notice.recordId, notice.losingFields ?? {});
+    const { recordId } = notice;
+    if (ledger.solo.has(recordId) || ledger.divided.has(recordId) || ledger.isShared(recordId)) {
       problems.push(`Noise: a notice on ${notice.recordId}, where no two devices clashed`);
     }
     if (!notice.deleted && values.length === 0) problems.push(`Noise: ${notice.id} is empty`);
     for (const lost of values) {
       const authors = ledger.deeds.filter(({ typed }) => has(typed, lost));
       // A purged record comes back with its reviver's values, and who typed those is not known.
-      if (String(lost.value).startsWith('copied') && authors.length === 0 && ledger.purges === 0) {
+      if (
+        !notice.keptOutcome &&
+        String(lost.value).startsWith('copied') &&
+        authors.length === 0 &&
+        ledger.purges === 0
+      ) {
         problems.push(`Noise: nobody typed ${describe(lost)}`);
       }
       const isOwn = authors.length === 1 && authors[0]!.device === notice.losingDeviceId;
       if (
         !notice.deleted &&
         isOwn &&
+        // A text that has other lost lines stays whole.
+        values.filter(({ field }) => field === lost.field).length === 1 &&
         !lost.field.endsWith('Date') &&
         isOwnDraft(ledger, authors[0]!, lost)
       ) {

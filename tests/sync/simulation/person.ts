@@ -1,4 +1,9 @@
-import { dayRecordId, successorId } from '@gtd/core/records/derivedIds';
+import { finishItem, nextOpenInstance, reopenItem } from '@gtd/core/actions/edits';
+import { isInInbox } from '@gtd/core/capture/inbox';
+import { readNotice } from '@gtd/core/notices/notice';
+import { keepBoth, keepThis, takeTheOther } from '@gtd/core/notices/resolve';
+import { processItem, type Outcome } from '@gtd/core/process/outcomes';
+import { dayRecordId, projectIdFor, successorId } from '@gtd/core/records/derivedIds';
 import {
   createRecord,
   deleteRecord,
@@ -7,11 +12,11 @@ import {
   updateRecord,
   type Edit,
 } from '@gtd/core/records/edits';
-import { allLive, whole } from '@gtd/core/records/reader';
-import type { Entity } from '@gtd/core/records/types';
+import { allLive, getLive, whole, type RuleInput } from '@gtd/core/records/reader';
+import type { Entity, Item } from '@gtd/core/records/types';
 import { DAY_MS } from '@gtd/core/time/units';
 import type { SimulatedDevice } from './device';
-import type { Deed, Ledger, Value } from './ledger';
+import { has, linesOf, LONG_TEXTS, type Deed, type Ledger, type Value } from './ledger';
 import type { World } from './world';
 
 type Shown = { id: string; deleted: boolean } & Record<string, unknown>;
@@ -33,15 +38,29 @@ const HABITS = {
   noteDay: 2,
   settleNotice: 1.5,
   pasteEssays: 0.03,
+  addLine: 5,
+  moveSharedOn: 2.5,
+  captureIdea: 1.5,
+  convert: 3,
+  editConverted: 2,
+  makeRepeat: 1.5,
 };
+const DAILY = { repeatRule: 'FREQ=DAILY', dueDate: '2027-01-11' };
+const TO_PROJECT: Outcome = { to: 'project', firstAction: '', contextId: null };
+const times = { startsAt: '2027-02-01T09:00:00.000Z', endsAt: '2027-02-01T10:00:00.000Z' };
+const OUTCOMES: Outcome[] = [
+  TO_PROJECT,
+  { to: 'appointment', timing: { ...times, location: null, reminderOffsetMin: null } },
+  { to: 'someday' },
+];
 
-const valuesOf = (id: string, fields: object, names = Object.keys(fields)): Value[] =>
-  names.map((field) => ({ id, field, value: (fields as Shown)[field] }));
+const byId = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
 
 /** Someone at one device, who does random things and writes each into the ledger. */
 export class Person {
   private draft:
-    { run: number; id: string; field: string; basedOn: number; over: Value[] } | undefined;
+    | { run: number; id: string; field: string; basedOn: number; text: unknown; over: Value[] }
+    | undefined;
   private readonly soloId: string;
 
   constructor(
@@ -62,14 +81,86 @@ export class Person {
     this[habit]();
   }
 
-  capture(id = this.world.dice.uuid()) {
-    const fields = { kind: 'action' as const, title: this.text() };
-    this.save([createRecord('item', id, fields)], { typed: valuesOf(id, fields, ['title']) });
+  capture(id = this.world.dice.uuid(), kind: Item['kind'] = 'action') {
+    const fields = { kind, title: this.text() };
+    this.save([createRecord('item', id, fields)], { typed: this.valuesOf(id, fields, ['title']) });
   }
 
   edit() {
     const item = this.anyItem();
-    if (item) this.set('item', item, { [this.world.dice.pick(TEXTS)]: this.text() });
+    const field = this.world.dice.pick([...TEXTS, 'notes']);
+    if (item) this.set('item', item, { [field]: this.retyped(field, item[field]) });
+  }
+
+  /** The records whose notes everyone adds to. */
+  startShared() {
+    const { shared } = this.ledger;
+    const notes = 'first\nlast';
+    this.ledger.mayConvert(shared.converted);
+    this.save([
+      createRecord('item', shared.list, { title: 'List', kind: 'reference', notes }),
+      createRecord('item', shared.converted, { title: 'Idea', notes }),
+      createRecord('item', shared.series, { title: 'Chore', kind: 'action', notes, ...DAILY }),
+    ]);
+  }
+
+  addLine() {
+    const { dice } = this.world;
+    const found = this.sharedRecord(dice.pick(Object.values(this.ledger.shared)));
+    if (!found) return;
+    const [entity, record] = found;
+    const lines = linesOf(record.notes);
+    const notes = lines.toSpliced(dice.between(0, lines.length), 0, this.text()).join('\n');
+    this.set(entity, record, { notes });
+  }
+
+  /** One person alone converts the shared item and finishes the shared series. */
+  moveSharedOn() {
+    const { converted, series } = this.ledger.shared;
+    const [entity, record] = this.sharedRecord(this.world.dice.pick([converted, series])) ?? [];
+    if (this.seat !== 1 || entity !== 'item' || !record) return;
+    if (record.id === converted) this.convert(record, TO_PROJECT);
+    else this.save(finishItem(this.ruleInput, record.id));
+  }
+
+  captureIdea() {
+    const id = this.world.dice.uuid();
+    this.ledger.mayConvert(id);
+    this.capture(id, 'inbox');
+  }
+
+  convert(item = this.anyItem((one) => isInInbox(one)), outcome = this.world.dice.pick(OUTCOMES)) {
+    if (!item) return;
+    this.ledger.mayConvert(item.id);
+    const edits = processItem(this.ruleInput, item.id, outcome);
+    const made = edits.find(({ op }) => op === 'create');
+    if (made) this.ledger.converted.add(item.id);
+    const held = made && this.shown(made.entity, made.id);
+    this.save(edits, {
+      // Its words go along. Its other fields are seen, and left behind.
+      trashed: made ? this.valuesOf(item.id, item, ['waitingOn', ...DATES]) : [],
+      replaced: held
+        ? this.valuesOf(held.id, held).filter((one) => !has(this.valuesOf(item.id, item), one))
+        : [],
+      deleted: made ? [item.id] : [],
+    });
+  }
+
+  editConverted() {
+    const { dice } = this.world;
+    const entity = dice.pick(['project', 'appointment'] as const);
+    const made = allLive(this.engine.records, entity).filter(({ id }) => !this.isReserved(id));
+    const record = dice.pick(made.sort(byId)) as unknown as Shown | undefined;
+    const field = dice.pick(['notes', 'notes', entity === 'project' ? 'name' : 'title']);
+    if (record) this.set(entity, record, { [field]: this.retyped(field, record[field]) });
+  }
+
+  makeRepeat() {
+    const item = this.anyItem();
+    if (item)
+      this.set('item', item, { repeatRule: item.repeatRule ? null : DAILY.repeatRule }, [], {
+        typed: [],
+      });
   }
 
   /** A field that is saved as it is typed, and that no incoming change disturbs meanwhile. */
@@ -84,21 +175,28 @@ export class Person {
         id: item.id,
         field,
         basedOn,
-        over: valuesOf(item.id, item, [field]),
+        text: item[field],
+        over: [],
       };
       return;
     }
-    const { id, field, over } = this.draft;
+    const { draft } = this;
+    const { id, field, text } = draft;
     // Like the app's fields, it may move on to the current version while only its own text is there.
-    if (this.shown('item', id)?.[field] === over.at(-1)!.value && this.world.dice.chance(0.5)) {
-      this.draft.basedOn = this.engine.versionOf('item', id, field);
+    if (this.shown('item', id)?.[field] === text && this.world.dice.chance(0.5)) {
+      draft.basedOn = this.engine.versionOf('item', id, field);
     }
-    const { basedOn } = this.draft;
-    const fields = { [field]: this.text() };
-    const typed = valuesOf(id, fields);
+    const { basedOn } = draft;
+    const fields = { [field]: (draft.text = this.retyped(field, text)) };
+    const { typed, replaced } = this.change(id, { [field]: text }, fields);
     const isRedraft = basedOn > 0 && !this.seesNoticeOn(id);
-    this.draft.over = [...over, ...typed];
-    this.save([updateRecord('item', id, fields, basedOn)], { typed, replaced: over, isRedraft });
+    draft.over = [...draft.over, ...replaced];
+    const grewFrom = field === 'notes' ? { notes: String(text) } : undefined;
+    this.save([updateRecord('item', id, fields, basedOn, grewFrom)], {
+      typed,
+      replaced: draft.over,
+      isRedraft,
+    });
   }
 
   editOwnField() {
@@ -125,11 +223,13 @@ export class Person {
   finish() {
     const item = this.anyItem();
     if (!item) return;
-    const completedAt =
-      item.status === 'open' ? new Date(this.world.time.now()).toISOString() : null;
-    this.save([
-      updateRecord('item', item.id, { status: completedAt ? 'done' : 'open', completedAt }),
-    ]);
+    const next = this.shown('item', successorId(item.id));
+    const edits = (item.status === 'open' ? finishItem : reopenItem)(this.ruleInput, item.id);
+    const touched = next && edits.some(({ id }) => id === next.id) ? [next.id] : [];
+    const seen = touched.length > 0 ? this.valuesOf(next!.id, next!) : [];
+    if (item.status === 'open')
+      this.save(edits, { replaced: seen, remade: touched, revived: touched });
+    else this.save(edits, { trashed: seen, deleted: touched });
   }
 
   reorder() {
@@ -140,10 +240,10 @@ export class Person {
   trash(item = this.anyItem()) {
     if (!item) return;
     const { id } = item;
-    this.save([deleteRecord('item', id)], { trashed: valuesOf(id, item), deleted: [id] });
+    this.save([deleteRecord('item', id)], { trashed: this.valuesOf(id, item), deleted: [id] });
   }
 
-  undo(item = this.anyItem(true)) {
+  undo(item = this.anyItem(({ deleted }) => deleted)) {
     if (item) this.save([restoreRecord('item', item.id)], { revived: [item.id] });
   }
 
@@ -159,8 +259,8 @@ export class Person {
     };
     const names = held?.deleted ? ['title', ...chosen] : chosen;
     this.save([deriveRecord('item', id, fields, chosen)], {
-      typed: valuesOf(id, fields, names),
-      replaced: held ? valuesOf(id, held, held.deleted ? [...TEXTS, ...DATES] : chosen) : [],
+      typed: this.valuesOf(id, fields, names),
+      replaced: held ? this.valuesOf(id, held, held.deleted ? [...TEXTS, ...DATES] : chosen) : [],
       remade: held?.deleted ? [id] : [],
       revived: held?.deleted ? [id] : [],
     });
@@ -170,26 +270,40 @@ export class Person {
     const fields = { date: '2027-01-11', note: this.text() };
     const id = dayRecordId(this.world.server.userId, fields.date);
     this.save([deriveRecord('dayRecord', id, fields, ['note'])], {
-      typed: valuesOf(id, fields, ['note']),
-      replaced: valuesOf(id, this.shown('dayRecord', id) ?? {}, ['note']),
+      typed: this.valuesOf(id, fields, ['note']),
+      replaced: this.valuesOf(id, this.shown('dayRecord', id) ?? {}, ['note']),
     });
   }
 
-  /** "Keep this", or "Use the other" for a notice about text. */
+  /** Any of the answers that a notice offers. */
   settleNotice() {
-    const notices = allLive(this.engine.records, 'conflict');
-    if (notices.length === 0) return;
-    const { id, entity, recordId, losingFields } = this.world.dice.pick(notices);
-    const record = this.shown(entity, recordId);
-    const dismissal = deleteRecord('conflict', id);
-    const dismissed = valuesOf(recordId, losingFields);
-    const isText = dismissed.every(
-      ({ field, value }) => value && [...TEXTS, 'note'].includes(field),
+    const { records } = this.engine;
+    const { dice } = this.world;
+    const conflict = dice.pick(allLive(records, 'conflict').sort(byId));
+    const notice = conflict && readNotice(records, conflict.id);
+    if (!notice) return;
+    const { id, entity, recordId, losingFields } = conflict;
+    const { record, kept, replaced, keptOutcome } = notice;
+    const shown = keptOutcome ? { ...kept, ...replaced } : { ...losingFields, ...replaced };
+    const dismissed = [...this.valuesOf(recordId, shown), ...this.valuesOf(recordId, losingFields)];
+
+    const isText = Object.entries(losingFields).every(
+      ([field, value]) =>
+        value && [...TEXTS, 'note'].includes(field) && kept[field] !== replaced[field],
     );
-    const differs = dismissed.every(({ field, value }) => record?.[field] !== value);
-    if (record && isText && differs && this.world.dice.chance(0.5)) {
-      this.set(entity, record, losingFields, [dismissal], { dismissed });
-    } else this.save([dismissal], { dismissed });
+    if (keptOutcome && dice.chance(0.6)) {
+      const answer = dice.pick([takeTheOther, keepBoth]);
+      const gone = answer === takeTheOther ? keptOutcome.record : undefined;
+      this.save(answer(this.ruleInput, id), {
+        dismissed,
+        replaced: this.change(recordId, kept, replaced).replaced,
+        trashed: gone ? this.valuesOf(gone.id, gone) : [],
+        deleted: gone ? [gone.id] : [],
+        revived: [recordId],
+      });
+    } else if (record && isText && !keptOutcome && dice.chance(0.5)) {
+      this.set(entity, kept as Shown, replaced, keepThis(id), { dismissed });
+    } else this.save(keepThis(id), { dismissed });
   }
 
   /** One action that is too large for one storage key. */
@@ -198,8 +312,40 @@ export class Person {
     const notes = 'n'.repeat(90_000);
     this.save(
       essays.map(({ id, title }) => createRecord('item', id, { title, notes })),
-      { typed: essays.flatMap((essay) => valuesOf(essay.id, essay, ['title'])) },
+      { typed: essays.flatMap((essay) => this.valuesOf(essay.id, essay, ['title'])) },
     );
+  }
+
+  private valuesOf(id: string, fields: object, names?: string[]) {
+    return this.ledger.valuesOf(id, fields, names);
+  }
+
+  /** What a change types and what it overwrites. A line that stays is neither. */
+  private change(id: string, before: object, fields: object) {
+    const [seen, set] = [this.valuesOf(id, before, Object.keys(fields)), this.valuesOf(id, fields)];
+    return {
+      typed: set.filter((one) => !has(seen, one)),
+      replaced: seen.filter((one) => !has(set, one)),
+    };
+  }
+
+  /** A field's next value: a long text has a line added, retyped or removed, or is written anew. */
+  private retyped(field: string, value: unknown) {
+    const { dice } = this.world;
+    const lines = linesOf(value);
+    if (!LONG_TEXTS.includes(field) || dice.chance(0.15)) return this.text();
+    const at = dice.between(0, lines.length);
+    const how = at < lines.length ? dice.weighted({ add: 2, retype: 3, remove: 1 }) : 'add';
+    return lines
+      .toSpliced(at, how === 'add' ? 0 : 1, ...(how === 'remove' ? [] : [this.text()]))
+      .join('\n');
+  }
+
+  private get ruleInput(): RuleInput {
+    const { dice, time, server } = this.world;
+    const { records } = this.engine;
+    const user = getLive(records, 'user', server.userId) ?? this.device.user;
+    return { records, user, now: new Date(time.now()).toISOString(), newId: () => dice.uuid() };
   }
 
   private get engine() {
@@ -218,23 +364,34 @@ export class Person {
     return allLive(this.engine.records, 'conflict').some(({ recordId }) => recordId === id);
   }
 
-  private anyItem(deleted = false) {
+  private isReserved(id: string) {
     const { solo, divided } = this.ledger;
-    const items = [...this.engine.records.all('item')].filter(
-      (item) =>
-        whole(item) && item.deleted === deleted && !solo.has(item.id) && !divided.has(item.id),
-    );
+    return solo.has(id) || divided.has(id) || this.ledger.isShared(id);
+  }
+
+  /** What a shared item has come to on this screen: itself, its project, or its open instance. */
+  private sharedRecord(id: string): [Entity, Shown] | undefined {
+    const { records } = this.engine;
+    const item = getLive(records, 'item', id);
+    const current = item?.status === 'done' ? nextOpenInstance(records, id) : item;
+    const [entity, found] = current
+      ? ['item' as const, current]
+      : ['project' as const, getLive(records, 'project', projectIdFor(id))];
+    return found && [entity, { ...found }];
+  }
+
+  private anyItem(test = (item: Item) => !item.deleted) {
+    const items = [...this.engine.records.all('item')]
+      .flatMap((stored) => whole<'item'>(stored) ?? [])
+      .filter((item) => test(item) && !this.isReserved(item.id));
     // Favouring a few records makes clashes common.
-    const few = items
-      .sort((a, b) => a.id.localeCompare(b.id))
-      .slice(0, this.world.dice.between(2, 8));
-    return this.world.dice.pick(few) as Shown | undefined;
+    const few = items.sort(byId).slice(0, this.world.dice.between(2, 8));
+    return this.world.dice.pick(few) as unknown as Shown | undefined;
   }
 
   private set(entity: Entity, record: Shown, fields: object, more: Edit[] = [], deed = {}) {
     this.save([updateRecord(entity, record.id, fields), ...more], {
-      typed: valuesOf(record.id, fields),
-      replaced: valuesOf(record.id, record, Object.keys(fields)),
+      ...this.change(record.id, record, fields),
       isRedraft: this.engine.versionOf(entity, record.id) > 0 && !this.seesNoticeOn(record.id),
       ...deed,
     });

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
 import type { Services } from '../../../backend/services';
 import { SimulatedDevice } from './device';
 import { Ledger } from './ledger';
-import { findDisagreements, findLosses, findNoise } from './oracle';
+import { findDisagreements, findLosses, findNoise, findStrayLines } from './oracle';
 import { Person } from './person';
 import { World } from './world';
 
@@ -26,6 +26,8 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
   ledger.divided.add(dividedId);
   people[0]!.capture(dividedId);
   people[1]!.capture();
+  people[1]!.captureIdea();
+  people[2]!.startShared();
   await server.backUp();
 
   const mishaps = {
@@ -96,6 +98,7 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
   const problems = [
     ...findLosses(ledger, final),
     ...findDisagreements(devices, final),
+    ...findStrayLines(ledger, final),
     ...findNoise(ledger, devices, final),
   ];
   // What is on disk must say the same, with no help from the network.
