@@ -8,7 +8,7 @@ import { dateInZone } from '../time/zone';
 import { stopSessionsFor } from '../workSessions/edits';
 import type { ActionGroup } from './nextActions';
 import { sortOrderAt, sortOrderBefore } from './ordering';
-import { caughtUpSchedule, isUntouched, successorOf } from './series';
+import { caughtUpSchedule, checkCanGoOn, isUntouched, seriesChange, successorOf } from './series';
 
 /** A new open action, at the end of its group. */
 export function newAction({ newId, now }: RuleInput, fields: FieldsInput<'item'>): Edit[] {
@@ -36,6 +36,7 @@ export function finishItem(input: RuleInput, id: string): Edit[] {
   const { records, user, now } = input;
   const item = getLive(records, 'item', id);
   if (item?.status !== 'open') return [];
+  checkCanGoOn(item);
 
   const becomes = item.kind === 'inbox' ? ({ kind: 'action' } as const) : {};
   const edits = [
@@ -80,15 +81,7 @@ export function trashItem(input: RuleInput, id: string): Edit[] {
 /** Changes fields by hand. A new due date or repeat rule makes the series count from the due date. */
 export function changeItem({ records }: RuleInput, id: string, patch: Patch<'item'>): Edit[] {
   const item = getLive(records, 'item', id);
-  if (!item) return [];
-
-  const { dueDate, repeatRule } = { ...item, ...patch };
-  const repeatAnchor = repeatRule && dueDate;
-  // A first rule leaves the anchor unset, so it fits a due date that another device picks meanwhile.
-  const restarts =
-    dueDate !== item.dueDate || (repeatRule !== item.repeatRule && item.repeatAnchor);
-  const moves = restarts && repeatAnchor !== item.repeatAnchor;
-  return [updateRecord('item', id, moves ? { ...patch, repeatAnchor } : patch)];
+  return item ? [updateRecord('item', id, { ...patch, ...seriesChange(item, patch) })] : [];
 }
 
 /** Moves an item to another list, also out of Done. An action goes to the end of its group. */

@@ -7,7 +7,8 @@ import type { FieldsInput } from '../records/types';
 import { addDaysTo, daysBetween } from '../time/dates';
 import { instantAt, wallClock } from '../time/zone';
 import { changeItem, finishItem, reopenItem, skipMissed } from './edits';
-import { FREQUENCIES, parseRepeat, readInterval, writeRepeat, type Repeat } from './repeatRule';
+import { FREQUENCIES, writeRepeat, type Repeat } from './repeatRule';
+import { hasMissedDates, moveInstance } from './series';
 
 function start(fields: Partial<FieldsInput<'item'>>, account = new MemoryAccount()) {
   const { id } = account.add('item', { kind: 'action', title: 'Water plants', ...fields });
@@ -123,6 +124,8 @@ describe('any series', () => {
   const repeats = fc.record({
     frequency: fc.constantFrom(...FREQUENCIES),
     interval: fc.oneof(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 999 })),
+    weekdays: fc.constant([]),
+    fromCompletion: fc.constant(false),
   });
   const days = fc.oneof(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 28, max: 31 }));
   const dates = fc.tuple(fc.nat(47), days).map(([month, day]) => dayOfMonth(2026, month, day));
@@ -140,14 +143,6 @@ describe('any series', () => {
     const days = n * interval * (frequency === 'WEEKLY' ? 7 : 1);
     return new Date(Date.UTC(year, month - 1, day + days)).toISOString().slice(0, 10);
   }
-
-  test('is stored and read back unchanged', () => {
-    fc.assert(
-      fc.property(repeats, (repeat) => {
-        expect(parseRepeat(writeRepeat(repeat))).toEqual(repeat);
-      }),
-    );
-  });
 
   test('keeps its dates, start and reminder time in every zone, whenever it is finished', () => {
     fc.assert(
@@ -191,9 +186,94 @@ describe('any series', () => {
   });
 });
 
-test('a typed interval is a whole number from 1 to 999, with spaces or wide digits forgiven', () => {
-  expect([' 2 ', '007', '１２', '999'].map(readInterval)).toEqual([2, 7, 12, 999]);
-  for (const text of ['', '0', '1000', '1.5', '-1', '1e2', 'two']) {
-    expect(() => readInterval(text)).toThrow('The interval must be a whole number from 1 to 999.');
+test('3 days after completion counts from the day of finishing, early or late', () => {
+  const repeatRule = 'FREQ=DAILY;INTERVAL=3;X-FROM=COMPLETION';
+  for (const dueDate of ['2026-12-20', '2027-01-06', '2027-01-08', null]) {
+    const { account, id, finish } = start({ repeatRule, dueDate });
+    expect(hasMissedDates(account.get('item', id), '2027-01-06')).toBe(false);
+    expect(finish()).toMatchObject({ repeatRule, dueDate: '2027-01-09' });
   }
+});
+
+test('yearly from 29 February comes back to it', () => {
+  const { finish, id } = start({ repeatRule: 'FREQ=MONTHLY;INTERVAL=12', dueDate: '2028-02-29' });
+  let last = { id };
+  const dates = [1, 2, 3, 4].map(() => (last = finish(last.id)).dueDate);
+  expect(dates).toEqual(['2029-02-28', '2030-02-28', '2031-02-28', '2032-02-29']);
+});
+
+test('a rule from a later release is not ended by a tick', () => {
+  const { account, id } = start({ dueDate: '2027-01-01' });
+  account.put('item', { ...account.get('item', id), repeatRule: 'FREQ=MONTHLY;BYSETPOS=-1' });
+  expect(() => finishItem(account, id)).toThrow('a rule from a newer version');
+  expect(skipMissed(account, id)).toEqual([]);
+});
+
+describe('moving one instance', () => {
+  function moving(fields: Partial<FieldsInput<'item'>>) {
+    const series = start(fields);
+    const move = (dates: Parameters<typeof moveInstance>[1], id = series.id) => {
+      series.account.save(moveInstance(series.account.get('item', id), dates, 'UTC'));
+      return series.account.get('item', id);
+    };
+    return { ...series, move };
+  }
+
+  test('takes its reminder along, and is not blocked by its other date', () => {
+    const dates = { startDate: '2027-01-10', dueDate: '2027-01-11' };
+    const { move } = moving({ ...dates, reminderAt: '2027-01-11T09:00:00.000Z' });
+    expect(move({ dueDate: '2027-01-07' })).toMatchObject({
+      startDate: '2027-01-07',
+      reminderAt: '2027-01-07T09:00:00.000Z',
+      seriesDates: null,
+    });
+    expect(move({ startDate: '2027-01-09' })).toMatchObject({ dueDate: '2027-01-09' });
+  });
+
+  test('leaves the next one as it would have been, however often and whichever way', () => {
+    const rules = ['FREQ=WEEKLY', 'FREQ=MONTHLY', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,SU'];
+    const date = fc.nat(60).map((days) => addDaysTo('2027-01-06', days));
+    const move = fc.oneof(fc.record({ dueDate: date }), fc.record({ startDate: fc.option(date) }));
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...rules),
+        fc.option(date),
+        fc.array(move),
+        (rule, from, moves) => {
+          const fields = {
+            repeatRule: rule,
+            startDate: from && from < '2027-01-31' ? from : null,
+            dueDate: '2027-01-31',
+            reminderAt: '2027-01-30T17:00:00.000Z',
+          };
+          const { startDate, dueDate, reminderAt, repeatAnchor } = start(fields).finish();
+          const moved = moving(fields);
+          for (const dates of moves) moved.move(dates);
+          const next = { startDate, dueDate, reminderAt, repeatAnchor, seriesDates: null };
+          expect(moved.finish()).toMatchObject(next);
+        },
+      ),
+    );
+  });
+
+  test("postponed to tomorrow and done then, a daily action is tomorrow's too", () => {
+    const { account, move, finish } = moving({ repeatRule: 'FREQ=DAILY', dueDate: '2027-01-06' });
+    move({ dueDate: '2027-01-07' });
+    account.now = '2027-01-07T12:00:00.000Z';
+    expect(finish().dueDate).toBe('2027-01-08');
+  });
+
+  test('a date set in the detail afterwards is for the whole series', () => {
+    const { account, id, move, finish } = moving({
+      repeatRule: 'FREQ=WEEKLY',
+      dueDate: '2027-01-11',
+    });
+    move({ dueDate: '2027-01-13' });
+    account.save(changeItem(account, id, { startDate: '2027-01-12' }));
+    const next = finish();
+    expect(next).toMatchObject({ startDate: '2027-01-17', dueDate: '2027-01-18' });
+    move({ dueDate: '2027-01-19' }, next.id);
+    account.save(changeItem(account, next.id, { dueDate: '2027-01-21' }));
+    expect(finish(next.id).dueDate).toBe('2027-01-28');
+  });
 });

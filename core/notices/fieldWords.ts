@@ -1,4 +1,4 @@
-import { describeRepeat, parseRepeat } from '../actions/repeatRule';
+import { describeRule, isUnknownRule } from '../actions/repeatRule';
 import { perEntity } from '../records/fieldLists';
 import { whole, type RecordReader } from '../records/reader';
 import type { Field, Phrasing } from '../records/traits';
@@ -62,8 +62,7 @@ const PHRASINGS: Record<Phrasing, Say> = {
 
   repeat(value) {
     if (typeof value !== 'string') return 'Never';
-    const rule = parseRepeat(value);
-    return rule ? describeRepeat(rule) : LATER;
+    return isUnknownRule(value) ? LATER : describeRule(value);
   },
 
   greenRule(rule, { greenThreshold }) {

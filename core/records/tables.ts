@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isUnknownRule, RULE_FORM, RULE_PATTERN, tidyRule } from '../actions/repeatRule';
 import { LIMITS } from '../limits';
 import { textOriginSchema } from '../sync/textOrigin';
 import { ENTITIES, type Entity } from './entities';
@@ -29,14 +30,9 @@ const reminderOffset = orNull(
 
 const repeatRule = z
   .string()
-  .trim()
-  .toUpperCase()
-  // Calendar libraries write the property's name too, and the parts in any order.
-  .overwrite((rule) => rule.replace(/^RRULE:|;$/g, '').replace(/^(INTERVAL=\d+);(.+)/, '$2;$1'))
-  .regex(
-    /^FREQ=(DAILY|WEEKLY|MONTHLY)(;INTERVAL=[1-9]\d{0,2})?$/,
-    'A repeat rule is written like FREQ=WEEKLY;INTERVAL=2, with DAILY, WEEKLY or MONTHLY.',
-  );
+  .overwrite(tidyRule)
+  .regex(RULE_PATTERN, { error: RULE_FORM, abort: true })
+  .refine((rule) => !isUnknownRule(rule), RULE_FORM);
 
 const title = {
   schema: requiredText('The title', LIMITS.title),
@@ -200,10 +196,24 @@ const item = {
     notice: ['Repeats count from', 'date'],
     inherited: false,
   },
+  // The dates that a repeat's instance had before it alone was planned or postponed.
+  seriesDates: {
+    schema: orNull(z.object({ startDate: orNull(calendarDate), dueDate: orNull(calendarDate) })),
+    holds: 'value',
+    notice: 'never',
+    inherited: false,
+  },
   reminderAt: {
     schema: orNull(timestamp),
     holds: 'value',
     notice: ['Reminder', 'moment'],
+    inherited: false,
+  },
+  // Phrases of the title that look like a date or a name, and that the user has kept as text.
+  plainWords: {
+    schema: orNull(z.array(requiredText('A phrase', LIMITS.title)).max(LIMITS.title)),
+    holds: 'value',
+    notice: 'never',
     inherited: false,
   },
   sortOrder: { ...sortOrder, inherited: true },

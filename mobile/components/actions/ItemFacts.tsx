@@ -1,5 +1,5 @@
 import { isOverdue, isScheduled } from '@gtd/core/actions/nextActions';
-import { describeRepeat, parseRepeat } from '@gtd/core/actions/repeatRule';
+import { describeRule } from '@gtd/core/actions/repeatRule';
 import { closedAt } from '@gtd/core/lists/itemLists';
 import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
@@ -34,12 +34,12 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
     return (
       <>
         <Fact text={`${status === 'done' ? 'Finished' : 'Cancelled'}: ${day}`} />
+        {dueDate ? <Fact icon="calendar-o" text={`Due ${formatDay(dueDate, today)}`} /> : null}
         {filing}
       </>
     );
   }
 
-  const repeat = parseRepeat(item.repeatRule);
   const priority = item.priority > 0 && PRIORITY_NAMES[item.priority];
   const due = dueDate && formatDay(dueDate, today);
   return (
@@ -53,7 +53,7 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
         <Fact icon="calendar-o" text={due} hue={dueDate === today ? 'accent' : undefined} />
       ) : null}
       {priority && <Fact icon="flag" text={priority} hue={PRIORITY_HUES[item.priority]} />}
-      {repeat && <Fact icon="repeat" text={describeRepeat(repeat)} />}
+      {item.repeatRule ? <Fact icon="repeat" text={describeRule(item.repeatRule)} /> : null}
       {reminderAt ? <Fact icon="bell-o" text={formatMoment(reminderAt, zone, today)} /> : null}
       {filing}
     </>

@@ -1,65 +1,64 @@
-import { readInterval, UNITS, type Repeat } from '@gtd/core/actions/repeatRule';
+import { every, periodOf, readInterval, type Repeat } from '@gtd/core/actions/repeatRule';
 import { plural } from '@gtd/core/words';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { saveErrorText } from '@/stores/editing/edits';
+import { useTypedValue } from '@/hooks/editing/useTypedValue';
 import AppText from '../AppText';
 import FormField from '../FormField';
 import TextField from '../TextField';
 
 interface IntervalFieldProps {
-  repeat: Repeat;
-  onChange(interval: number): void;
+  /** With none the field is hidden, and forgets a number that was half typed. */
+  repeat: Repeat | null;
+  onChange(repeat: Repeat): unknown;
 }
+
+const LABEL = 'Repeat interval';
 
 /** The number in "Every 2 weeks". */
 export default function IntervalField({ repeat, onChange }: IntervalFieldProps) {
-  const [typed, setTyped] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const { typed, error, area, type, drop, enter, leave } = useTypedValue<string>(LABEL, (text) => {
+    if (!repeat) return;
+    const { unit } = periodOf(repeat);
+    return onChange(every(readInterval(text, unit), unit, repeat));
+  });
+  useEffect(() => {
+    if (!repeat) drop();
+  }, [repeat, drop]);
+  if (!repeat) return null;
 
-  function type(text: string) {
-    setTyped(text);
-    setError(null);
-    // An empty field is on its way to another number, so it is refused only once it is left.
-    if (text.trim()) take(text);
-  }
-
-  function take(text: string): boolean {
-    try {
-      const interval = readInterval(text);
-      if (interval !== repeat.interval) onChange(interval);
-      return true;
-    } catch (refusal) {
-      setError(saveErrorText(refusal));
-      return false;
-    }
-  }
-
+  const { count, unit } = periodOf(repeat);
   return (
     <FormField error={error}>
       <View style={styles.line}>
         <AppText>Every</AppText>
-        <View style={styles.number}>
+        <View ref={area} style={styles.number}>
           <TextField
-            label="Repeat interval"
+            label={LABEL}
             hideLabel
             inputMode="numeric"
+            returnKeyType="done"
             selectTextOnFocus
             aria-invalid={Boolean(error)}
-            value={typed ?? String(repeat.interval)}
+            value={typed ?? String(count)}
             onChangeText={type}
-            onBlur={() => typed !== null && take(typed) && setTyped(null)}
+            onSubmitEditing={enter}
+            onBlur={leave}
             style={styles.digits}
           />
         </View>
-        <AppText>{plural(UNITS[repeat.frequency], repeat.interval)}</AppText>
+        <AppText style={styles.unit}>
+          {plural(unit, count)}
+          {repeat.fromCompletion && ', counted from completion'}
+        </AppText>
       </View>
     </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  number: { width: 80 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 4 },
+  number: { width: 64 },
   digits: { textAlign: 'center' },
+  unit: { flexShrink: 1 },
 });

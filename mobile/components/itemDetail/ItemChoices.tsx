@@ -14,7 +14,7 @@ import PriorityPicker from '../pickers/PriorityPicker';
 import ProjectPicker from '../pickers/ProjectPicker';
 import ReminderField from '../reminders/ReminderField';
 import ItemDates from './ItemDates';
-import RepeatField from './RepeatField';
+import ItemRepeat from './ItemRepeat';
 
 interface ItemChoicesProps {
   item: Item;
@@ -45,7 +45,7 @@ export default memo(function ItemChoices({ item }: ItemChoicesProps) {
       <ItemDates item={item} />
       <PriorityPicker value={item.priority} onChange={(priority) => set({ priority })} />
       <ProjectPicker value={item.projectId} onChange={(projectId) => set({ projectId })} />
-      <RepeatField item={item} onChange={(repeatRule) => set({ repeatRule })} />
+      <ItemRepeat item={item} onChange={(repeatRule) => set({ repeatRule })} />
       <ReminderField item={item} />
       <ChoiceChips
         label="List"

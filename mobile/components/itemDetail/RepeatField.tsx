@@ -1,71 +1,101 @@
-import { parseRepeat, writeRepeat, type Frequency } from '@gtd/core/actions/repeatRule';
-import { hasMissedDates, nextSchedule } from '@gtd/core/actions/series';
-import type { Item } from '@gtd/core/records/types';
-import { StyleSheet, View } from 'react-native';
-import { useZone } from '@/hooks/records/useRecords';
-import { useToday } from '@/hooks/shell/useToday';
-import { skipMissedDates } from '@/stores/actions/itemCommands';
-import { formatDay } from '@/utils/format';
+import {
+  describeRule,
+  every,
+  isEveryWeekday,
+  isUnknownRule,
+  mostOf,
+  parseRepeat,
+  periodOf,
+  WORKING_DAYS,
+  writeRepeat,
+  type Repeat,
+  type Unit,
+} from '@gtd/core/actions/repeatRule';
+import { countOf } from '@/utils/format';
 import AppText from '../AppText';
-import Button from '../Button';
-import ChoiceChips from '../ChoiceChips';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+import FormField from '../FormField';
 import IntervalField from './IntervalField';
+import WeekdayPicker from './WeekdayPicker';
 
 interface RepeatFieldProps {
-  item: Item;
-  onChange(rule: string | null): void;
+  /** A stored rule, or null for none. */
+  value: string | null;
+  onChange(rule: string | null): unknown;
 }
 
 const CHOICES = [
-  { value: null, label: 'Never' },
-  { value: 'DAILY', label: 'Daily' },
-  { value: 'WEEKLY', label: 'Weekly' },
-  { value: 'MONTHLY', label: 'Monthly' },
+  ['Daily', 'day'],
+  ['Weekdays', 'weekdays'],
+  ['Weekly', 'week'],
+  ['Monthly', 'month'],
+  ['Yearly', 'year'],
 ] as const;
 
-/** How often an item repeats, and when the next one will be due. */
-export default function RepeatField({ item, onChange }: RepeatFieldProps) {
-  const today = useToday();
-  const zone = useZone();
-  const repeat = parseRepeat(item.repeatRule);
-  const next = item.status === 'open' ? nextSchedule(item, today, zone) : null;
+/** The waits after completion that take one tap. */
+const WAITS = [
+  [2, 'day'],
+  [3, 'day'],
+  [1, 'week'],
+  [2, 'week'],
+  [1, 'month'],
+] as const;
 
-  function choose(frequency: Frequency | null) {
-    if (frequency === (repeat?.frequency ?? null)) return;
-    onChange(frequency && writeRepeat({ frequency, interval: repeat?.interval ?? 1 }));
+/** How often something repeats. A rule from a later release stays until another is chosen. */
+export default function RepeatField({ value, onChange }: RepeatFieldProps) {
+  const repeat = parseRepeat(value);
+  const period = repeat && periodOf(repeat);
+  const chosen = repeat && isEveryWeekday(repeat) ? 'weekdays' : period?.unit;
+  const fromCompletion = repeat?.fromCompletion ?? false;
+
+  function set(next: Repeat | null) {
+    const rule = next && writeRepeat(next);
+    return rule === value ? undefined : onChange(rule);
+  }
+
+  function choose(unit: Unit | 'weekdays') {
+    if (unit === chosen) return;
+    if (unit === 'weekdays') return set(every(1, 'week', { weekdays: WORKING_DAYS }));
+    set(every(Math.min(period?.count ?? 1, mostOf(unit)), unit, { fromCompletion }));
   }
 
   return (
-    <View style={styles.field}>
-      <ChoiceChips
-        label="Repeat"
-        choices={CHOICES}
-        value={repeat?.frequency ?? null}
-        onChange={choose}
-      />
-      {repeat && (
-        <IntervalField
-          repeat={repeat}
-          onChange={(interval) => onChange(writeRepeat({ ...repeat, interval }))}
+    <FormField label="Repeat">
+      <ChipRow>
+        <Chip label="Never" selected={value === null} onPress={() => set(null)} />
+        {CHOICES.map(([label, unit]) => (
+          <Chip key={unit} label={label} selected={unit === chosen} onPress={() => choose(unit)} />
+        ))}
+        <Chip
+          label="After I last did it"
+          icon="history"
+          selected={fromCompletion}
+          onPress={() => set({ ...(repeat ?? every(1, 'week')), fromCompletion: !fromCompletion })}
+        />
+      </ChipRow>
+      {fromCompletion && (
+        <ChipRow>
+          {WAITS.map(([count, unit]) => {
+            const wait = every(count, unit, { fromCompletion });
+            const label = countOf(count, unit);
+            const selected = writeRepeat(wait) === value;
+            return <Chip key={label} label={label} selected={selected} onPress={() => set(wait)} />;
+          })}
+        </ChipRow>
+      )}
+      <IntervalField repeat={repeat} onChange={set} />
+      {repeat?.frequency === 'WEEKLY' && (
+        <WeekdayPicker
+          value={repeat.weekdays}
+          onChange={(weekdays) => set(every(repeat.interval, 'week', { weekdays, fromCompletion }))}
         />
       )}
-      {next && (
+      {isUnknownRule(value) && (
         <AppText variant="small" color="secondary">
-          {item.dueDate ? 'Next after this one' : 'Next, if done today'}:{' '}
-          {formatDay(next.dueDate, today)}
+          {describeRule(value)}. It is kept until you choose another.
         </AppText>
       )}
-      {hasMissedDates(item, today) && (
-        <Button
-          label="Skip missed dates"
-          icon="fast-forward"
-          onPress={() => skipMissedDates(item.id)}
-        />
-      )}
-    </View>
+    </FormField>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 8 },
-});
