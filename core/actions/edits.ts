@@ -1,4 +1,3 @@
-import { titleAndNotes } from '../capture/capture';
 import { deleteIntoTrash, withdrawRecord } from '../lists/withdrawal';
 import { successorId } from '../records/derivedIds';
 import { createRecord, deriveRecord, updateRecord, type Edit, type Patch } from '../records/edits';
@@ -6,8 +5,7 @@ import { getLive, whole, type RecordReader, type RuleInput } from '../records/re
 import type { FieldsInput, Item } from '../records/types';
 import { dateInZone } from '../time/zone';
 import { stopSessionsFor } from '../workSessions/edits';
-import type { ActionGroup } from './nextActions';
-import { sortOrderAt, sortOrderBefore } from './ordering';
+import { sortOrderAt } from './ordering';
 import { caughtUpSchedule, checkCanGoOn, isUntouched, seriesChange, successorOf } from './series';
 
 /** A new open action, at the end of its group. */
@@ -15,17 +13,6 @@ export function newAction({ newId, now }: RuleInput, fields: FieldsInput<'item'>
   return [
     createRecord('item', newId(), { kind: 'action', sortOrder: sortOrderAt(now), ...fields }),
   ];
-}
-
-/** A typed action at the top of a group, right under the field that it was typed into. */
-export function addToGroup(
-  input: RuleInput,
-  group: Pick<ActionGroup, 'context' | 'actions'>,
-  text: string,
-): Edit[] {
-  const [first] = group.actions;
-  const place = first && { sortOrder: sortOrderBefore(first) };
-  return newAction(input, { ...titleAndNotes(text), contextId: group.context?.id, ...place });
 }
 
 /**

@@ -1,14 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
+import type { Ordered } from '../actions/ordering';
 import { allLive } from '../records/reader';
-import { captureItem, captureList, MOST_PASTED_ITEMS, titleAndNotes } from './capture';
+import { captureTyped, MOST_PASTED_ITEMS, textsToAdd, titleAndNotes } from './capture';
 import { isInInbox, itemAfter, newestFirst } from './inbox';
 import { listEntries } from './lines';
 import { splitText } from './splitText';
 
 const inboxOf = (account: MemoryAccount) =>
   allLive(account.records, 'item').filter(isInInbox).sort(newestFirst);
+const captureItem = (account: MemoryAccount, text: string, top?: Ordered) =>
+  captureTyped(account, { text }, top);
+const captureList = (account: MemoryAccount, text: string, top?: Ordered) =>
+  captureTyped(account, { text, taking: 'openLines' }, top);
+const titlesIn = (text: string) => listEntries(text).map((entry) => entry.text);
 const withoutSpaces = (text: string) => text.replace(/\s/g, '');
 
 describe('capturing one thought', () => {
@@ -47,6 +53,11 @@ describe('capturing one thought', () => {
       notes: 'extraordinary end\n\n  below',
     });
     expect(titleAndNotes('Trip\n\n  - passport')).toEqual({ title: 'Trip', notes: '  - passport' });
+  });
+
+  test('a link that does not fit goes to the notes whole', () => {
+    const link = `https://example.org/${'a'.repeat(500)}`;
+    expect(titleAndNotes(`Read this ${link}`)).toEqual({ title: 'Read this', notes: link });
   });
 
   test('no text is lost, and every title is accepted', () => {
@@ -92,45 +103,78 @@ describe('capturing one thought', () => {
 });
 
 describe('pasting a list', () => {
-  const markers = [
-    ...[
-      '',
-      '- ',
-      '-',
-      '* ',
-      '+ ',
-      '– ',
-      '— ',
-      '• ',
-      '•',
-      '•\t',
-      '◦ ',
-      '▪ ',
-      '・',
-      '\uf0b7\t',
-      'o\t',
-    ],
-    ...['1. ', '12) ', '(3) ', '4.\t', '5.', '1.2.\t', '1.2\t', '6、', 'a) ', 'B) ', 'c. ', 'iv. '],
-    ...['[ ] ', '[] ', '- [ ] ', '* [x] ', '1. [X] ', '☐ ', '☑️ ', '✅ ', '- ☐ '],
+  const bullets = [
+    '',
+    '- ',
+    '* ',
+    '+ ',
+    '– ',
+    '— ',
+    '• ',
+    '•',
+    '•\t',
+    '◦ ',
+    '▪ ',
+    '・',
+    '\uf0b7\t',
+    'o\t',
+  ];
+  const boxes = ['[ ] ', '[] ', '- [ ] ', '* [x] ', '1. [X] ', '☐ ', '☑️ ', '✅ ', '- ☐ ', '-'];
+  const numbers = ['#. ', '#) ', '(#) ', '#.\t', '#.', '1.#.\t', '1.#\t', '#、', '1. '];
+  const lettered = (letters: string, shape: string) => (at: number) =>
+    shape.replace('#', letters.split(' ')[at]!);
+  const markings = [
+    ...[...bullets, ...boxes, ...numbers].map((shape) => lettered('3 4 5 6 7', shape)),
+    ...['#) ', '#. ', '(#) '].map((shape) => lettered('a b c d e', shape)),
+    lettered('A B C D E', '#) '),
+    lettered('i ii iii iv v', '#. '),
   ];
 
   test('markers, indents, line ends, empty rows and a BOM change nothing', () => {
     const row = fc.record({
       indent: fc.constantFrom('', '  ', '\t', '\u00a0'),
-      marker: fc.constantFrom(...markers),
       title: fc.constantFrom('Call Bob', 'über 5 km', '牛乳を買う', 'Fix a - b', 'order [x] parts'),
       end: fc.constantFrom('\n', '\r\n', '\r', '\u2028', '\t\t\r\n\t\t\r\n', ' \n- \n', '\n---\n'),
     });
+    const lists = fc.array(row, { minLength: 2, maxLength: 5 });
     fc.assert(
-      fc.property(fc.constantFrom('', '\ufeff'), fc.array(row), (bom, rows) => {
-        const text = rows.map((row) => row.indent + row.marker + row.title + row.end).join('');
-        expect(listEntries(bom + text)).toEqual(rows.map((row) => row.title));
-      }),
-      { numRuns: 300 },
+      fc.property(
+        fc.constantFrom('', '\ufeff'),
+        fc.constantFrom(...markings),
+        lists,
+        (bom, mark, rows) => {
+          const text = rows.map((row, at) => row.indent + mark(at) + row.title + row.end).join('');
+          expect(titlesIn(bom + text)).toEqual(rows.map((row) => row.title));
+        },
+      ),
+      { numRuns: 400 },
     );
   });
 
+  test('ticked lines are left out unless they are asked for', () => {
+    const text = '- [x] eggs\n- [ ] milk\n☑ tea\nbread\n✅ jam';
+    expect(textsToAdd({ text, taking: 'openLines' })).toEqual(['milk', 'bread']);
+    expect(textsToAdd({ text, taking: 'allLines' })).toHaveLength(5);
+    expect(() => textsToAdd({ text: '[x] a\n[x] b', taking: 'openLines' })).toThrow('ticked');
+  });
+
+  test('dates, names and flags do not bear each other out', () => {
+    const lines = [
+      '24. Dezember Geschenke',
+      '25. Dezember Essen',
+      'J. Smith',
+      'K. Jones',
+      '-v a',
+      '-x b',
+    ];
+    expect(titlesIn(lines.join('\n'))).toEqual(lines);
+  });
+
   test.each([
+    '24. Dezember Geschenke',
+    'v. important call',
+    '-v flag',
+    '(A) Call',
     '1.5 kg flour',
     '-5 degrees: cover the roses',
     '+49 30 1234567',
@@ -146,11 +190,13 @@ describe('pasting a list', () => {
     '[x](https://example.org)',
     '(030) 1234567',
   ])('%j only looks like a list entry, and stays whole', (line) => {
-    expect(listEntries(line)).toEqual([line]);
+    for (const others of ['one\ntwo', '- one\n- two', '1. one\n2. two', 'a. one\nb. two']) {
+      expect(titlesIn(`${others}\n${line}`)).toEqual(['one', 'two', line]);
+    }
   });
 
   test("a spreadsheet row's cells make one title", () => {
-    expect(listEntries('Call Bob\t\tFriday\r\n')).toEqual(['Call Bob Friday']);
+    expect(titlesIn('Call Bob\t\tFriday\r\n')).toEqual(['Call Bob Friday']);
   });
 
   test('its items show in its order, and a long entry overflows too', () => {

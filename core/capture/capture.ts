@@ -20,25 +20,44 @@ export function titleAndNotes(text: string): { title: string; notes: string } {
   return { title: head, notes: notes.join('\n').trimEnd() };
 }
 
-/** One new item in the Inbox, above its `top` item even if the clock has not moved since that. */
-export function captureItem(input: RuleInput, text: string, top?: Ordered): Edit[] {
-  return [inboxItem(input, text, (top?.sortOrder ?? 0) - 1)];
+/** How a text is taken: as one item, or as a list without its ticked lines or with them. */
+export type Taking = 'whole' | 'openLines' | 'allLines';
+
+/** What stands in an add field when it is sent. */
+export interface Typed {
+  text: string;
+  taking?: Taking;
+  /** Phrases of the title whose chips were removed. */
+  plainWords?: readonly string[];
 }
 
-/** A new item in the Inbox for each entry of a pasted list. They show in the list's order. */
-export function captureList(input: RuleInput, text: string, top?: Ordered): Edit[] {
-  const entries = listEntries(text);
+/** The texts of the items to add, in order. */
+export function textsToAdd({ text, taking = 'whole' }: Typed): string[] {
+  if (taking === 'whole') return [text];
+  const entries = listEntries(text).filter(({ ticked }) => !ticked || taking === 'allLines');
+  if (entries.length === 0) throw new InvalidInput('Every line is ticked already.', 'title');
   if (entries.length > MOST_PASTED_ITEMS) {
     throw new InvalidInput(
       `One paste can add at most ${MOST_PASTED_ITEMS.toLocaleString('en-US')} items. Paste the list in parts.`,
       'title',
     );
   }
-  const first = (top?.sortOrder ?? 0) - entries.length;
-  return entries.map((entry, place) => inboxItem(input, entry, first + place));
+  return entries.map((entry) => entry.text);
 }
 
-function inboxItem({ newId }: RuleInput, text: string, sortOrder: number): Edit {
-  const fields = parseInput(FIELD_SCHEMAS.item, { ...titleAndNotes(text), sortOrder });
-  return createRecord('item', newId(), fields);
+/** New inbox items, as typed and in that order, above the `top` item even if the clock has not moved. */
+export function captureTyped({ newId }: RuleInput, typed: Typed, top?: Ordered): Edit[] {
+  const texts = textsToAdd(typed);
+  const first = (top?.sortOrder ?? 0) - texts.length;
+  return texts.map((text, place) => {
+    const words = titleAndNotes(text);
+    const title = words.title.toLowerCase();
+    const plain = typed.plainWords?.filter((phrase) => title.includes(phrase.toLowerCase())) ?? [];
+    const fields = {
+      ...words,
+      sortOrder: first + place,
+      plainWords: plain.length > 0 ? plain : null,
+    };
+    return createRecord('item', newId(), parseInput(FIELD_SCHEMAS.item, fields));
+  });
 }

@@ -19,8 +19,11 @@ export function splitText(line: string, max: number): { head: string; rest: stri
   for (const { index, segment } of graphemeSegments(line.slice(0, allowed + 2))) {
     if (index > allowed) break;
     betweenCharacters = index;
-    if (segment.trim() === '' && allowed - index <= LONGEST_WORD) betweenWords = index;
+    if (segment.trim() === '') betweenWords = index;
   }
+  // Half a link opens nothing, so the cut moves back before one of any length.
+  const isLink = /^\s\S*:\/\//.test(line.slice(betweenWords, allowed));
+  if (allowed - betweenWords > LONGEST_WORD && !isLink) betweenWords = 0;
   // Only a single character that is longer than the limit has to be cut.
   const cut = betweenWords || betweenCharacters || allowed;
   return { head: line.slice(0, cut).trimEnd(), rest: line.slice(cut).trimStart() };

@@ -5,6 +5,7 @@ const AREAS = [
   'routes',
   'gettingIn',
   'capture',
+  'plainWords',
   'actions',
   'greenDays',
   'lists',

@@ -1,4 +1,5 @@
 import { Platform, type TextInputProps } from 'react-native';
+import { runBinding, type KeyBindings } from './keys';
 
 /** The key code of any key that an input method handles. Safari marks the confirming Enter only so. */
 const INPUT_METHOD_KEY = 229;
@@ -7,8 +8,11 @@ const INPUT_METHOD_KEY = 229;
 export const isComposing = (press: Partial<KeyboardEvent>) =>
   Boolean(press.isComposing) || press.keyCode === INPUT_METHOD_KEY;
 
-/** Props that make Enter submit a multi-line field and keep its focus. Shift+Enter breaks the line. */
-export function submitOnEnter(submit: () => void): TextInputProps {
+/**
+ * Props that make Enter submit a multi-line field and keep its focus. Shift+Enter breaks the line, and
+ * `keys` are what else a browser's keys do in it.
+ */
+export function submitOnEnter(submit: () => void, keys: KeyBindings = {}): TextInputProps {
   if (Platform.OS !== 'web') {
     return { submitBehavior: 'submit', returnKeyType: 'done', onSubmitEditing: submit };
   }
@@ -16,10 +20,10 @@ export function submitOnEnter(submit: () => void): TextInputProps {
   return {
     enterKeyHint: 'done',
     onKeyPress(event) {
-      const press: Partial<KeyboardEvent> = event.nativeEvent;
-      if (press.key !== 'Enter' || press.shiftKey || isComposing(press)) return;
-      event.preventDefault();
-      if (!press.repeat) submit();
+      const press = event.nativeEvent as KeyboardEvent;
+      if (press.shiftKey || isComposing(press)) return;
+      if (press.key === 'Enter' && press.repeat) return event.preventDefault();
+      runBinding({ Enter: submit, 'Mod+Enter': submit, 'Alt+Enter': submit, ...keys }, press);
     },
   };
 }

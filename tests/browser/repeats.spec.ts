@@ -1,7 +1,18 @@
 import { addDaysTo } from '@gtd/core/time/dates';
 import type { NodeDevice } from '../support/nodeDevice';
 import { checkbox, expectOrder, rowOf, seedAction } from './support/actionRows';
-import { button, expect, field, goTo, PHONE, setOffline, synced, test } from './support/fixtures';
+import { captureField, expectItem } from './support/inbox';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  PHONE,
+  setOffline,
+  synced,
+  test,
+} from './support/fixtures';
 
 const states = (account: NodeDevice) =>
   account
@@ -69,4 +80,40 @@ test('one tap skips the missed dates of a series', async ({ account, openDevice 
   await expect
     .poll(() => states(account))
     .toEqual([`${dueDate} done`, `${addDaysTo(today, 3)} open`]);
+});
+
+test('"every weekday" and "3 days after I last did it" are two taps, or typed in words', async ({
+  account,
+  openDevice,
+}) => {
+  const weekdays = { repeatRule: 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR' };
+  const afterThreeDays = { repeatRule: 'FREQ=DAILY;INTERVAL=3;X-FROM=COMPLETION' };
+  await seedAction(account, 'Water plants', { dueDate: MONDAY });
+  const page = await openDevice(PHONE);
+  for (const line of ['Stand up every weekday', 'Mist ferns 3 days after I last did it']) {
+    await captureField(page).fill(line);
+    await button(page, 'Add as action').tap();
+  }
+  await expectItem(account, 'Stand up', weekdays);
+  await expectItem(account, 'Mist ferns', afterThreeDays);
+
+  await goTo(page, 'Next');
+  await expect(rowOf(page, 'Stand up')).toContainText('Every weekday');
+  await rowOf(page, 'Water plants').tap();
+  await button(page, 'Weekdays').tap();
+  await expectItem(account, 'Water plants', weekdays);
+  await button(page, 'Tuesday').tap();
+  await expectItem(account, 'Water plants', { repeatRule: 'FREQ=WEEKLY;BYDAY=MO,WE,TH,FR' });
+  await expectAccessible(page);
+  await button(page, 'Yearly').tap();
+  await expectItem(account, 'Water plants', { repeatRule: 'FREQ=MONTHLY;INTERVAL=12' });
+  await button(page, 'Never').tap();
+
+  await button(page, 'After I last did it').tap();
+  await button(page, '3 days').tap();
+  await expectItem(account, 'Water plants', afterThreeDays);
+  await button(page, 'Done').tap();
+  await expect(rowOf(page, 'Water plants')).toContainText('3 days after completion');
+  await goTo(page, 'Done');
+  await expect(rowOf(page, 'Water plants')).toContainText('Due Jan 7, 2047');
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { addAction } from '@/stores/actions/nextActions';
+import { topOfGroup } from '@/stores/actions/nextActions';
 import { stopAdding } from '@/stores/actions/nextActionsView';
 import { runBinding, type KeyPress } from '@/utils/keys';
-import AddField from '../lists/AddField';
+import ActionField from '../capture/ActionField';
 
 interface NewActionFieldProps {
   groupKey: string;
@@ -16,11 +16,10 @@ const closeOnEscape = {
 export default function NewActionField({ groupKey }: NewActionFieldProps) {
   return (
     <View style={styles.field} {...closeOnEscape}>
-      <AddField
-        label="New action"
+      <ActionField
         draftKey={`newAction:${groupKey}`}
         autoFocus
-        add={(input, text) => addAction(input, groupKey, text)}
+        filing={(input) => topOfGroup(input, groupKey)}
       />
     </View>
   );

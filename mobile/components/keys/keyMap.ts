@@ -34,6 +34,11 @@ export const KEY_GROUPS: Record<string, [does: string, ...keys: string[]][]> = {
     ['Leave a field, or close', 'Esc'],
     ['Show these keys', '?'],
   ],
+  'While capturing': [
+    ['Add as action', 'Ctrl/⌘ Enter'],
+    ['Take the suggested name', 'Tab'],
+    ['Step through the suggestions', '↓', '↑'],
+  ],
   'In a list': [
     ['Next row', '↓', 'J'],
     ['Previous row', '↑', 'K'],

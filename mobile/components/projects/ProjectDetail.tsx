@@ -1,4 +1,3 @@
-import { newAction } from '@gtd/core/actions/edits';
 import { isStalled, partKey } from '@gtd/core/projects/projects';
 import { updateRecord, type Patch } from '@gtd/core/records/edits';
 import { useMemo, useState } from 'react';
@@ -13,10 +12,10 @@ import { PROJECT_PARTS } from '@/stores/records/queries';
 import ItemRow from '../actions/ItemRow';
 import AutosaveField from '../AutosaveField';
 import Button from '../Button';
+import ActionField from '../capture/ActionField';
 import ChoiceChips from '../ChoiceChips';
 import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
-import AddField from '../lists/AddField';
 import GoneDetail from '../lists/GoneDetail';
 import NameField from '../NameField';
 import NoticeMark from '../notices/NoticeMark';
@@ -75,11 +74,10 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
       />
       <View>
         <GroupHeader title="Actions" count={actions.length} />
-        <AddField
-          label="New action"
+        <ActionField
           autoFocus={wide && isStalled(project, actions.length)}
           draftKey={`newAction:${id}`}
-          add={(input, title) => newAction(input, { title, projectId: id })}
+          filing={() => ({ given: { projectId: id } })}
         />
       </View>
     </View>

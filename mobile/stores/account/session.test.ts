@@ -6,7 +6,7 @@ import { saveSession } from '@/services/session/savedSession';
 import { seedAccount } from '../../../tests/support/seedAccount';
 import { startStandIn, type StandIn } from '../../../tests/support/standIn';
 import { currentAccount, currentUserId, useAccountStore } from './account';
-import { submitCapture, typeCapture } from '@/stores/capture/capture';
+import { captureDraft, submitCapture } from '@/stores/capture/capture';
 import { commit, ruleInput } from '@/stores/editing/edits';
 import { FieldDraft } from '@/stores/editing/fieldDraft';
 import { getLocalValue, setLocalValue } from '@/stores/shell/localValues';
@@ -111,7 +111,7 @@ test('what is typed in a tab that has missed a change of account never reaches t
   draft.type('Private note', (_input, note) => [
     createRecord('dayRecord', randomUUID(), { date: '2027-01-06', note }),
   ]);
-  typeCapture('Private thought');
+  captureDraft.type('Private thought');
   const captured = submitCapture();
   const keys = deviceStore.keys.bind(deviceStore);
   vi.spyOn(deviceStore, 'keys').mockImplementation(() => {

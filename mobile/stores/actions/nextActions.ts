@@ -1,7 +1,6 @@
-import { addToGroup } from '@gtd/core/actions/edits';
 import { groupActions } from '@gtd/core/actions/nextActions';
 import { moveInList } from '@gtd/core/actions/ordering';
-import type { Edit } from '@gtd/core/records/edits';
+import type { Filing } from '@gtd/core/capture/typedActions';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { dateInZone } from '@gtd/core/time/zone';
 import { act } from '@/stores/editing/edits';
@@ -23,8 +22,8 @@ export function moveAction(id: string, by: number): void {
   );
 }
 
-/** The edits that add a typed action to a group, or to "No context" if that was just deleted. */
-export function addAction(input: RuleInput, groupKey: string, text: string): Edit[] {
+/** Files new actions at the top of a group, or under "No context" if that was just deleted. */
+export function topOfGroup(input: RuleInput, groupKey: string): Filing {
   const group = groupsOf(input).find(({ key }) => key === groupKey);
-  return addToGroup(input, group ?? { actions: [] }, text);
+  return { given: { contextId: group?.context?.id ?? null }, above: group?.actions[0] };
 }

@@ -17,7 +17,16 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+// The share sheet: tests put what it sends into `received`.
+jest.mock('expo-sharing', () => {
+  const received = [];
+  return {
+    received,
+    shareAsync: jest.fn(),
+    getSharedPayloads: () => [...received],
+    clearSharedPayloads: () => void received.splice(0),
+  };
+});
 
 // The phone is in airplane mode.
 jest.mock('expo-network', () => ({

@@ -1,0 +1,1 @@
+export { routeSystemLink as redirectSystemPath } from '@/stores/capture/systemLinks';
