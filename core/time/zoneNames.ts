@@ -2,7 +2,7 @@ import { timeZone } from '../records/fields';
 import { InvalidInput, parseInput } from '../records/validation';
 import { addMsTo } from './instants';
 import { DAY_MS } from './units';
-import { wallClock } from './zone';
+import { dateInZone, wallClock } from './zone';
 
 const REGIONS = 'Africa America Asia Atlantic Australia Europe Indian Pacific'.split(' ');
 
@@ -46,4 +46,9 @@ export function keepSameTime(a: string, b: string, now: string): boolean {
   return Array.from({ length: 12 }, (_, month) => addMsTo(now, month * 30 * DAY_MS)).every(
     (at) => JSON.stringify(wallClock(at, a)) === JSON.stringify(wallClock(at, b)),
   );
+}
+
+/** Whether a move between two zones would cut today short, since it is already tomorrow there. */
+export function endsTodayEarly(from: string, to: string, now: string): boolean {
+  return dateInZone(now, to) > dateInZone(now, from);
 }

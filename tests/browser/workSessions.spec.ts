@@ -99,6 +99,8 @@ test('a forgotten session asks for its end, and can be corrected or deleted late
   const row = page.getByRole('button', { name: /^Edit work session: Work/ });
   await row.click();
   await field(page, 'Start').fill('2026-03-12T09:00');
+  await row.click();
+  await expect(page.getByText('The times you entered are not saved')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('30 minutes of work')).toBeVisible();
   await row.click();

@@ -6,8 +6,8 @@ const KEYS = [
   { name: 'Goal met', green: true, reason: 'reached' },
   { name: 'Part way', green: false, reason: 'short' },
   { name: 'Marked', green: true, reason: 'setByHand' },
-  { name: 'Turned off', green: false, reason: 'setByHand' },
-  { name: 'Rest day', green: false, reason: 'short', rest: true },
+  { name: 'Off', green: false, reason: 'setByHand' },
+  { name: 'Rest', green: false, reason: 'short', rest: true },
 ] as const;
 
 /** What the calendar's shapes mean. */
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 12,
+    columnGap: 10,
     rowGap: 4,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -109,5 +109,5 @@ export default function MonthGrid(props: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { height: 56 },
+  roomy: { height: 64 },
 });

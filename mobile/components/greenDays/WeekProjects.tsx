@@ -30,9 +30,9 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
     );
   }
 
-  const tallies = projects.flatMap(({ week, before }) => [week, before]);
+  const tallies = projects.map(({ week }) => week);
   const measure = tallies.some(({ minutes }) => minutes > 0) ? 'minutes' : 'actions';
-  const most = Math.max(...tallies.map((tally) => tally[measure]));
+  const most = Math.max(1, ...tallies.map((tally) => tally[measure]));
   const widthOf = (tally: Tally): DimensionValue => `${(100 * tally[measure]) / most}%`;
 
   return (
@@ -57,8 +57,8 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
           <View style={[styles.track, { backgroundColor: colors.raised }]}>
             <View style={[styles.track, { width: widthOf(week), backgroundColor: colors.green }]} />
           </View>
-          <AppText variant="caption" color="secondary" style={styles.before}>
-            was {say(before)}
+          <AppText variant="caption" color="secondary">
+            Week before: {say(before)}
           </AppText>
         </View>
       ))}
@@ -74,10 +74,9 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 8 },
+  list: { gap: 12 },
   project: { gap: 4 },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   track: { height: 6, borderRadius: 3 },
-  before: { textAlign: 'right' },
 });

@@ -1,6 +1,5 @@
 import { changeGreenSettings } from '@gtd/core/greenDays/edits';
-import { dateInZone } from '@gtd/core/time/zone';
-import { findZones, parseZone, zoneCity } from '@gtd/core/time/zoneNames';
+import { endsTodayEarly, findZones, parseZone, zoneCity } from '@gtd/core/time/zoneNames';
 import { useEffect, useRef, useState } from 'react';
 import { useDeviceZone } from '@/hooks/greenDays/useGreenDays';
 import { useZone } from '@/hooks/records/useRecords';
@@ -36,8 +35,7 @@ export default function ZoneField() {
 
   function save(text: string) {
     const timezone = parseZone(text);
-    const { now } = ruleInput();
-    const endsToday = dateInZone(now, timezone) > dateInZone(now, zone);
+    const endsToday = endsTodayEarly(zone, timezone, ruleInput().now);
     ask(endsToday ? timezone : null);
     if (!endsToday) return commit((input) => changeGreenSettings(input, { timezone }));
   }

@@ -1,7 +1,7 @@
 import { changeGreenSettings } from '@gtd/core/greenDays/edits';
 import { dateInZone } from '@gtd/core/time/zone';
-import { zoneCity } from '@gtd/core/time/zoneNames';
-import { useLedger } from '@/hooks/greenDays/useGreenDays';
+import { endsTodayEarly, zoneCity } from '@gtd/core/time/zoneNames';
+import { useStreakEndsBefore } from '@/hooks/greenDays/useGreenDays';
 import { useZone } from '@/hooks/records/useRecords';
 import { useNow } from '@/hooks/shell/useToday';
 import { act } from '@/stores/editing/edits';
@@ -19,9 +19,9 @@ interface ZoneSwitchProps {
 /** Asks whether to move the account to another zone, and says what that would cost. */
 export default function ZoneSwitch({ timezone, lead, flush, onAnswer }: ZoneSwitchProps) {
   const zone = useZone();
-  const dateThere = dateInZone(useNow(), timezone);
-  const endsToday = useLedger(({ today }) => dateThere > today);
-  const endsStreak = useLedger((ledger) => endsToday && ledger.streakEndsBefore(dateThere));
+  const now = useNow();
+  const endsToday = endsTodayEarly(zone, timezone, now);
+  const endsStreak = useStreakEndsBefore(endsToday ? dateInZone(now, timezone) : null);
   const text = [
     lead,
     endsToday && 'Switching now ends today early.',

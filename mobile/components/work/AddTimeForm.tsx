@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { commit, ruleInput } from '@/stores/editing/edits';
-import { dropValues } from '@/stores/editing/typedValue';
-import Button from '../Button';
 import ActionPicker from './ActionPicker';
 import TimesForm from './TimesForm';
 
@@ -19,23 +17,15 @@ export default function AddTimeForm({ date, onDone }: AddTimeFormProps) {
   const [times] = useState(() => suggestTimes(ledger, date, ruleInput().now));
   const [itemId, setItemId] = useState<string | null>(null);
 
-  async function save({ startedAt, endedAt }: Partial<SessionTimes>) {
+  function save({ startedAt, endedAt }: Partial<SessionTimes>) {
     const chosen = { startedAt: startedAt ?? times.startedAt, endedAt: endedAt ?? times.endedAt };
-    await commit((input) => addTime(input, itemId, chosen), { undo: 'Time added' });
-    onDone();
-  }
-
-  function cancel() {
-    dropValues();
-    onDone();
+    return commit((input) => addTime(input, itemId, chosen), { undo: 'Time added' });
   }
 
   return (
     <View role="group" aria-label="Add time" style={styles.form}>
       <ActionPicker date={date} value={itemId} onChange={setItemId} />
-      <TimesForm times={times} saveLabel="Save" save={save}>
-        <Button label="Cancel" onPress={cancel} />
-      </TimesForm>
+      <TimesForm times={times} saveLabel="Save" save={save} wayOut={{ label: 'Cancel', run: onDone }} onSaved={onDone} />
     </View>
   );
 }

@@ -2,8 +2,6 @@ import type { WorkSession } from '@gtd/core/records/types';
 import { correctSession, deleteSession } from '@gtd/core/workSessions/edits';
 import type { SessionTimes } from '@gtd/core/workSessions/edits';
 import { act, commit } from '@/stores/editing/edits';
-import { dropValues } from '@/stores/editing/typedValue';
-import Button from '../Button';
 import TimesForm from './TimesForm';
 
 interface SessionFormProps {
@@ -19,21 +17,17 @@ export default function SessionForm({ session, likelyEnd, saveLabel, onDone }: S
   const { id, startedAt } = session;
   const endedAt = session.endedAt ?? likelyEnd;
 
-  async function save(changed: Partial<SessionTimes>) {
-    await commit((input) => correctSession(input, id, { endedAt, ...changed }), {
-      undo: 'Work session saved',
-    });
-    onDone();
-  }
-
-  function remove() {
-    dropValues();
-    void act((input) => deleteSession(input, id), { undo: 'Work session deleted' });
-  }
+  const save = (changed: Partial<SessionTimes>) =>
+    commit((input) => correctSession(input, id, { endedAt, ...changed }), { undo: 'Work session saved' });
+  const remove = () => void act((input) => deleteSession(input, id), { undo: 'Work session deleted' });
 
   return (
-    <TimesForm times={{ startedAt, endedAt }} saveLabel={saveLabel} save={save}>
-      <Button hue="red" label="Delete session" onPress={remove} />
-    </TimesForm>
+    <TimesForm
+      times={{ startedAt, endedAt }}
+      saveLabel={saveLabel}
+      save={save}
+      wayOut={{ label: 'Delete session', hue: 'red', run: remove }}
+      onSaved={onDone}
+    />
   );
 }

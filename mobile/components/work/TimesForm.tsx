@@ -3,13 +3,16 @@ import { wholeMinute } from '@gtd/core/time/instants';
 import { MINUTE_MS } from '@gtd/core/time/units';
 import { zoneCity } from '@gtd/core/time/zoneNames';
 import type { SessionTimes } from '@gtd/core/workSessions/edits';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSubmit } from '@/hooks/editing/useSubmit';
 import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { useZone } from '@/hooks/records/useRecords';
 import { saveErrorText } from '@/stores/editing/edits';
+import { dropValues } from '@/stores/editing/typedValue';
+import { showToast } from '@/stores/shell/toasts';
 import { formatMinutes } from '@/utils/duration';
+import type { Hue } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -21,13 +24,15 @@ interface TimesFormProps {
   saveLabel: string;
   /** Gets the times that were changed. To refuse them, reject with InvalidInput. */
   save(changed: Partial<SessionTimes>): Promise<unknown>;
-  /** The button beside Save. */
-  children: ReactNode;
+  /** The button beside Save, which throws the changes away. */
+  wayOut: { label: string; hue?: Hue; run(): void };
+  onSaved(): void;
 }
 
 /** A start and an end, on the clocks of the place where the work was done, and their length. */
-export default function TimesForm({ times, saveLabel, save, children }: TimesFormProps) {
+export default function TimesForm({ times, saveLabel, save, wayOut, onSaved }: TimesFormProps) {
   const [changed, setChanged] = useState<Partial<SessionTimes>>({});
+  const unsaved = useRef<Partial<SessionTimes> | null>(null);
   const [refusal, setRefusal] = useState<{ text: string; ofStart: boolean } | null>(null);
   const zone = useLedger(({ history }) => history.zoneAt(Date.parse(times.startedAt)));
   const elsewhere = zone !== useZone();
@@ -40,16 +45,35 @@ export default function TimesForm({ times, saveLabel, save, children }: TimesFor
   ];
 
   const pick = (name: keyof SessionTimes) => (at: string | null) => {
-    setChanged((earlier) => ({ ...earlier, [name]: at ?? times[name] }));
+    unsaved.current = { ...unsaved.current, [name]: at ?? times[name] };
+    setChanged(unsaved.current);
     setRefusal(null);
   };
 
-  const submit = useSubmit(() =>
-    save(changed).catch((error: unknown) => {
+  const submit = useSubmit(() => {
+    // Saving can move the session to another day, which closes the form before the save returns.
+    unsaved.current = null;
+    save(changed).then(onSaved, (error: unknown) => {
+      unsaved.current = changed;
       const ofStart = error instanceof InvalidInput && error.field === 'startedAt';
       setRefusal({ text: saveErrorText(error), ofStart });
-    }),
-  );
+    });
+  });
+
+  function discard() {
+    dropValues();
+    unsaved.current = null;
+    wayOut.run();
+  }
+
+  const offerToSave = useEffectEvent(() => {
+    const left = unsaved.current;
+    if (!left) return;
+    const run = () =>
+      void save(left).catch((error) => showToast('note', { message: saveErrorText(error) }));
+    showToast('offer', { message: 'The times you entered are not saved', action: { label: 'Save', run } });
+  });
+  useEffect(() => () => offerToSave(), []);
 
   return (
     <View style={styles.form}>
@@ -75,7 +99,7 @@ export default function TimesForm({ times, saveLabel, save, children }: TimesFor
         {facts.filter(Boolean).join(' · ') || ' '}
       </AppText>
       <ButtonRow>
-        {children}
+        <Button label={wayOut.label} hue={wayOut.hue} onPress={discard} />
         <Button look="filled" label={saveLabel} onPress={submit} />
       </ButtonRow>
     </View>

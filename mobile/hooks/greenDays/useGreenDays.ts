@@ -1,7 +1,7 @@
 import type { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
 import { compareWeeks, type WeekComparison } from '@gtd/core/greenDays/week';
 import { getCalendars, useCalendars, useLocales } from 'expo-localization';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/stores/account/account';
@@ -19,6 +19,14 @@ export function useLedger<T>(read: (ledger: GreenLedger) => T): T {
     ledgerStoreOf(useAccount()),
     useShallow(({ ledger }: { ledger: GreenLedger }) => read(ledger)),
   );
+}
+
+/** Whether the streak would be over if `date` began now. Given null it reads no history, so start-up stays quick. */
+export function useStreakEndsBefore(date: string | null): boolean {
+  const account = useAccount();
+  const store = date === null ? null : ledgerStoreOf(account);
+  const subscribe = useCallback((listener: () => void) => store?.subscribe(listener) ?? (() => undefined), [store]);
+  return useSyncExternalStore(subscribe, () => Boolean(date && store?.getState().ledger.streakEndsBefore(date)));
 }
 
 /** The week that begins on `first`, and the one before. It redraws on every change to the records. */

@@ -34,3 +34,20 @@ test('Today shows the progress, and the work bar pauses and stops a session', as
     { endedAt: expect.any(String), paused: false },
   ]);
 });
+
+test('a day becomes a rest day, and time that is added to it shows in the week', async () => {
+  const { records } = await renderApp('/green-days', []);
+  await fire(await screen.findByLabelText(`${today}, not green`), 'press');
+  await fire(screen.getByRole('switch', { name: 'Rest day' }), 'press');
+  expect(await screen.findByText('Today is a rest day.', { includeHiddenElements: true })).toBeTruthy();
+
+  await fire(screen.getByLabelText('Close'), 'press');
+  await fire(screen.getByLabelText('Previous month'), 'press');
+  await fire(screen.getByLabelText(/^\d{4}-\d\d-15, not green$/), 'press');
+  await fire(screen.getByRole('button', { name: 'Add time' }), 'press');
+  await fire(screen.getByLabelText('Save'), 'press');
+  expect(await screen.findByText('30 minutes of work')).toBeTruthy();
+  expect(allLive(records, 'workSession')).toMatchObject([{ added: true, minutes: 30 }]);
+  await fire(screen.getByLabelText('Close'), 'press');
+  expect(await screen.findByLabelText('Work: 30 min, the week before: 0 min')).toBeTruthy();
+});
