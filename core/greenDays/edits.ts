@@ -13,6 +13,7 @@ import { dayNumber, oldestFirst, RuleHistory, sameGoal, settingsOf } from './his
 import type { GreenRule, GreenSettings, HistoryEntry } from './history';
 import { decidingRecord } from './judgeDay';
 
+type UserNow = Pick<RuleInput, 'user' | 'now'>;
 type DayValues = Partial<Omit<Fields<'dayRecord'>, 'date'>>;
 
 /** The threshold that a rule starts with, the first time that it is chosen. */
@@ -64,7 +65,7 @@ export function weeklyRestDays(user: User): number[] {
 }
 
 /** Makes a weekday a rest day from now on, or an ordinary one. Each has entries of its own, which merge. */
-export function setWeeklyRest({ user, now }: RuleInput, weekday: number, rest: boolean): Edit[] {
+export function setWeeklyRest({ user, now }: UserNow, weekday: number, rest: boolean): Edit[] {
   if (weeklyRestDays(user).includes(weekday) === rest) return [];
   const history = oldestFirst(user.restHistory);
   const entry = { since: justAfter(history.at(-1)?.since, now), weekday, rest };
@@ -84,7 +85,7 @@ export function setFinishedOn({ records, user, now }: RuleInput, id: string, dat
 
 /** Changes the rule, threshold or time zone from now on, and records it so that the past stays as it was. */
 export function changeGreenSettings(
-  { user, now }: RuleInput,
+  { user, now }: UserNow,
   change: Partial<GreenSettings>,
 ): Edit[] {
   const before = settingsOf(user);

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useAgenda, type AgendaSpan } from '@/hooks/lists/useAgenda';
 import { useToday } from '@/hooks/shell/useToday';
 import { formatDay } from '@/utils/format';
@@ -9,6 +9,7 @@ import AppointmentRow from './AppointmentRow';
 
 interface AgendaListProps {
   span: AgendaSpan;
+  footer?: ReactElement;
 }
 
 const EMPTY = {
@@ -21,7 +22,7 @@ const EMPTY = {
 };
 
 /** Appointments under the days that they are on. */
-export default function AgendaList({ span }: AgendaListProps) {
+export default function AgendaList({ span, footer }: AgendaListProps) {
   const today = useToday();
   const days = useAgenda(span);
   const rows = useMemo(
@@ -46,6 +47,8 @@ export default function AgendaList({ span }: AgendaListProps) {
     <RecordList
       ids={rows}
       renderRow={renderRow}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={{ marginTop: 16 }}
       ListEmptyComponent={<EmptyState icon="calendar" {...EMPTY[span]} />}
     />
   );

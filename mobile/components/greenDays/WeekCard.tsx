@@ -79,5 +79,13 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 8 },
   body: { paddingHorizontal: 8, gap: 16 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  total: { flexGrow: 1, flexBasis: 0, minWidth: 92, paddingVertical: 8, paddingHorizontal: 8, borderRadius: 8, gap: 2 },
+  total: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 92,
+    paddingVertical: 8,
+    paddingHorizontal: 8,
+    borderRadius: 8,
+    gap: 2,
+  },
 });

@@ -16,7 +16,7 @@ import ListRow from '../ListRow';
 import Screen from '../Screen';
 import { REVIEW_STEPS } from './steps';
 
-/** The five steps with how much each holds, and when they were last gone through. A finished review ends here, with the week's picture. */
+/** The five steps with how much each holds, and when they were last gone through. On the day of a review, the week's picture stays above them. */
 export default function ReviewChecklist() {
   const { accentTint } = useColors();
   const { lastReviewAt, timezone } = useUser();

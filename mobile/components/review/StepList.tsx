@@ -1,4 +1,5 @@
 import AgendaList from '../appointments/AgendaList';
+import WeekCard from '../greenDays/WeekCard';
 import ItemList from '../lists/ItemList';
 import InboxStep from './InboxStep';
 import StalledProjects from './StalledProjects';
@@ -12,6 +13,6 @@ interface StepListProps {
 export default function StepList({ step }: StepListProps) {
   if (step === 'inbox') return <InboxStep />;
   if (step === 'projects') return <StalledProjects />;
-  if (step === 'appointments') return <AgendaList span="twoWeeks" />;
+  if (step === 'appointments') return <AgendaList span="twoWeeks" footer={<WeekCard />} />;
   return <ItemList list={step} />;
 }

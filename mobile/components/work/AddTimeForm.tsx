@@ -25,7 +25,13 @@ export default function AddTimeForm({ date, onDone }: AddTimeFormProps) {
   return (
     <View role="group" aria-label="Add time" style={styles.form}>
       <ActionPicker date={date} value={itemId} onChange={setItemId} />
-      <TimesForm times={times} saveLabel="Save" save={save} wayOut={{ label: 'Cancel', run: onDone }} onSaved={onDone} />
+      <TimesForm
+        times={times}
+        saveLabel="Save"
+        save={save}
+        wayOut={{ label: 'Cancel', run: onDone }}
+        onSaved={onDone}
+      />
     </View>
   );
 }

@@ -18,8 +18,11 @@ export default function SessionForm({ session, likelyEnd, saveLabel, onDone }: S
   const endedAt = session.endedAt ?? likelyEnd;
 
   const save = (changed: Partial<SessionTimes>) =>
-    commit((input) => correctSession(input, id, { endedAt, ...changed }), { undo: 'Work session saved' });
-  const remove = () => void act((input) => deleteSession(input, id), { undo: 'Work session deleted' });
+    commit((input) => correctSession(input, id, { endedAt, ...changed }), {
+      undo: 'Work session saved',
+    });
+  const remove = () =>
+    void act((input) => deleteSession(input, id), { undo: 'Work session deleted' });
 
   return (
     <TimesForm

@@ -71,7 +71,10 @@ export default function TimesForm({ times, saveLabel, save, wayOut, onSaved }: T
     if (!left) return;
     const run = () =>
       void save(left).catch((error) => showToast('note', { message: saveErrorText(error) }));
-    showToast('offer', { message: 'The times you entered are not saved', action: { label: 'Save', run } });
+    showToast('offer', {
+      message: 'The times you entered are not saved',
+      action: { label: 'Save', run },
+    });
   });
   useEffect(() => () => offerToSave(), []);
 

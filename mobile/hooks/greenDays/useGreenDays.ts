@@ -25,8 +25,13 @@ export function useLedger<T>(read: (ledger: GreenLedger) => T): T {
 export function useStreakEndsBefore(date: string | null): boolean {
   const account = useAccount();
   const store = date === null ? null : ledgerStoreOf(account);
-  const subscribe = useCallback((listener: () => void) => store?.subscribe(listener) ?? (() => undefined), [store]);
-  return useSyncExternalStore(subscribe, () => Boolean(date && store?.getState().ledger.streakEndsBefore(date)));
+  const subscribe = useCallback(
+    (listener: () => void) => store?.subscribe(listener) ?? (() => undefined),
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    Boolean(date && store?.getState().ledger.streakEndsBefore(date)),
+  );
 }
 
 /** The week that begins on `first`, and the one before. It redraws on every change to the records. */

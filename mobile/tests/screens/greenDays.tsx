@@ -39,7 +39,9 @@ test('a day becomes a rest day, and time that is added to it shows in the week',
   const { records } = await renderApp('/green-days', []);
   await fire(await screen.findByLabelText(`${today}, not green`), 'press');
   await fire(screen.getByRole('switch', { name: 'Rest day' }), 'press');
-  expect(await screen.findByText('Today is a rest day.', { includeHiddenElements: true })).toBeTruthy();
+  expect(
+    await screen.findByText('Today is a rest day.', { includeHiddenElements: true }),
+  ).toBeTruthy();
 
   await fire(screen.getByLabelText('Close'), 'press');
   await fire(screen.getByLabelText('Previous month'), 'press');
