@@ -44,6 +44,7 @@ const PHRASINGS: Record<Phrasing, Say> = {
   list: choice(LIST_NAMES),
   priority: choice(PRIORITY_NAMES),
   projectStatus: choice(PROJECT_STATUS_NAMES),
+  yesOrNo: (value) => (value ? 'Yes' : 'No'),
   zone: (zone) => String(zone).replaceAll('_', ' '),
 
   link(id, _, { records }, { holds }) {

@@ -274,7 +274,7 @@ const dayRecord = {
   },
   note: { schema: longText('The note'), holds: 'longText', notice: ['Note', 'text'] },
   // Null leaves it to the weekly rest days.
-  rest: { schema: orNull(z.boolean()), holds: 'value', notice: 'never' },
+  rest: { schema: orNull(z.boolean()), holds: 'value', notice: ['Rest day', 'yesOrNo'] },
 } satisfies Record<string, Field>;
 
 const fieldName = z.string().max(64);

@@ -14,6 +14,7 @@ export type Phrasing =
   | 'projectStatus'
   | 'repeat'
   | 'sessionEnd'
+  | 'yesOrNo'
   | 'green'
   | 'greenRule'
   | 'zone';
