@@ -1,13 +1,13 @@
 import { dayRecordId } from '../records/derivedIds';
 import { deriveRecord, updateRecord, type Edit } from '../records/edits';
 import { calendarDate, readWholeNumber } from '../records/fields';
-import { allLive, getLive, type RuleInput } from '../records/reader';
+import { allLive, type RuleInput } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { DayRecord, Fields, User } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
+import { checkChange } from '../records/versions';
 import { addDaysTo, daysBetween } from '../time/dates';
 import { addMsTo, justAfter } from '../time/instants';
-import { wallClock } from '../time/zone';
 import { DateIndex } from './DateIndex';
 import { dayNumber, oldestFirst, RuleHistory, sameGoal, settingsOf } from './history';
 import type { GreenRule, GreenSettings, HistoryEntry } from './history';
@@ -72,17 +72,6 @@ export function setWeeklyRest({ user, now }: UserNow, weekday: number, rest: boo
   return [updateRecord('user', user.id, { restHistory: [...history, entry] })];
 }
 
-/** Moves a finished item to the day on which it was really finished. It keeps its time of day. */
-export function setFinishedOn({ records, user, now }: RuleInput, id: string, date: string): Edit[] {
-  const item = getLive(records, 'item', id);
-  if (item?.status !== 'done') return [];
-  const history = new RuleHistory(user);
-  const before = item.completedAt ?? now;
-  if (item.completedAt && history.dateOf(Date.parse(before)) === date) return [];
-  const { time } = wallClock(before, history.zoneAt(Date.parse(before)));
-  return [updateRecord('item', id, { completedAt: history.instantOn(date, time, now) })];
-}
-
 /** Changes the rule, threshold or time zone from now on, and records it so that the past stays as it was. */
 export function changeGreenSettings(
   { user, now }: UserNow,
@@ -91,12 +80,14 @@ export function changeGreenSettings(
   const before = settingsOf(user);
   const { rule = before.rule } = change;
   const wanted = { ...before, threshold: thresholdFor(user, rule), ...change };
-  const { greenRule, greenThreshold, timezone } = parseInput(FIELD_SCHEMAS.user, {
+  const patch = {
     greenRule: wanted.rule,
     greenThreshold: wanted.threshold,
     timezone: wanted.timezone,
-  });
-  const after = { rule: greenRule, threshold: greenThreshold, timezone };
+  };
+  const changed = { ...user, ...checkChange('user', { ...user }, patch) };
+  const { greenRule, greenThreshold, timezone } = changed;
+  const after = settingsOf(changed);
   if (sameSettings(before, after)) return [];
 
   const history = pinnedHistory(user, now);

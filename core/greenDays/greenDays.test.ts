@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { GreenAccount } from '../../tests/support/greenAccount';
-import { dayRecordId } from '../records/derivedIds';
+import { finishItem } from '../actions/edits';
+import { dayRecordId, successorId } from '../records/derivedIds';
 import { deleteRecord, updateRecord } from '../records/edits';
 import { addDaysTo } from '../time/dates';
 import {
@@ -9,8 +10,8 @@ import {
   setDayAutomatic,
   setDayByHand,
   setDayNote,
-  setFinishedOn,
 } from './edits';
+import { setFinishedOn } from './finishedOn';
 import { dayRecordsForExport } from './exportDays';
 import { RuleHistory } from './history';
 import { compareWeeks } from './week';
@@ -230,6 +231,22 @@ describe('Finished on', () => {
       false,
       false,
     ]);
+  });
+
+  it.each([
+    ['FREQ=DAILY;INTERVAL=3;X-FROM=COMPLETION', '2027-01-12'],
+    ['FREQ=DAILY;INTERVAL=3', '2027-01-11'],
+  ])('makes the next instance of %s due on %s', (repeatRule, due) => {
+    const account = new GreenAccount({ timezone: BERLIN });
+    const { id } = account.add('item', {
+      kind: 'action',
+      title: 'Water',
+      dueDate: '2027-01-08',
+      repeatRule,
+    });
+    account.save(finishItem(account.at('2027-01-11T12:00Z'), id));
+    account.save(setFinishedOn(account, id, '2027-01-09'));
+    expect(account.get('item', successorId(id)).dueDate).toBe(due);
   });
 
   it('is never in the future', () => {

@@ -6,8 +6,14 @@ import { allLive } from '../records/reader';
 import type { Entity, Stored } from '../records/types';
 import { addDaysTo } from '../time/dates';
 import { addTime, correctSession } from '../workSessions/edits';
-import { changeGreenSettings, setDayAutomatic, setDayByHand } from './edits';
-import { setFinishedOn, setRestDays, setWeeklyRest } from './edits';
+import {
+  changeGreenSettings,
+  setDayAutomatic,
+  setDayByHand,
+  setRestDays,
+  setWeeklyRest,
+} from './edits';
+import { setFinishedOn } from './finishedOn';
 import type { GreenSettings } from './history';
 import { compareWeeks } from './week';
 

@@ -113,6 +113,11 @@ test("a past day's summary shows its actions, and saves a note without changing 
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(page.getByRole('heading', { name: 'January 2026' })).toBeVisible();
   await expect(sheet).toBeHidden();
+
+  await expect(page).toHaveURL(/month=2026-01/);
+  await goTo(page, 'Today');
+  await goTo(page, 'Green Days');
+  await expect(page.getByRole('heading', { name: 'March 2026' })).toBeVisible();
 });
 
 test("the week starts on the locale's day, and the keys move through the months", async ({

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { changeGreenSettings, setDayByHand, setDayNote } from '@gtd/core/greenDays/edits';
 import {
-  setFinishedOn,
+  changeGreenSettings,
+  setDayByHand,
+  setDayNote,
   setRestDays,
   setWeeklyRest,
   weeklyRestDays,
 } from '@gtd/core/greenDays/edits';
+import { setFinishedOn } from '@gtd/core/greenDays/finishedOn';
 import { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
 import { getLive, type RuleInput } from '@gtd/core/records/reader';
+import type { Values } from '@gtd/core/records/types';
 import { addTime, correctSession, startWork } from '@gtd/core/workSessions/edits';
 import { currentWork, latestSession } from '@gtd/core/workSessions/sessions';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -37,6 +40,19 @@ async function finish(device: NodeDevice, count: number) {
     completedAt: time('10:00'),
   } as const;
   for (let done = 0; done < count; done++) await device.create('item', fields);
+}
+
+/** Gives each of the fields for rest days and corrections a value, and syncs them. */
+async function recordRestAndTime(device: NodeDevice) {
+  await device.save(...setWeeklyRest(inputOf(device), 0, true));
+  await device.save(...setRestDays(inputOf(device), '2099-01-14', '2099-01-14', true));
+  await device.save(
+    ...addTime(inputOf(device), null, { startedAt: time('08:00'), endedAt: time('08:20') }),
+  );
+  const { id } = device.all('workSession')[0]!;
+  await device.save(...correctSession(inputOf(device), id, { startedAt: time('07:50') }));
+  device.goOnline();
+  await device.inStep();
 }
 
 beforeAll(async () => void (backend = await startBackendProcess()));
@@ -140,5 +156,34 @@ describe.each(['A', 'B'])('after changes on two offline devices, with %s online 
       expect(currentWork(device.engine.records)?.session.startedAt).toBe(time('11:00'));
       expect(dayOn(device).minutes).toBe(180);
     }
+  });
+});
+
+it('the edits of release 1.0.0, which lack the newer fields, leave those as they are', async () => {
+  await recordRestAndTime(a);
+  const old = (
+    [
+      ['user', 'greenThreshold', 5],
+      ['dayRecord', 'note', 'Coast'],
+      ['workSession', 'endedAt', time('08:30')],
+    ] as const
+  ).map(([entity, field, value]) => {
+    const { restHistory, rest, added, timerStartedAt, ...known } = a.all(entity)[0] as Values;
+    const payload = { ...known, [field]: value, updatedAt: new Date().toISOString() };
+    return {
+      entryId: randomUUID(),
+      entity,
+      id: known.id,
+      op: 'upsert',
+      version: known.version,
+      changed: [field],
+      payload,
+    };
+  });
+  await a.client.push({ deviceId: randomUUID(), entries: old });
+  expect(await a.client.fetchExport()).toMatchObject({
+    user: { greenThreshold: 5, restHistory: [{ weekday: 0, rest: true }] },
+    dayRecords: [{ note: 'Coast', rest: true }],
+    workSessions: [{ minutes: 40, added: true, timerStartedAt: time('08:00') }],
   });
 });

@@ -1,6 +1,7 @@
-import { setFinishedOn } from '@gtd/core/greenDays/edits';
+import { setFinishedOn } from '@gtd/core/greenDays/finishedOn';
 import type { Item } from '@gtd/core/records/types';
 import { useLedger } from '@/hooks/greenDays/useGreenDays';
+import { unlessDeleted } from '@/stores/editing/editedRecord';
 import { commit } from '@/stores/editing/edits';
 import DateField from '../DateField';
 
@@ -16,7 +17,9 @@ export default function FinishedOnField({ item: { id, completedAt } }: FinishedO
       required
       label="Finished on"
       value={date}
-      onChange={(picked) => picked && commit((input) => setFinishedOn(input, id, picked))}
+      onChange={(picked) =>
+        picked && commit(unlessDeleted('item', id, (input) => setFinishedOn(input, id, picked)))
+      }
     />
   );
 }

@@ -1,5 +1,9 @@
-import { changeGreenSettings, parseThreshold } from '@gtd/core/greenDays/edits';
-import { setWeeklyRest, weeklyRestDays } from '@gtd/core/greenDays/edits';
+import {
+  changeGreenSettings,
+  parseThreshold,
+  setWeeklyRest,
+  weeklyRestDays,
+} from '@gtd/core/greenDays/edits';
 import { addDaysTo } from '@gtd/core/time/dates';
 import { useWeekStart } from '@/hooks/greenDays/useGreenDays';
 import { useUser } from '@/hooks/records/useRecords';
