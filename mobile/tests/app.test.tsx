@@ -7,6 +7,7 @@ const AREAS = [
   'capture',
   'plainWords',
   'actions',
+  'fields',
   'greenDays',
   'lists',
   'settings',

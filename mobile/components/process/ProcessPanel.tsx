@@ -2,7 +2,7 @@ import { itemAfter } from '@gtd/core/capture/inbox';
 import type { Outcome } from '@gtd/core/process/outcomes';
 import { putBackInInbox } from '@gtd/core/process/putBack';
 import { whole } from '@gtd/core/records/reader';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useItemWords } from '@/hooks/editing/useItemWords';
 import { useSubmit } from '@/hooks/editing/useSubmit';
@@ -52,7 +52,7 @@ const FORMS = {
 /** The fields that show their own refusal. Any other shows over the buttons. */
 const FIELDS_IN_FORMS = ['dueDate', 'endsAt', 'location', 'waitingOn'];
 
-const TAKEN_AWAY = { message: 'Not saved: this has left the Inbox. Put it back, or skip it.' };
+const TAKEN_AWAY = 'Not saved: this has left the Inbox. Put it back, or skip it.';
 
 /** One inbox item in the Process sheet: its words, the outcomes, and the chosen outcome's form. */
 export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps) {
@@ -62,12 +62,13 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
   const titleField = useRef<TextInput>(null);
   const selectedTile = useRef<View>(null);
   const shownForm = useRef<FormHandle>(null);
+  const [triedAnyway, setTriedAnyway] = useState(false);
   const { to = 'action', refusal } = form;
   const Form = FORMS[to];
 
   function conclude(outcome: Outcome) {
     if (!saveWords()) return titleField.current?.focus();
-    if (takenAway) return changeForm(id, { refusal: TAKEN_AWAY });
+    if (takenAway) return setTriedAnyway(true);
     // An outcome that takes one tap has no use for the choices in the form.
     dropValues();
     void decide(id, outcome);
@@ -85,7 +86,7 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
   }
 
   function putBack() {
-    changeForm(id, {});
+    setTriedAnyway(false);
     void act((input) => putBackInInbox(input, id));
   }
 
@@ -116,6 +117,7 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
                 action={<Button label="Put back" look="plain" onPress={putBack} />}
               />
             )}
+            {takenAway && triedAnyway && <ErrorBanner text={TAKEN_AWAY} />}
             {refusal && !FIELDS_IN_FORMS.includes(refusal.field ?? '') && (
               <ErrorBanner text={refusal.message} />
             )}

@@ -43,6 +43,8 @@ test("the system's picker sets a date, whatever the phone's zone", async () => {
     const picker = screen.UNSAFE_getByType('RNDateTimePicker');
     expect(picker.props.timeZoneName).toBe('UTC');
     await fire(picker, 'change', { nativeEvent: { timestamp } });
+    expect(records.get('item', item.id)).toMatchObject({ startDate: null });
+    await fire(picker, 'pickerDismiss');
   } else {
     DatePickerDialog.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
     await press('Start date');

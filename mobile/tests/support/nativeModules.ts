@@ -67,3 +67,10 @@ for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
     }),
   );
 }
+
+// The phone's clock settings: tests set them in `phone`.
+jest.mock('expo-localization', () => {
+  const actual = jest.requireActual('expo-localization');
+  const phone = { uses24hourClock: false };
+  return { ...actual, phone, getCalendars: () => [{ ...actual.getCalendars()[0], ...phone }] };
+});
