@@ -21,8 +21,7 @@ interface ElsewhereNoteProps {
 export default function ElsewhereNote({ entity, id, happened, action }: ElsewhereNoteProps) {
   const deleted = useRecordValue((records) => records.get(entity, id)?.deleted);
   const livesOn = useRecordValue((records) => madeFrom(records, id) !== undefined);
-  const words = livesOn ? ' Your words go there.' : ' Your words stay with it.';
-  const text = `${happened} on another device.${deleted && entity !== 'context' ? words : ''}`;
+  const text = `${happened} on another device.${livesOn ? ' Your words go there.' : ''}`;
   useAnnouncement(text);
 
   const restore = () => void act(() => [restoreRecord(entity, id)], { undo: 'Restored' });

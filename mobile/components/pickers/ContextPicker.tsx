@@ -14,7 +14,7 @@ import TextField from '../TextField';
 export default function ContextPicker(props: RecordPickerProps) {
   const contexts = useList(CONTEXTS);
   const { name, wasFound, area, fieldProps, toggle, addNew } = useNameField(props, {
-    noun: 'context',
+    label: 'Context',
     options: contexts,
     make: contextCalled,
   });

@@ -16,7 +16,7 @@ export default function ProjectPicker(props: RecordPickerProps) {
   const projects = useList(UNFINISHED_PROJECTS);
   const chosen = useRecord('project', props.value);
   const { name, offered, exact, area, fieldProps, toggle, addNew } = useNameField(props, {
-    noun: 'project',
+    label: 'Project',
     options: projects,
     make: projectCalled,
   });

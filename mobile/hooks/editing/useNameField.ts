@@ -18,7 +18,7 @@ export interface RecordPickerProps {
 }
 
 interface Choices<Option> {
-  noun: 'context' | 'project';
+  label: 'Context' | 'Project';
   options: readonly Option[];
   make(input: RuleInput, name: string): NamedChoice;
 }
@@ -35,7 +35,7 @@ interface TypedName {
  */
 export function useNameField<Option extends { id: string; name: string }>(
   { value, onChange, onSubmit, ref }: RecordPickerProps,
-  { noun, options, make }: Choices<Option>,
+  { label, options, make }: Choices<Option>,
 ) {
   const [foundId, setFoundId] = useState<string | null>(null);
 
@@ -58,10 +58,10 @@ export function useNameField<Option extends { id: string; name: string }>(
     if (exact) return onChange(exact.id);
     if (!completion || isNew) return add(name);
     if (how === 'entered') return onChange(completion.id);
-    throw new InvalidInput(`Choose a ${noun} that matches, or add this one as new.`);
+    throw new InvalidInput(`Choose a ${label.toLowerCase()} that matches, or add this one as new.`);
   }
 
-  const field = useTypedValue(`The ${noun}`, save);
+  const field = useTypedValue(label, save);
   const text = field.typed?.name ?? '';
   const match = matchName(options, text);
   const wasFound = !text && foundId !== null && foundId === value;

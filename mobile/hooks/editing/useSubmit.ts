@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { finishValues, hasUnfinishedValues } from '@/stores/editing/typedValue';
+import { showToast } from '@/stores/shell/toasts';
 
 /**
  * A form's Save or Done. It first finishes the dates, numbers and names that are being typed, and
@@ -12,8 +13,12 @@ export function useSubmit(submit: () => unknown): () => void {
     if (turn > 0) submitNow();
   }, [turn]);
 
-  return () => {
-    if (!hasUnfinishedValues()) submit();
-    else void finishValues().then((saved) => saved && setTurn(turn + 1));
-  };
+  async function finishFirst() {
+    const refused = await finishValues();
+    // The field may have scrolled out of view.
+    if (refused) showToast('note', { message: `Check the field “${refused}” first.` });
+    else setTurn(turn + 1);
+  }
+
+  return () => void (hasUnfinishedValues() ? finishFirst() : submit());
 }

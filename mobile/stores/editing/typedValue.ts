@@ -23,7 +23,7 @@ interface TypedState<Typed> {
 const SAVED = { typed: null, error: null };
 
 /** The values that have been typed, and are neither saved nor dropped. */
-const unfinished = new Set<Pick<TypedValue<unknown>, 'layer' | 'state' | 'finish' | 'drop'>>();
+const unfinished = new Set<Pick<TypedValue<unknown>, 'label' | 'layer' | 'state' | 'finish' | 'drop'>>();
 
 const unfinishedIn = (layer: string) => [...unfinished].filter((value) => value.layer === layer);
 
@@ -40,6 +40,10 @@ export class TypedValue<Typed> {
   /** Takes the field as it was last drawn, so that a save sees the latest props. */
   follow(field: ValueField<Typed>): void {
     this.field = field;
+  }
+
+  get label() {
+    return this.field.label;
   }
 
   get layer() {
@@ -90,7 +94,7 @@ export class TypedValue<Typed> {
   private refuse(typed: Typed, error: string) {
     if (this.closed) {
       this.drop();
-      showToast('note', { message: `${this.field.label} was not saved. ${error}` });
+      showToast('note', { message: `${this.label} was not saved. ${error}` });
     } else {
       this.show({ typed: this.state.getState().typed ?? typed, error });
     }
@@ -106,10 +110,11 @@ export class TypedValue<Typed> {
 /** Whether a field in view holds a value that is not saved. */
 export const hasUnfinishedValues = () => unfinishedIn(topLayer()).length > 0;
 
-/** Finishes the values in view. False if one is refused; its field then says why. */
-export async function finishValues(): Promise<boolean> {
-  const saved = await Promise.all(unfinishedIn(topLayer()).map((value) => value.finish('left')));
-  return saved.every(Boolean);
+/** Finishes the values in view. Returns the label of one that is refused; its field then says why. */
+export async function finishValues(): Promise<string | undefined> {
+  const values = unfinishedIn(topLayer());
+  const saved = await Promise.all(values.map((value) => value.finish('left')));
+  return values[saved.indexOf(false)]?.label;
 }
 
 /** Forgets the values in view, where their form is being thrown away. */

@@ -35,7 +35,8 @@ test.each([
   [false, /^3:30\sPM/],
 ])("times follow the phone's 24-hour switch: %s", async (on, shown) => {
   phone.uses24hourClock = on;
-  const times = { startsAt: '2047-01-10T15:30:00.000Z', endsAt: '2047-01-10T16:00:00.000Z' };
+  const today = new Date().toISOString().slice(0, 10);
+  const times = { startsAt: `${today}T15:30:00.000Z`, endsAt: `${today}T16:00:00.000Z` };
   await renderApp('/appointments', [
     createRecord('appointment', randomUUID(), { title: 'Dentist', ...times }),
   ]);
