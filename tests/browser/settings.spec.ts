@@ -82,6 +82,7 @@ test('contexts and the default reminder are managed, and reach other devices', a
 
   await button(page, 'Phone').click();
   await field(page, 'Name').fill('home');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('already exists');
   await field(page, 'Name').fill('Calls');
   await button(page, 'Purple').click();
