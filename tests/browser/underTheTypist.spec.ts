@@ -31,6 +31,16 @@ test('a detail stays on a record that is deleted under it, and keeps every word'
   await expectAccessible(page);
   await button(detail, 'Restore').click();
   await expectItem(account, 'Alpha', words);
+
+  // A line added elsewhere in mid-sentence is kept beside the sentence.
+  await field(page, 'Notes').click();
+  await pressKeys(page, 'ControlOrMeta+End', 'Enter');
+  await page.keyboard.type('and Eva');
+  await expectItem(account, 'Alpha', { notes: `${words.notes}\nand Eva` });
+  await account.editItem(id, { notes: `Urgent\n${words.notes}\nand Eva`, priority: 3 });
+  await expect(button(detail, 'High')).toHaveAttribute('aria-pressed', 'true');
+  await page.keyboard.type(' too');
+  await expectItem(account, 'Alpha', { notes: `Urgent\n${words.notes}\nand Eva too` });
   expect(account.all('conflict')).toEqual([]);
 
   for (const [list, title, entity, recordId] of [

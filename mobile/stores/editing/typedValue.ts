@@ -23,7 +23,9 @@ interface TypedState<Typed> {
 const SAVED = { typed: null, error: null };
 
 /** The values that have been typed, and are neither saved nor dropped. */
-const unfinished = new Set<Pick<TypedValue<unknown>, 'label' | 'layer' | 'state' | 'finish' | 'drop'>>();
+const unfinished = new Set<
+  Pick<TypedValue<unknown>, 'label' | 'layer' | 'state' | 'finish' | 'drop'>
+>();
 
 const unfinishedIn = (layer: string) => [...unfinished].filter((value) => value.layer === layer);
 
