@@ -26,8 +26,11 @@ function rateLimit(
   { max, periodMs }: { max: number; periodMs: number },
 ) {
   const key = fingerprint(subject);
-  const refusal = (resetsAt: number) =>
-    new TooManyCalls(Math.max(1, Math.ceil(Math.min(periodMs, resetsAt - now()) / 1000)));
+  function refusal(resetsAt: number) {
+    const seconds = Math.max(1, Math.ceil(Math.min(periodMs, resetsAt - now()) / 1000));
+    const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : 'a minute';
+    return new TooManyCalls(seconds, `Too many attempts. Wait ${wait}, then try again.`);
+  }
   const isRunning = () =>
     sql<boolean>`"rateLimits"."resetsAt" between ${now() + 1} and ${latestEnd(now(), periodMs)}`;
 

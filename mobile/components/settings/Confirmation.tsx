@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Hue } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -10,6 +11,8 @@ interface ConfirmationProps {
   text: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** Red, unless going ahead destroys nothing. */
+  hue?: Hue;
   disabled?: boolean;
   busy?: boolean;
   onConfirm(): unknown;
@@ -19,14 +22,14 @@ interface ConfirmationProps {
 
 /** A question before something that Undo can't take back. */
 export default function Confirmation(props: ConfirmationProps) {
-  const { title, text, action, disabled, busy, onConfirm, onClose, children } = props;
+  const { title, text, action, hue = 'red', disabled, busy, onConfirm, onClose, children } = props;
   const buttons = (
     <ButtonRow>
       <Button label="Cancel" onPress={onClose} />
       <Button
         label={action}
         look="filled"
-        hue="red"
+        hue={hue}
         disabled={disabled}
         busy={busy}
         onPress={onConfirm}

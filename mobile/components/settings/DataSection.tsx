@@ -3,10 +3,11 @@ import { useAttempt } from '@/hooks/editing/useAttempt';
 import { exportAccount } from '@/stores/account/exportAccount';
 import Section from '../Section';
 import DeleteAccountDialog from './DeleteAccountDialog';
+import ImportRow from './ImportRow';
 import SettingRow from './SettingRow';
 import SignOutRow from './SignOutRow';
 
-/** The ways out: with the data, for good, or just from this device. */
+/** Moving the data in and out, and leaving: for good, or just from this device. */
 export default function DataSection() {
   const { busy, attempt } = useAttempt();
   const [deleting, setDeleting] = useState(false);
@@ -19,6 +20,7 @@ export default function DataSection() {
         busy={busy !== null}
         onPress={() => void attempt('export', exportAccount)}
       />
+      <ImportRow />
       <SettingRow
         icon="trash"
         hue="red"

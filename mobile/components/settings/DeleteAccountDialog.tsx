@@ -1,7 +1,11 @@
 import { DELETION_WORD } from '@gtd/core/wire/accounts';
+import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/editing/useAttempt';
 import { deleteAccount } from '@/stores/account/session';
+import { messageAt } from '@/stores/editing/refusal';
+import ForgotPassword from '../auth/ForgotPassword';
+import PasswordField from '../auth/PasswordField';
 import TextField from '../TextField';
 import Confirmation from './Confirmation';
 
@@ -9,12 +13,17 @@ interface DeleteAccountDialogProps {
   onClose(): void;
 }
 
-/** Asks for the typed word, then has the backend delete the account. */
+/** Asks for the typed word, and for the password unless the user has just signed in. */
 export default function DeleteAccountDialog({ onClose }: DeleteAccountDialogProps) {
   const { busy, refusal, attempt } = useAttempt();
   const [typed, setTyped] = useState('');
   const confirmed = typed.trim().toUpperCase() === DELETION_WORD;
-  const request = () => void (confirmed && attempt('deletion', deleteAccount));
+  // Only the backend knows whether the sign-in is recent enough. Null until it has asked.
+  const [password, setPassword] = useState<string | null>(null);
+  if (password === null && refusal?.code === ERROR_CODES.passwordNeeded) setPassword('');
+  const request = () =>
+    void (confirmed && attempt('deletion', () => deleteAccount(password || undefined)));
+  const problem = refusal?.field === 'password' ? null : refusal;
 
   return (
     <Confirmation
@@ -31,11 +40,24 @@ export default function DeleteAccountDialog({ onClose }: DeleteAccountDialogProp
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={request}
-        error={refusal && `The deletion was not confirmed: ${refusal.message}`}
+        error={problem && `The deletion was not confirmed: ${problem.message}`}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
       />
+      {password !== null && (
+        <>
+          <PasswordField
+            label="Password"
+            value={password}
+            onChangeText={setPassword}
+            onSubmitEditing={request}
+            error={messageAt(refusal, 'password')}
+            autoFocus
+          />
+          <ForgotPassword />
+        </>
+      )}
     </Confirmation>
   );
 }

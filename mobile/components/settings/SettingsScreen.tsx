@@ -4,6 +4,7 @@ import Screen from '../Screen';
 import AccountSection from './AccountSection';
 import ContextsSection from './ContextsSection';
 import DataSection from './DataSection';
+import DevicesSection from './DevicesSection';
 import ReminderSection from './ReminderSection';
 import SyncSection from './SyncSection';
 
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
       <ContextsSection />
       <GreenDaySettings />
       <ReminderSection />
+      <DevicesSection />
       <DataSection />
     </Screen>
   );

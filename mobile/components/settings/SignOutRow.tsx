@@ -1,33 +1,54 @@
 import { useState } from 'react';
+import { useAttempt } from '@/hooks/editing/useAttempt';
 import { useSyncStatus } from '@/stores/account/account';
-import { signOut } from '@/stores/account/session';
+import { hasUnsavedWords, signOut } from '@/stores/account/session';
 import { countOf } from '@/utils/format';
+import Button from '../Button';
 import Confirmation from './Confirmation';
 import SettingRow from './SettingRow';
 
-const KEPT = 'stays on this device, and is sent when you next sign in to this account here';
+const KEPT =
+  'Signing out erases your lists from this device. What has not been sent stays here, readable, until you next sign in to this account.';
 
-/** Signs out at once, or asks first if changes are pending. */
+/** Signs out at once, or asks first if something has not been sent. */
 export default function SignOutRow() {
-  const pending = useSyncStatus((status) => status.pending);
+  const pending = useSyncStatus((status) => status.pending + status.damaged.length);
   const [confirming, setConfirming] = useState(false);
+  const { busy, attempt } = useAttempt();
+  const leave = (keep: 'unsent' | 'nothing') => void attempt(keep, () => signOut(keep));
+  const unsent = () =>
+    pending > 0
+      ? `${countOf(pending, 'change')} pending.`
+      : hasUnsavedWords() && 'Some words that you typed have not been saved.';
 
   return (
     <>
       <SettingRow
         icon="sign-out"
         label="Sign out"
-        hint="Also stops reminders on this device"
-        onPress={() => (pending > 0 ? setConfirming(true) : void signOut())}
+        hint="Erases your lists and reminders from this device"
+        busy={busy !== null}
+        onPress={() => (unsent() ? setConfirming(true) : leave('unsent'))}
       />
       {confirming && (
         <Confirmation
           title="Sign out?"
-          text={`${countOf(pending, 'change')} pending. What has not been sent ${KEPT}.`}
+          text={unsent() ? `${unsent()} ${KEPT}` : 'Everything has been sent.'}
           action="Sign out"
-          onConfirm={signOut}
+          hue="accent"
+          busy={busy === 'unsent'}
+          onConfirm={() => leave('unsent')}
           onClose={() => setConfirming(false)}
-        />
+        >
+          {unsent() && (
+            <Button
+              label="Discard unsent changes too"
+              hue="red"
+              busy={busy === 'nothing'}
+              onPress={() => leave('nothing')}
+            />
+          )}
+        </Confirmation>
       )}
     </>
   );

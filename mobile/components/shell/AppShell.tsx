@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreparedLedger } from '@/hooks/greenDays/useGreenDays';
 import { useWide } from '@/hooks/shell/useWide';
 import { followAddress } from '@/stores/shell/detail';
+import AccountPrompts from '../auth/AccountPrompts';
 import ZoneOffer from '../greenDays/ZoneOffer';
 import ReminderStrip from '../reminders/ReminderStrip';
 import ProcessHost from '../process/ProcessHost';
@@ -35,6 +36,7 @@ export default function AppShell() {
       <View style={[styles.fill, margins]}>
         <TopBar />
         <SyncBanner />
+        <AccountPrompts />
         <ZoneOffer />
         <ReminderStrip />
         <KeyboardAvoidingView behavior="padding" style={styles.columns}>

@@ -71,3 +71,7 @@ export function createBackendClient(options: BackendClientOptions) {
       wrapSocket(openSocket(`${baseUrl.replace(/^http/, 'ws')}/sync/stream`), tokens, handlers),
   };
 }
+
+/** A client for the calls that need no session. */
+export const createPublicClient = (baseUrl: string) =>
+  createBackendClient({ baseUrl, tokens: { read: () => null, write: async () => undefined } });

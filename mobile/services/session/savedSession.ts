@@ -1,5 +1,5 @@
 import type { Region, User } from '@gtd/core/records/types';
-import type { Health, Tokens } from '@gtd/core/wire/accounts';
+import type { Tokens } from '@gtd/core/wire/accounts';
 import { randomUUID } from 'expo-crypto';
 import { deviceStore } from '../storage/deviceStore';
 import { secrets } from '../storage/secrets';
@@ -12,7 +12,6 @@ const DEVICE_ID = 'deviceId';
 export interface Backend {
   url: string;
   region: Region;
-  mail: Health['mail'];
 }
 
 export type TokenPair = Omit<Tokens, 'user'>;

@@ -49,6 +49,10 @@ export const useAccount = () => useAccountStore((state) => present(state.account
 export const useSyncStatus = <T>(select: (status: SyncStatus) => T) =>
   useAccountStore((state) => select(present(state.status)));
 
+/** Whether the backend answers just now. */
+export const useIsReachable = () =>
+  useSyncStatus(({ link }) => link === 'live' || link === 'polling');
+
 /** An account's user record as it now stands. */
 export function userOf({ engine, signedInUser }: Account): User {
   return getLive(engine.records, 'user', signedInUser.id) ?? signedInUser;

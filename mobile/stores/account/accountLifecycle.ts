@@ -4,8 +4,9 @@ import { watchConditions } from '@/services/platform/conditions';
 import { registrationOf } from '@/services/platform/registration';
 import { loadDeviceId, saveTokens } from '@/services/session/savedSession';
 import type { SavedSession, TokenPair } from '@/services/session/savedSession';
+import { beginErasure, type Kept, type StoredCopy } from '@/services/session/storedCopies';
 import { deviceStore } from '@/services/storage/deviceStore';
-import { accountPrefix, eraseAccountStorage } from '@/services/sync/accountStorage';
+import { accountPrefix } from '@/services/sync/accountStorage';
 import type { SyncEvent } from '@/services/sync/contract';
 import { openSyncEngine } from '@/services/sync/engine';
 import { useAccountStore, type Account } from './account';
@@ -81,11 +82,11 @@ export async function closeAccount(): Promise<void> {
   await stop?.();
 }
 
-/** Removes all that this device holds of a closed account. */
-export function eraseAccount({ backendUrl, signedInUser: { id } }: Account): Promise<void> {
-  FieldDraft.forget(id);
-  stopStoringLocalValues(accountPrefix(backendUrl, id));
-  return eraseAccountStorage(deviceStore, backendUrl, id);
+/** Lets nothing more of a closed account be written, and begins to erase its copy. */
+export function beginErasing(copy: StoredCopy, kept: Kept): Promise<() => Promise<void>> {
+  if (kept === 'nothing') FieldDraft.forget(copy.userId);
+  stopStoringLocalValues(accountPrefix(copy.backendUrl, copy.userId));
+  return beginErasure(copy, kept);
 }
 
 /** Registers the device once each start. */

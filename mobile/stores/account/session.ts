@@ -1,10 +1,14 @@
+import type { User } from '@gtd/core/records/types';
 import { create } from 'zustand';
 import { askBeforeLeaving } from '@/services/platform/leaving';
 import { createWriterLock } from '@/services/platform/writerLock';
 import { loadSession, saveSession } from '@/services/session/savedSession';
 import type { Backend, SavedSession } from '@/services/session/savedSession';
+import { endOnBackend, resumeSignOuts } from '@/services/session/signOuts';
+import { finishErasures, noteOwner, type Kept } from '@/services/session/storedCopies';
 import { currentAccount, currentUserId, type Account } from './account';
-import { closeAccount, eraseAccount, openAccount, type SignOutReason } from './accountLifecycle';
+import { beginErasing, closeAccount, openAccount, type SignOutReason } from './accountLifecycle';
+import { captureDraft } from '@/stores/capture/capture';
 import { loadAppearance } from '@/stores/shell/appearance';
 import { claimWriting } from '@/stores/editing/edits';
 import { FieldDraft } from '@/stores/editing/fieldDraft';
@@ -20,6 +24,8 @@ interface SessionState {
   backend: Backend | null;
   /** Why the last session ended, if the user did not end it. */
   ended: { reason: SignOutReason; email: string } | null;
+  /** Set after a magic link that removed the password, or that was sent for a forgotten one. */
+  wantsNewPassword: boolean;
 }
 
 /** Who is signed in, and to which backend. */
@@ -28,6 +34,7 @@ export const useSession = create<SessionState>(() => ({
   keptWaiting: false,
   backend: null,
   ended: null,
+  wantsNewPassword: false,
 }));
 
 let lastStep: Promise<unknown> = Promise.resolve();
@@ -41,7 +48,7 @@ function inTurn(step: () => Promise<void>): Promise<void> {
 
 async function enter(read: () => Promise<SavedSession>) {
   try {
-    const { backend, signedIn } = await read();
+    const [{ backend, signedIn }] = await Promise.all([read(), finishErasures()]);
     if (backend && signedIn) {
       await openAccount({ backendUrl: backend.url, signedIn, claim: lock.claim, onSignedOut });
     }
@@ -55,6 +62,7 @@ async function enter(read: () => Promise<SavedSession>) {
 function readAgain(): Promise<void> {
   return inTurn(async () => {
     await closeAccount();
+    void resumeSignOuts();
     await enter(async () => (await Promise.all([loadSession(), loadAppearance()]))[0]);
   });
 }
@@ -80,30 +88,68 @@ export async function switchSession(session: SavedSession): Promise<void> {
   await inTurn(async () => {
     await closeAccount();
     dismissAllToasts();
-    useSession.setState({ phase: 'signedOut', ended: null });
+    useSession.setState({ phase: 'signedOut', ended: null, wantsNewPassword: false });
     await saveSession(session);
     await enter(async () => session);
   });
 }
 
-/** Ends one account's session. By now another account may be open, and that is left alone. */
+/** Enters a new session. One that is open here ends, and only the same account keeps its copy. */
+export async function replaceSession(session: SavedSession): Promise<void> {
+  await lock.claim();
+  if (useSession.getState().phase === 'signedIn') {
+    const isSame = isOpen(session.backend?.url, session.signedIn?.user.id);
+    await signOut(isSame ? 'everything' : 'unsent');
+  }
+  await switchSession(session);
+}
+
+const isOpen = (backendUrl?: string, userId?: string) =>
+  currentUserId() === userId && currentAccount().backendUrl === backendUrl;
+
+/**
+ * Forgets the session of an account that has been closed, and erases its copy. The sign-in screen
+ * shows only afterwards, since a person who sees it may walk away from the computer.
+ */
+async function leave(
+  backendUrl: string,
+  { id: userId, email }: User,
+  kept: Kept | 'everything',
+  reason?: SignOutReason,
+) {
+  const copy = { backendUrl, userId };
+  if (kept !== 'nothing') await noteOwner(copy, email);
+  const erase = kept === 'everything' ? undefined : await beginErasing(copy, kept);
+  // On a full disk the session's record can't be rewritten, but its tokens are gone by then.
+  await saveSession({ backend: useSession.getState().backend, signedIn: null }).catch(() => {});
+  // If this fails, it is finished before any account opens.
+  await erase?.().catch(() => {});
+  dismissAllToasts();
+  const ended = reason ? { reason, email } : null;
+  useSession.setState({ phase: 'signedOut', ended, wantsNewPassword: false });
+}
+
+/** Whether a field holds words that have not been saved as a record. */
+export const hasUnsavedWords = () => captureDraft.text.trim() !== '';
+
+const unsentWork = (): Kept => (hasUnsavedWords() ? 'outboxAndDrafts' : 'outbox');
+
+/** Ends a session that the backend has ended. By now another account may be open, and is left alone. */
 async function endSession(account: Account, reason: SignOutReason) {
-  const { id, email } = account.signedInUser;
+  const { backendUrl, signedInUser: user } = account;
   const isDeleted = reason === 'accountDeleted';
   await lock.claim();
   await inTurn(async () => {
-    const { backend } = useSession.getState();
-    const isOpen = isDeleted
-      ? currentUserId() === id && currentAccount().backendUrl === account.backendUrl
-      : currentAccount() === account;
-    if (isOpen) {
+    if (isDeleted ? isOpen(backendUrl, user.id) : currentAccount() === account) {
       await closeAccount();
-      dismissAllToasts();
-      useSession.setState({ phase: 'signedOut', ended: { reason, email } });
+      // After a restore from an older backup, this device may hold the only copy.
+      const kept = isDeleted ? 'nothing' : reason === 'cutOff' ? unsentWork() : 'everything';
+      await leave(backendUrl, user, kept, reason);
+    } else if (isDeleted) {
+      await (
+        await beginErasing({ backendUrl, userId: user.id }, 'nothing')
+      )();
     }
-    // Erased first: if this is cut short, the next start meets the 410 again and finishes.
-    if (isDeleted) await eraseAccount(account);
-    if (isOpen) await saveSession({ backend, signedIn: null });
   });
 }
 
@@ -112,22 +158,23 @@ function onSignedOut(account: Account, reason: SignOutReason): void {
   endSession(account, reason).catch(() => undefined);
 }
 
-/** Signs out at once, with or without a network. The Outbox is kept. */
-export async function signOut(): Promise<void> {
+/** Signs out, with or without a network, and erases the account's copy but for what is to be kept. */
+export async function signOut(keep: 'nothing' | 'unsent' | 'everything' = 'unsent'): Promise<void> {
   await lock.claim();
-  const { client } = currentAccount();
-  const { signedIn } = await loadSession();
-  // On a full disk the session's record can't be rewritten, but its tokens are gone by then.
-  await switchSession({ backend: useSession.getState().backend, signedIn: null }).catch(
-    () => undefined,
-  );
-  if (signedIn) client.signOut(signedIn.tokens).catch(() => undefined);
+  await inTurn(async () => {
+    if (useSession.getState().phase !== 'signedIn') return;
+    const { backendUrl, signedInUser } = currentAccount();
+    await closeAccount();
+    const saved = await loadSession().catch(() => undefined);
+    if (saved?.signedIn) await endOnBackend(backendUrl, saved.signedIn.tokens);
+    await leave(backendUrl, signedInUser, keep === 'unsent' ? unsentWork() : keep);
+  });
 }
 
 /** Asks the backend to delete the account, then erases it here. Throws if the backend did not. */
-export async function deleteAccount(): Promise<void> {
+export async function deleteAccount(password?: string): Promise<void> {
   await claimWriting();
   const account = currentAccount();
-  await account.client.requestDeletion();
+  await account.client.requestDeletion(password);
   await endSession(account, 'accountDeleted');
 }

@@ -6,11 +6,16 @@ import { saveErrorText } from './edits';
 export interface Refusal {
   message: string;
   field?: string;
+  /** The backend's name for it. */
+  code?: string;
 }
 
 /** What a rule, the backend or the device's storage threw, in words for the user. */
 export function refusalOf(error: unknown): Refusal {
-  return error instanceof InvalidInput || error instanceof BackendError
+  if (error instanceof BackendError) {
+    return { message: error.message, field: error.field, code: error.code };
+  }
+  return error instanceof InvalidInput
     ? { message: error.message, field: error.field }
     : { message: saveErrorText(error) };
 }

@@ -30,5 +30,5 @@ test("the mail's link signs in, as the router hands it over on a phone", async (
   expect(screen.getByText(BACKEND_URL)).toBeOnTheScreen();
   await press('Continue');
   expect(await screen.findByText('Inbox zero')).toBeOnTheScreen();
-  expect(sent.get('/auth/magic-link/verify')).toEqual({ token: 'a-b_c' });
+  expect(sent.get('/auth/magic-link/verify')).toEqual({ token: 'a-b_c', askFirst: true });
 });

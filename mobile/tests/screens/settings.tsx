@@ -71,6 +71,22 @@ test('without permission Settings says so, and the export is shared from a file'
   await waitFor(() => expect(Paths.cache.list()).toEqual([]));
 });
 
+test("an export is imported through the system's picker, and only a copy of it is removed", async () => {
+  const engine = await renderApp('/settings');
+  // Where Expo's mock of the picker says that the chosen file is.
+  const picked = new File('file:///mock/picked/file.txt');
+  picked.create({ intermediates: true, overwrite: true });
+  picked.write(
+    `\ufeff${JSON.stringify(require('../../../tests/formats/samples/1.0.0/export.json'))}`,
+  );
+  await press('Import data (JSON)');
+  expect(await screen.findByText('Work sessions')).toBeOnTheScreen();
+  expect(picked.exists).toBe(Platform.OS === 'android');
+  await press('Import');
+  await screen.findByText(/^Imported on this device/);
+  expect(allLive(engine.records, 'project')).toMatchObject([{ name: 'Move house' }]);
+});
+
 test('a notice is compared and restored', async () => {
   const id = randomUUID();
   const lost = { losingFields: { name: 'Calls' }, losingDeviceId: 'other' };

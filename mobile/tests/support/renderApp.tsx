@@ -16,7 +16,7 @@ export async function renderRoutes(path: string) {
 export async function renderApp(path: string, records: Edit[] = []) {
   const { user, ...tokens } = newAccount();
   await switchSession({
-    backend: { url: BACKEND_URL, region: 'custom', mail: 'file' },
+    backend: { url: BACKEND_URL, region: 'custom' },
     signedIn: { user, tokens },
   });
   const { engine } = currentAccount();
