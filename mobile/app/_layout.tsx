@@ -2,6 +2,9 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import AppRoot from '@/components/shell/AppRoot';
 import Trouble from '@/components/shell/Trouble';
 import { useCrashReport } from '@/hooks/shell/useCrashReport';
+import { takeBrowserLink } from '@/stores/capture/browserLink';
+
+takeBrowserLink();
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useCrashReport(error);

@@ -1,7 +1,7 @@
-import { byOrder } from '../../actions/ordering';
 import { matching } from '../../process/suggestions';
-import { byName } from '../../projects/projects';
+import { compareText } from '../../records/order';
 import { allLive, type RecordReader } from '../../records/reader';
+import type { Context, Project } from '../../records/types';
 import { fold } from '../../search/fold';
 import { wordsOf, type Word } from './words';
 
@@ -25,27 +25,33 @@ const keyOf = (name: string) =>
     .replace(/[\s_-]/g, '')
     .replace(/[,.;:!?)\]…]+$/, '');
 
-function choicesOf(records: RecordReader, kind: NameKind): { id: string; name: string }[] {
-  if (kind === 'context') return allLive(records, 'context').sort(byOrder);
-  return allLive(records, 'project')
-    .filter(({ status }) => status !== 'done')
-    .sort(byName);
+type Choice = Context | Project;
+
+function choicesOf(records: RecordReader, kind: NameKind): Choice[] {
+  if (kind === 'context') return allLive(records, 'context');
+  return allLive(records, 'project').filter(({ status }) => status !== 'done');
 }
+
+// Every key that is typed looks at every name, so each is folded only once.
+const keys = new WeakMap<Choice, string>();
+
+function keyOfChoice(choice: Choice): string {
+  const key = keys.get(choice) ?? keyOf(choice.name);
+  keys.set(choice, key);
+  return key;
+}
+
+const inOrder = (a: Choice, b: Choice) =>
+  compareText(keyOfChoice(a), keyOfChoice(b)) || compareText(a.id, b.id);
 
 /** Finds the names in a line. "#Bathroom remodel" takes both words if a project has that name. */
 export function nameFinder(records: RecordReader, line: string) {
-  const known = new Map<NameKind, Map<string, { id: string; name: string }[]>>();
+  const known: Partial<Record<NameKind, Choice[]>> = {};
 
   function called(kind: NameKind, typed: string) {
-    let byKey = known.get(kind);
-    if (!byKey) {
-      known.set(kind, (byKey = new Map()));
-      for (const choice of choicesOf(records, kind)) {
-        const key = keyOf(choice.name);
-        byKey.set(key, [...(byKey.get(key) ?? []), choice]);
-      }
-    }
-    const alike = byKey.get(keyOf(typed)) ?? [];
+    const key = keyOf(typed);
+    known[kind] ??= choicesOf(records, kind);
+    const alike = known[kind].filter((choice) => keyOfChoice(choice) === key).sort(inOrder);
     return alike.find(({ name }) => name.toLowerCase() === typed.toLowerCase()) ?? alike[0];
   }
 
@@ -91,7 +97,7 @@ export function suggestNames(records: RecordReader, line: string, caret: number)
 
   // After a space or a digit, only a name that really begins so is likely to be meant.
   const goesOn = (name: string) => fold(unsigned(name)).startsWith(fold(typed));
-  return matching(choicesOf(records, kind), ({ name }) => unsigned(name), typed)
+  return matching(choicesOf(records, kind).sort(inOrder), ({ name }) => unsigned(name), typed)
     .filter(({ name }) => fold(unsigned(name)) !== fold(typed))
     .filter(({ name }) => goesOn(name) || !/\s|^\d/.test(typed))
     .slice(0, MOST_SUGGESTIONS)

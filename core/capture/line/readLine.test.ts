@@ -115,7 +115,7 @@ test("a pasted list becomes a project's actions in its order, each with what it 
 describe('suggestions', () => {
   const { records } = furnished().account;
   test.each([
-    ['Call @|', ['Call @Phone ', 'Call @Home office ']],
+    ['Call @|', ['Call @Home office ', 'Call @Phone ']],
     ['Call @PH|', ['Call @Phone ']],
     ['Call @ho| today', ['Call @Home office today', 'Call @Phone today']],
     ['Call @home o|', ['Call @Home office ']],

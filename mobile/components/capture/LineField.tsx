@@ -112,7 +112,8 @@ export default function LineField(props: LineFieldProps) {
         {reading && (
           <ChipRow>
             <ReadingChips
-              reading={reading}
+              // A half-typed name is more likely one of the suggestions than a new one.
+              reading={offered ? { ...reading, newNames: [] } : reading}
               onNewName={focus}
               onRemove={(words) => {
                 draft.keepAsText(words);

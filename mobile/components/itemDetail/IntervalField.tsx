@@ -49,7 +49,7 @@ export default function IntervalField({ repeat, onChange }: IntervalFieldProps) 
         </View>
         <AppText style={styles.unit}>
           {plural(unit, count)}
-          {repeat.fromCompletion && ', counted from completion'}
+          {repeat.fromCompletion && ', from completion'}
         </AppText>
       </View>
     </FormField>

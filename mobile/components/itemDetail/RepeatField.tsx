@@ -35,7 +35,6 @@ const CHOICES = [
 
 /** The waits after completion that take one tap. */
 const WAITS = [
-  [2, 'day'],
   [3, 'day'],
   [1, 'week'],
   [2, 'week'],

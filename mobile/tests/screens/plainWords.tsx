@@ -3,7 +3,7 @@ import { createRecord } from '@gtd/core/records/edits';
 import { allLive } from '@gtd/core/records/reader';
 import { act, screen } from 'expo-router/testing-library';
 import { enter, press, type } from '../support/gestures';
-import { renderApp } from '../support/renderApp';
+import { renderApp, renderRoutes } from '../support/renderApp';
 
 const { received } = jest.requireMock('expo-sharing');
 const listen = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
@@ -62,4 +62,12 @@ test('a share and a capture link fill the capture field, and save nothing unaske
   expect(allLive(records, 'item')).toEqual([]);
   await press('Add 2 items');
   expect(allLive(records, 'item')).toHaveLength(2);
+});
+
+test('a link that starts the app keeps its text through the sign-in', async () => {
+  await renderRoutes('/capture?text=Call%20Sam');
+  expect(screen).toHavePathname('/backend');
+  screen.unmount();
+  await renderApp('/inbox');
+  expect(await screen.findByDisplayValue('Call Sam')).toHaveAccessibleName('Capture');
 });
