@@ -1,35 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import AppText from './AppText';
-import Icon, { type IconName } from './Icon';
+import { useSyncStatus } from '@/stores/account/account';
+import Placard, { type PlacardProps } from './Placard';
 
-interface EmptyStateProps {
-  icon: IconName;
-  title: string;
-  /** What to do next. */
-  hint?: string;
-  children?: ReactNode;
-}
-
-/** Stands in for a list that has no rows. */
-export default function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
+/** Stands in for a list that has no rows. During a first sync, it can't be called empty yet. */
+export default function EmptyState(props: PlacardProps) {
+  const isLoading = useSyncStatus(({ firstSyncCount }) => firstSyncCount !== null);
+  if (!isLoading) return <Placard {...props} />;
   return (
-    <View style={styles.empty}>
-      <Icon name={icon} size={48} color="outline" />
-      <AppText variant="strong" style={styles.text}>
-        {title}
-      </AppText>
-      {hint ? (
-        <AppText variant="small" color="secondary" style={styles.text}>
-          {hint}
-        </AppText>
-      ) : null}
-      {children}
-    </View>
+    <Placard icon="cloud-download" title="Loading your lists…">
+      {props.children}
+    </Placard>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { alignItems: 'center', paddingVertical: 56, paddingHorizontal: 24, gap: 8 },
-  text: { textAlign: 'center', maxWidth: 360 },
-});

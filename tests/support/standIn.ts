@@ -10,7 +10,13 @@ import { hashPassword } from '../../backend/accounts/passwords';
 import { startSession } from '../../backend/accounts/sessions';
 import { buildApp } from '../../backend/app';
 import { loadCertificate } from '../../backend/config/certificate';
-import { accountDeleted, HttpError, TooManyCalls, unauthorized } from '../../backend/http/errors';
+import {
+  accountDeleted,
+  HttpError,
+  TooManyCalls,
+  unauthorized,
+  unavailable,
+} from '../../backend/http/errors';
 import { purge } from '../../backend/jobs/purge';
 import { pushDueReminders } from '../../backend/reminders/pushDueReminders';
 import type { Services } from '../../backend/services';
@@ -148,6 +154,10 @@ export async function startStandIn({ tls = true, env = {} as Record<string, stri
         },
         scope,
       ),
+    /** Answers as a backend does whose disk is full or whose database is read-only. */
+    refuseWrites() {
+      for (const path of ['/sync/push', '/health']) add({ error: unavailable() }, { path });
+    },
     delay: (delayMs: number, scope?: Scope) => add({ delayMs }, scope),
     /** Closes the connection with no reply, `before` the call has any effect or `after` its commit. */
     drop: (moment: 'before' | 'after', scope?: Scope) => add({ drop: moment }, scope),

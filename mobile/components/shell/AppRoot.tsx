@@ -6,8 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useColors } from '@/hooks/shell/useColors';
 import { useStartup } from '@/hooks/shell/useStartup';
 import { useScheme } from '@/stores/shell/appearance';
-import { reloadSession, useSession } from '@/stores/account/session';
+import { reloadSession, switchSession, useSession } from '@/stores/account/session';
 import Trouble from './Trouble';
+
+/** Leaves the account's storage as it is. If even this can't be written, the trouble shows again. */
+const leaveUnreadable = () => switchSession({ backend: null, signedIn: null }).catch(reloadSession);
 
 /** What stands above every route: start-up, the page colour and the status bar. */
 export default function AppRoot() {
@@ -30,6 +33,7 @@ export default function AppRoot() {
           title="Your lists could not be opened"
           hint="This device's storage could not be read, or a newer version of the app wrote it. Nothing has been erased."
           onRetry={() => void reloadSession()}
+          onSignOut={() => void leaveUnreadable()}
         />
       )}
       {keptWaiting && (

@@ -11,6 +11,7 @@ const STATES = {
   failed: { label: 'Sync problem', icon: 'exclamation-triangle', color: 'redText' },
   offline: { label: 'Not connected', icon: 'chain-broken', color: 'secondary' },
   connecting: { label: 'Connecting', icon: 'refresh', color: 'secondary' },
+  waiting: { label: 'Waiting for the backend', icon: 'hourglass-half', color: 'secondary' },
   syncing: { label: 'Syncing', icon: 'refresh', color: 'secondary' },
   synced: { label: 'Synced', icon: 'cloud', color: 'secondary' },
 } as const;
@@ -18,9 +19,11 @@ const STATES = {
 /** The sync state in a word. It leads to the details in Settings. */
 export default function SyncState() {
   const running = useAccountStore((state) => state.running);
-  const name = useSyncStatus(({ link, pending, failed, firstSyncCount, storageFault }) => {
-    if (failed.length > 0 || storageFault) return 'failed';
+  const name = useSyncStatus((status) => {
+    const { link, pending, failed, damaged, firstSyncCount, storageFault } = status;
+    if (failed.length > 0 || damaged.length > 0 || storageFault) return 'failed';
     if (link === 'offline' || link === 'connecting') return link;
+    if (status.refusal || status.awaitingUpdate.length > 0) return 'waiting';
     return pending > 0 || firstSyncCount !== null ? 'syncing' : 'synced';
   });
   const { label, icon, color } = STATES[running ? name : 'paused'];

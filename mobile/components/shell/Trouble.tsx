@@ -1,21 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import Button from '../Button';
-import EmptyState from '../EmptyState';
+import Placard from '../Placard';
 
 interface TroubleProps {
   title: string;
   hint: string;
   onRetry(): void;
+  onSignOut?(): void;
 }
 
 /** Takes the whole screen when the app can't go on. */
-export default function Trouble({ title, hint, onRetry }: TroubleProps) {
+export default function Trouble({ title, hint, onRetry, onSignOut }: TroubleProps) {
   return (
     <View role="alert" style={[styles.page, { backgroundColor: useColors().page }]}>
-      <EmptyState icon="exclamation-triangle" title={title} hint={hint}>
+      <Placard icon="exclamation-triangle" title={title} hint={hint}>
         <Button label="Try again" look="filled" onPress={onRetry} />
-      </EmptyState>
+        {onSignOut && <Button label="Sign out" look="plain" onPress={onSignOut} />}
+      </Placard>
     </View>
   );
 }

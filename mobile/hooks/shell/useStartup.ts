@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { startCrashReports } from '@/services/crashReports/crashReports';
 import { keepAvailableOffline } from '@/services/platform/installation';
+import { protectStorage } from '@/stores/sync/storageWarnings';
 import { runAccountCompanions } from '@/stores/account/accountCompanions';
 import { runClock } from '@/stores/shell/clock';
 import { startSession, useSession } from '@/stores/account/session';
@@ -25,6 +26,7 @@ export function useStartup(): boolean {
     startCrashReports();
     void startSession();
     keepAvailableOffline();
+    void protectStorage();
     return runClock();
   }, []);
 

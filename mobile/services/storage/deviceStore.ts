@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStore } from './keyValue';
+import { tearProof } from './tearProof';
 
 /** The phone's durable store. */
-export const deviceStore: KeyValueStore = {
+export const deviceStore: KeyValueStore = tearProof({
   get: (key) => AsyncStorage.getItem(key),
   async getMany(keys) {
     if (keys.length === 0) return [];
@@ -12,4 +13,4 @@ export const deviceStore: KeyValueStore = {
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (key) => AsyncStorage.removeItem(key),
   keys: async () => [...(await AsyncStorage.getAllKeys())],
-};
+});

@@ -10,8 +10,11 @@ export interface KeyValueStore {
 /** Why the store did not take a write. */
 export type StorageFault = 'full' | 'unavailable';
 
-/** AsyncStorage passes on only a message: SQLite's, Cocoa's or the browser's. */
+/**
+ * AsyncStorage passes on only a message: SQLite's, Cocoa's or the browser's. That of Chromium's
+ * QuotaExceededError is empty.
+ */
 export function storageFaultOf(error: unknown): StorageFault {
-  const message = error instanceof Error ? error.message : '';
-  return /\bfull\b|quota|space/i.test(message) ? 'full' : 'unavailable';
+  const isFull = error instanceof Error && /^$|\bfull\b|quota|space/i.test(error.message);
+  return isFull ? 'full' : 'unavailable';
 }

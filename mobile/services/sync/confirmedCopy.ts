@@ -1,5 +1,5 @@
 import { isStub } from '@gtd/core/records/reader';
-import { ENTITIES } from '@gtd/core/records/schemas';
+import { ENTITIES, isEntity } from '@gtd/core/records/entities';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
 import type { Page } from '@gtd/core/wire/sync';
@@ -7,9 +7,6 @@ import type { StoredFiles, SyncFiles } from './accountStorage';
 import { fromTheStart, laterMark, type Checkpoint } from './checkpoint';
 import { createSlot, RecordLog, type Slot } from './recordLog';
 import { createTables } from './tables';
-
-/** What a checkpoint of format 1, which names no kinds of record, was made with. */
-const FIRST_ENTITIES = 'user context item project appointment workSession dayRecord conflict';
 
 /** The records as the server last gave them. Memory changes at once; `store` brings the disk up. */
 export class ConfirmedCopy {
@@ -22,11 +19,11 @@ export class ConfirmedCopy {
     this.log = new RecordLog(files);
     const { slots, checkpoint } = this.log.load(stored);
     for (const slot of slots) {
-      if (slot.entity in this.slots && this.isNews(slot.entity, slot.record)) this.place(slot);
+      if (isEntity(slot.entity) && this.isNews(slot.entity, slot.record)) this.place(slot);
       else this.log.retire(slot);
     }
-    const { entities = FIRST_ENTITIES.split(' ') } = checkpoint;
-    const hasSkipped = ENTITIES.some((entity) => !entities.includes(entity));
+    const { cursor, entities = [] } = checkpoint;
+    const hasSkipped = cursor && ENTITIES.some((entity) => !entities.includes(entity));
     this.checkpoint = hasSkipped ? fromTheStart(checkpoint) : checkpoint;
   }
 
@@ -98,7 +95,7 @@ export class ConfirmedCopy {
   /** Has `tidy` remove the stored content of the records that are stubs by now. */
   dropPurgedContent(): void {
     this.log.condemn(({ entity, record, replaced }) => {
-      const current = replaced && entity in this.slots && this.get(entity, record.id);
+      const current = replaced && isEntity(entity) && this.get(entity, record.id);
       return !!current && isStub(current) && !isStub(record);
     });
   }

@@ -98,10 +98,11 @@ function createEngine(
 
     waiting(limit) {
       const found: Change[] = [];
-      for (const [entry] of local.outbox.queues()) {
+      for (const queue of local.outbox.queues()) {
+        const [entry] = queue;
         if (!entry || found.length === limit) break;
         const record = local.view.get(entry.entity, entry.entityId);
-        if (record) found.push({ entity: entry.entity, record });
+        if (record && local.isPending(queue)) found.push({ entity: entry.entity, record });
       }
       return found;
     },

@@ -7,7 +7,7 @@ import { storageFaultOf, type StorageFault } from '../storage/keyValue';
 import type { StoredFiles, SyncFiles } from './accountStorage';
 import { Alarm, type Clock } from './clock';
 import { ConfirmedCopy } from './confirmedCopy';
-import { holdsRecord, refOf, type Amendments, type OutboxEntry } from './entry';
+import { holdsRecord, mayBeOvertaken, refOf, type Amendments, type OutboxEntry } from './entry';
 import { Outbox } from './outbox';
 import { OutboxFiles } from './outboxFiles';
 import { shownRecord, type Layers } from './overlay';
@@ -70,6 +70,16 @@ export class LocalCopy {
     const isUser = entity === 'user' && id === this.user.id;
     const confirmed = this.confirmed.get(entity, id) ?? (isUser ? this.user : undefined);
     return { confirmed, entries: this.outbox.entriesFor(ref) };
+  }
+
+  /** Whether an entry that was set aside rests with its record in the Trash, which it would revive. */
+  isDormant(entry: OutboxEntry): boolean {
+    return mayBeOvertaken(entry) && !!this.view.get(entry.entity, entry.entityId)?.deleted;
+  }
+
+  /** Whether any of one record's entries is still to be sent. */
+  isPending(queue: readonly OutboxEntry[]): boolean {
+    return queue.some((entry) => !this.isDormant(entry));
   }
 
   /** Shows new entries. They are not sent, and replace nothing, until `markStored`. */
@@ -165,7 +175,7 @@ export class LocalCopy {
     this.outboxFiles.drop(this.accepted.splice(0, count));
   }
 
-  storeSoon(): void {
+  private storeSoon(): void {
     if (!this.storeAlarm.isSet) this.storeAlarm.set(0);
   }
 

@@ -1,4 +1,4 @@
-import { ENTITIES } from '@gtd/core/records/schemas';
+import { isEntity } from '@gtd/core/records/entities';
 import type { StoredFiles, SyncFiles } from './accountStorage';
 import { laterMark } from './checkpoint';
 import { splitIntoFiles, weigh } from './chunks';
@@ -17,7 +17,7 @@ interface UnfinishedFile {
 }
 
 const isEntry = (entry: Partial<OutboxEntry> | null) =>
-  !!entry?.id && !!entry.entityId && !!entry.payload && ENTITIES.some((e) => e === entry.entity);
+  !!entry?.id && !!entry.entityId && !!entry.payload && isEntity(entry.entity);
 
 const isSound = ({ entries }: OutboxFile) => Array.isArray(entries) && entries.every(isEntry);
 

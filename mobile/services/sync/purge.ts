@@ -25,16 +25,16 @@ export function startPurging(local: LocalCopy, clock: Clock): () => void {
 
   function purge(): void {
     const hasExpired = expiry();
-    const isWaiting = (entity: Entity, id: string) => outbox.entriesFor({ entity, id }).length > 0;
+    const entriesOf = (entity: Entity, { id }: Stored) => outbox.entriesFor({ entity, id });
     const expired = deletedOnes().filter(
       ({ entity, record }) =>
-        !isStub(record) && hasExpired(record) && !isWaiting(entity, record.id),
+        !isStub(record) && hasExpired(record) && !local.isPending(entriesOf(entity, record)),
     );
+    local.remove(expired.flatMap(({ entity, record }) => entriesOf(entity, record)));
     for (const { entity, record } of expired) confirmed.accept(entity, toStub(entity, record));
     if (expired.length > 0) confirmed.checkpoint = { ...confirmed.checkpoint, hasPurged: true };
     view.refresh(expired.map(({ entity, record }) => ({ entity, id: record.id })));
     confirmed.dropPurgedContent();
-    local.storeSoon();
     alarm.set(HOUR_MS);
   }
 

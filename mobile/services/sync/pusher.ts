@@ -157,12 +157,10 @@ export class Pusher {
   }
 
   private isDue(entry: OutboxEntry, queue: readonly OutboxEntry[]): boolean {
-    const { outbox, view } = this.options.local;
+    const { local } = this.options;
     // An entry that is being stored may be about to replace this one.
-    if (this.resting.has(entry) || outbox.stageOf(queue.at(-1) ?? entry) === 'storing')
-      return false;
-    // Sent after the deletion that overtook it, it would bring its record back.
-    if (mayBeOvertaken(entry) && view.get(entry.entity, entry.entityId)?.deleted) return false;
+    if (local.outbox.stageOf(queue.at(-1) ?? entry) === 'storing') return false;
+    if (this.resting.has(entry) || local.isDormant(entry)) return false;
     return !hasFailed(entry) || this.reprieved.has(entry);
   }
 

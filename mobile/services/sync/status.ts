@@ -7,7 +7,7 @@ import { wholePayload } from './overlay';
 /** Gives the function that reads the status, which is the same object until something changes. */
 export function statusReader(local: LocalCopy, link: Link): () => SyncStatus {
   let last: SyncStatus | undefined;
-  let described: readonly OutboxEntry[] = [];
+  let described = { failed: [] as readonly OutboxEntry[], dormantCount: 0 };
   let stuck: Pick<SyncStatus, 'failed' | 'awaitingUpdate'> = { failed: [], awaitingUpdate: [] };
 
   function describe(entry: OutboxEntry): FailedEntry[] {
@@ -20,20 +20,24 @@ export function statusReader(local: LocalCopy, link: Link): () => SyncStatus {
 
   return () => {
     const { failed, recordCount } = local.outbox;
-    if (failed !== described) {
-      described = failed;
+    const dormant = failed.filter((entry) => local.isDormant(entry));
+    if (failed !== described.failed || dormant.length !== described.dormantCount) {
+      described = { failed, dormantCount: dormant.length };
+      const awake = failed.filter((entry) => !local.isDormant(entry));
       stuck = {
-        failed: failed.filter((entry) => !awaitsUpdate(entry)).flatMap(describe),
-        awaitingUpdate: failed.filter(awaitsUpdate).flatMap(describe),
+        failed: awake.filter((entry) => !awaitsUpdate(entry)).flatMap(describe),
+        awaitingUpdate: awake.filter(awaitsUpdate).flatMap(describe),
       };
     }
+    const queues = new Set(dormant.map((entry) => local.outbox.entriesFor(refOf(entry))));
+    const pending = recordCount - [...queues].filter((queue) => !local.isPending(queue)).length;
     const hasAllRecords = !!local.confirmed.checkpoint.hasSynced;
     const next: SyncStatus = {
       link: link.state,
-      pending: recordCount,
+      pending,
       ...stuck,
       damaged: local.outboxFiles.damaged,
-      refusal: recordCount > 0 ? link.pusher.refusal : null,
+      refusal: pending > 0 ? link.pusher.refusal : null,
       hasAllRecords,
       firstSyncCount: hasAllRecords || link.state === 'offline' ? null : link.puller.received,
       lastSyncAt: local.lastSyncAt,

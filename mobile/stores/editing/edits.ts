@@ -4,6 +4,7 @@ import { InvalidInput } from '@gtd/core/records/validation';
 import { takeBack, watchStep, type Step } from '@gtd/core/undo/steps';
 import { describeStep, stepMessage, subjectWords } from '@gtd/core/undo/stepWords';
 import { randomUUID } from 'expo-crypto';
+import { storageFaultOf } from '@/services/storage/keyValue';
 import { currentAccount, currentUserId, useAccountStore, userOf } from '@/stores/account/account';
 import { dismissToast, showToast } from '@/stores/shell/toasts';
 import { forget, isRemembered, lastAction, remember, type Undoable } from './undoStack';
@@ -117,7 +118,8 @@ export async function act(rule: Rule, options?: CommitOptions): Promise<boolean>
 
 /** Why a save failed, in words for the user. */
 export function saveErrorText(error: unknown): string {
-  return error instanceof InvalidInput
-    ? error.message
-    : "Not saved: this device's storage is full or can't be written. Free some space and try again.";
+  if (error instanceof InvalidInput) return error.message;
+  return storageFaultOf(error) === 'full'
+    ? "Not saved: this device's storage is full. Free some space and try again."
+    : "Not saved: this device's storage can't be written just now. Try again, or restart the app.";
 }

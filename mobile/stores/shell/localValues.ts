@@ -1,33 +1,32 @@
 import { create } from 'zustand';
 import { deviceStore } from '@/services/storage/deviceStore';
+import { LongTexts } from '@/services/storage/longTexts';
 
-// Small texts that belong to one account on this device and never sync: drafts, collapsed groups.
+// Texts that belong to one account on this device and never sync: drafts, collapsed groups.
 const useLocalValues = create<Record<string, string>>(() => ({}));
 /** Values that a read of storage may miss: they were set during it, or could not be written. */
 const newer = new Map<string, { text: string; written: boolean }>();
-let prefix: string | null = null;
+let stored: LongTexts | null = null;
 
 const prefixOf = (accountPrefix: string) => `${accountPrefix}app:`;
 
 /** Reads an account's values, and returns the function that puts them in use. */
 export async function readLocalValues(accountPrefix: string): Promise<() => void> {
   for (const [name, { written }] of newer) if (written) newer.delete(name);
-  const ours = prefixOf(accountPrefix);
-  const keys = (await deviceStore.keys()).filter((key) => key.startsWith(ours));
-  const texts = await deviceStore.getMany(keys);
-  const loaded = keys.map((key, at) => [key.slice(ours.length), texts[at] ?? '']);
+  const ours = new LongTexts(deviceStore, prefixOf(accountPrefix));
+  const loaded = Object.entries(await ours.readAll());
   return () => {
     // What was typed meanwhile is kept, but only for the account that it was typed in.
-    if (prefix !== ours) newer.clear();
+    if (stored?.prefix !== ours.prefix) newer.clear();
     const kept = [...newer].map(([name, { text }]) => [name, text]);
-    prefix = ours;
+    stored = ours;
     useLocalValues.setState(Object.fromEntries([...loaded, ...kept]), true);
   };
 }
 
 /** Stores no more of an account's values, so that none comes back after it is erased. */
 export function stopStoringLocalValues(accountPrefix: string): void {
-  if (prefix === prefixOf(accountPrefix)) prefix = null;
+  if (stored?.prefix === prefixOf(accountPrefix)) stored = null;
 }
 
 /** A value outside React; '' when unset. */
@@ -41,8 +40,9 @@ export function setLocalValue(name: string, text: string): void {
   const value = { text, written: false };
   newer.set(name, value);
   useLocalValues.setState({ [name]: text });
-  if (prefix === null) return;
-  const writing = text ? deviceStore.set(prefix + name, text) : deviceStore.remove(prefix + name);
   // On a full disk the value stays on screen, and the next real save tells the user.
-  writing.then(() => (value.written = true)).catch(() => undefined);
+  stored
+    ?.write(name, text)
+    .then(() => (value.written = true))
+    .catch(() => undefined);
 }

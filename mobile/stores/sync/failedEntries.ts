@@ -1,9 +1,9 @@
-import type { FailedEntry, SyncEngine } from '@/services/sync/contract';
+import type { DamagedValue, FailedEntry, SyncEngine } from '@/services/sync/contract';
 import { currentAccount } from '@/stores/account/account';
 import { saveErrorText } from '@/stores/editing/edits';
 import { showToast } from '@/stores/shell/toasts';
 
-export type { FailedEntry };
+export type { DamagedValue, FailedEntry };
 
 async function withEngine(step: (engine: SyncEngine) => Promise<void>): Promise<void> {
   try {
@@ -19,3 +19,7 @@ export const retryEntry = (entryId: string) => withEngine((engine) => engine.ret
 
 /** Gives a failed entry up for good. */
 export const discardEntry = (entryId: string) => withEngine((engine) => engine.discard(entryId));
+
+/** Gives up a part of the Outbox that can't be read. */
+export const discardDamaged = (number: number) =>
+  withEngine((engine) => engine.discardDamaged(number));

@@ -31,7 +31,7 @@ export function setDiskFull(page: Page, full: boolean) {
   return page.evaluate(`{
     window.realPut ??= IDBObjectStore.prototype.put;
     IDBObjectStore.prototype.put = ${full}
-      ? () => { throw new DOMException('The disk is full.', 'QuotaExceededError'); }
+      ? () => { throw new DOMException('', 'QuotaExceededError'); }
       : window.realPut;
     undefined;
   }`);

@@ -1,12 +1,13 @@
 import type { User } from '@gtd/core/records/types';
 import type { KeyValueStore } from '@/services/storage/keyValue';
+import { tearProof } from '@/services/storage/tearProof';
 import type { SyncEngine, SyncEvent } from '@/services/sync/contract';
 import { openSyncEngine } from '@/services/sync/engine';
 import { MemoryStore } from '../../support/memoryStore';
 import { SimulatedNetwork } from './network';
 import type { World } from './world';
 
-/** The real engine on a disk that takes time, fills up, and loses power between any two writes. */
+/** The real engine on a disk that takes time, fills up, and loses power in mid-write. */
 export class SimulatedDevice {
   engine: SyncEngine | undefined;
   readonly disk = new MemoryStore();
@@ -32,7 +33,7 @@ export class SimulatedDevice {
     const { run } = this;
     const isAlive = () => run === this.run;
     this.engine = await openSyncEngine({
-      storage: this.storage(isAlive),
+      storage: tearProof(this.storage(isAlive)),
       client: this.network.client(isAlive),
       backendUrl: 'https://example.org',
       user: this.user,
@@ -64,12 +65,16 @@ export class SimulatedDevice {
 
   private storage(isAlive: () => boolean): KeyValueStore {
     const { disk, world } = this;
-    const slowly = (write: () => Promise<void>) =>
+    const slowly = (key: string, value?: string) =>
       new Promise<void>((resolve, reject) => {
         const delay = world.dice.between(0, world.faultStrikes() ? 500 : 8);
         world.time.after(delay, async () => {
           if (!isAlive()) return;
-          const outcome = await write().then(
+          if (this.writesLeft <= 1 && world.dice.chance(0.5) && disk.tear(key, value))
+            return this.kill();
+          const outcome = await (
+            value === undefined ? disk.remove(key) : disk.set(key, value)
+          ).then(
             () => resolve,
             (error) => () => reject(error),
           );
@@ -81,8 +86,8 @@ export class SimulatedDevice {
       get: (key) => disk.get(key),
       getMany: (keys) => disk.getMany(keys),
       keys: () => disk.keys(),
-      set: (key, value) => slowly(() => disk.set(key, value)),
-      remove: (key) => slowly(() => disk.remove(key)),
+      set: slowly,
+      remove: slowly,
     };
   }
 }

@@ -50,6 +50,15 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
       disk.full = true;
       time.after(dice.between(100, 4000), () => (disk.full = false));
     },
+    /** As Android does after one failed open. */
+    wipe(device: SimulatedDevice) {
+      device.kill();
+      device.disk.values.clear();
+      // What had not been sent is gone, and the ledger can't tell which deeds those are.
+      for (const deed of ledger.deeds) {
+        if (deed.device === device.name && deed.outcome === 'saved') deed.outcome = 'unknown';
+      }
+    },
     setClock: (device: SimulatedDevice) => (device.clockAheadMs = dice.pick(CLOCK_ERRORS)),
     async purge() {
       time.skipped += 31 * DAY_MS;
@@ -67,7 +76,11 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
   const weights = {
     ...{ goOffline: 5, goOnline: 8, leave: 1, blockSockets: 1, kill: 1, killAtWrite: 3 },
     ...{ fillDisk: 0.7, setClock: dice.pick([0, 2]), purge: dice.pick([0, 0.5, 1.5]) },
-    ...dice.pick([0, 0, 0.6, 1.5].map((restore) => ({ restore, backUp: restore * 2 }))),
+    // A restore leaves devices with the only copies, so no story has both that and a wipe.
+    ...dice.pick([
+      ...[0, 0, 0.6, 1.5].map((restore) => ({ restore, backUp: restore * 2, wipe: 0 })),
+      { restore: 0, backUp: 0, wipe: 1 },
+    ]),
   };
 
   for (let step = 0; step < STEPS; step++) {
