@@ -8,7 +8,7 @@ import type { StreamSocket } from './StreamSocket';
 import type { Turns } from './Turns';
 
 // Smaller than a pull's page, since it stays in memory for as long as the client does not read it.
-const STREAM_PAGE_BYTES = 1024 * 1024;
+const STREAM_PAGE_BYTES = 256 * 1024;
 
 /** A page as the stream sends it. */
 export const changesMessage = (page: TextPage) => `{"type":"changes",${pageMembers(page)}}`;

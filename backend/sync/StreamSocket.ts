@@ -5,6 +5,7 @@ import type { RawData, WebSocket } from 'ws';
 import { HttpError } from '../http/errors';
 
 const CONGESTED_BYTES = 256 * 1024;
+const DROP_AFTER_MS = 1000;
 const SERVER_ERROR = 1011;
 const CODES_BY_STATUS = new Map<number, number>([
   [401, CLOSE_CODES.unauthorized],
@@ -68,8 +69,8 @@ export class StreamSocket {
 
   /** Closes without waiting for a client that does not read, and so frees what is queued for it. */
   drop(code: number, reason: string) {
-    if (this.congested) this.socket.terminate();
-    else this.close(code, reason);
+    this.close(code, reason);
+    setTimeout(() => this.socket.terminate(), DROP_AFTER_MS).unref();
   }
 
   /** Closes with the code that tells the client what to do about a failure. */
