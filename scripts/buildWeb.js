@@ -36,6 +36,7 @@ async function addServiceWorker(dist) {
     swDest: join(dist, 'sw.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(health|export|openapi\.json)\b/],
+    importScripts: ['notificationClicks.js'],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,

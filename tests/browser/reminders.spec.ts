@@ -85,3 +85,39 @@ test('one alert though timed and pushed, and none once finished', async ({
   await expect(strip(page)).toBeHidden();
   expect(notifications).toEqual(['Call plumber']);
 });
+
+test('where a page may not notify, as on Android, the service worker does', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openDevice({
+    permissions: ['notifications'],
+    serviceWorkers: 'allow',
+    prepare: (page) =>
+      page.addInitScript(() => {
+        window.Notification = new Proxy(Notification, {
+          construct() {
+            throw new TypeError('Illegal constructor.');
+          },
+        });
+      }),
+  });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const [worker] = page.context().serviceWorkers();
+  const shown = () =>
+    worker.evaluate(async () => (await self.registration.getNotifications()).map(({ title }) => title).sort());
+
+  const reminder = { kind: 'action', reminderAt: inMs(1000) } as const;
+  const finished = await account.create('item', { ...reminder, title: 'Post letter' });
+  await account.create('item', { ...reminder, title: 'Call plumber' });
+  await expect.poll(shown).toEqual(['Call plumber', 'Post letter']);
+  await account.editItem(finished, { status: 'done', completedAt: inMs(0) });
+  await expect.poll(shown).toEqual(['Call plumber']);
+
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(new NotificationEvent('notificationclick', { notification }));
+  });
+  await expect(field(page, 'Title')).toHaveValue('Call plumber');
+  await expect.poll(shown).toEqual([]);
+});

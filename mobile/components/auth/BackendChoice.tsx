@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '@/hooks/editing/useAttempt';
 import { useSession } from '@/stores/account/session';
 import { chooseBackend, servingOrigin } from '@/stores/account/signIn';
+import AppText from '../AppText';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import TextField from '../TextField';
@@ -14,6 +15,10 @@ const OFFICIAL = [
   { label: 'Official – EU', url: process.env.EXPO_PUBLIC_BACKEND_EU },
   { label: 'Official – North America', url: process.env.EXPO_PUBLIC_BACKEND_NA },
 ];
+
+const UNREACHABLE_HINT =
+  "Check the address and your connection. The backend's certificate must also be one that this " +
+  'device trusts: from a public authority, or from one that you have installed on it.';
 
 /** The first screen: where this device's lists sync to. */
 export default function BackendChoice() {
@@ -73,6 +78,11 @@ export default function BackendChoice() {
           autoCapitalize="none"
           autoCorrect={false}
         />
+      )}
+      {!official && refusal?.code === 'unreachable' && (
+        <AppText variant="small" color="secondary">
+          {UNREACHABLE_HINT}
+        </AppText>
       )}
       <Button label="Continue" look="filled" busy={busy !== null} onPress={proceed} />
     </AuthFrame>

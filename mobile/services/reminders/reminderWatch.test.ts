@@ -14,6 +14,7 @@ const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
 class System implements Notifier {
   state: NotificationPermission = 'granted';
   prompts = 0;
+  showsApp = true;
   readonly shown: string[] = [];
   readonly tray = new Set<string>();
   readonly scheduled = new Map<string, { alert: Alert; timer: NodeJS.Timeout }>();
@@ -94,6 +95,7 @@ class Device {
       channel,
       store: { read: () => this.ledger, write: (text) => (this.ledger = text) },
       describe: () => '',
+      isInView: () => this.system.showsApp,
       onState: ({ due }) => (this.inApp = due.map(({ title }) => title)),
     });
   }
@@ -221,6 +223,16 @@ describe.each(['phone', 'browser'])('on a %s', (kind) => {
     await device.remind('Write', MINUTE_MS);
     await device.relaunch();
     expect([device.system.prompts, device.system.shown]).toEqual([1, ['Call']]);
+  });
+
+  test('a reminder that arrives in the background is asked about once the app is in view', async () => {
+    const device = new Device(kind);
+    Object.assign(device.system, { state: 'askable', showsApp: false });
+    await device.remind('Call', HOUR_MS);
+    expect(device.system.prompts).toBe(0);
+    device.system.showsApp = true;
+    await device.relaunch();
+    expect(device.system.prompts).toBe(1);
   });
 
   test('a time that was already past when it was set stays quiet', async () => {

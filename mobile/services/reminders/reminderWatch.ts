@@ -23,6 +23,8 @@ interface WatchParts {
   store: { read(): string; write(text: string): void };
   /** The line under an alert's title. */
   describe: (reminder: Reminder) => string;
+  /** The system shows its prompt only over the app, and the app asks only once. */
+  isInView: () => boolean;
   onState: (state: { due: Reminder[]; permission: NotificationPermission }) => void;
 }
 
@@ -30,7 +32,7 @@ export type ReminderWatch = ReturnType<typeof watchReminders>;
 
 /** Keeps the system's schedule and the app's list of due reminders in step with the records. */
 export function watchReminders(parts: WatchParts) {
-  const { records, notifier, channel, store, describe, onState } = parts;
+  const { records, notifier, channel, store, describe, isInView, onState } = parts;
   const ledger = readLedger(store.read());
   const index = createReminderIndex(records);
   const pushed = new Set<string>();
@@ -65,7 +67,7 @@ export function watchReminders(parts: WatchParts) {
     onState({ due, permission });
     wakeAt([upcoming[0]?.at, ...due.map(({ span }) => span?.endsAt)]);
 
-    if (permission === 'askable' && upcoming.length > 0 && !ledger.asked) void ask();
+    if (permission === 'askable' && upcoming.length > 0 && !ledger.asked && isInView()) void ask();
     const agenda = { due, upcoming: permission === 'granted' ? upcoming : [] };
     await release(agenda, allDue, now);
     if (permission === 'granted') await alert(agenda, now);

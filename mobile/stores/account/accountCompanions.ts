@@ -13,11 +13,22 @@ function accompany(account: Account): () => Promise<void> {
   };
 }
 
+let callers = 0;
+let stopFollowing: (() => void) | undefined;
+
 /**
  * Runs reminders and passing notices for whichever account is open, until the returned function is
- * called. Signing out removes what the account left outside its storage.
+ * called. Signing out removes what the account left outside its storage. The screens and the
+ * background task may both ask, and share one run.
  */
 export function runAccountCompanions(): () => void {
+  if (callers++ === 0) stopFollowing = followAccounts();
+  return () => {
+    if (--callers === 0) stopFollowing?.();
+  };
+}
+
+function followAccounts(): () => void {
   let accompanied: Account | null = null;
   let stop: (() => Promise<void>) | undefined;
   let stopped: Promise<void> | undefined;

@@ -37,6 +37,7 @@ export function startReminders(account: Account): () => Promise<void> {
     channel,
     store: { read: () => getLocalValue(LEDGER), write: (text) => setLocalValue(LEDGER, text) },
     describe: (reminder) => describeAlert(reminder, userOf(account).timezone),
+    isInView: () => AppState.currentState !== 'background',
     onState: show,
   });
   watch = started;
@@ -57,6 +58,9 @@ export async function cancelReminders(): Promise<void> {
 
 /** Reads the clock and the permission again; either may have changed while the app was away. */
 export const recheckReminders = () => void watch?.refresh();
+
+/** Resolves once the system's schedule matches the records. */
+export const settleReminders = async () => watch?.refresh();
 
 export const askForNotifications = () => void watch?.ask();
 

@@ -10,7 +10,8 @@ const sent = new Map();
 
 // There is no network, but for the calls that a test has answered.
 axios.defaults.adapter = async (config) => {
-  const data = replies[config.url];
+  const reply = replies[config.url];
+  const data = reply instanceof Function ? reply(config.data && JSON.parse(config.data)) : reply;
   if (!data) throw new Error('There is no network.');
   sent.set(config.url, config.data && JSON.parse(config.data));
   return { status: 200, statusText: 'OK', headers: {}, config, data };
@@ -41,6 +42,11 @@ export function newAccount() {
     deleted: false,
   };
   return { user, accessToken: 'access', refreshToken: 'refresh' };
+}
+
+/** Answers calls by their path, each with a value or with what a function makes of the body. */
+export function answer(more: object) {
+  Object.assign(replies, more);
 }
 
 /** Answers the calls that signing in makes. Returns what each is sent, by its path. */
