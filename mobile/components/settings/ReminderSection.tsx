@@ -2,6 +2,7 @@ import { updateRecord } from '@gtd/core/records/edits';
 import { useUser } from '@/hooks/records/useRecords';
 import { act } from '@/stores/editing/edits';
 import AppText from '../AppText';
+import ExactAlarmsOffer from '../reminders/ExactAlarmsOffer';
 import PermissionBanner from '../reminders/PermissionBanner';
 import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';
 import Section from '../Section';
@@ -19,6 +20,7 @@ export default function ReminderSection() {
       <AppText variant="small" color="secondary">
         New appointments start with it. An action offers it, counted from 9:00 on its due date.
       </AppText>
+      <ExactAlarmsOffer />
     </Section>
   );
 }
