@@ -2,6 +2,7 @@ import { purgeDeletedAccounts } from '../accounts/deletion';
 import { purgeMagicLinks } from '../accounts/magicLinks';
 import { purgeRateLimits } from '../accounts/rateLimits';
 import { purgeIdleSessions } from '../accounts/sessions';
+import { purgeMissedReminders } from '../reminders/queries';
 import type { Services } from '../services';
 import { purgeTombstones } from '../sync/purge';
 import { believedTime } from './believedTime';
@@ -19,6 +20,7 @@ const STEPS = {
   purgeDeletedAccounts,
   purgeMagicLinks,
   purgeIdleSessions: byBelievedTime(purgeIdleSessions),
+  purgeMissedReminders: byBelievedTime(purgeMissedReminders),
   purgeTombstones: byBelievedTime(purgeTombstones),
 };
 

@@ -64,6 +64,14 @@ describeEachDatabase("The server's reminders", (_open, database) => {
     expect(await after(10)).toMatchObject([{ message: { id: reopened.id } }]);
   });
 
+  test('a clock that leaps ahead and back sets none off early, and many at once all go', async () => {
+    const fields = { title: 'Call', reminderAt: inMinutes(10) };
+    await save(...Array.from({ length: 500 }, () => upsert('item', fields)));
+    const fortyDays = 40 * 24 * 60;
+    expect([await after(fortyDays), await after(-fortyDays)]).toEqual([[], []]);
+    expect(await after(10)).toHaveLength(500);
+  });
+
   test('one that is already past when it arrives is not pushed', async () => {
     await save(upsert('item', { title: 'Late', reminderAt: inMinutes(-5) }));
     expect(await after(1)).toEqual([]);

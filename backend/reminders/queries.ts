@@ -1,6 +1,9 @@
 import type { Entity, Stored } from '@gtd/core/records/types';
+import { LATE_ALERT_MS } from '@gtd/core/reminders/agenda';
 import { reminderOf } from '@gtd/core/reminders/reminderOf';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import type { Services } from '../services';
 import type { ReminderTables } from './tables';
 
 type Reminder = ReminderTables['reminders'];
@@ -49,7 +52,24 @@ export async function trackReminders(
   }
 }
 
-/** Removes the reminders that are due and returns them. Of several nodes, only one gets each. */
-export function takeDueReminders(db: Database, now: number): Promise<Reminder[]> {
-  return db.deleteFrom('reminders').where('dueAt', '<=', now).returningAll().execute();
+/**
+ * Removes some reminders that have just come due, and returns them. Of several nodes, only one gets
+ * each. Older ones stay, or a clock that leapt ahead would set off every reminder on the way.
+ */
+export function takeDueReminders(db: Database, now: number, limit: number): Promise<Reminder[]> {
+  const isDue = sql<boolean>`"dueAt" between ${now - LATE_ALERT_MS} and ${now}`;
+  const some = sql`select "userId", entity, id from reminders where ${isDue} limit ${limit}`;
+  return db
+    .deleteFrom('reminders')
+    .where(sql<boolean>`("userId", entity, id) in (${some})`)
+    .returningAll()
+    .execute();
+}
+
+/** Forgets the reminders that came due long before the server was there to push them. */
+export async function purgeMissedReminders({ db, now }: Services): Promise<void> {
+  await db
+    .deleteFrom('reminders')
+    .where('dueAt', '<', now() - LATE_ALERT_MS)
+    .execute();
 }

@@ -28,6 +28,8 @@ export interface Held extends Tracked {
 }
 
 const LIGHT_WORK_BYTES = 256 * 1024;
+// The writing comes after the deadline, so it needs a bound of its own.
+const TURN_BYTES = 1024 * 1024;
 
 const keyOf = ({ entity, id }: Key) => entity + id;
 
@@ -43,6 +45,7 @@ export class Workspace {
   private names: Map<string, string> | undefined;
   private devices: { id: string; platform: string }[] | undefined;
   private heldBytes = 0;
+  private putBytes = 0;
   private spilled = false;
   private seq: number;
   /** The account's usage, with what was put so far. */
@@ -57,9 +60,10 @@ export class Workspace {
     this.usage = { ...head.usage };
   }
 
-  /** Whether it has handled so little that no delay can be of its making. */
-  get isLight(): boolean {
-    return !this.spilled && this.heldBytes <= LIGHT_WORK_BYTES;
+  /** Whether it has had its share of a transaction. Light work always goes on, as no delay is its doing. */
+  hasHadItsTurn(deadline: number): boolean {
+    if (this.spilled || this.putBytes > TURN_BYTES) return true;
+    return this.heldBytes > LIGHT_WORK_BYTES && performance.now() > deadline;
   }
 
   /** Takes what was found under these keys. A large record is read when its turn comes. */
@@ -87,6 +91,7 @@ export class Workspace {
     const replaced = this.held.get(keyOf(row));
     if (replaced) countRecord(this.usage, replaced.record, -Buffer.byteLength(replaced.body));
     countRecord(this.usage, record, row.size);
+    this.putBytes += row.size;
     this.unwritten.set(keyOf(row), row);
     this.hold(row, { record, history }, row.body, seq);
     if (changed) this.writes.push({ entity, before: before?.record, after: record });

@@ -115,7 +115,7 @@ async function applyEntries(
   }
 
   for (const { entryId, recordKey, entry } of entries) {
-    if (count > 0 && !workspace.isLight && performance.now() > deadline) break;
+    if (count > 0 && workspace.hasHadItsTurn(deadline)) break;
     count++;
     try {
       if (entry instanceof InvalidInput) throw entry;

@@ -28,9 +28,12 @@ async function writeConfigurations(project) {
 
 /** Makes Android trust the authorities that the phone's owner installed, such as mkcert's, as iOS does. */
 module.exports = function withUserAuthorities(config) {
-  return withAndroidManifest(withDangerousMod(config, ['android', writeConfigurations]), (project) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
-    application.$['android:networkSecurityConfig'] = `@xml/${NAME}`;
-    return project;
-  });
+  return withAndroidManifest(
+    withDangerousMod(config, ['android', writeConfigurations]),
+    (project) => {
+      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
+      application.$['android:networkSecurityConfig'] = `@xml/${NAME}`;
+      return project;
+    },
+  );
 };

@@ -80,7 +80,9 @@ test('beside the paused app it uses the same engine, and sends what was captured
 
   // The screens' reminders outlive the task.
   const reminderAt = new Date(Date.now() + DAY_MS).toISOString();
-  await engine.save([createRecord('item', randomUUID(), { kind: 'action', title: 'Own', reminderAt })]);
+  await engine.save([
+    createRecord('item', randomUUID(), { kind: 'action', title: 'Own', reminderAt }),
+  ]);
   await new Promise((resolve) => setTimeout(resolve));
   expect(scheduledTitles()).toContain('Own');
   closeScreens();

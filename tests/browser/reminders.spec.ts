@@ -105,7 +105,9 @@ test('where a page may not notify, as on Android, the service worker does', asyn
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   const [worker] = page.context().serviceWorkers();
   const shown = () =>
-    worker.evaluate(async () => (await self.registration.getNotifications()).map(({ title }) => title).sort());
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(({ title }) => title).sort(),
+    );
 
   const reminder = { kind: 'action', reminderAt: inMs(1000) } as const;
   const finished = await account.create('item', { ...reminder, title: 'Post letter' });

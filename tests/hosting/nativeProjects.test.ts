@@ -16,10 +16,14 @@ beforeAll(async () => {
   await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
   const expo = join(ROOT, 'node_modules/expo');
   const command = [join(expo, 'bin/cli'), 'prebuild', '--no-install'];
-  await promisify(execFile)(process.execPath, [...command, '--template', join(expo, 'template.tgz')], {
-    cwd: folder,
-    env: { ...process.env, ...EXPO_ENV, CI: '1' },
-  });
+  await promisify(execFile)(
+    process.execPath,
+    [...command, '--template', join(expo, 'template.tgz')],
+    {
+      cwd: folder,
+      env: { ...process.env, ...EXPO_ENV, CI: '1' },
+    },
+  );
 }, 180_000);
 afterAll(() => rm(folder, { recursive: true }));
 
@@ -28,7 +32,9 @@ const read = (path: string) => readFile(join(folder, path), 'utf8');
 test('iOS starts through a scene, may sync in the background, and needs no push entitlement', async () => {
   const info = await read('ios/GTDOrganizer/Info.plist');
   expect(info).toMatch(/UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
-  expect(await read('ios/GTDOrganizer/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  expect(await read('ios/GTDOrganizer/AppDelegate.swift')).toContain(
+    'ExpoReactNativeFactoryProvider',
+  );
   expect(info).toMatch(/UIBackgroundModes<\/key>\s*<array>[^]*?<string>processing</);
   expect(info).toContain('com.expo.modules.backgroundtask.processing');
   expect(await read('ios/GTDOrganizer/GTDOrganizer.entitlements')).not.toContain('aps-environment');
@@ -38,7 +44,10 @@ test("Android trusts its owner's authorities, and allows plain http to debug bui
   expect(await read('android/app/src/main/AndroidManifest.xml')).toContain(
     'android:networkSecurityConfig="@xml/network_security_config"',
   );
-  for (const [variant, cleartext] of [['main', false], ['debug', true]]) {
+  for (const [variant, cleartext] of [
+    ['main', false],
+    ['debug', true],
+  ]) {
     const trust = await read(`android/app/src/${variant}/res/xml/network_security_config.xml`);
     expect(trust).toMatch(/src="system"[^]*src="user"/);
     expect(trust).toContain(`cleartextTrafficPermitted="${cleartext}"`);

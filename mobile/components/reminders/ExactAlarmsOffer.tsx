@@ -5,7 +5,9 @@ import Button from '../Button';
 const ANDROID_14 = 34;
 
 const openAlarmSettings = () =>
-  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => Linking.openSettings());
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+    Linking.openSettings(),
+  );
 
 /** Leads to Android's switch for exact alarms, which starts off. The app can't read its state. */
 export default function ExactAlarmsOffer() {
