@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import websocket from '@fastify/websocket';
 import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
 import { pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
@@ -13,6 +14,8 @@ import { PushQueue, TOO_MANY_PUSHES } from './PushQueue';
 import { serveStream } from './stream';
 import { Turns } from './Turns';
 
+const LONG_PUSH_REST_MS = 20;
+
 /** Push, pull and the live stream. */
 export async function syncRoutes(app: App, services: Services): Promise<void> {
   const feeds = new Feeds();
@@ -23,6 +26,8 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     const commit = await queue.commit(one);
     allowance.spend(one.sender.userId, commit.accepted.length);
     feeds.deliver(commit, one.sender.device);
+    // A push that needs a third transaction leaves the server to the others for a moment.
+    if (one.progress && commit.count < one.entries.length) await sleep(LONG_PUSH_REST_MS);
     return commit;
   };
   const unsubscribe = services.events.subscribe(feeds.hear);
