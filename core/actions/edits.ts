@@ -35,7 +35,8 @@ export function finishItem(input: RuleInput, id: string): Edit[] {
     // It replaces the one in the Trash, if there is one, whose own words must not be lost with it.
     const trashed = whole<'item'>(records.get('item', successorId(id)));
     const words = trashed && !trashed.withdrawn && { title: trashed.title, notes: trashed.notes };
-    edits.push(deriveRecord('item', successorId(id), { ...successor, ...words }, []));
+    // First, so that the server knows where another device's edit of the item is to go.
+    edits.unshift(deriveRecord('item', successorId(id), { ...successor, ...words }, []));
   }
   return edits;
 }

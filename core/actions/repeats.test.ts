@@ -29,9 +29,9 @@ test('a weekly action due Monday is followed by a copy due the next Monday', () 
 
 test('two devices make the same successor, and neither overwrites the other', () => {
   const { account, id } = start({ repeatRule: 'FREQ=WEEKLY', dueDate: '2027-01-11' });
-  const onA = finishItem(account, id).at(-1);
+  const onA = finishItem(account, id)[0];
   account.now = '2027-01-13T08:00:00.000Z';
-  expect(finishItem(account, id).at(-1)).toEqual(onA);
+  expect(finishItem(account, id)[0]).toEqual(onA);
   expect(onA).toMatchObject({ chosen: [], fields: { dueDate: '2027-01-18' } });
 });
 

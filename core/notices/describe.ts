@@ -109,7 +109,7 @@ function compareFields(notice: Notice, wording: Wording): Comparison[] {
     name,
     label: `${name} (from a newer version of the app)`,
     say: ({ [name]: value }: Values) =>
-      typeof value === 'string' ? value : JSON.stringify(value ?? null),
+      typeof value === 'string' ? value : (JSON.stringify(value ?? undefined) ?? ''),
     typed: true,
   }));
   const rows = [...wordsOf(conflict.entity), ...later]

@@ -8,22 +8,35 @@ import { allLive, getLive } from '../records/reader';
 import { ENTITIES } from '../records/schemas';
 import type { Entity } from '../records/types';
 import { fieldGroups, missedValues, type Values } from '../sync/fieldGroups';
+import { originOf } from '../sync/textOrigin';
 import { compareNotice } from './describe';
 import { wordsOf } from './fieldWords';
 import { readNotice } from './notice';
-import { canKeepBoth, keepBoth, keepThis, takeTheOther } from './resolve';
+import { canKeepBoth, effectOfTheOther, keepBoth, keepThis, takeTheOther } from './resolve';
 import { differenceOf, joinTexts, sideOf } from './textDifference';
 
-function lose(account: MemoryAccount, entity: Entity, recordId: string, losingFields: Values) {
+function lose(
+  account: MemoryAccount,
+  entity: Entity,
+  recordId: string,
+  losingFields: Values,
+  more = {},
+) {
   const { records } = account;
-  const { id } = account.add('conflict', { entity, recordId, losingFields, losingDeviceId: 'b' });
+  const { id } = account.add('conflict', {
+    entity,
+    recordId,
+    losingFields,
+    losingDeviceId: 'b',
+    ...more,
+  });
   const moment = (at) => `<${at.slice(11, 16)}>`;
   const device = { id: 'a', platform: 'ios' };
   const wording = { records, device, date: (at) => `<${at}>`, moment, briefMoment: moment };
   const notice = () => readNotice(records, id)!;
   const rows = () =>
     compareNotice(notice(), wording).map(({ label, kept, replaced }) => [label, kept, replaced]);
-  return { id, notice, rows };
+  return { id, notice, rows, compared: () => compareNotice(notice(), wording) };
 }
 
 describe('a notice in words', () => {
@@ -61,6 +74,99 @@ describe('a notice in words', () => {
       ['Due date', 'None', '<2027-02-01>'],
       ['Repeat', 'Never', 'Every 2 weeks'],
     ]);
+  });
+});
+
+describe('what a notice shows', () => {
+  test('where and when each side was written', () => {
+    const account = new MemoryAccount();
+    const item = account.add('item', { title: 'Kept' });
+    const kept = { deviceId: 'desk', platform: 'desktop', at: '2027-01-06T10:21:00.000Z' };
+    const lost = { deviceId: 'a~1', platform: 'ios', at: '2027-01-06T10:20:00.000Z' };
+    const { compared } = lose(
+      account,
+      'item',
+      item.id,
+      { title: 'Lost' },
+      { sides: { title: { kept, lost } } },
+    );
+    expect(compared()[0].written).toEqual(['Desktop, <10:21>', 'This phone, <10:20>']);
+  });
+
+  test('only the lines that clashed, and putting them back keeps what was written since', () => {
+    const account = new MemoryAccount();
+    const [kept, lost] = ['new\nb\nnew too', 'old\nb\nold too'];
+    const item = account.add('item', { title: 'List', notes: `top\n${kept}` });
+    const origins = { notes: originOf(kept, lost) };
+    const { id, compared } = lose(account, 'item', item.id, { notes: lost }, { origins });
+    const [row] = compared();
+    const marked = sideOf(differenceOf(row.kept, row.replaced), 1).filter(({ differs }) => differs);
+    expect(marked.map(({ text }) => text.trim())).toEqual(['old', 'old too']);
+    account.save(takeTheOther(account, id));
+    expect(account.get('item', item.id).notes).toBe(`top\n${lost}`);
+  });
+
+  test('the text that a deletion took, or would take', () => {
+    const account = new MemoryAccount();
+    const item = account.add('item', { title: 'Call', notes: 'Ask for Sam' });
+    const survived = lose(account, 'item', item.id, { deleted: true });
+    expect(survived.rows()).toContainEqual(['Notes', 'Ask for Sam', '']);
+    expect(effectOfTheOther(survived.notice())).toBe('Deleted');
+
+    account.save([deleteRecord('item', item.id)]);
+    const taken = lose(account, 'item', item.id, { notes: 'Ask for Sam' });
+    expect(taken.rows()).toContainEqual(['Notes', '', 'Ask for Sam']);
+    expect(effectOfTheOther(taken.notice())).toBe('Restored');
+  });
+
+  test('a field from a later release, which can be put back', () => {
+    const account = new MemoryAccount();
+    const item = account.add('item', { title: 'Run' });
+    const { id, rows } = lose(account, 'item', item.id, { energy: 'low' });
+    expect(rows()).toEqual([['energy (from a newer version of the app)', '', 'low']]);
+    expect(takeTheOther(account, id)[0]).toMatchObject({ fields: { energy: 'low' } });
+  });
+
+  test('nothing, if it is about a kind of record from a later release', () => {
+    const account = new MemoryAccount();
+    const { id, notice } = lose(account, 'item', account.newId(), { name: 'Swim' });
+    account.put('conflict', { ...account.get('conflict', id), entity: 'habit' });
+    expect([notice(), takeTheOther(account, id)]).toEqual([undefined, []]);
+  });
+});
+
+describe('two outcomes of one item', () => {
+  function clash() {
+    const account = new MemoryAccount();
+    const times = { startsAt: '2027-02-01T09:00:00.000Z', endsAt: '2027-02-01T10:00:00.000Z' };
+    const project = account.add('project', { name: 'Roof', notes: 'Leaks\nGet a quote' });
+    const meeting = account.add('appointment', { title: 'Roof', notes: 'Leaks', ...times });
+    account.save([deleteRecord('appointment', meeting.id)]);
+    const keptOutcome = { entity: 'project', id: project.id };
+    const standing = () =>
+      (['project', 'appointment'] as const).flatMap((one) => allLive(account.records, one));
+    return {
+      account,
+      meeting,
+      standing,
+      ...lose(account, 'appointment', meeting.id, { title: 'Roof' }, { keptOutcome }),
+    };
+  }
+
+  test('are both named', () => {
+    expect(clash().rows()[0]).toEqual(['Became', 'A project', 'An appointment, <09:00>']);
+  });
+
+  test('Use the other swaps them, and the notes come along', () => {
+    const { account, id, meeting, standing } = clash();
+    account.save(takeTheOther(account, id));
+    expect(standing()).toMatchObject([{ id: meeting.id, notes: 'Leaks\nGet a quote' }]);
+  });
+
+  test('Keep both leaves both', () => {
+    const { account, id, standing } = clash();
+    account.save(keepBoth(account, id));
+    expect(standing()).toHaveLength(2);
   });
 });
 

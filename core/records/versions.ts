@@ -1,3 +1,4 @@
+import { LIST_NAMES } from '../words';
 import { defaultsOf, fieldsOf, laterFields, perEntity } from './fieldLists';
 import { isStub } from './reader';
 import { FIELD_SCHEMAS, isInOrder, SPANS } from './schemas';
@@ -17,6 +18,11 @@ export function withDefaults<Record extends Stored>(entity: Entity, record: Reco
 
 /** The checked fields of a new record, later ones included. Throws InvalidInput. */
 export function checkNew(entity: Entity, fields: Values): Values {
+  // Only the next instance of an item of a later kind can have one.
+  const isLaterKind =
+    entity === 'item' && typeof fields.kind === 'string' && !(fields.kind in LIST_NAMES);
+  if (isLaterKind)
+    return { ...checkNew(entity, { ...fields, kind: undefined }), kind: fields.kind };
   return { ...laterFields(entity, fields), ...parseInput(FIELD_SCHEMAS[entity], fields) };
 }
 

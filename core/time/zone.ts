@@ -1,3 +1,4 @@
+import { isTimeZone } from '../records/fields';
 import { DAY_MS, MINUTE_MS } from './units';
 
 // The only place with time zone maths. It reads offsets from plain Intl formatting, because some
@@ -96,9 +97,10 @@ function findChange(format: Intl.DateTimeFormat, from: number, to: number, befor
   return to;
 }
 
-function wallClockFormat(timeZone: string): Intl.DateTimeFormat {
+/** A zone that this device's data lacks is read as the device's own, which is the best guess there is. */
+function wallClockFormat(zone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: isTimeZone(zone) ? zone : undefined,
     hour12: false,
     year: 'numeric',
     month: 'numeric',

@@ -1,4 +1,5 @@
-import { deleteRecord } from '@gtd/core/records/edits';
+import { projectIdFor } from '@gtd/core/records/derivedIds';
+import { deleteRecord, deriveRecord } from '@gtd/core/records/edits';
 import type { Page } from '@playwright/test';
 import { button, expect, expectAccessible, field, goTo, PHONE } from './support/fixtures';
 import { setOffline, synced, test, TWO_SECONDS } from './support/fixtures';
@@ -55,7 +56,7 @@ for (const newer of ['A', 'B'] as const) {
   });
 }
 
-test('notes are both kept from the open detail, and a harmless clash only passes by', async ({
+test('notes merge by line, and a line that both changed is kept twice from the open detail', async ({
   account,
   openDevice,
 }) => {
@@ -75,11 +76,16 @@ test('notes are both kept from the open detail, and a harmless clash only passes
   await expect(page.getByText(WORDS)).toBeVisible();
   await expect(mark(page)).toBeHidden();
 
-  await clash('Milk\nTea\nJam', { notes: 'Milk\nTea\nEggs' });
+  await clash('Milk\nTea\nJam', { notes: 'Oat milk\nTea' });
+  await expect.poll(() => account.item(id)?.notes).toBe('Oat milk\nTea\nJam');
+  await expect(mark(page)).toBeHidden();
+
+  await clash('Oat milk\nTea\nFig jam', { notes: 'Oat milk\nTea\nPlum jam' });
   await page.getByRole('button', { name: 'Shop' }).click();
   await mark(page.getByRole('complementary')).click();
+  await expect(side(page, 'Replaced: Notes')).toContainText(/Fig jam.*This device, \d/s);
   await button(page, 'Keep both').click();
-  await expect(field(page, 'Notes')).toHaveValue('Milk\nTea\nEggs\nJam');
+  await expect(field(page, 'Notes')).toHaveValue('Oat milk\nTea\nPlum jam\nFig jam');
   await expect.poll(() => account.all('conflict')).toEqual([]);
 
   await button(page, 'Undo').click();
@@ -87,7 +93,7 @@ test('notes are both kept from the open detail, and a harmless clash only passes
   await mark(page.getByRole('complementary')).click();
   await button(page, 'Keep this').click();
   await expect.poll(() => account.all('conflict')).toEqual([]);
-  expect(account.item(id)).toMatchObject({ notes: 'Milk\nTea\nEggs', priority: 2 });
+  expect(account.item(id)).toMatchObject({ notes: 'Oat milk\nTea\nPlum jam', priority: 2 });
 });
 
 test('an edit that lost to a deletion is restored from the top bar', async ({
@@ -110,4 +116,29 @@ test('an edit that lost to a deletion is restored from the top bar', async ({
   await button(page, 'Use the other').click();
   await expect.poll(() => account.item(id)?.notes).toBe('Window seat');
   await expect(page.getByText('Book flights', { exact: true })).toBeVisible();
+});
+
+test('an item that is made a project elsewhere takes a note along, and a second outcome is named', async ({
+  account,
+  openDevice,
+}) => {
+  const id = await account.create('item', { title: 'New roof' });
+  const page = await openDevice(PHONE);
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'New roof' }).click();
+  await field(page, 'Notes').fill('Ask Sam');
+  await button(page, 'Someday').click();
+  await expect(page.getByText('Inbox zero')).toBeVisible();
+  const project = deriveRecord('project', projectIdFor(id), { name: 'New roof' }, []);
+  await account.save(project, deleteRecord('item', id));
+  await account.inStep();
+  await setOffline(page, false);
+
+  await expect.poll(() => account.all('project')).toMatchObject([{ notes: 'Ask Sam' }]);
+  await button(page, '1 notice').click();
+  await expect(side(page, 'Kept: Became')).toContainText('A project');
+  await expect(side(page, 'Replaced: Became')).toContainText('An item in Someday');
+  await button(page, 'Use the other').click();
+  await expect.poll(() => account.item(id)).toMatchObject({ kind: 'someday', notes: 'Ask Sam' });
+  await expect.poll(() => account.all('project')).toEqual([]);
 });

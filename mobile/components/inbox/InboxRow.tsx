@@ -1,9 +1,11 @@
 import { isInInbox } from '@gtd/core/capture/inbox';
+import { isOfLaterKind, LATER_KIND_WORDS } from '@gtd/core/lists/itemLists';
 import { whole } from '@gtd/core/records/reader';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecordValue } from '@/hooks/records/useRecords';
 import { openProcess, settleFromList } from '@/stores/capture/process';
+import { openDetail } from '@/stores/shell/detail';
 import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import Icon from '../Icon';
@@ -24,11 +26,14 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
   // A row that has left the Inbox keeps its place while the user taps in the list.
   const left = item.deleted || !isInInbox(item);
   const open = () => left || openProcess(id);
+  // Processing would take it out of its own list, so a tap only opens it.
+  const isLater = isOfLaterKind(item);
+  const tap = isLater ? () => openDetail('item', id) : open;
   const remove = () => settleFromList(id, 'trash');
 
   return (
     <SwipeActions
-      onPress={open}
+      onPress={tap}
       actions={[
         { label: 'Process', run: open },
         { label: 'Delete', hue: 'red', run: remove },
@@ -39,7 +44,13 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
           id={id}
           title={item.title}
           finished={left}
-          meta={preview ? <Fact icon="align-left" text={preview} /> : null}
+          meta={
+            isLater ? (
+              <Fact icon="info-circle" text={LATER_KIND_WORDS} />
+            ) : preview ? (
+              <Fact icon="align-left" text={preview} />
+            ) : null
+          }
           trailing={
             <View style={styles.chevron}>
               <Icon name={item.deleted ? 'trash-o' : 'angle-right'} color="outline" />
@@ -48,7 +59,7 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
           below={<NoticeMark entity="item" id={id} flush />}
           onPress={onPress}
           keys={{
-            Enter: open,
+            Enter: tap,
             x: () => settleFromList(id, 'done'),
             Delete: remove,
             Backspace: remove,

@@ -1,5 +1,5 @@
 import { changeItem, moveToKind } from '@gtd/core/actions/edits';
-import { listOf } from '@gtd/core/lists/itemLists';
+import { isOfLaterKind, LATER_KIND_WORDS, listOf } from '@gtd/core/lists/itemLists';
 import type { Patch } from '@gtd/core/records/edits';
 import { FIELD_SCHEMAS } from '@gtd/core/records/schemas';
 import type { Item } from '@gtd/core/records/types';
@@ -7,6 +7,7 @@ import { LIST_NAMES } from '@gtd/core/words';
 import { memo } from 'react';
 import { unlessDeleted } from '@/stores/editing/editedRecord';
 import { act } from '@/stores/editing/edits';
+import Banner from '../Banner';
 import ChoiceChips from '../ChoiceChips';
 import FinishedOnField from '../greenDays/FinishedOnField';
 import ContextPicker from '../pickers/ContextPicker';
@@ -26,7 +27,7 @@ const LISTS = KINDS.map((value) => ({ value, label: LIST_NAMES[value] }));
 /** The fields of an item that are picked rather than typed. */
 export default memo(function ItemChoices({ item }: ItemChoicesProps) {
   const { id } = item;
-  const list = listOf(item);
+  const list = isOfLaterKind(item) ? null : listOf(item);
   const set = (patch: Patch<'item'>) =>
     void act(unlessDeleted('item', id, (input) => changeItem(input, id, patch)));
 
@@ -47,6 +48,7 @@ export default memo(function ItemChoices({ item }: ItemChoicesProps) {
       <ProjectPicker value={item.projectId} onChange={(projectId) => set({ projectId })} />
       <ItemRepeat item={item} onChange={(repeatRule) => set({ repeatRule })} />
       <ReminderField item={item} />
+      {isOfLaterKind(item) && <Banner icon="info-circle" text={LATER_KIND_WORDS} />}
       <ChoiceChips
         label="List"
         choices={LISTS}
