@@ -1,25 +1,23 @@
-import { finishItem, nextOpenInstance, reopenItem } from '@gtd/core/actions/edits';
+import { finishItem, reopenItem } from '@gtd/core/actions/edits';
 import { isInInbox } from '@gtd/core/capture/inbox';
 import { readNotice } from '@gtd/core/notices/notice';
 import { keepBoth, keepThis, takeTheOther } from '@gtd/core/notices/resolve';
 import { processItem, type Outcome } from '@gtd/core/process/outcomes';
-import { dayRecordId, projectIdFor, successorId } from '@gtd/core/records/derivedIds';
+import { dayRecordId, successorId } from '@gtd/core/records/derivedIds';
 import {
   createRecord,
   deleteRecord,
   deriveRecord,
   restoreRecord,
   updateRecord,
-  type Edit,
 } from '@gtd/core/records/edits';
-import { allLive, getLive, whole, type RuleInput } from '@gtd/core/records/reader';
-import type { Entity, Item } from '@gtd/core/records/types';
+import { allLive } from '@gtd/core/records/reader';
+import type { Item } from '@gtd/core/records/types';
 import { DAY_MS } from '@gtd/core/time/units';
 import type { SimulatedDevice } from './device';
-import { has, linesOf, LONG_TEXTS, type Deed, type Ledger, type Value } from './ledger';
+import { byId, Hands, type Shown } from './hands';
+import { has, linesOf, type Ledger, type Value } from './ledger';
 import type { World } from './world';
-
-type Shown = { id: string; deleted: boolean } & Record<string, unknown>;
 
 const TEXTS = ['title', 'notes', 'waitingOn'];
 const DATES = ['startDate', 'dueDate'];
@@ -54,21 +52,20 @@ const OUTCOMES: Outcome[] = [
   { to: 'someday' },
 ];
 
-const byId = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
-
 /** Someone at one device, who does random things and writes each into the ledger. */
-export class Person {
+export class Person extends Hands {
   private draft:
     | { run: number; id: string; field: string; basedOn: number; text: unknown; over: Value[] }
     | undefined;
   private readonly soloId: string;
 
   constructor(
-    private readonly world: World,
-    private readonly ledger: Ledger,
-    private readonly device: SimulatedDevice,
+    world: World,
+    ledger: Ledger,
+    device: SimulatedDevice,
     private readonly seat: number,
   ) {
+    super(world, ledger, device);
     this.soloId = world.dice.uuid();
     ledger.solo.add(this.soloId);
   }
@@ -313,96 +310,6 @@ export class Person {
     this.save(
       essays.map(({ id, title }) => createRecord('item', id, { title, notes })),
       { typed: essays.flatMap((essay) => this.valuesOf(essay.id, essay, ['title'])) },
-    );
-  }
-
-  private valuesOf(id: string, fields: object, names?: string[]) {
-    return this.ledger.valuesOf(id, fields, names);
-  }
-
-  /** What a change types and what it overwrites. A line that stays is neither. */
-  private change(id: string, before: object, fields: object) {
-    const [seen, set] = [this.valuesOf(id, before, Object.keys(fields)), this.valuesOf(id, fields)];
-    return {
-      typed: set.filter((one) => !has(seen, one)),
-      replaced: seen.filter((one) => !has(set, one)),
-    };
-  }
-
-  /** A field's next value: a long text has a line added, retyped or removed, or is written anew. */
-  private retyped(field: string, value: unknown) {
-    const { dice } = this.world;
-    const lines = linesOf(value);
-    if (!LONG_TEXTS.includes(field) || dice.chance(0.15)) return this.text();
-    const at = dice.between(0, lines.length);
-    const how = at < lines.length ? dice.weighted({ add: 2, retype: 3, remove: 1 }) : 'add';
-    return lines
-      .toSpliced(at, how === 'add' ? 0 : 1, ...(how === 'remove' ? [] : [this.text()]))
-      .join('\n');
-  }
-
-  private get ruleInput(): RuleInput {
-    const { dice, time, server } = this.world;
-    const { records } = this.engine;
-    const user = getLive(records, 'user', server.userId) ?? this.device.user;
-    return { records, user, now: new Date(time.now()).toISOString(), newId: () => dice.uuid() };
-  }
-
-  private get engine() {
-    return this.device.engine!;
-  }
-
-  private text(kind = 'typed') {
-    return `${kind} ${this.ledger.next()} on ${this.device.name}`;
-  }
-
-  private shown(entity: Entity, id: string) {
-    return whole(this.engine.records.get(entity, id)) as Shown | undefined;
-  }
-
-  private seesNoticeOn(id: string) {
-    return allLive(this.engine.records, 'conflict').some(({ recordId }) => recordId === id);
-  }
-
-  private isReserved(id: string) {
-    const { solo, divided } = this.ledger;
-    return solo.has(id) || divided.has(id) || this.ledger.isShared(id);
-  }
-
-  /** What a shared item has come to on this screen: itself, its project, or its open instance. */
-  private sharedRecord(id: string): [Entity, Shown] | undefined {
-    const { records } = this.engine;
-    const item = getLive(records, 'item', id);
-    const current = item?.status === 'done' ? nextOpenInstance(records, id) : item;
-    const [entity, found] = current
-      ? ['item' as const, current]
-      : ['project' as const, getLive(records, 'project', projectIdFor(id))];
-    return found && [entity, { ...found }];
-  }
-
-  private anyItem(test = (item: Item) => !item.deleted) {
-    const items = [...this.engine.records.all('item')]
-      .flatMap((stored) => whole<'item'>(stored) ?? [])
-      .filter((item) => test(item) && !this.isReserved(item.id));
-    // Favouring a few records makes clashes common.
-    const few = items.sort(byId).slice(0, this.world.dice.between(2, 8));
-    return this.world.dice.pick(few) as unknown as Shown | undefined;
-  }
-
-  private set(entity: Entity, record: Shown, fields: object, more: Edit[] = [], deed = {}) {
-    this.save([updateRecord(entity, record.id, fields), ...more], {
-      ...this.change(record.id, record, fields),
-      isRedraft: this.engine.versionOf(entity, record.id) > 0 && !this.seesNoticeOn(record.id),
-      ...deed,
-    });
-  }
-
-  private save(edits: Edit[], details: Partial<Deed> = {}) {
-    this.world.trace?.(`${this.device.name} saves ${JSON.stringify(edits)}`);
-    const deed = this.ledger.begin(this.device.name, details);
-    this.engine.save(edits).then(
-      () => (deed.outcome = 'saved'),
-      () => (deed.outcome = 'refused'),
     );
   }
 }

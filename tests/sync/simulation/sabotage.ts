@@ -67,8 +67,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'Every differing field of a recovered record is a clash, whoever wrote it last',
     file: 'core/sync/mergeFields.ts',
-    find: 'const rival = draft.rivalFor(group);',
-    put: `const rival = draft.rivalFor(group);
+    find: 'const rival = rivalOf(draft, group);',
+    put: `const rival = rivalOf(draft, group);
       if (write.recover && rival?.device[0] === write.device[0]) return draft.take(group);`,
   },
   {
@@ -100,5 +100,65 @@ export const SABOTAGES: Sabotage[] = [
     file: `${DEVICE}/recovery.ts`,
     find: 'this.count > 0 ?',
     put: 'false ?',
+  },
+  {
+    rule: 'A long text merges by line',
+    file: 'core/sync/mergeFields.ts',
+    find: 'if (!isLong ||',
+    put: 'if (true ||',
+  },
+  {
+    rule: 'The rivals of a merged text keep their share in it',
+    file: 'core/sync/mergeFields.ts',
+    find: 'draft.share(group, { [name]: kept });',
+    put: 'draft.take(group, { [name]: kept });',
+  },
+  {
+    rule: 'A line that lost is withdrawn only once its own device has retyped it',
+    file: 'core/sync/notices.ts',
+    find: 'if (!isReplaced(draft, stored, loss))',
+    put: 'if (false)',
+  },
+  {
+    rule: 'An edit that arrives after a conversion is relayed',
+    file: 'core/sync/mergeConversion.ts',
+    find: 'const values = wordsIn(target, pick(write.values, words));',
+    put: 'const values = {};',
+  },
+  {
+    rule: 'A conversion that arrives after an edit takes the edit along',
+    file: 'core/sync/mergeConversion.ts',
+    find: 'if (!editor) return merged;',
+    put: 'if (true) return merged;',
+  },
+  {
+    rule: 'The outcome that lost is kept in a notice',
+    file: 'core/sync/mergeConversion.ts',
+    find: 'draft.beaten.push(',
+    put: 'void (',
+  },
+  {
+    rule: 'A relayed write is news even to the device that it was made for',
+    file: 'core/sync/history.ts',
+    find: 'authorOf(device) + RELAY',
+    put: 'device',
+  },
+  {
+    rule: 'An edit that arrives after a finish reaches the next instance',
+    file: 'core/sync/mergeSeries.ts',
+    find: 'return missedFinish ?',
+    put: 'return false ?',
+  },
+  {
+    rule: 'A finish that arrives after an edit takes the edit along',
+    file: 'core/sync/mergeSeries.ts',
+    find: 'return editor && finishes ?',
+    put: 'return false ?',
+  },
+  {
+    rule: 'A relay overwrites only what the record was made with',
+    file: 'core/sync/relay.ts',
+    find: '!written.includes(name)',
+    put: 'true',
   },
 ];
