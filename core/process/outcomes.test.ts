@@ -174,3 +174,16 @@ describe('suggestions', () => {
     expect(matching(names, String, '')).toEqual(names);
   });
 });
+
+test('converting an item again leaves the project that was made of it before as it is', () => {
+  const account = new MemoryAccount();
+  const { id } = account.add('item', { title: 'Roof' });
+  account.save(processItem(account, id, toProject));
+  account.save([updateRecord('project', projectIdFor(id), { notes: 'Quotes' })]);
+  account.save([updateRecord('item', id, { notes: 'Gutters', deleted: false })]);
+  account.save(processItem(account, id, toProject));
+  expect(allLive(account.records, 'project')).toMatchObject([
+    { notes: 'Quotes' },
+    { notes: 'Gutters' },
+  ]);
+});

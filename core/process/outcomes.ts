@@ -35,7 +35,7 @@ export function processItem(input: RuleInput, id: string, outcome: Outcome): Edi
     case 'project':
       return toProject(input, item, outcome.firstAction, outcome.contextId);
     case 'appointment':
-      return toAppointment(item, outcome.timing);
+      return toAppointment(input, item, outcome.timing);
     case 'waiting':
       return changeItem(input, id, { kind: 'waiting', waitingOn: lineOrNull(outcome.waitingOn) });
     case 'someday':
@@ -61,7 +61,7 @@ function toAction(input: RuleInput, item: Item, choices: ActionChoices): Edit[] 
 }
 
 function toProject(input: RuleInput, item: Item, firstAction: string, contextId: string | null) {
-  const projectId = projectIdFor(item.id);
+  const projectId = freeId(input, 'project', projectIdFor(item.id));
   const fields = { ...projectWords(item.title), notes: item.notes };
   // A project has no dates, so its first action takes the item's. They need an action even unasked.
   const { startDate, dueDate, reminderAt, repeatRule, repeatAnchor, priority } = item;
@@ -76,7 +76,7 @@ function toProject(input: RuleInput, item: Item, firstAction: string, contextId:
   ];
 }
 
-function toAppointment(item: Item, timing: AppointmentTiming): Edit[] {
+function toAppointment(input: RuleInput, item: Item, timing: AppointmentTiming): Edit[] {
   const fields = parseInput(FIELD_SCHEMAS.appointment, {
     ...timing,
     location: lineOrNull(timing.location),
@@ -84,12 +84,17 @@ function toAppointment(item: Item, timing: AppointmentTiming): Edit[] {
     notes: item.notes,
   });
   return [
-    deriveRecord('appointment', appointmentIdFor(item.id), fields, [
+    deriveRecord('appointment', freeId(input, 'appointment', appointmentIdFor(item.id)), fields, [
       ...filledIn(fields, ['startsAt', 'endsAt', 'location', 'reminderOffsetMin']),
       ...retyped(item, fields, ['title', 'notes']),
     ]),
     deleteRecord('item', item.id),
   ];
+}
+
+/** An item that came back from a notice may have been converted before, and that record must stay as it is. */
+function freeId({ records, newId }: RuleInput, entity: 'project' | 'appointment', derived: string) {
+  return getLive(records, entity, derived) ? newId() : derived;
 }
 
 function filledIn<Name extends string>(fields: Record<NoInfer<Name>, unknown>, names: Name[]) {

@@ -161,7 +161,7 @@ export class Draft {
 
   /** The history after the write, which left the record at `version`. */
   history(version: number): History {
-    const { device, recover, createIfAbsent, stops } = this.write;
+    const { device, recover, createIfAbsent, stops, named } = this.write;
     const changed = version > this.stored.version;
     const at = this.storedTime();
     const history = { ...this.before };
@@ -175,6 +175,7 @@ export class Draft {
     } else if (this.taken.size > 0) {
       const stamp: FieldStamp = { device, at, version, fields: [...this.taken.keys()] };
       if (recover) stamp.recovered = true;
+      if (this.stored.deleted && (this.stored.version === 0 || !named)) stamp.makes = true;
       if (stops) stamp.stops = true;
       history.stamps.push(stamp);
     }

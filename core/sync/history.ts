@@ -12,6 +12,8 @@ export interface FieldStamp extends Stamp {
   fields: string[];
   /** The device only handed these values back after a restore; anyone may have typed them. */
   recovered?: true;
+  /** It made the record, or made it anew over its tombstone. */
+  makes?: true;
   /** It stopped a work session, as opposed to correcting its times by hand. */
   stops?: true;
 }

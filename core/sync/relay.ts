@@ -56,11 +56,11 @@ export function relay(merged: Merged, target: Relative, edit: Relay, scene: Scen
 
 /**
  * The values with which a write's device made a record of the item: those that nothing has written
- * since. The entries of one action have one time.
+ * since.
  */
 export function madeWith({ record, history }: Relative, write: Write): Values {
   const written = history.stamps
-    .filter(({ device, at }) => device !== write.device || at !== write.at)
+    .filter(({ device, makes, recovered }) => device !== write.device || !makes || recovered)
     .flatMap(({ fields }) => fields);
   return Object.fromEntries(Object.entries(record).filter(([name]) => !written.includes(name)));
 }

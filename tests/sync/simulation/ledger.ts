@@ -59,8 +59,8 @@ export class Ledger {
   private readonly itemIds = new Map<string, string>();
 
   /** Has the project or appointment that an item may become count as that item. */
-  mayConvert(itemId: string) {
-    for (const id of [projectIdFor(itemId), appointmentIdFor(itemId)]) this.itemIds.set(id, itemId);
+  mayConvert(itemId: string, ids = [projectIdFor(itemId), appointmentIdFor(itemId)]) {
+    for (const id of ids) this.itemIds.set(id, itemId);
   }
 
   isShared(id: string) {

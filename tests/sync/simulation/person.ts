@@ -130,7 +130,8 @@ export class Person extends Hands {
     if (!item) return;
     this.ledger.mayConvert(item.id);
     const edits = processItem(this.ruleInput, item.id, outcome);
-    const made = edits.find(({ op }) => op === 'create');
+    const made = edits.find(({ entity }) => entity !== 'item');
+    if (made) this.ledger.mayConvert(item.id, [made.id]);
     if (made) this.ledger.converted.add(item.id);
     const held = made && this.shown(made.entity, made.id);
     this.save(edits, {
