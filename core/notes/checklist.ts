@@ -24,7 +24,11 @@ export function withLineToggled(notes: string, { ticked, mark }: ChecklistLine):
 
 /** "2 of 5", or null for notes with no boxes. */
 export function checklistProgress(notes: string): string | null {
-  const lines = checklistOf(notes);
+  return progressOf(checklistOf(notes));
+}
+
+/** The same, of lines that have been read already. */
+export function progressOf(lines: readonly ChecklistLine[]): string | null {
   const ticked = lines.filter((line) => line.ticked);
   return lines.length > 0 ? `${ticked.length} of ${lines.length}` : null;
 }

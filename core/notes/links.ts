@@ -13,16 +13,21 @@ const finder = new LinkifyIt({ fuzzyLink: true })
   .add('ftp:', null)
   .add('//', null);
 
-/** Most texts fail this, which spares every row of a list the full search. */
+/** Most lines fail this, which spares every row of a list the full search. */
 const MAY_HOLD_LINK = /\S\.\S|:\/\/|\d\d/;
 
 /** Without `https://`, "notes.md" and "backup.sh" are files, though both endings are countries too. */
 const SURELY_A_SITE = /^www\.|\/|\.(com|org|net|edu|gov|io|de|uk|eu|fr|nl|ca|au|ch)$/i;
 
-/** The web links, e-mail addresses and phone numbers in some texts, each once. */
-export function findLinks(...texts: (string | null)[]): Link[] {
-  const links = texts.flatMap((text) => (text && MAY_HOLD_LINK.test(text) ? linksIn(text) : []));
-  return [...new Map(links.map((link) => [link.url, link])).values()];
+/** The web links, e-mail addresses and phone numbers in some texts, each once. It stops at `most`. */
+export function findLinks(texts: readonly (string | null)[], most = Infinity): Link[] {
+  const links = new Map<string, Link>();
+  for (const [line] of texts.join('\n').matchAll(/.+/g)) {
+    for (const link of MAY_HOLD_LINK.test(line) ? linksIn(line) : []) {
+      if (links.set(link.url, link).size >= most) return [...links.values()];
+    }
+  }
+  return [...links.values()];
 }
 
 function linksIn(text: string): Link[] {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { checklistOf, checklistProgress, withLineToggled } from './checklist';
 import { findLinks } from './links';
 
-const urlsIn = (text: string) => findLinks(text).map(({ url }) => url);
+const urlsIn = (text: string) => findLinks([text]).map(({ url }) => url);
 
 test.each([
   ['Read https://example.com/a?b=1#c.', ['https://example.com/a?b=1#c']],
@@ -86,4 +86,12 @@ test('a tick rewrites its own line alone, even among equal lines', () => {
       expect(after.split('\n').filter((text, index) => text !== before[index])).toHaveLength(1);
     }),
   );
+});
+
+test('the search for links stops at the number asked for', () => {
+  const notes = Array.from({ length: 3000 }, (_, at) => `https://example.com/${at}`).join('\n');
+  expect(findLinks([null, notes], 2).map(({ text }) => text)).toEqual([
+    'example.com/0',
+    'example.com/1',
+  ]);
 });

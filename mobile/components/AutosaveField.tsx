@@ -10,8 +10,5 @@ interface AutosaveFieldProps extends Omit<TextFieldProps, 'id'>, TextTarget {
 
 /** A record's text field, saved on a pause in typing and on leaving. */
 export default function AutosaveField({ entity, id, field, write, ...rest }: AutosaveFieldProps) {
-  const update: DraftWriter = (_input, text, basedOn) => [
-    { op: 'update', entity, id, fields: { [field]: text }, basedOn },
-  ];
-  return <TextField {...rest} {...useAutosave({ entity, id, field }, write ?? update)} />;
+  return <TextField {...rest} {...useAutosave({ entity, id, field }, write)} />;
 }

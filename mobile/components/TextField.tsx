@@ -17,16 +17,23 @@ export interface TextFieldProps extends TextInputProps {
   inset?: ReactNode;
   /** One line of text that wraps as it grows, such as a title. Enter leaves it. */
   wraps?: boolean;
+  /** Reads as part of the page, with no box and no label above. Give it a placeholder. */
+  bare?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export default function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, hint, trailing, inset, wraps, style, ...rest } = props;
+  const { label, hideLabel, error, hint, trailing, inset, wraps, bare, style, ...rest } = props;
   const colors = useColors();
   const box = useInputStyle(Boolean(error));
   const errorId = useId();
   return (
-    <FormField label={hideLabel ? undefined : label} error={error} hint={hint} errorId={errorId}>
+    <FormField
+      label={hideLabel || bare ? undefined : label}
+      error={error}
+      hint={hint}
+      errorId={errorId}
+    >
       <View style={styles.line}>
         <TextInput
           aria-label={label}
@@ -43,6 +50,7 @@ export default function TextField(props: TextFieldProps) {
             box,
             styles.input,
             rest.multiline && styles.tall,
+            bare && [styles.bare, !error && styles.unboxed],
             Boolean(inset) && styles.besideInset,
             style,
           ]}
@@ -57,6 +65,9 @@ export default function TextField(props: TextFieldProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   input: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  // Its text lines up with the page's, and the focus ring stands outside that.
+  bare: { minHeight: SIZES.touch, marginHorizontal: -9, paddingLeft: 8, paddingRight: 8 },
+  unboxed: { borderColor: 'transparent' },
   besideInset: { paddingRight: SIZES.touch },
   inset: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   tall: { minHeight: 88, maxHeight: 360, textAlignVertical: 'top' },

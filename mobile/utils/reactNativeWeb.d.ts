@@ -9,6 +9,7 @@ declare module 'react-native' {
   }
   interface PressableProps {
     href?: string;
+    hrefAttrs?: { target: string; rel: string };
   }
   interface PressableStateCallbackType {
     readonly hovered: boolean;

@@ -7,6 +7,7 @@ import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useZone } from '@/hooks/records/useRecords';
 import { formatDay, formatMoment } from '@/utils/format';
 import Fact from '../Fact';
+import NoteFacts from '../notes/NoteFacts';
 
 interface ItemFactsProps {
   item: Item;
@@ -23,7 +24,7 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
   const { status, dueDate, startDate, reminderAt, waitingOn } = item;
   const filing = (
     <>
-      {item.notes ? <Fact icon="align-left" text="Note" /> : null}
+      <NoteFacts title={item.title} notes={item.notes} plainNotes="Note" />
       {contextName ? <Fact icon="at" text={contextName} /> : null}
       {projectName ? <Fact icon="folder-o" text={projectName} /> : null}
     </>

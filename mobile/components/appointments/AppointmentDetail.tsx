@@ -8,6 +8,8 @@ import AutosaveField from '../AutosaveField';
 import Button from '../Button';
 import ElsewhereNote from '../ElsewhereNote';
 import GoneDetail from '../lists/GoneDetail';
+import Links from '../notes/Links';
+import NotesField from '../notes/NotesField';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import ReminderOffsetPicker from '../reminders/ReminderOffsetPicker';
@@ -42,11 +44,12 @@ export default function AppointmentDetail({ id }: AppointmentDetailProps) {
           updateRecord('appointment', id, { location: lineOrNull(typed) }, basedOn),
         ]}
       />
+      <NotesField {...target} />
+      <Links texts={[appointment.title, appointment.location, appointment.notes]} />
       <ReminderOffsetPicker
         value={appointment.reminderOffsetMin}
         onChange={(reminderOffsetMin) => void act(change({ reminderOffsetMin }))}
       />
-      <AutosaveField {...target} field="notes" label="Notes" multiline />
       {!appointment.deleted && (
         <Button label="Delete" hue="red" icon="trash-o" onPress={() => trashEdited(target)} />
       )}

@@ -10,6 +10,7 @@ import { formatMoment, formatTime } from '@/utils/format';
 import AppText from '../AppText';
 import Fact from '../Fact';
 import ListRow from '../ListRow';
+import NoteFacts from '../notes/NoteFacts';
 import NoticeMark from '../notices/NoticeMark';
 
 interface AppointmentRowProps {
@@ -31,7 +32,6 @@ export default memo(function AppointmentRow({ id, date }: AppointmentRowProps) {
   const { first, last } = datesOf(appointment, zone);
   const start = date === first ? formatTime(startsAt, zone) : null;
   const end = date === last ? formatTime(endsAt, zone) : null;
-  const hasFacts = !start || !end || location || reminderOffsetMin !== null;
   const remove = () => void moveToTrash('appointment', id);
 
   return (
@@ -54,14 +54,13 @@ export default memo(function AppointmentRow({ id, date }: AppointmentRowProps) {
         </View>
       }
       meta={
-        hasFacts && (
-          <>
-            {!start && <Fact text={`From ${formatMoment(startsAt, zone, today)}`} />}
-            {!end && <Fact text={`Ends ${formatMoment(endsAt, zone, today)}`} />}
-            {location ? <Fact icon="map-marker" text={location} /> : null}
-            {reminderOffsetMin !== null && <Fact icon="bell-o" text="Reminder" />}
-          </>
-        )
+        <>
+          {!start && <Fact text={`From ${formatMoment(startsAt, zone, today)}`} />}
+          {!end && <Fact text={`Ends ${formatMoment(endsAt, zone, today)}`} />}
+          {location ? <Fact icon="map-marker" text={location} /> : null}
+          {reminderOffsetMin !== null && <Fact icon="bell-o" text="Reminder" />}
+          <NoteFacts title={title} also={location} notes={appointment.notes} />
+        </>
       }
     />
   );

@@ -9,6 +9,7 @@ import { countOf } from '@/utils/format';
 import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from '../AppText';
 import Fact from '../Fact';
+import NoteFacts from '../notes/NoteFacts';
 import NoticeMark from '../notices/NoticeMark';
 import Tappable from '../Tappable';
 
@@ -44,6 +45,7 @@ export default memo(function ProjectCard({ id }: ProjectCardProps) {
         ) : null}
         <View style={styles.facts}>
           <Fact icon="check-square-o" text={countOf(open, 'open action')} />
+          <NoteFacts title={project.name} also={project.outcome} notes={project.notes} />
           {stalled && <Fact hue="amber" text="No next action" />}
         </View>
       </Tappable>

@@ -18,6 +18,8 @@ import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
 import GoneDetail from '../lists/GoneDetail';
 import NameField from '../NameField';
+import Links from '../notes/Links';
+import NotesField from '../notes/NotesField';
 import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import RecordList from '../RecordList';
@@ -84,7 +86,8 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
   );
   const footer = (
     <View style={styles.footer}>
-      <AutosaveField {...target} field="notes" label="Notes" multiline />
+      <NotesField {...target} />
+      <Links texts={[project.name, project.outcome, project.notes]} />
       <ChoiceChips
         label="Status"
         choices={PROJECT_STATUSES}

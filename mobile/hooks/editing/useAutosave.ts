@@ -5,7 +5,10 @@ import { useRecordValue } from '@/hooks/records/useRecords';
 import { FieldDraft, type DraftWriter } from '@/stores/editing/fieldDraft';
 
 /** A record's text field that saves as it is typed. Another device's change never replaces a draft. */
-export function useAutosave({ entity, id, field }: TextTarget, write: DraftWriter) {
+export function useAutosave({ entity, id, field }: TextTarget, ownWrite?: DraftWriter) {
+  const write: DraftWriter =
+    ownWrite ??
+    ((_input, text, basedOn) => [{ op: 'update', entity, id, fields: { [field]: text }, basedOn }]);
   const stored = useRecordValue((records) => storedText(records, { entity, id, field }));
   const draft = useMemo(() => FieldDraft.of({ entity, id, field }), [entity, id, field]);
   const { text, error } = useSyncExternalStore(draft.subscribe, draft.snapshot);
@@ -27,3 +30,6 @@ export function useAutosave({ entity, id, field }: TextTarget, write: DraftWrite
     onBlur: () => void draft.leave(),
   };
 }
+
+/** The props that make a TextField save itself. */
+export type AutosavedText = ReturnType<typeof useAutosave>;
