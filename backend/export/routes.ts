@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { buildExport } from '@gtd/core/export/buildExport';
 import { ACCOUNT_LIMITS } from '@gtd/core/limits';
 import { listDevices } from '../accounts/devices';
-import { accountGate } from '../http/accountGate';
+import { accountGate, keepingPlace } from '../http/accountGate';
 import { BEARER, type Routes } from '../http/routes';
 import { readUserRecord } from '../sync/accountRecords';
 import { exportText } from './exportText';
@@ -20,9 +20,10 @@ export const exportRoutes: Routes = (app, { db, auth, now }) => {
       onRequest: [auth.guard, gate],
       schema: { summary: 'Export the whole account', security: BEARER },
     },
-    async ({ session: { userId } }, reply) => {
+    async (request, reply) => {
+      const { userId } = request.session;
       const outlined = buildExport({
-        records: await readOutlines(db, userId),
+        records: await keepingPlace(request, readOutlines(db, userId)),
         user: await readUserRecord(db, userId),
         devices: await listDevices(db, userId),
         now: new Date(now()).toISOString(),

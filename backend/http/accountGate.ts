@@ -9,6 +9,14 @@ export interface GateSize {
   waiting: number;
 }
 
+const workOf = new WeakMap<FastifyRequest, Promise<unknown>>();
+
+/** Keeps a call's place until its work is over, or hanging up would let a client start any amount. */
+export function keepingPlace<Result>(request: FastifyRequest, work: Promise<Result>) {
+  workOf.set(request, work);
+  return work;
+}
+
 /**
  * A hook, for after `auth.guard`, that bounds the memory which one account's calls can hold. A call
  * keeps its place until its reply has left, and one that waits has not had its body read.
@@ -31,10 +39,11 @@ export function accountGate({ atOnce, waiting }: GateSize, refusal: string) {
       reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
       done();
     }
-    function leave() {
+    async function leave() {
+      socket.off('close', leave);
+      await Promise.allSettled([workOf.get(request)]);
       const place = line.indexOf(admit);
       if (place < 0) return;
-      socket.off('close', leave);
       line.splice(place, 1);
       if (line.length === 0) lines.delete(userId);
       if (place < atOnce) line[atOnce - 1]?.();

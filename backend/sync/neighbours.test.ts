@@ -1,11 +1,14 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
 import { DAY_MS } from '@gtd/core/time/units';
+import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { greetStream } from '../../tests/support/streamClient';
 import { create, edit, openAccount, remove } from '../../tests/support/wireAccount';
+import { accountGate, keepingPlace } from '../http/accountGate';
+import { sendError } from '../http/errors';
 import { describeEachDatabase, openTestApp } from '../testing/eachDatabase';
 import { EntryAllowance } from './EntryAllowance';
 import { readHeads } from './marks';
@@ -147,6 +150,25 @@ test('a call whose client went away gives its place to the next', async () => {
   const next = server.get('/export', me.accessToken);
   unread.destroy();
   expect((await next).json().items).toHaveLength(210);
+});
+
+test('hanging up frees no place while the work goes on', async () => {
+  const app = Fastify();
+  onTestFinished(() => app.close());
+  const calls = new EventEmitter();
+  const signIn = async (request) => void (request.session = { userId: 'busy' });
+  const gate = accountGate({ atOnce: 1, waiting: 0 }, 'Busy');
+  app.setErrorHandler(sendError).get('/', { onRequest: [signIn, gate] }, (request) => {
+    calls.emit('begun', request.socket);
+    return keepingPlace(request, request.query.slow ? once(calls, 'finish') : Promise.resolve([]));
+  });
+  const call = get(`${await app.listen({ host: '127.0.0.1', port: 0 })}/?slow=1`);
+  const [socket] = await once(calls, 'begun');
+  call.on('error', () => undefined).destroy();
+  await once(socket, 'close');
+  expect((await app.inject('/')).statusCode).toBe(429);
+  calls.emit('finish');
+  await expect.poll(async () => (await app.inject('/')).statusCode).toBe(200);
 });
 
 test("a day's allowance of entries can go at once, and grows back", () => {

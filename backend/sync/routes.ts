@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import websocket from '@fastify/websocket';
 import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
 import { pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
-import { accountGate } from '../http/accountGate';
+import { accountGate, keepingPlace } from '../http/accountGate';
 import { HttpError } from '../http/errors';
 import { BEARER, type App } from '../http/routes';
 import type { Services } from '../services';
@@ -52,8 +52,9 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
       // `push` checks the body itself, entry by entry.
       validatorCompiler: () => (value) => ({ value }),
     },
-    async ({ session, body }, reply) => {
-      const text = await push(services, session.userId, body, committer);
+    async (request, reply) => {
+      const { session, body } = request;
+      const text = await keepingPlace(request, push(services, session.userId, body, committer));
       return reply.type('application/json').send(text);
     },
   );
@@ -74,8 +75,10 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
         security: BEARER,
       },
     },
-    async ({ session: { userId }, query }, reply) => {
-      const text = await turns.take(userId, () => pull(services, userId, query));
+    async (request, reply) => {
+      const { userId } = request.session;
+      const reading = turns.take(userId, () => pull(services, userId, request.query));
+      const text = await keepingPlace(request, reading);
       return reply.type('application/json').send(text);
     },
   );
