@@ -9,11 +9,22 @@ import {
 } from '@gtd/core/greenDays/edits';
 import { setFinishedOn } from '@gtd/core/greenDays/finishedOn';
 import { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
+import { planImport } from '@gtd/core/import/planImport';
+import { checkExport } from '@gtd/core/import/readExport';
 import { getLive, type RuleInput } from '@gtd/core/records/reader';
 import type { Values } from '@gtd/core/records/types';
 import { addTime, correctSession, startWork } from '@gtd/core/workSessions/edits';
 import { currentWork, latestSession } from '@gtd/core/workSessions/sessions';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 import { startBackendProcess, type BackendProcess } from '../support/backendProcess';
 import { NodeDevice } from '../support/nodeDevice';
 
@@ -186,4 +197,22 @@ it('the edits of release 1.0.0, which lack the newer fields, leave those as they
     dayRecords: [{ note: 'Coast', rest: true }],
     workSessions: [{ minutes: 40, added: true, timerStartedAt: time('08:00') }],
   });
+});
+
+it('the export and the import carry rest days and corrections', async () => {
+  await recordRestAndTime(a);
+  const other = await NodeDevice.start(backend.url);
+  onTestFinished(() => other.close());
+  await other.inStep();
+  const plan = planImport(
+    inputOf(other, new Date().toISOString()),
+    checkExport(await a.client.fetchExport()),
+  );
+  await Promise.all([other.engine.save(plan.edits), other.engine.saveImported(plan.records)]);
+  await other.inStep();
+  const days = ['2025-01-05', '2025-01-12', '2099-01-14'].map((date) => dayOn(other, date).rest);
+  expect(days).toEqual([false, true, true]);
+  expect(other.all('workSession')).toMatchObject([
+    { minutes: 30, added: true, timerStartedAt: time('08:00') },
+  ]);
 });

@@ -44,11 +44,15 @@ export function useWeeks(first: string): WeekComparison {
   );
 }
 
-/** Reads the history just after the first screen has drawn, so that Today and the calendar open at once. */
+/** Reads the history and loads the calendar just after the first screen has drawn, so that Today and Green Days open at once. */
 export function usePreparedLedger(): void {
   const account = useAccount();
   useEffect(() => {
-    const timer = setTimeout(() => ledgerStoreOf(account).getState().ledger.streaks(), 300);
+    const timer = setTimeout(() => {
+      ledgerStoreOf(account).getState().ledger.streaks();
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it during start-up.
+      require('react-native-calendars/src/calendar');
+    }, 300);
     return () => clearTimeout(timer);
   }, [account]);
 }
