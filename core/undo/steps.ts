@@ -71,7 +71,10 @@ export function takeBack(
   const edits: Edit[] = [];
   for (const change of [...step.changes].reverse()) {
     const reverting = revert(change, step, records);
-    if (!reverting) return { blocked: change };
+    if (!reverting) {
+      const after = live(records.get(change.entity, change.id)) ?? change.after;
+      return { blocked: { ...change, after } };
+    }
     edits.push(...reverting);
   }
   return { edits };

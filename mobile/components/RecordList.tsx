@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { ListHold, useHold } from '@/hooks/lists/useHold';
+import { SCREENS_DRAWN } from '@/utils/theme';
 import { columnStyle } from './Screen';
 
 type ListProps = Omit<FlatListProps<string>, 'data' | 'renderItem' | 'keyExtractor'>;
@@ -32,7 +33,7 @@ const styles = StyleSheet.create({
 export const listProps = {
   initialNumToRender: 12,
   maxToRenderPerBatch: 8,
-  windowSize: 5,
+  windowSize: SCREENS_DRAWN,
   // Android would detach a row that the keyboard covers, and close a sheet that the row has open.
   removeClippedSubviews: false,
   keyboardShouldPersistTaps: 'handled',

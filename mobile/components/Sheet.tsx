@@ -1,36 +1,52 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OnTap } from '@/hooks/lists/useHold';
+import { useBack } from '@/hooks/shell/useBack';
 import { useColors } from '@/hooks/shell/useColors';
 import { LayerContext } from '@/hooks/shell/useLayer';
-import { useSheetLayer } from '@/hooks/shell/useSheetLayer';
 import { useWide } from '@/hooks/shell/useWide';
 import { releaseList } from '@/stores/shell/heldList';
+import { openLayer } from '@/stores/shell/layers';
 import { acceptTap, tapOf } from '@/utils/doubleTap';
 import { SIZES } from '@/utils/theme';
+import SheetWindow from './SheetWindow';
 import ToastHost from './ToastHost';
 
 interface SheetProps {
   /** The dialog's accessible name. */
   label: string;
-  /** Called by Esc, Android's Back button, VoiceOver's escape and a tap on the backdrop. */
+  /** Called by Esc, Back, VoiceOver's escape and a tap on the backdrop. */
   onClose(): void;
   /** `fit` is as tall as its content, `tall` keeps one height, `confirmation` is small and centred. */
   size?: 'fit' | 'tall' | 'confirmation';
+  /** For a sheet that has a step of history of its own, which Back already takes. */
+  inAddress?: boolean;
   /** Usually a Panel. */
   children: ReactNode;
 }
 
 /** A bottom sheet on a phone, and a centred panel on the desktop. It is open while it is mounted. */
-export default function Sheet({ label, onClose, size = 'fit', children }: SheetProps) {
+export default function Sheet({ label, onClose, size = 'fit', inAddress, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const centred = useWide() || size === 'confirmation';
-  const { layer, shown, onShow } = useSheetLayer();
-  if (!shown) return null;
+  const layer = useId();
+  useEffect(() => openLayer(layer), [layer]);
+  useBack(inAddress ? null : onClose);
+  // A tap on a phone leaves the focus in the field that the sheet is about to cover.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   function tapBackdrop(event: GestureResponderEvent) {
     const tap = tapOf(event);
@@ -38,15 +54,7 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onShow={onShow}
-      onRequestClose={onClose}
-    >
+    <SheetWindow layer={layer} label={label} onClose={onClose}>
       <LayerContext value={layer}>
         <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -75,7 +83,7 @@ export default function Sheet({ label, onClose, size = 'fit', children }: SheetP
           </KeyboardAvoidingView>
         </GestureHandlerRootView>
       </LayerContext>
-    </Modal>
+    </SheetWindow>
   );
 }
 

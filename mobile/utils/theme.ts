@@ -83,3 +83,6 @@ export const SIZES = {
 } as const;
 
 export const SOFT_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.08)';
+
+/** How many screenfuls of a long list are drawn around the one in view. */
+export const SCREENS_DRAWN = 5;

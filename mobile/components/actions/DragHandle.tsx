@@ -1,4 +1,6 @@
 import { Platform, StyleSheet, type PointerEvent, type ViewStyle } from 'react-native';
+import { OnTap } from '@/hooks/lists/useHold';
+import { releaseAfterPause } from '@/stores/shell/heldList';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import { ROW_CONTROL } from './rowControl';
@@ -20,20 +22,23 @@ export default function DragHandle({ onGrab, onStep }: DragHandleProps) {
   // Not onPressIn: a key press starts that too, and nothing would end the drag.
   const grab = Platform.OS === 'web' ? { onPointerDown } : { onTouchStart: onGrab };
   return (
-    <Tappable
-      aria-label="Reorder"
-      accessibilityActions={STEPS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      keys={{ ArrowUp: () => onStep(-1), ArrowDown: () => onStep(1) }}
-      repeats
-      onPress={() => undefined}
-      {...grab}
-      style={[styles.handle, Platform.OS === 'web' && inBrowser]}
-    >
-      <Icon name="bars" size={14} color="outline" />
-    </Tappable>
+    // The end of a drag releases the list, and the click that follows must not hold it again.
+    <OnTap value={releaseAfterPause}>
+      <Tappable
+        aria-label="Reorder"
+        accessibilityActions={STEPS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
+        keys={{ ArrowUp: () => onStep(-1), ArrowDown: () => onStep(1) }}
+        repeats
+        onPress={() => undefined}
+        {...grab}
+        style={[styles.handle, Platform.OS === 'web' && inBrowser]}
+      >
+        <Icon name="bars" size={14} color="outline" />
+      </Tappable>
+    </OnTap>
   );
 }
 

@@ -1,10 +1,10 @@
 import { canBeTicked } from '@gtd/core/actions/nextActions';
 import { hasMissedDates } from '@gtd/core/actions/series';
 import { whole } from '@gtd/core/records/reader';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useRecord, useRecordValue } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
-import { openDetail, useIsOpen } from '@/stores/shell/detail';
+import { InDetail, openDetail, useIsOpen } from '@/stores/shell/detail';
 import { skipMissedDates, toggleDone } from '@/stores/actions/itemCommands';
 import { moveToTrash } from '@/stores/lists/trash';
 import type { KeyBindings } from '@/utils/keys';
@@ -32,6 +32,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
   const project = useRecord('project', (!hideProject && item?.projectId) || null);
   const selected = useIsOpen(id);
   const today = useToday();
+  const inDetail = use(InDetail);
   if (!item) return null;
 
   const tickable = canBeTicked(item);
@@ -43,7 +44,7 @@ function ItemRow({ id, hideContext, hideProject, trailing, keys }: ItemRowProps)
     <ListRow
       id={id}
       title={item.title}
-      onPress={() => openDetail('item', id)}
+      onPress={() => openDetail('item', id, inDetail)}
       keys={rowKeys}
       selected={selected}
       finished={item.status !== 'open' || item.deleted}

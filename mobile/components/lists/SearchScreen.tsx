@@ -1,7 +1,10 @@
 import type { RecordReader } from '@gtd/core/records/reader';
 import { search } from '@gtd/core/search/search';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue } from 'react';
+import type { TextInputKeyPressEvent } from 'react-native';
 import { useEntries } from '@/hooks/lists/useEntries';
+import { focusFirstRow } from '@/hooks/lists/useRowFocus';
+import { setLocalValue, useLocalValue } from '@/stores/shell/localValues';
 import { countOf } from '@/utils/format';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
@@ -9,9 +12,17 @@ import TextField from '../TextField';
 import EntryList from './EntryList';
 import SearchRow from './SearchRow';
 
-/** Search over everything that is not deleted, answering as the user types. */
+const QUERY = 'searchQuery';
+
+function leaveByArrow(press: TextInputKeyPressEvent) {
+  if (press.nativeEvent.key !== 'ArrowDown') return;
+  press.preventDefault();
+  focusFirstRow();
+}
+
+/** Search over everything that is not deleted, answering as the user types. It keeps its query. */
 export default function SearchScreen() {
-  const [typed, setTyped] = useState('');
+  const typed = useLocalValue(QUERY);
   // The typed key is drawn first, so that a slow phone never holds it back.
   const query = useDeferredValue(typed).trim();
   const entries = useEntries(
@@ -28,12 +39,16 @@ export default function SearchScreen() {
           label="Search"
           hideLabel
           placeholder="Search titles and notes"
-          inputMode="search"
+          // Not `inputMode`, since a browser empties its own search fields on Esc.
+          role="searchbox"
+          returnKeyType="search"
+          selectTextOnFocus
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(text) => setLocalValue(QUERY, text)}
+          onKeyPress={leaveByArrow}
         />
       }
     >

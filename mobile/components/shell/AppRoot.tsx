@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/shell/useColors';
 import { useStartup } from '@/hooks/shell/useStartup';
 import { useScheme } from '@/stores/shell/appearance';
 import { reloadSession, switchSession, useSession } from '@/stores/account/session';
+import { SheetOutlet } from '../SheetWindow';
 import Trouble from './Trouble';
 
 /** Leaves the account's storage as it is. If even this can't be written, the trouble shows again. */
@@ -44,6 +45,7 @@ export default function AppRoot() {
         />
       )}
       {started && !unreadable && <Slot />}
+      <SheetOutlet />
     </GestureHandlerRootView>
   );
 }

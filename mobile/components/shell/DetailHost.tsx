@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useWide } from '@/hooks/shell/useWide';
-import { closeDetail, useDetailStore } from '@/stores/shell/detail';
+import { closeDetail, InDetail, useDetailStore } from '@/stores/shell/detail';
 import Sheet from '../Sheet';
 import { DETAILS } from './details';
 
@@ -16,7 +16,11 @@ export default function DetailHost() {
   if (!detail) return null;
 
   const { label, Detail } = DETAILS[detail.entity];
-  const content = <Detail key={detail.id} id={detail.id} />;
+  const content = (
+    <InDetail value>
+      <Detail key={detail.id} id={detail.id} />
+    </InDetail>
+  );
 
   return wide ? (
     <View
@@ -27,7 +31,7 @@ export default function DetailHost() {
       {content}
     </View>
   ) : (
-    <Sheet label={label} size="tall" onClose={closeDetail}>
+    <Sheet label={label} size="tall" inAddress onClose={closeDetail}>
       {content}
     </Sheet>
   );

@@ -1,16 +1,20 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { State, type FlatList } from 'react-native-gesture-handler';
+import { releaseList } from '@/stores/shell/heldList';
+import { SCREENS_DRAWN, SIZES } from '@/utils/theme';
+import { useDropAtEdge, type DragValues } from './useDropAtEdge';
 import { useRowMeasuring } from './useRowMeasuring';
 
 type ListProps = DraggableFlatListProps<string>;
-type DragValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 
 const IN_BROWSER = Platform.OS === 'web';
 
-/** On a phone this must exceed the distance at which the list starts to scroll, or it never would. */
-const DRAG_STARTS_AFTER = IN_BROWSER ? 1 : 14;
+/** A phone starts to scroll after 8 to 10, and a tap on a header's button strays by less than this. */
+const DRAG_STARTS_AFTER = IN_BROWSER ? 1 : 4;
+/** From a row's handle to the edge of the page's column. */
+const HANDLE_INSET = 21;
 const QUICK_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4 };
 
 const PAUSE_MS = 80;
@@ -31,18 +35,33 @@ function pauseAutoScroll({ containerSize, scrollViewSize }: DragValues) {
 }
 
 /**
- * The props that make a DraggableFlatList of distinct texts behave on every platform. `drop` saves
- * a move, and says whether the line now stands exactly where it was let go.
+ * The list turns scrolling off only after a render, which a quick finger outruns. So on a phone its
+ * drag gesture is confined to the strip that holds the handles, where it starts ahead of the scroll.
+ */
+function handleStrip(listWidth: number) {
+  const margin = Math.max(0, listWidth - SIZES.column) / 2;
+  return { right: -(margin + HANDLE_INSET), width: SIZES.touch };
+}
+
+/**
+ * The props that make a DraggableFlatList of distinct texts behave on every platform. `hold` keeps
+ * the lines as they are. `drop` saves a move, and says whether the line now stands exactly where it
+ * was let go.
  */
 export function useDragList(
   list: RefObject<FlatList<string> | null>,
   lines: string[],
+  hold: () => void,
   drop: (from: number, to: number) => boolean,
 ) {
-  const values = useRef<DragValues>(null);
+  const [values, setValues] = useState<DragValues | null>(null);
+  const [width, setWidth] = useState(0);
+  const [screensScrolled, setScreensScrolled] = useState(0);
+  const grabbedAt = useRef<number>(null);
   const [remounts, setRemounts] = useState<ReadonlyMap<string, number>>(new Map());
   const measuring = useRowMeasuring(list);
   const paused = useRef<ReturnType<typeof pauseAutoScroll>>(null);
+  useDropAtEdge(values);
 
   function resume(contentHeight?: number) {
     paused.current?.(contentHeight);
@@ -50,8 +69,17 @@ export function useDragList(
   }
 
   function onDragBegin() {
-    paused.current ??= values.current && pauseAutoScroll(values.current);
+    // The list gives up its drag when its lines change.
+    hold();
+    grabbedAt.current = values?.scrollOffset.value ?? 0;
+    paused.current ??= values && pauseAutoScroll(values);
     setTimeout(() => resume(), PAUSE_MS);
+  }
+
+  function onScrollOffsetChange(offset: number) {
+    const height = values?.containerSize.value ?? 0;
+    if (grabbedAt.current === null || height <= 0) return;
+    setScreensScrolled(Math.ceil(Math.abs(offset - grabbedAt.current) / height));
   }
 
   function onContentSizeChange(width: number, height: number) {
@@ -61,11 +89,13 @@ export function useDragList(
 
   const onDragEnd: ListProps['onDragEnd'] = ({ from, to }) => {
     // The list lets go of its row late, or never if nothing moved, and would drop it again.
-    if (values.current) {
-      values.current.activeIndexAnim.value = -1;
-      values.current.touchTranslate.value = 0;
-    }
-    if (from < 0 || to < 0 || from === to || drop(from, to) || IN_BROWSER) return;
+    values?.activeIndexAnim.set(-1);
+    values?.touchTranslate.set(0);
+    grabbedAt.current = null;
+    setScreensScrolled(0);
+    const inPlace = from < 0 || to < 0 || from === to || drop(from, to);
+    releaseList();
+    if (inPlace || IN_BROWSER) return;
 
     // A phone keeps rows where the drag pushed them until they are laid out anew.
     const passed = lines.slice(Math.min(from, to), Math.max(from, to) + 1);
@@ -73,16 +103,32 @@ export function useDragList(
     setRemounts(new Map([...remounts, ...counted]));
   };
 
-  return {
+  const props = {
     ...measuring,
+    onContainerLayout(container) {
+      measuring.onContainerLayout?.(container);
+      if (!IN_BROWSER) setWidth(container.layout.width);
+    },
+    onScrollOffsetChange,
+    // The dragged row must stay drawn: it holds the pointer, and its release would be lost with it.
+    windowSize: SCREENS_DRAWN + 2 * screensScrolled,
     onContentSizeChange,
     data: lines,
     keyExtractor: (line) => `${line}#${remounts.get(line) ?? 0}`,
     onDragBegin,
     onDragEnd,
     dragItemOverflow: true,
-    onAnimValInit: (given) => void (values.current = given),
+    onAnimValInit: (given) => setValues((known) => known ?? given),
     activationDistance: DRAG_STARTS_AFTER,
+    dragHitSlop: IN_BROWSER ? undefined : handleStrip(width),
     animationConfig: QUICK_SPRING,
   } satisfies Partial<ListProps>;
+
+  /** A busy phone may hear of a grab after the finger has lifted, and nothing would end that drag. */
+  const isTouching = useCallback(
+    () => IN_BROWSER || values?.panGestureState.value !== State.END,
+    [values],
+  );
+
+  return { props, isTouching };
 }

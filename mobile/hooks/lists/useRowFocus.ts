@@ -4,6 +4,9 @@ import { useKeys } from '@/hooks/keys/useKeys';
 
 const allRows = () => [...document.querySelectorAll<HTMLElement>('[data-row]')];
 
+/** Moves the browser's focus into the list. */
+export const focusFirstRow = () => allRows()[0]?.focus();
+
 /** The row that has the focus, on its main button or on a control beside that. */
 const focusedRow = (rows: HTMLElement[]) =>
   rows.findIndex((row) => row.parentElement?.contains(document.activeElement));

@@ -6,6 +6,8 @@ import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { startCrashReports } from '@/services/crashReports/crashReports';
+// Loaded now, because it must hear of Back before the router does.
+import '@/services/platform/backButton';
 import { keepAvailableOffline } from '@/services/platform/installation';
 import { protectStorage } from '@/stores/sync/storageWarnings';
 import { runAccountCompanions } from '@/stores/account/accountCompanions';

@@ -2,6 +2,7 @@ import { groupActions } from '@gtd/core/actions/nextActions';
 import { moveInList } from '@gtd/core/actions/ordering';
 import type { Filing } from '@gtd/core/capture/typedActions';
 import type { RuleInput } from '@gtd/core/records/reader';
+import type { Item } from '@gtd/core/records/types';
 import { dateInZone } from '@gtd/core/time/zone';
 import { act } from '@/stores/editing/edits';
 import { CONTEXTS, OPEN_ACTIONS, PROJECTS, recordsOf } from '@/stores/records/queries';
@@ -12,15 +13,26 @@ function groupsOf({ user, now }: RuleInput) {
   return groupActions(actions, recordsOf(CONTEXTS), recordsOf(PROJECTS, 'onhold'), today);
 }
 
-/** Moves an action `by` places, up if negative, but never out of its group. */
-export function moveAction(id: string, by: number): void {
+function moveInGroup(id: string, place: (actions: readonly Item[], from: number) => number) {
   void act((input) =>
     groupsOf(input).flatMap(({ actions }) => {
       const from = actions.findIndex((action) => action.id === id);
-      return from < 0 ? [] : moveInList('item', actions, id, from + by);
+      return from < 0 ? [] : moveInList('item', actions, id, place(actions, from));
     }),
   );
 }
+
+/** Moves an action `by` places, up if negative, but never out of its group. */
+export const moveAction = (id: string, by: number) => moveInGroup(id, (_, from) => from + by);
+
+/** Moves an action past those that it was dragged over, as far as they are still in its group. */
+export const movePast = (id: string, passed: ReadonlySet<string>) =>
+  moveInGroup(id, (actions, from) => {
+    const isPassed = (action: Item) => passed.has(action.id);
+    const first = actions.findIndex(isPassed);
+    if (first < 0) return from;
+    return first < from ? first : actions.findLastIndex(isPassed);
+  });
 
 /** Files new actions at the top of a group, or under "No context" if that was just deleted. */
 export function topOfGroup(input: RuleInput, groupKey: string): Filing {

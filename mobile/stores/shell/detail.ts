@@ -1,5 +1,6 @@
 import { ENTRY_ENTITIES, type Entry } from '@gtd/core/lists/entries';
 import { router } from 'expo-router';
+import { createContext } from 'react';
 import { create } from 'zustand';
 
 /** The record whose detail is open. It lives in the address, as `?open=item:<id>`. */
@@ -18,21 +19,22 @@ export function followAddress(open: string | undefined): void {
   useDetailStore.setState({ detail: entity && id ? { entity, id } : null });
 }
 
-/** Opens a record beside its list, or over it on a phone. Back closes it. */
-export function openDetail(entity: Detail['entity'], id: string): void {
-  const params = { open: `${entity}:${id}` };
-  const { detail } = useDetailStore.getState();
-  // Only an item stacks on a project, so that closing it returns there.
-  const stacks = detail?.entity === 'project' && entity === 'item';
-  if (detail && !stacks) router.setParams(params);
-  else router.navigate(`./?open=${params.open}`, { relativeToDirectory: true });
+/** Whether a component is part of the open detail. */
+export const InDetail = createContext(false);
+
+/**
+ * Opens a record beside its list, or over it on a phone. It takes the place of any other, unless it
+ * is opened from within that one: then closing it returns there.
+ */
+export function openDetail(entity: Detail['entity'], id: string, fromDetail = false): void {
+  const open = `${entity}:${id}`;
+  if (useDetailStore.getState().detail && !fromDetail) router.setParams({ open });
+  else router.navigate(`./?open=${open}`, { relativeToDirectory: true });
 }
 
-/** Closes the open detail by going back, so that Back does not open it again. */
+/** Closes the open detail. `placeRouter` takes its step out of the history too. */
 export function closeDetail(): void {
-  if (!useDetailStore.getState().detail) return;
-  if (router.canGoBack()) router.back();
-  else router.setParams({ open: undefined });
+  if (useDetailStore.getState().detail) router.setParams({ open: undefined });
 }
 
 /** Closes a record's detail, if that is the one open. */
@@ -40,10 +42,11 @@ export function closeDetailOf(id: string): void {
   if (useDetailStore.getState().detail?.id === id) closeDetail();
 }
 
-/** Whether a record's detail is open. */
-/** Closes the open detail, and the project that it may be stacked on. */
+/** Closes the open detail, and the project that it may have been opened from. */
 export function closeAllDetails(): void {
-  if (useDetailStore.getState().detail) router.setParams({ open: undefined });
+  closeDetail();
+  closeDetail();
 }
 
+/** Whether a record's detail is open. */
 export const useIsOpen = (id: string) => useDetailStore(({ detail }) => detail?.id === id);

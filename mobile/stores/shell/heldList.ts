@@ -14,11 +14,14 @@ interface HeldList {
 /** The one list that stands still because the user is tapping in it. */
 export const useHeldList = create<{ held: HeldList | null }>(() => ({ held: null }));
 
+/** Held for a drag, which no pause ends. */
+let pinned = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Keeps a list as it is until it is released. */
-export function holdList(list: string, content: unknown, heights: HeldList['heights'] = {}): void {
+/** Keeps a list as it is: for a tap on the rows of these heights, or else until a drag releases it. */
+export function holdList(list: string, content: unknown, heights?: HeldList['heights']): void {
   clearTimeout(timer);
+  pinned = !heights;
   useHeldList.setState(({ held }) => {
     const before = held?.list === list ? held : { list, content, heights: {} };
     return { held: { ...before, heights: { ...heights, ...before.heights } } };
@@ -28,7 +31,7 @@ export function holdList(list: string, content: unknown, heights: HeldList['heig
 /** Releases the held list once nothing has called this for a second. */
 export function releaseAfterPause(): void {
   clearTimeout(timer);
-  if (useHeldList.getState().held) timer = setTimeout(releaseList, PAUSE_MS);
+  if (useHeldList.getState().held && !pinned) timer = setTimeout(releaseList, PAUSE_MS);
 }
 
 /** Lets the held list show the records as they are now. */

@@ -24,6 +24,11 @@ test('actions are reordered within their group, ticked off and brought back', as
   const drop = (from: number, to: number) =>
     act(async () => screen.UNSAFE_getByType(DraggableFlatList).props.onDragEnd({ from, to }));
 
+  // On the handles' strip a drag starts before a scroll would, with no render in between.
+  const list = () => screen.UNSAFE_getByType(DraggableFlatList).props;
+  await act(async () => list().onContainerLayout({ layout: { width: 1000 } }));
+  expect(list()).toMatchObject({ activationDistance: 4, dragHitSlop: { right: -141, width: 44 } });
+
   await drop(3, 1);
   expect(order()).toBe('CABD');
   await drop(1, 5);

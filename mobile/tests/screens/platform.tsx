@@ -2,22 +2,24 @@ import { randomUUID } from 'node:crypto';
 import { createRecord } from '@gtd/core/records/edits';
 import { DAY_MS } from '@gtd/core/time/units';
 import DatePickerDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
-import { act, screen, waitFor } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { closeProcess } from '@/stores/capture/process';
 import { backFromSheet, enter, fire, press, sheets } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 
 const IOS = Platform.OS === 'ios';
 
-test('on iOS a sheet that opens by itself waits for the one in view', async () => {
+test('a sheet that opens by itself stands over the one in view, and on iOS neither is a Modal', async () => {
   const engine = await renderApp('/inbox', [createRecord('item', randomUUID(), { title: 'Roof' })]);
   await press('Roof');
   const startedAt = new Date(Date.now() - DAY_MS).toISOString();
   await act(() => engine.save([createRecord('workSession', randomUUID(), { startedAt })]));
-  expect(sheets()).toEqual(IOS ? ['Process'] : ['When did you stop?', 'Process']);
+  expect(sheets()).toEqual(['When did you stop?', 'Process']);
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(IOS ? 0 : 2);
 
-  await press('Close');
-  await waitFor(() => expect(sheets()).toEqual(['When did you stop?']));
+  await act(async () => closeProcess());
+  expect(sheets()).toEqual(['When did you stop?']);
   await backFromSheet();
   expect(sheets()).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Modal } from 'react-native';
+import SheetWindow from '@/components/SheetWindow';
 
 /** Fires an event, and lets the saves that it starts finish. */
 export const fire = (...event: Parameters<typeof fireEvent>) =>
@@ -20,7 +20,8 @@ export async function enter(label: string, text: string) {
 
 /** The names of the sheets that are showing. */
 export const sheets = () =>
-  screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
+  screen.UNSAFE_queryAllByType(SheetWindow).map(({ props }) => props.label);
 
-/** Android's Back button, over the one sheet that is showing. */
-export const backFromSheet = () => fire(screen.UNSAFE_getByType(Modal), 'requestClose');
+/** Android's Back button or VoiceOver's escape, over the one sheet that is showing. */
+export const backFromSheet = () =>
+  act(async () => screen.UNSAFE_getByType(SheetWindow).props.onClose());
