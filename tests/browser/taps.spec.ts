@@ -96,9 +96,11 @@ test('a finished row keeps its place and height while taps go on', async ({
     dueDate: '2020-01-01',
     reminderAt: '2047-01-01T09:00:00Z',
   };
-  await seedActions(account, ['A', 'B', 'C'], tall);
+  const [a] = await seedActions(account, ['A', 'B', 'C'], tall);
+  await account.editItem(a!, { reminderAt: new Date().toISOString() });
   const page = await openDevice({ ...PHONE, prepare: (page) => page.clock.install() });
   await goTo(page, 'Today');
+  await expect(button(page, 'Dismiss')).toBeVisible();
   const placeOfC = () => checkbox(page, 'C').boundingBox();
   const before = await placeOfC();
   await page.clock.pauseAt(Date.now() + 60_000);

@@ -6,6 +6,7 @@ import { usePreparedLedger } from '@/hooks/greenDays/useGreenDays';
 import { useWide } from '@/hooks/shell/useWide';
 import { followAddress } from '@/stores/shell/detail';
 import AccountPrompts from '../auth/AccountPrompts';
+import AboveList from '../AboveList';
 import ZoneOffer from '../greenDays/ZoneOffer';
 import ReminderStrip from '../reminders/ReminderStrip';
 import ProcessHost from '../process/ProcessHost';
@@ -35,10 +36,12 @@ export default function AppShell() {
     <Navigator router={placeRouter}>
       <View style={[styles.fill, margins]}>
         <TopBar />
-        <SyncBanner />
-        <AccountPrompts />
-        <ZoneOffer />
-        <ReminderStrip />
+        <AboveList style={styles.banners}>
+          <SyncBanner />
+          <AccountPrompts />
+          <ZoneOffer />
+          <ReminderStrip />
+        </AboveList>
         <KeyboardAvoidingView behavior="padding" style={styles.columns}>
           {wide && <Sidebar />}
           <View role="main" style={styles.fill}>
@@ -60,5 +63,6 @@ export default function AppShell() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  banners: { overflow: 'hidden' },
   columns: { flex: 1, flexDirection: 'row' },
 });

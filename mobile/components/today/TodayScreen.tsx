@@ -1,12 +1,13 @@
 import { isDueBy, isOverdue } from '@gtd/core/actions/nextActions';
 import { appointmentsOn } from '@gtd/core/appointments/agenda';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useList, useZone } from '@/hooks/records/useRecords';
 import { useSteady } from '@/hooks/records/useSteady';
 import { useToday } from '@/hooks/shell/useToday';
 import { APPOINTMENTS, DATED_ACTIONS } from '@/stores/records/queries';
 import { formatLongDay } from '@/utils/format';
+import AboveList from '../AboveList';
 import ItemRow from '../actions/ItemRow';
 import AppointmentRow from '../appointments/AppointmentRow';
 import EmptyState from '../EmptyState';
@@ -29,9 +30,9 @@ function section(name: string, records: readonly { id: string }[]): string[] {
 
 function GreenDayHeader() {
   return (
-    <View style={styles.card}>
+    <AboveList style={styles.card}>
       <GreenDayCard />
-    </View>
+    </AboveList>
   );
 }
 

@@ -17,22 +17,22 @@ const go = history.go.bind(history);
 
 const catchers: { onBack: (() => void) | null }[] = [];
 /** The router may rewrite an address while it is on the spare, which leaves the original behind. */
-const addresses = new Map<string | undefined, string>();
+const addresses = new Map<string, string>();
 let here: EntryState = history.state ?? {};
 let travelling = false;
 let spareAhead = false;
 
-history.pushState = (state: EntryState, title, url) => {
+history.pushState = (state: EntryState | null, title, url) => {
   (here.spare ? replace : push)(state, title, url);
-  here = state;
+  here = { ...state };
   spareAhead = false;
   provideSpare();
 };
 
-history.replaceState = (state: EntryState, title, url) => {
-  here = here.spare ? { ...state, spare: true } : state;
+history.replaceState = (state: EntryState | null, title, url) => {
+  here = here.spare ? { ...state, spare: true } : { ...state };
   replace(here, title, url);
-  addresses.set(here.id, location.href);
+  if (here.id) addresses.set(here.id, location.href);
 };
 
 history.go = (steps = 0) => {
@@ -51,7 +51,7 @@ function provideSpare() {
 function arrive(event: PopStateEvent) {
   const from = here;
   here = event.state ?? {};
-  const address = addresses.get(here.id);
+  const address = here.id && addresses.get(here.id);
   if (address && address !== location.href) replace(here, '', address);
   const sameEntry = from.id === here.id && from.spare !== here.spare;
   spareAhead = sameEntry && !here.spare;
