@@ -85,13 +85,14 @@ async function undoAction(action: Undoable): Promise<void> {
   try {
     if (!canWrite()) await claimWriting();
     const { step, saved } = save(editsTakingBack(action.step));
-    await saved;
-    action.onUndo?.();
     const redo = () => void act(() => editsTakingBack(step), { undo: `Redone: ${what}` });
     // Input that was given back is redone by sending it again.
     const offer =
       action.onUndo || step.changes.length === 0 ? undefined : { label: 'Redo', run: redo };
+    // At once, so that it can't replace the message of a quick next press.
     showToast('undo', { message: `Undone: ${what}`, action: offer });
+    await saved;
+    action.onUndo?.();
   } catch (error) {
     // Only a failed write is worth another try.
     if (!(error instanceof InvalidInput)) remember(action);

@@ -23,6 +23,6 @@ export async function renderApp(path: string, records: Edit[] = []) {
   if (records.length > 0) await engine.save(records);
 
   await renderRoutes(path);
-  await screen.findByRole('tab', { name: 'Inbox', includeHiddenElements: true });
+  await screen.findAllByLabelText('Inbox', { includeHiddenElements: true });
   return engine;
 }
