@@ -15,7 +15,8 @@ export const LIMITS = {
   pageBytes: 4 * 1024 * 1024,
   passwordMin: 8,
   passwordMax: 256,
-  importBytes: 64 * 1024 * 1024,
+  /** Room for the indented export of an account that has reached the default size limit. */
+  importBytes: 160 * 1024 * 1024,
   attempts: 5,
   trashDays: 30,
 } as const;

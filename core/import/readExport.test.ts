@@ -41,6 +41,7 @@ test.each([
   ['not UTF-8', Buffer.from(text, 'latin1')],
   ['newer version', changed({ formatVersion: 2 })],
   ['newer version', changed({ habits: [{ name: 'Run' }] })],
+  ['wrong "exportedAt"', changed({ exportedAt: 'yesterday' })],
   ['lacks "projects"', changed({ projects: undefined })],
   ['Entry 2 of "items" is no record', changed({ items: [item, 7] })],
   [`wrong "title". The title can't be empty`, changed({ items: [{ ...item, title: ' ' }] })],
@@ -50,7 +51,7 @@ test.each([
 
 test('a file past the limit is refused by its size', () => {
   checkExportSize(LIMITS.importBytes);
-  expect(() => checkExportSize(LIMITS.importBytes + 1)).toThrow('larger than 64 MB');
+  expect(() => checkExportSize(LIMITS.importBytes + 1)).toThrow('larger than 160 MB');
 });
 
 test("an earlier release's record gains defaults, and a later one's keeps its fields", () => {

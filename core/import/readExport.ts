@@ -64,8 +64,9 @@ export function readExport(bytes: Uint8Array): CheckedExport {
 
 /** Checks what an export holds, all of it, so that a refusal comes before any change. */
 export function checkExport(data: unknown): CheckedExport {
-  const file = envelopeSchema.safeParse(data).data;
-  if (!file) throw new InvalidInput(NOT_OURS);
+  if (typeof data !== 'object' || !data || !('formatVersion' in data))
+    throw new InvalidInput(NOT_OURS);
+  const file = naming('The file', () => parseInput(envelopeSchema, data));
   const hasLaterRecords = Object.entries(file).some(
     ([key, value]) => !KNOWN_KEYS.has(key) && Array.isArray(value) && value.length > 0,
   );
@@ -85,10 +86,17 @@ export function checkExport(data: unknown): CheckedExport {
 }
 
 function checkRecord<E extends Entity>(entity: E, data: unknown, place: string): Records[E] {
-  try {
+  return naming(place, () => {
     const record = parseInput(metaSchema, data);
     const fields = checkNew(entity, record);
     return { ...record, ...fields, ...derivedFields(entity, fields) } as unknown as Records[E];
+  });
+}
+
+/** Runs a check, and restates its refusal with the place in the file. */
+function naming<Result>(place: string, check: () => Result): Result {
+  try {
+    return check();
   } catch (error) {
     if (!(error instanceof InvalidInput)) throw error;
     const where = error.field ? `${place} has a wrong "${error.field}"` : `${place} is no record`;

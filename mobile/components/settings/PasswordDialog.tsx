@@ -48,6 +48,7 @@ export default function PasswordDialog({ afterLink = false, onClose }: PasswordD
           onChangeText={setPassword}
           onSubmitEditing={() => newField.current?.focus()}
           returnKeyType="next"
+          autoFocus
           error={messageAt(refusal, 'password')}
         />
       )}
@@ -58,6 +59,7 @@ export default function PasswordDialog({ afterLink = false, onClose }: PasswordD
         onChangeText={setNewPassword}
         onSubmitEditing={save}
         autoComplete="new-password"
+        autoFocus={afterLink}
         error={messageAt(refusal, 'newPassword')}
       />
       <ErrorBanner text={refusal?.field ? null : refusal?.message} />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/editing/useAttempt';
 import { useSyncStatus } from '@/stores/account/account';
-import { hasUnsavedWords, signOut } from '@/stores/account/session';
+import { signOut } from '@/stores/account/session';
+import { hasUnsavedWords } from '@/stores/shell/localValues';
 import { countOf } from '@/utils/format';
 import Button from '../Button';
 import Confirmation from './Confirmation';
@@ -42,7 +43,7 @@ export default function SignOutRow() {
         >
           {unsent() && (
             <Button
-              label="Discard unsent changes too"
+              label="Discard unsent changes and leave"
               hue="red"
               busy={busy === 'nothing'}
               onPress={() => leave('nothing')}

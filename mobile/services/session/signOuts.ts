@@ -4,7 +4,8 @@ import { secrets } from '../storage/secrets';
 import type { TokenPair } from './savedSession';
 
 const KEY = 'signOuts';
-const RETRY_MS = 5000;
+/** Each wait is half a second longer than the last, up to this. */
+const LONGEST_WAIT_MS = 60_000;
 
 /**
  * A session that has ended here, and that its backend has yet to hear of. The refresh token is never
@@ -38,8 +39,8 @@ async function deliver({ backendUrl, ...tokens }: SignOut): Promise<void> {
   if (underWay.has(tokens.accessToken)) return;
   underWay.add(tokens.accessToken);
   const client = createPublicClient(backendUrl);
-  while (!(await client.signOut(tokens).then(() => true, isFinal))) {
-    await new Promise((resume) => setTimeout(resume, RETRY_MS));
+  for (let tries = 1; !(await client.signOut(tokens).then(() => true, isFinal)); tries++) {
+    await new Promise((resume) => setTimeout(resume, Math.min(tries * 500, LONGEST_WAIT_MS)));
   }
   await changeStored((stored) => stored.filter((each) => each.accessToken !== tokens.accessToken));
   underWay.delete(tokens.accessToken);

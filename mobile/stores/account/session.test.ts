@@ -222,6 +222,16 @@ test('signing out erases the copy, and what is unsent only when asked', async ()
   expect(storedFor(discarded)).toBe('');
 });
 
+test.each(['captureDraft', 'newAction:none', 'draft:1:id:notes'])(
+  'words left in %s outlast a sign-out',
+  async (name) => {
+    const session = await signInAfresh();
+    setLocalValue(name, 'Half a thought');
+    await signOut();
+    expect(storedFor(session)).toContain('Half a thought');
+  },
+);
+
 test('an erasure that is cut short is finished at the next start', async () => {
   const session = await withUnsentChange();
   const remove = deviceStore.remove.bind(deviceStore);

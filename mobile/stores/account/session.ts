@@ -8,10 +8,10 @@ import { endOnBackend, resumeSignOuts } from '@/services/session/signOuts';
 import { finishErasures, noteOwner, type Kept } from '@/services/session/storedCopies';
 import { currentAccount, currentUserId, type Account } from './account';
 import { beginErasing, closeAccount, openAccount, type SignOutReason } from './accountLifecycle';
-import { captureDraft } from '@/stores/capture/capture';
 import { loadAppearance } from '@/stores/shell/appearance';
 import { claimWriting } from '@/stores/editing/edits';
 import { FieldDraft } from '@/stores/editing/fieldDraft';
+import { hasUnsavedWords } from '@/stores/shell/localValues';
 import { dismissAllToasts } from '@/stores/shell/toasts';
 
 export type { Backend };
@@ -128,9 +128,6 @@ async function leave(
   const ended = reason ? { reason, email } : null;
   useSession.setState({ phase: 'signedOut', ended, wantsNewPassword: false });
 }
-
-/** Whether a field holds words that have not been saved as a record. */
-export const hasUnsavedWords = () => captureDraft.text.trim() !== '';
 
 const unsentWork = (): Kept => (hasUnsavedWords() ? 'outboxAndDrafts' : 'outbox');
 

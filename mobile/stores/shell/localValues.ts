@@ -32,6 +32,15 @@ export function stopStoringLocalValues(accountPrefix: string): void {
 /** A value outside React; '' when unset. */
 export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?? '';
 
+/** The names under which fields keep words that are not yet in a record. */
+const DRAFT_NAME = /^(captureDraft|new[A-Z]|draft:)/;
+
+/** Whether a field holds words that have not been saved as a record. */
+export const hasUnsavedWords = () =>
+  Object.entries(useLocalValues.getState()).some(
+    ([name, text]) => DRAFT_NAME.test(name) && text.trim(),
+  );
+
 /** A value that survives a restart; '' when unset. */
 export const useLocalValue = (name: string) => useLocalValues((values) => values[name] ?? '');
 
