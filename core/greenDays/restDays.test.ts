@@ -1,7 +1,13 @@
 import { expect, it } from 'vitest';
 import { GreenAccount } from '../../tests/support/greenAccount';
 import { addDaysTo } from '../time/dates';
-import { setRestDays, setWeeklyRest } from './edits';
+import {
+  changeGreenSettings,
+  setDayNote,
+  setRestDays,
+  setWeeklyRest,
+  weeklyRestDays,
+} from './edits';
 
 const january = (day: number) => addDaysTo('2027-01-01', day - 1);
 
@@ -57,6 +63,41 @@ it('one weekly rest day can be a working day, and an unmarked day follows the we
   const resting = account.ledger.daysFrom(january(12), 6).filter(({ rest }) => rest);
   expect(resting.map(({ date }) => date)).toEqual([january(13), january(17)]);
   expect(account.ledger.day(january(12)).record).toBeUndefined();
+});
+
+it('Undo takes settings back by adding to their histories, which the server never shortens', () => {
+  const account = withWeekends();
+  const undos = [
+    () => setWeeklyRest(account, 3, true),
+    () => changeGreenSettings(account, { rule: 'minutes' }),
+    () => setWeeklyRest(account, 6, false),
+    () => changeGreenSettings(account, { threshold: 90 }),
+  ].map((edits) => account.saveUndoably(edits()));
+  expect(undos.reverse().map((undo) => undo())).toEqual([true, true, true, true]);
+  expect(weeklyRestDays(account.user).sort()).toEqual([0, 6]);
+  expect(account.ledger.day(january(2))).toMatchObject({
+    rule: 'actions',
+    threshold: 1,
+    rest: true,
+  });
+  expect(account.user.restHistory).toHaveLength(6);
+  expect(account.user.greenHistory).toHaveLength(5);
+});
+
+it('Undo leaves a goal that was changed again since, and the note on a rest day', () => {
+  const account = withWeekends();
+  const undoGoal = account.saveUndoably(changeGreenSettings(account, { threshold: 4 }));
+  const undoRest = account.saveUndoably(setRestDays(account, january(5), january(5), true));
+  account.save([
+    ...changeGreenSettings(account, { threshold: 6 }),
+    ...setDayNote(account, january(5), 'Flu'),
+  ]);
+  expect([undoRest(), undoGoal()]).toEqual([true, false]);
+  expect(account.ledger.day(january(5))).toMatchObject({
+    threshold: 6,
+    rest: false,
+    record: { note: 'Flu' },
+  });
 });
 
 it.each([

@@ -1,8 +1,9 @@
+import { revertSettings } from '../greenDays/undoSettings';
 import { deleteIntoTrash, isWithdrawn, withdrawRecord } from '../lists/withdrawal';
 import { deleteRecord, type Edit } from '../records/edits';
-import { fieldsOf, textsOf } from '../records/fieldLists';
+import { defaultsOf, fieldsOf, textsOf } from '../records/fieldLists';
 import { allLive, live, whole, type RecordReader } from '../records/reader';
-import type { Entity, Records } from '../records/types';
+import type { Entity, Records, User } from '../records/types';
 import { withDefaults } from '../records/versions';
 import { pick, sameValue, type Values } from '../sync/fieldGroups';
 
@@ -67,10 +68,11 @@ export function changedFields({ entity, before, after }: Change): string[] {
 export function takeBack(
   step: Step,
   records: RecordReader,
+  now: string,
 ): { edits: Edit[] } | { blocked: Change } {
   const edits: Edit[] = [];
   for (const change of [...step.changes].reverse()) {
-    const reverting = revert(change, step, records);
+    const reverting = revert(change, step, records, now);
     if (!reverting) {
       const after = live(records.get(change.entity, change.id)) ?? change.after;
       return { blocked: { ...change, after } };
@@ -80,11 +82,23 @@ export function takeBack(
   return { edits };
 }
 
-function revert(change: Change, step: Step, records: RecordReader): Edit[] | undefined {
+function revert(
+  change: Change,
+  step: Step,
+  records: RecordReader,
+  now: string,
+): Edit[] | undefined {
   const { entity, id, before, after } = change;
   const current = live(records.get(entity, id));
   if (!after) return current ? [] : bringBack(change, records);
   if (!current) return before ? undefined : [];
+  // A day exists without its record, which stays for whatever else is written on that day.
+  if (entity === 'dayRecord' && !before) {
+    return revert({ ...change, before: { ...after, ...defaultsOf(entity) } }, step, records, now);
+  }
+  if (entity === 'user' && changedFields(change).some((name) => name.endsWith('History'))) {
+    return revertSettings({ before: before as User, after: after as User }, current as User, now);
+  }
 
   const since = changedFields({ ...change, before: after, after: current });
   // A row that was merely moved since stands in the way of nothing.

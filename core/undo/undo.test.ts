@@ -111,7 +111,9 @@ test("saves of one field are one step, but never across another device's", () =>
   const { id } = account.add('item', { title: 'Roof' });
   const type = (notes: string) => stepOf(account, [updateRecord('item', id, { notes })]);
   const typing = joinSteps(type('It'), type('It leaks'))!;
-  expect(takeBack(typing, account.records)).toMatchObject({ edits: [{ fields: { notes: '' } }] });
+  expect(takeBack(typing, account.records, account.now)).toMatchObject({
+    edits: [{ fields: { notes: '' } }],
+  });
 
   account.save([updateRecord('item', id, { notes: 'It leaks badly' })]);
   expect(joinSteps(typing, type('It leaks badly now'))).toBeUndefined();

@@ -67,7 +67,7 @@ export class MemoryAccount implements RuleInput {
     this.save(edits);
     const step = stepMade();
     return () => {
-      const result = takeBack(step, this.records);
+      const result = takeBack(step, this.records, this.now);
       if ('edits' in result) this.save(result.edits);
       return 'edits' in result;
     };

@@ -101,7 +101,8 @@ async function undoAction(action: Undoable): Promise<void> {
 }
 
 function editsTakingBack(step: Step): Edit[] {
-  const result = takeBack(step, currentAccount().engine.records);
+  const { records, now } = ruleInput();
+  const result = takeBack(step, records, now);
   if ('edits' in result) return result.edits;
   throw new InvalidInput(`Left as it is: there is later work on ${subjectWords(result.blocked)}.`);
 }
