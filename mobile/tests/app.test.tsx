@@ -12,6 +12,7 @@ const AREAS = [
   'lists',
   'settings',
   'platform',
+  'storage',
 ];
 
 // One test file, because Jest loads React Native and the whole app anew for each.

@@ -3,6 +3,7 @@ import type { Tokens } from '@gtd/core/wire/accounts';
 import { randomUUID } from 'expo-crypto';
 import { deviceStore } from '../storage/deviceStore';
 import { secrets } from '../storage/secrets';
+import { keepSpare, restoreSpare } from './spareSession';
 
 const FORMAT = 1;
 const SESSION = 'session';
@@ -30,11 +31,15 @@ interface StoredSession {
 
 /** Reads the session. A read error is thrown, never taken for being signed out. */
 export async function loadSession(): Promise<SavedSession> {
-  const [stored, storedTokens] = await Promise.all([deviceStore.get(SESSION), secrets.get(TOKENS)]);
-  if (stored === null) return { backend: null, signedIn: null };
+  const [found, storedTokens] = await Promise.all([deviceStore.get(SESSION), secrets.get(TOKENS)]);
+  const stored = found ?? (storedTokens && (await restoreSpare(SESSION)));
+  if (!stored) return { backend: null, signedIn: null };
 
-  const { format, backend, user }: StoredSession = JSON.parse(stored);
+  const session: StoredSession = JSON.parse(stored);
+  const { format, backend, user } = session;
   if (format !== FORMAT) throw new Error('The session was stored by a newer version of the app.');
+  // A session of 1.0.0 has no spare yet. Without one, a wipe only means signing in again.
+  await keepSpare(session).catch(() => undefined);
   const tokens: TokenPair | null = JSON.parse(storedTokens ?? 'null');
   return { backend, signedIn: user && tokens && { user, tokens } };
 }
@@ -44,6 +49,7 @@ export async function saveSession({ backend, signedIn }: SavedSession): Promise<
   await secrets.remove(TOKENS);
   const stored: StoredSession = { format: FORMAT, backend, user: signedIn?.user ?? null };
   await deviceStore.set(SESSION, JSON.stringify(stored));
+  await keepSpare(stored);
   if (signedIn) await saveTokens(signedIn.tokens);
 }
 
