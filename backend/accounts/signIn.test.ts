@@ -161,8 +161,11 @@ describeEachDatabase('Signing up, in and out', (open, database) => {
       [366, 200],
       [731, 401],
     ]) {
-      server.clock.advance(days * DAY_MS);
-      await purge(server.services);
+      // The purge follows a leap of the clock a day later.
+      for (const leap of [days, 1]) {
+        server.clock.advance(leap * DAY_MS);
+        await purge(server.services);
+      }
       expect((await refresh(refreshToken)).statusCode).toBe(status);
     }
   });

@@ -8,6 +8,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import * as Sharing from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { press, type } from '../support/gestures';
+import { answer } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 const { system } = Notifications;
@@ -72,7 +73,10 @@ test('without permission Settings says so, and the export is shared from a file'
 });
 
 test("an export is imported through the system's picker, and only a copy of it is removed", async () => {
+  answer({ '/sync/pull': { changes: [], cursor: '1', mark: '1.a', more: false } });
   const engine = await renderApp('/settings');
+  await act(async () => engine.setConditions({ online: true, foreground: true }));
+  await waitFor(() => expect(engine.status().hasAllRecords).toBe(true));
   // Where Expo's mock of the picker says that the chosen file is.
   const picked = new File('file:///mock/picked/file.txt');
   picked.create({ intermediates: true, overwrite: true });
