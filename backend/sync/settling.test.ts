@@ -204,6 +204,14 @@ describe.each([
       expect(await open()).toMatchObject([{ title: 'Own', notes: 'top\na\nb' }]);
     });
 
+    test('into an instance with words of its own, which stay', async () => {
+      const item = await me.add(weekly);
+      const [tick] = finish(item, 2);
+      const own = derive('item', successorId(item.id), { ...weekly, title: 'Own' }, 2, ['title']);
+      await meet([edit(item, { title: 'Glass' }, 1)], [own, tick]);
+      expect(await open()).toMatchObject([{ title: 'Own' }]);
+    });
+
     test('on both, and a remark on the finished one stays there', async () => {
       const item = await me.add(weekly);
       const done = { ...item, status: 'done', completedAt: at(1) };
@@ -275,6 +283,16 @@ describe('A field from a later release', () => {
       expect.stringContaining('needs updating'),
     ]);
   });
+});
+
+test('an edit of a purged record is kept even without the rest of that record', async () => {
+  const id = crypto.randomUUID();
+  await me.send('A', create({}, { id, op: 'delete' }));
+  const { record } = await me.send(
+    'B',
+    create({ notes: 'Typed', updatedAt: at(5) }, { id, changed: ['notes'] }),
+  );
+  expect(record).toMatchObject({ title: 'Untitled', notes: 'Typed', deleted: false });
 });
 
 test('an origin that does not fit its text rejects the entry', async () => {

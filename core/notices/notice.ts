@@ -1,5 +1,8 @@
+import { madeFrom } from '../editing/typedText';
+import { LIMITS } from '../limits';
 import { isEntity } from '../records/entities';
 import { laterFields } from '../records/fieldLists';
+import { fitsLength } from '../records/fields';
 import { getLive, whole, type RecordReader } from '../records/reader';
 import type { Conflict, Entity, Records, Values } from '../records/types';
 import { withDefaults } from '../records/versions';
@@ -33,7 +36,7 @@ export const markedRecord = ({ entity, recordId, keptOutcome }: Conflict) =>
 export function readNotice(records: RecordReader, conflictId: string): Notice | undefined {
   const stored = getLive(records, 'conflict', conflictId);
   if (!stored || !isReadable(stored)) return undefined;
-  const conflict = withDefaults('conflict', stored);
+  const conflict = followConversion(records, withDefaults('conflict', stored));
   const { entity, recordId, losingFields } = conflict;
   const record = whole(records.get(entity, recordId));
   const kept: Values = { ...record };
@@ -54,6 +57,35 @@ export function readNotice(records: RecordReader, conflictId: string): Notice | 
     replaced,
     lostDeletion: losingFields.deleted === true,
     keptOutcome,
+  };
+}
+
+/** A notice about the words of an item that has since been converted is about what it became. */
+function followConversion(records: RecordReader, conflict: Conflict): Conflict {
+  const { entity, recordId: id, losingFields, sides } = conflict;
+  const isAboutWords = Object.keys(losingFields).every(
+    (name) => name === 'title' || name === 'notes',
+  );
+  if (entity !== 'item' || conflict.keptOutcome || !isAboutWords) return conflict;
+  const made = madeFrom(records, id);
+  // A title that is too long for a name can only go back to the item.
+  const fits =
+    made?.entity !== 'project' || fitsLength(String(losingFields.title ?? ''), LIMITS.projectName);
+  if (!made || !fits) return conflict;
+
+  const renamed = <Value>(fields: Record<string, Value>) =>
+    Object.fromEntries(
+      Object.entries(fields).map(([name, value]) => [
+        name === 'title' ? made.titleField : name,
+        value,
+      ]),
+    );
+  return {
+    ...conflict,
+    entity: made.entity,
+    recordId: made.id,
+    losingFields: renamed(losingFields),
+    sides: renamed(sides),
   };
 }
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { finishItem } from '../actions/edits';
-import { successorId } from '../records/derivedIds';
-import { deleteRecord } from '../records/edits';
+import { projectIdFor, successorId } from '../records/derivedIds';
+import { deleteRecord, deriveRecord } from '../records/edits';
 import { allLive, getLive } from '../records/reader';
 import { ENTITIES } from '../records/schemas';
 import type { Entity } from '../records/types';
@@ -117,6 +117,26 @@ describe('what a notice shows', () => {
     const taken = lose(account, 'item', item.id, { notes: 'Ask for Sam' });
     expect(taken.rows()).toContainEqual(['Notes', '', 'Ask for Sam']);
     expect(effectOfTheOther(taken.notice())).toBe('Restored');
+  });
+
+  test('the project that its item has since become, where the answer then goes', () => {
+    const account = new MemoryAccount();
+    const item = account.add('item', { title: 'Roof', notes: 'Tiles' });
+    const { id, rows } = lose(account, 'item', item.id, { title: 'Attic', notes: 'Slate' });
+    const made = deriveRecord(
+      'project',
+      projectIdFor(item.id),
+      { name: 'Roof', notes: 'Tiles' },
+      [],
+    );
+    account.save([made, deleteRecord('item', item.id)]);
+    expect(rows()).toEqual([
+      ['Name', 'Roof', 'Attic'],
+      ['Notes', 'Tiles', 'Slate'],
+    ]);
+    account.save(takeTheOther(account, id));
+    expect(account.get('project', made.id)).toMatchObject({ name: 'Attic', notes: 'Slate' });
+    expect(allLive(account.records, 'item')).toEqual([]);
   });
 
   test('a field from a later release, which can be put back', () => {

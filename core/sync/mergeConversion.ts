@@ -4,7 +4,7 @@ import { DELETED, Draft } from './Draft';
 import { fieldGroups, missedValues, pick, type Group, type Values } from './fieldGroups';
 import { isNewer, isRelay, newest, type FieldStamp, type Moment } from './history';
 import { mergeFields } from './mergeFields';
-import { alsoSettle, madeWith, relay, writeFor } from './relay';
+import { alsoSettle, relay, untouchedBy, writeFor } from './relay';
 import { settle, type Merged, type Relative, type Scene } from './settle';
 
 // An item becomes a project or an appointment by being deleted, while that record is made under an
@@ -135,8 +135,11 @@ function relayUnseenWords(draft: Draft, merged: Merged, target: Relative, scene:
   if (!editor) return merged;
   const unseen = WORDS.filter((name) => draft.rivalFor([name]));
   const values = wordsIn(target, pick(draft.values, unseen));
+  const sinceMade = target.history.stamps.filter(
+    ({ device, makes, recovered }) => device !== write.device || !makes || recovered,
+  );
   // Where it is not known what a text began as, every line of both is kept.
-  const was = { notes: '', outcome: '', ...madeWith(target, write) };
+  const was = { notes: '', outcome: '', ...untouchedBy(sinceMade, target) };
   return relay(merged, target, { by: editor, values, was, past: write }, scene);
 }
 

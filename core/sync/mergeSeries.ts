@@ -5,7 +5,7 @@ import type { Draft } from './Draft';
 import { revives, sameValue, type Values } from './fieldGroups';
 import { newest, type Moment } from './history';
 import { mergeText } from './mergeText';
-import { madeWith, relay } from './relay';
+import { relay, untouchedBy } from './relay';
 import type { Merged, Scene } from './settle';
 
 /**
@@ -44,7 +44,9 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
   const unseen = Object.keys(after).filter((name) => isInherited(name) && draft.rivalFor([name]));
   const editor = newest(draft.rivalsFor(unseen));
   const finishes = draft.sets('status') && write.values.status === 'done';
-  return editor && finishes ? follow(editor, unseen, madeWith(next, write)) : merged;
+  // What nobody has set on the next instance is a copy of the action as the finishing device saw it.
+  const seen = { ...write.values, ...untouchedBy(next.history.stamps, next) };
+  return editor && finishes ? follow(editor, unseen, seen) : merged;
 }
 
 /** A field of the next instance, once an edit from `was` to `edited` has reached it. */

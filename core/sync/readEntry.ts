@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { longTextsOf } from '../records/fieldLists';
 import { timestamp } from '../records/fields';
+import { isStub } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Entity } from '../records/types';
 import { InvalidInput, parseInput } from '../records/validation';
@@ -48,6 +49,9 @@ export interface Write {
   /** Set on a write that is relayed from an item: the write that made this record of it. */
   relayedPast?: FieldStamp;
 }
+
+// An edit of a purged record may come from a device that has lost the rest of it too.
+const UNTITLED = { title: 'Untitled', name: 'Untitled' };
 
 // A stop ends a session as it is made. An end that is typed lies further back.
 const STOP_WITHIN_MS = 2000;
@@ -134,7 +138,10 @@ function readValues(entry: PushEntry, deletes: boolean, current: Tracked | undef
   const set = changed && !recover ? withGroups(entity, changed) : Object.keys(shape);
   const isWanted = (name: string) =>
     !set.includes(name) && !shape[name]?.safeParse(undefined).success;
-  const unset = pick({ ...current?.record }, Object.keys(shape).filter(isWanted));
+  const unset = pick(
+    { ...(current && isStub(current.record) && UNTITLED), ...current?.record },
+    Object.keys(shape).filter(isWanted),
+  );
   // Many clients write null for whatever is empty, which then means the same as leaving it out.
   const given = Object.fromEntries(Object.entries(payload).filter(([, value]) => value !== null));
   return { values: parseInput(schema, { ...unset, ...given }), whole: true };

@@ -54,13 +54,8 @@ export function relay(merged: Merged, target: Relative, edit: Relay, scene: Scen
   return alsoSettle(merged, draft, scene);
 }
 
-/**
- * The values with which a write's device made a record of the item: those that nothing has written
- * since.
- */
-export function madeWith({ record, history }: Relative, write: Write): Values {
-  const written = history.stamps
-    .filter(({ device, makes, recovered }) => device !== write.device || !makes || recovered)
-    .flatMap(({ fields }) => fields);
+/** The values of a record that none of these writes has set. */
+export function untouchedBy(stamps: FieldStamp[], { record }: Relative): Values {
+  const written = stamps.flatMap(({ fields }) => fields);
   return Object.fromEntries(Object.entries(record).filter(([name]) => !written.includes(name)));
 }

@@ -154,6 +154,7 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
       const authors = ledger.deeds.filter(({ typed }) => has(typed, lost));
       // A purged record comes back with its reviver's values, and who typed those is not known.
       if (
+        !ledger.converted.has(lost.id) &&
         !notice.keptOutcome &&
         String(lost.value).startsWith('copied') &&
         authors.length === 0 &&

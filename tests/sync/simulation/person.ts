@@ -280,9 +280,10 @@ export class Person extends Hands {
     const conflict = dice.pick(allLive(records, 'conflict').sort(byId));
     const notice = conflict && readNotice(records, conflict.id);
     if (!notice) return;
-    const { id, entity, recordId, losingFields } = conflict;
+    const { id, entity, recordId, losingFields } = notice.conflict;
     const { record, kept, replaced, keptOutcome } = notice;
-    const shown = keptOutcome ? { ...kept, ...replaced } : { ...losingFields, ...replaced };
+    const atStake = record?.deleted ? { notes: kept.notes } : {};
+    const shown = { ...(keptOutcome ? kept : atStake), ...replaced };
     const dismissed = [...this.valuesOf(recordId, shown), ...this.valuesOf(recordId, losingFields)];
 
     const isText = Object.entries(losingFields).every(
@@ -300,7 +301,10 @@ export class Person extends Hands {
         revived: [recordId],
       });
     } else if (record && isText && !keptOutcome && dice.chance(0.5)) {
-      this.set(entity, kept as Shown, replaced, keepThis(id), { dismissed });
+      // What is put back is still its author's, who may have replaced it since.
+      const restored = this.valuesOf(recordId, replaced);
+      const left = dismissed.filter((one) => !has(restored, one));
+      this.set(entity, kept as Shown, replaced, keepThis(id), { typed: [], dismissed: left });
     } else this.save(keepThis(id), { dismissed });
   }
 
