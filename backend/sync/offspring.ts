@@ -1,29 +1,32 @@
 import { appointmentIdFor, projectIdFor, successorId } from '@gtd/core/records/derivedIds';
 import { live } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
-import { isStale } from '@gtd/core/sync/history';
+import { holdersOf, isStale } from '@gtd/core/sync/history';
 import type { Sender } from '@gtd/core/sync/readEntry';
 import type { PushEntry } from '@gtd/core/wire/sync';
 import type { Push } from './readPush';
 import type { Held, Workspace } from './Workspace';
 
 // An item's offspring are the records made of it: a project, an appointment, the next instance.
-// They matter only to an entry that missed another device's write, so no other pays for them.
+// They matter only to an entry that may have missed another device's write, so no other pays for them.
 
 // How many finished instances an edit is carried past, and how many entries one action may take.
 const LONGEST_SERIES = 100;
 const LONGEST_ACTION = 20;
 
-async function isStaleItem(workspace: Workspace, entry: PushEntry, { device }: Sender) {
+async function mayHaveMissedEdits(workspace: Workspace, entry: PushEntry, { device }: Sender) {
   const current =
     entry.entity === 'item' && !entry.recover && (await workspace.get('item', entry.id));
-  return current && isStale(current.history, device, entry.version);
+  if (!current) return false;
+  const finishesMerged =
+    entry.payload.status === 'done' && holdersOf(current.history, 'notes').length > 1;
+  return finishesMerged || isStale(current.history, device, entry.version);
 }
 
 /** The live offspring of an entry's item, if the merge may need them. */
 export async function offspringOf(workspace: Workspace, entry: PushEntry, sender: Sender) {
   const found: (Held & { entity: Entity })[] = [];
-  if (!(await isStaleItem(workspace, entry, sender))) return found;
+  if (!(await mayHaveMissedEdits(workspace, entry, sender))) return found;
 
   const conversions = [
     ['project', projectIdFor(entry.id)],
@@ -51,7 +54,7 @@ export async function offspringOf(workspace: Workspace, entry: PushEntry, sender
  */
 export async function makerOfOffspring(workspace: Workspace, push: Push, entry: PushEntry) {
   const closes = entry.op === 'delete' || entry.payload.status === 'done';
-  if (!closes || !(await isStaleItem(workspace, entry, push.sender))) return undefined;
+  if (!closes || !(await mayHaveMissedEdits(workspace, entry, push.sender))) return undefined;
 
   const { id } = entry;
   const ids = entry.op === 'delete' ? [projectIdFor(id), appointmentIdFor(id)] : [successorId(id)];

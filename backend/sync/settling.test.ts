@@ -295,6 +295,14 @@ test('an edit of a purged record is kept even without the rest of that record', 
   expect(record).toMatchObject({ title: 'Untitled', notes: 'Typed', deleted: false });
 });
 
+test('notes that were merged just before a tick reach the next instance whole', async () => {
+  const item = await me.add({ title: 'Bins', repeatRule: 'FREQ=WEEKLY', notes: 'a' });
+  await me.send('A', type(item, 'top\na', 1));
+  const { record } = await me.send('B', type(item, 'a\nend', 2));
+  await me.push('B', finish({ ...record, notes: 'a\nend' }, 3));
+  expect(await live('item')).toMatchObject([{ notes: 'top\na\nend' }, { notes: 'top\na\nend' }]);
+});
+
 test('an origin that does not fit its text rejects the entry', async () => {
   const item = await me.add({ title: 'Shop' });
   const result = await me.send(

@@ -2,7 +2,7 @@ import { isStub } from '../records/reader';
 import type { Stored } from '../records/types';
 import { withDefaults } from '../records/versions';
 import { pick, sameValue, type Group, type Values } from './fieldGroups';
-import { isNewer, isStale, newest, withWriter } from './history';
+import { holdersOf, isNewer, isStale, newest, withWriter } from './history';
 import type { FieldStamp, History, Moment, Stamp, Tracked } from './history';
 import type { Write } from './readEntry';
 import { completionOf } from './stubs';
@@ -125,7 +125,7 @@ export class Draft {
       loser: rival ?? write,
       winner: write,
       recovered: write.recover || rival?.recovered === true,
-      shared: this.before.stamps.filter(({ fields }) => fields.includes(group[0] ?? '')).length > 1,
+      shared: holdersOf(this.before, group[0] ?? '').length > 1,
       ...more,
     });
   }

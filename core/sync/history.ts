@@ -77,6 +77,11 @@ export function isStale({ writers }: History, device: string, version: number): 
   return writers.some((writer) => writer.device !== device && writer.version > version);
 }
 
+/** The writes that have a share in a field's value. A text that was merged by line has several. */
+export function holdersOf({ stamps }: History, field: string): FieldStamp[] {
+  return stamps.filter(({ fields }) => fields.includes(field));
+}
+
 /** The last two writers, once `device` has written. */
 export function withWriter({ writers }: History, device: string, version: number) {
   const other = writers.find((writer) => writer.device !== device);

@@ -3,7 +3,7 @@ import { isInherited, longTextsOf } from '../records/fieldLists';
 import { fitsLength } from '../records/fields';
 import type { Draft } from './Draft';
 import { revives, sameValue, type Values } from './fieldGroups';
-import { newest, type Moment } from './history';
+import { holdersOf, newest, type Moment } from './history';
 import { mergeText } from './mergeText';
 import { relay, untouchedBy } from './relay';
 import type { Merged, Scene } from './settle';
@@ -33,16 +33,20 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
   };
 
   // A device that finished the action itself is writing about that one instance.
-  const hasFinished = current.history.stamps.some(
-    ({ device, fields }) => device === write.device && fields.includes('status'),
+  const hasFinished = holdersOf(current.history, 'status').some(
+    ({ device }) => device === write.device,
   );
   if (before.status === 'done') {
     const missedFinish = draft.rivalFor(['status']) && !hasFinished;
     return missedFinish ? follow(write, write.groups.flat(), before) : merged;
   }
 
-  const unseen = Object.keys(after).filter((name) => isInherited(name) && draft.rivalFor([name]));
-  const editor = newest(draft.rivalsFor(unseen));
+  // A device shows its own notes until its edit is confirmed, so it may not have seen them merged.
+  const writers = holdersOf(current.history, 'notes');
+  const mergers = writers.length > 1 ? writers.filter(({ device }) => device !== write.device) : [];
+  const edits = [...draft.rivals, ...mergers.map((stamp) => ({ ...stamp, fields: ['notes'] }))];
+  const unseen = edits.flatMap(({ fields }) => fields);
+  const editor = newest(edits.filter(({ fields }) => fields.some(isInherited)));
   const finishes = draft.sets('status') && write.values.status === 'done';
   // What nobody has set on the next instance is a copy of the action as the finishing device saw it.
   const seen = { ...write.values, ...untouchedBy(next.history.stamps, next) };
