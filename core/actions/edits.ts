@@ -1,4 +1,5 @@
 import { deleteIntoTrash, withdrawRecord } from '../lists/withdrawal';
+import { takesTurns } from '../projects/turns';
 import { successorId } from '../records/derivedIds';
 import { createRecord, deriveRecord, updateRecord, type Edit, type Patch } from '../records/edits';
 import { getLive, whole, type RecordReader, type RuleInput } from '../records/reader';
@@ -35,8 +36,11 @@ export function finishItem(input: RuleInput, id: string): Edit[] {
     // It replaces the one in the Trash, if there is one, whose own words must not be lost with it.
     const trashed = whole<'item'>(records.get('item', successorId(id)));
     const words = trashed && !trashed.withdrawn && { title: trashed.title, notes: trashed.notes };
+    // In its old place it would keep the project's other actions waiting for good.
+    const goesLast = takesTurns(getLive(records, 'project', item.projectId));
+    const place = goesLast && { sortOrder: sortOrderAt(now) };
     // First, so that the server knows where another device's edit of the item is to go.
-    edits.unshift(deriveRecord('item', successorId(id), { ...successor, ...words }, []));
+    edits.unshift(deriveRecord('item', successorId(id), { ...successor, ...words, ...place }, []));
   }
   return edits;
 }
@@ -67,9 +71,11 @@ export function trashItem(input: RuleInput, id: string): Edit[] {
 }
 
 /** Changes fields by hand. A new due date or repeat rule makes the series count from the due date. */
-export function changeItem({ records }: RuleInput, id: string, patch: Patch<'item'>): Edit[] {
+export function changeItem({ records, now }: RuleInput, id: string, patch: Patch<'item'>): Edit[] {
   const item = getLive(records, 'item', id);
-  return item ? [updateRecord('item', id, { ...patch, ...seriesChange(item, patch) })] : [];
+  if (!item) return [];
+  const waits = patch.kind === 'waiting' && item.kind !== 'waiting' && { waitingSince: now };
+  return [updateRecord('item', id, { ...patch, ...waits, ...seriesChange(item, patch) })];
 }
 
 /** Moves an item to another list, also out of Done. An action goes to the end of its group. */

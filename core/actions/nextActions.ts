@@ -1,3 +1,4 @@
+import { takesTurns } from '../projects/turns';
 import { compareText } from '../records/order';
 import type { Context, Item, Project } from '../records/types';
 import { byOrder } from './ordering';
@@ -36,7 +37,7 @@ export function isScheduled(item: Item, today: string): boolean {
 
 /**
  * Sorts open actions into a group for each live context, empty ones too, then "No context" and
- * "Scheduled". Actions of a project on hold are left out.
+ * "Scheduled". Left out are the actions of a project on hold, and those that wait their turn.
  */
 export function groupActions(
   actions: readonly Item[],
@@ -44,9 +45,10 @@ export function groupActions(
   projects: readonly Project[],
   today: string,
 ): ActionGroup[] {
-  const onHold = new Set<string | null>(
+  const hidden = new Set<string | null>(
     projects.filter(({ status }) => status === 'onhold').map(({ id }) => id),
   );
+  const inTurns = new Set<string | null>(projects.filter(takesTurns).map(({ id }) => id));
   const byContext = new Map<string | null, ActionGroup>();
   for (const context of [...contexts].sort(byOrder)) {
     byContext.set(context.id, { key: context.id, name: context.name, context, actions: [] });
@@ -55,7 +57,8 @@ export function groupActions(
   const scheduled: ActionGroup = { key: SCHEDULED, name: 'Scheduled', actions: [] };
 
   for (const action of [...actions].sort(byOrder)) {
-    if (onHold.has(action.projectId)) continue;
+    if (hidden.has(action.projectId)) continue;
+    if (inTurns.has(action.projectId)) hidden.add(action.projectId);
     const group = isScheduled(action, today) ? scheduled : byContext.get(action.contextId);
     (group ?? unfiled).actions.push(action);
   }
@@ -71,14 +74,4 @@ export function onlyGroup(groups: readonly ActionGroup[], key: string): ActionGr
     if (group.key === SCHEDULED) return { ...group, actions: group.actions.filter(belongs) };
     return group.key === key ? group : [];
   });
-}
-
-/** Whether an action belongs on Today. A project on hold does not keep it away. */
-export function isDueBy(item: Item, today: string): boolean {
-  return isOpenAction(item) && item.dueDate !== null && item.dueDate <= today;
-}
-
-/** Today's order: the longest overdue first, then by priority, then as in Next Actions. */
-export function byUrgency(a: Item, b: Item): number {
-  return compareText(a.dueDate ?? '', b.dueDate ?? '') || b.priority - a.priority || byOrder(a, b);
 }

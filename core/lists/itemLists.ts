@@ -20,11 +20,14 @@ export function listOf(item: Item) {
 /** When an item was finished or cancelled. */
 export const closedAt = (item: Item) => item.completedAt ?? item.updatedAt;
 
+/** Since when an item has waited. */
+export const waitedSince = (item: Item) => item.waitingSince ?? item.createdAt;
+
 const createdAt = (item: Item) => item.createdAt;
 
 /** Each list's order. What has waited longest needs chasing first. */
 export const LIST_ORDER = {
-  waiting: earliestFirst(createdAt),
+  waiting: earliestFirst(waitedSince),
   someday: latestFirst(createdAt),
   reference: latestFirst(createdAt),
   done: latestFirst(closedAt),

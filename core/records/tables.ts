@@ -184,6 +184,8 @@ const item = {
     notice: ['Waiting on', 'text'],
     inherited: true,
   },
+  // When it was moved to Waiting. Without it, it has waited since it was made.
+  waitingSince: { schema: orNull(timestamp), holds: 'value', notice: 'never', inherited: false },
   repeatRule: {
     schema: orNull(repeatRule),
     holds: 'value',
@@ -232,6 +234,11 @@ const project = {
     schema: z.enum(['active', 'onhold', 'done']).default('active'),
     holds: 'value',
     notice: ['Status', 'projectStatus'],
+  },
+  oneAtATime: {
+    schema: z.boolean().default(false),
+    holds: 'value',
+    notice: ['One action at a time', 'yesOrNo'],
   },
   withdrawn,
 } satisfies Record<string, Field>;

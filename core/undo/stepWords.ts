@@ -1,4 +1,5 @@
 import { isOpenAction } from '../actions/nextActions';
+import { waitsItsTurn } from '../projects/turns';
 import { getLive, type RecordReader } from '../records/reader';
 import type { Entity, Item } from '../records/types';
 import { changedFields, type Change, type Step } from './steps';
@@ -50,24 +51,31 @@ export function stepMessage(step: Step, words: string | undefined, records: Reco
   const name = subject && nameIn(subject);
   if (!name) return words ?? '';
 
-  const hider = hidingProject(itemIn(subject.after), records);
-  const wasHidden = hidingProject(itemIn(subject.before), records);
-  const hidden = hider && `hidden from Next Actions while ${quoted(hider.name)} is on hold.`;
+  const [before, after] = [itemIn(subject.before), itemIn(subject.after)];
+  const hidden = whyHidden(after, records);
+  // Adding to the end of a project that goes one action at a time is not worth a word.
+  const wasHidden = before ? whyHidden(before, records) : after && waitsItsTurn(records, after);
   if (!words) return hidden && !wasHidden ? `${quoted(name)} is ${hidden}` : '';
   const said = words.includes(quoted(name)) || words.endsWith(` ${name}`);
   const named = said ? words : `${words}: ${quoted(name)}`;
   return hidden ? `${named}. It is ${hidden}` : named;
 }
 
-function hidingProject(item: Item | undefined, records: RecordReader) {
-  const project = item && isOpenAction(item) ? getLive(records, 'project', item.projectId) : null;
-  return project?.status === 'onhold' ? project : undefined;
+function whyHidden(item: Item | undefined, records: RecordReader): string | undefined {
+  const project = item && isOpenAction(item) && getLive(records, 'project', item.projectId);
+  if (!project) return undefined;
+  const name = quoted(project.name);
+  if (project.status === 'onhold') return `hidden from Next Actions while ${name} is on hold.`;
+  if (waitsItsTurn(records, item)) return `hidden from Next Actions until its turn in ${name}.`;
+  return undefined;
 }
 
 /** What a step did, to follow "Undone:". */
 export function describeStep(step: Step): string {
   const subject = subjectOf(step);
   if (!subject) return `adding ${step.changes.length.toLocaleString('en-US')} items`;
+  const moved = step.changes.filter((change) => changedFields(change).includes('dueDate')).length;
+  if (moved > 1) return `moving ${moved.toLocaleString('en-US')} actions`;
   return `${verbFor(subject, step)} ${subjectWords(subject)}`;
 }
 

@@ -6,12 +6,19 @@ import { releaseAfterPause } from '@/stores/shell/heldList';
 import type { KeyBindings } from '@/utils/keys';
 import AppText from './AppText';
 import HoldingRow from './HoldingRow';
+import type { SwipeOffer } from './swipe/rowSwipe';
+import { ignoreRelease } from './swipe/SwipedRows';
+import SwipeLine from './swipe/SwipeLine';
 import Tappable from './Tappable';
 
 interface ListRowProps {
   id: string;
   title: string;
   onPress(): void;
+  /** Asked when a swipe begins on the row. */
+  swipe?(): SwipeOffer;
+  /** For a row that can be swiped: opens its menu, on a long press or a right click. */
+  onMenu?(): void;
   /** A line of small facts under the title. */
   meta?: ReactNode;
   /** A checkbox or a time column. */
@@ -31,8 +38,15 @@ interface ListRowProps {
 /** A row of any list. On the web its main button carries `data-row`, by which keys move the focus. */
 export default function ListRow(props: ListRowProps) {
   const { id, title, onPress, meta, leading, trailing, below, edge, selected, finished } = props;
+  const { swipe, onMenu } = props;
   const colors = useColors();
   const border = selected ? colors.accent : colors.border;
+
+  function longPress() {
+    ignoreRelease();
+    onMenu?.();
+  }
+
   return (
     <HoldingRow
       dataSet={{ card: '' }}
@@ -42,12 +56,13 @@ export default function ListRow(props: ListRowProps) {
       ]}
     >
       {edge ? <View style={[styles.edge, { backgroundColor: edge }]} /> : null}
-      <View style={styles.line}>
+      <SwipeLine offer={swipe} onMenu={onMenu} style={styles.line}>
         {leading}
         {/* Opening a row holds nothing: a pane may be about to change its width. */}
         <OnTap value={releaseAfterPause}>
           <Tappable
             onPress={onPress}
+            onLongPress={onMenu && longPress}
             keys={props.keys}
             dataSet={{ row: id }}
             style={[styles.main, !leading && styles.unled]}
@@ -64,7 +79,7 @@ export default function ListRow(props: ListRowProps) {
           </Tappable>
         </OnTap>
         {trailing}
-      </View>
+      </SwipeLine>
       {below}
     </HoldingRow>
   );

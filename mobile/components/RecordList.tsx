@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { ListHold, useHold } from '@/hooks/lists/useHold';
 import { SCREENS_DRAWN } from '@/utils/theme';
 import { columnStyle } from './Screen';
+import SwipedRows from './swipe/SwipedRows';
 
 type ListProps = Omit<FlatListProps<string>, 'data' | 'renderItem' | 'keyExtractor'>;
 
@@ -20,7 +21,15 @@ export default function RecordList({ ids, renderRow, ...rest }: RecordListProps)
   const { shown, hold } = useHold(ids);
   return (
     <ListHold value={hold}>
-      <FlatList data={shown} renderItem={renderRow} keyExtractor={idOf} {...listProps} {...rest} />
+      <SwipedRows>
+        <FlatList
+          data={shown}
+          renderItem={renderRow}
+          keyExtractor={idOf}
+          {...listProps}
+          {...rest}
+        />
+      </SwipedRows>
     </ListHold>
   );
 }

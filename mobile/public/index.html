@@ -36,6 +36,11 @@
       [data-card] [data-row]:focus-visible {
         outline: none !important;
       }
+      /* Sideways is the row's swipe, and no scroll of the browser's. */
+      [data-swipes] {
+        touch-action: pan-y pinch-zoom;
+        user-select: none;
+      }
       textarea {
         field-sizing: content;
       }

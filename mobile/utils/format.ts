@@ -11,10 +11,12 @@ export function formatter(options: Intl.DateTimeFormatOptions) {
   };
 }
 
-const thisYear = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 let clockTime = formatter(CLOCK);
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** A date such as "Mon, Jan 11". */
+export const formatWeekday = formatter({ weekday: 'short', month: 'short', day: 'numeric' });
 
 /** A date such as "Jan 11, 2027", in the device's locale. */
 export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
@@ -25,7 +27,7 @@ export const formatLongDay = formatter({ weekday: 'long', month: 'long', day: 'n
 /** A date as short as it can be said: "Today", "Mon, Jan 11", or with its year. */
 export function formatDay(date: string, today: string): string {
   const sameYear = date.slice(0, 4) === today.slice(0, 4);
-  return NEAR_DAYS[daysBetween(today, date)] ?? (sameYear ? thisYear(date) : formatDate(date));
+  return NEAR_DAYS[daysBetween(today, date)] ?? (sameYear ? formatWeekday(date) : formatDate(date));
 }
 
 /** Shows times on the clock that the phone is set to. Without a setting, the locale decides. */

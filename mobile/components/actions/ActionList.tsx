@@ -1,59 +1,41 @@
 import { SCHEDULED } from '@gtd/core/actions/nextActions';
-import { memo, useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useDragList } from '@/hooks/actions/useDragList';
-import { ListHold, useHold } from '@/hooks/lists/useHold';
-import { movePast } from '@/stores/actions/nextActions';
-import { listProps } from '../RecordList';
+import { IN_NEXT, movePast } from '@/stores/actions/nextActions';
+import { startAdding } from '@/stores/actions/nextActionsView';
+import AboveList from '../AboveList';
 import ActionGroupHeader from './ActionGroupHeader';
 import DraggableAction from './DraggableAction';
+import DragList, { type DragState } from './DragList';
 import ItemRow from './ItemRow';
 import { readLine } from './lines';
 import NewActionField from './NewActionField';
 
 interface ActionListProps {
   lines: string[];
-  header: ReactElement | null;
+  /** Stands above the lines when no group but Scheduled has any. */
+  empty: ReactElement | null;
 }
 
-function Line({
-  item,
-  drag,
-  isActive,
-  isTouching,
-}: RenderItemParams<string> & { isTouching(): boolean }) {
-  const { kind, group, id } = readLine(item);
+function renderLine(line: string, drag: DragState) {
+  const { kind, group, id } = readLine(line);
   if (kind === 'header') return <ActionGroupHeader groupKey={group} />;
   if (kind === 'field') return <NewActionField groupKey={group} />;
   if (group === SCHEDULED) return <ItemRow id={id} />;
-  return (
-    <DraggableAction
-      id={id}
-      groupKey={group}
-      lifted={isActive}
-      onGrab={() => isTouching() && drag()}
-    />
-  );
+  const keys = { a: () => startAdding(group) };
+  return <DraggableAction id={id} order={IN_NEXT} hideContext keys={keys} {...drag} />;
 }
 
-/** The virtualised lines of Next Actions, with drag to reorder. */
-export default memo(function ActionList(props: ActionListProps) {
-  const { shown, hold } = useHold(props);
-  const { lines, header } = shown;
+function drop(line: string, passed: string[], landedOn: string) {
+  const [dragged, landing] = [readLine(line), readLine(landedOn)];
+  movePast(IN_NEXT, dragged.id, new Set(passed.map((other) => readLine(other).id)));
+  return landing.kind === 'action' && landing.group === dragged.group;
+}
+
+/** The lines of Next Actions. */
+export default memo(function ActionList({ lines, empty }: ActionListProps) {
   const list = useRef<FlatList<string>>(null);
-  const { props: dragProps, isTouching } = useDragList(list, lines, hold, (from, to) => {
-    const dragged = readLine(lines[from] ?? '');
-    const landing = readLine(lines[to] ?? '');
-    const passed = from < to ? lines.slice(from + 1, to + 1) : lines.slice(to, from);
-    movePast(dragged.id, new Set(passed.map((line) => readLine(line).id)));
-    return landing.kind === 'action' && landing.group === dragged.group;
-  });
-  const renderItem = useCallback(
-    (line: RenderItemParams<string>) => <Line {...line} isTouching={isTouching} />,
-    [isTouching],
-  );
 
   // A field opened by key may be far above the row in view.
   const field = lines.findIndex((line) => line.startsWith('field'));
@@ -64,21 +46,17 @@ export default memo(function ActionList(props: ActionListProps) {
   useEffect(() => showField(), [fieldLine]);
 
   return (
-    <ListHold value={hold}>
-      <DraggableFlatList
-        {...listProps}
-        {...dragProps}
-        ref={list}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        onScrollToIndexFailed={() => undefined}
-        containerStyle={styles.fill}
-        style={styles.fill}
-      />
-    </ListHold>
+    <DragList
+      ref={list}
+      lines={lines}
+      header={<AboveList style={styles.top}>{empty}</AboveList>}
+      renderLine={renderLine}
+      onDrop={drop}
+      onScrollToIndexFailed={() => undefined}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  top: { overflow: 'hidden' },
 });

@@ -1,25 +1,34 @@
 import { isOverdue, isScheduled } from '@gtd/core/actions/nextActions';
 import { describeRule } from '@gtd/core/actions/repeatRule';
-import { closedAt } from '@gtd/core/lists/itemLists';
+import { sectionOf } from '@gtd/core/actions/today';
+import { closedAt, listOf, waitedSince } from '@gtd/core/lists/itemLists';
 import type { Item } from '@gtd/core/records/types';
+import { daysBetween } from '@gtd/core/time/dates';
 import { dateInZone } from '@gtd/core/time/zone';
-import { PRIORITY_NAMES } from '@gtd/core/words';
+import { LIST_NAMES, PRIORITY_NAMES } from '@gtd/core/words';
 import { useZone } from '@/hooks/records/useRecords';
-import { formatDay, formatMoment } from '@/utils/format';
+import { countOf, formatDay, formatMoment } from '@/utils/format';
 import Fact from '../Fact';
 import NoteFacts from '../notes/NoteFacts';
 
 interface ItemFactsProps {
   item: Item;
   today: string;
+  onToday?: boolean;
   contextName?: string;
   projectName?: string;
 }
 
 const PRIORITY_HUES = [undefined, undefined, 'amber', 'red'] as const;
 
+function waitedWords(item: Item, today: string, zone: string) {
+  const days = daysBetween(dateInZone(waitedSince(item), zone), today);
+  return days > 0 ? `Waiting ${countOf(days, 'day')}` : 'Waiting since today';
+}
+
 /** The small print under an item's title. A finished item keeps only what still matters. */
-export default function ItemFacts({ item, today, contextName, projectName }: ItemFactsProps) {
+export default function ItemFacts(props: ItemFactsProps) {
+  const { item, today, onToday, contextName, projectName } = props;
   const zone = useZone();
   const { status, dueDate, startDate, reminderAt, waitingOn } = item;
   const filing = (
@@ -41,11 +50,21 @@ export default function ItemFacts({ item, today, contextName, projectName }: Ite
     );
   }
 
+  const list = listOf(item);
   const priority = item.priority > 0 && PRIORITY_NAMES[item.priority];
   const due = dueDate && formatDay(dueDate, today);
   return (
     <>
       {item.kind === 'waiting' && waitingOn ? <Fact icon="user-o" text={waitingOn} /> : null}
+      {list === 'waiting' ? (
+        <Fact icon="hourglass-half" text={waitedWords(item, today, zone)} />
+      ) : null}
+      {onToday && list !== 'action' && list !== 'waiting' && list !== 'done' ? (
+        <Fact icon="list" text={LIST_NAMES[list]} />
+      ) : null}
+      {!onToday && sectionOf(item, today) === 'planned' ? (
+        <Fact icon="star" text="Planned" hue="accent" />
+      ) : null}
       {startDate && isScheduled(item, today) ? (
         <Fact icon="hourglass-start" text={`Starts ${formatDay(startDate, today)}`} />
       ) : null}

@@ -58,7 +58,7 @@ export default function NextActions() {
       pinned={hasContexts && <ContextFilter selected={filter?.key ?? ''} />}
     >
       <ShownGroups value={filtered}>
-        <ActionList key={filter?.key} lines={lines} header={empty} />
+        <ActionList key={filter?.key} lines={lines} empty={empty} />
       </ShownGroups>
     </Screen>
   );

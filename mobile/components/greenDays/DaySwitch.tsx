@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { act } from '@/stores/editing/edits';
 import Button from '../Button';
-import Toggle from './Toggle';
+import Toggle from '../Toggle';
 
 interface DaySwitchProps {
   day: Day;

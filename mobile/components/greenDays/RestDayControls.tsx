@@ -10,7 +10,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import DateField from '../DateField';
-import Toggle from './Toggle';
+import Toggle from '../Toggle';
 import { dateRange } from './words';
 
 interface RestDayControlsProps {

@@ -11,7 +11,7 @@ import Fact from '../Fact';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import NoticeMark from '../notices/NoticeMark';
-import SwipeActions from './SwipeActions';
+import type { SwipeOffer } from '../swipe/rowSwipe';
 
 interface InboxRowProps {
   id: string;
@@ -30,43 +30,41 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
   const isLater = isOfLaterKind(item);
   const tap = isLater ? () => openDetail('item', id) : open;
   const remove = () => settleFromList(id, 'trash');
+  const swipe = (): SwipeOffer => ({
+    width: 176,
+    buttons: [
+      { label: 'Process', run: open },
+      { label: 'Delete', hue: 'red', run: remove },
+    ],
+  });
 
   return (
-    <SwipeActions
+    <ListRow
+      id={id}
+      title={item.title}
+      finished={left}
+      meta={
+        isLater ? (
+          <Fact icon="info-circle" text={LATER_KIND_WORDS} />
+        ) : preview ? (
+          <Fact icon="align-left" text={preview} />
+        ) : null
+      }
+      trailing={
+        <View style={styles.chevron}>
+          <Icon name={item.deleted ? 'trash-o' : 'angle-right'} color="outline" />
+        </View>
+      }
+      below={<NoticeMark entity="item" id={id} flush />}
       onPress={tap}
-      actions={[
-        { label: 'Process', run: open },
-        { label: 'Delete', hue: 'red', run: remove },
-      ]}
-    >
-      {(onPress) => (
-        <ListRow
-          id={id}
-          title={item.title}
-          finished={left}
-          meta={
-            isLater ? (
-              <Fact icon="info-circle" text={LATER_KIND_WORDS} />
-            ) : preview ? (
-              <Fact icon="align-left" text={preview} />
-            ) : null
-          }
-          trailing={
-            <View style={styles.chevron}>
-              <Icon name={item.deleted ? 'trash-o' : 'angle-right'} color="outline" />
-            </View>
-          }
-          below={<NoticeMark entity="item" id={id} flush />}
-          onPress={onPress}
-          keys={{
-            Enter: tap,
-            x: () => settleFromList(id, 'done'),
-            Delete: remove,
-            Backspace: remove,
-          }}
-        />
-      )}
-    </SwipeActions>
+      swipe={left ? undefined : swipe}
+      keys={{
+        Enter: tap,
+        x: () => settleFromList(id, 'done'),
+        Delete: remove,
+        Backspace: remove,
+      }}
+    />
   );
 });
 

@@ -1,35 +1,48 @@
 import { isStalled, partKey } from '@gtd/core/projects/projects';
-import { updateRecord, type Patch } from '@gtd/core/records/edits';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FlatList } from 'react-native-gesture-handler';
 import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import { useIds } from '@/hooks/records/useRecords';
 import { useWide } from '@/hooks/shell/useWide';
+import { IN_PROJECT, movePast } from '@/stores/actions/nextActions';
 import { closeDetail } from '@/stores/shell/detail';
-import { trashEdited, unlessDeleted } from '@/stores/editing/editedRecord';
-import { act } from '@/stores/editing/edits';
+import { trashEdited } from '@/stores/editing/editedRecord';
 import { PROJECT_PARTS } from '@/stores/records/queries';
+import DraggableAction from '../actions/DraggableAction';
+import DragList, { type DragState } from '../actions/DragList';
 import ItemRow from '../actions/ItemRow';
-import AutosaveField from '../AutosaveField';
 import Button from '../Button';
 import ActionField from '../capture/ActionField';
-import ChoiceChips from '../ChoiceChips';
 import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
+import IconButton from '../IconButton';
 import GoneDetail from '../lists/GoneDetail';
-import NameField from '../NameField';
-import Links from '../notes/Links';
-import NotesField from '../notes/NotesField';
-import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
-import RecordList from '../RecordList';
-import { PROJECT_STATUSES } from './statuses';
+import ProjectFields from './ProjectFields';
 
 interface ProjectDetailProps {
   id: string;
 }
 
-/** A project's name, outcome, actions, notes and status. It saves as you go. */
+/** From this many lines on, the project's fields can be more than a flick away. */
+const LONG_LIST = 8;
+const RETRY_MS = 60;
+
+/** A line is `<part> <id>` for a row, or `<part>#<count>` for a part's header. */
+const readLine = (line: string) => line.split(/[ #]/) as [part: string, rest: string];
+const isAction = (line: string) => line.startsWith('actions ');
+const linesOf = (part: string, ids: readonly string[], shown = true) => [
+  ...(ids.length > 0 ? [`${part}#${ids.length}`] : []),
+  ...(shown ? ids.map((id) => `${part} ${id}`) : []),
+];
+
+function drop(line: string, passed: string[], landing: string) {
+  movePast(IN_PROJECT, readLine(line)[1], new Set(passed.map((other) => readLine(other)[1])));
+  return isAction(landing);
+}
+
+/** A project's fields over its items. The field for a new action stays in view below them. */
 export default function ProjectDetail({ id }: ProjectDetailProps) {
   const { record: project, elsewhere } = useEditedRecord('project', id);
   const actions = useIds(PROJECT_PARTS, partKey(id, 'actions'));
@@ -37,81 +50,106 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
   const closed = useIds(PROJECT_PARTS, partKey(id, 'closed'));
   const wide = useWide();
   const [showsClosed, setShowsClosed] = useState(false);
-  const rows = useMemo(
+  const lines = useMemo(
     () => [
-      ...actions,
-      ...(others.length > 0 ? ['others', ...others] : []),
-      ...(closed.length > 0 ? ['closed', ...(showsClosed ? closed : [])] : []),
+      ...linesOf('actions', actions),
+      ...linesOf('others', others),
+      ...linesOf('closed', closed, showsClosed),
     ],
     [actions, others, closed, showsClosed],
   );
+
+  const renderLine = useCallback(
+    (line: string, drag: DragState) => {
+      const [part, rest] = readLine(line);
+      if (isAction(line)) {
+        return <DraggableAction id={rest} order={IN_PROJECT} hideProject {...drag} />;
+      }
+      if (!line.includes('#')) return <ItemRow id={rest} hideProject />;
+      if (part !== 'closed') {
+        const title = part === 'actions' ? 'Actions' : 'Other items';
+        return <GroupHeader title={title} count={Number(rest)} />;
+      }
+      return (
+        <GroupHeader
+          title="Done"
+          count={Number(rest)}
+          collapsed={!showsClosed}
+          onToggle={() => setShowsClosed(!showsClosed)}
+        />
+      );
+    },
+    [showsClosed],
+  );
+
+  // A new action goes last, and is brought into view. Rows on the way have to be drawn first.
+  const list = useRef<FlatList<string>>(null);
+  const justAdded = useRef(false);
+  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const showLast = useCallback(() => {
+    clearTimeout(retry.current);
+    const index =
+      list.current?.props.data && Array.from(list.current.props.data).findLastIndex(isAction);
+    if (index && index > 0)
+      list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+  }, []);
+  useEffect(() => {
+    if (justAdded.current) showLast();
+    justAdded.current = false;
+  }, [actions, showLast]);
+  useEffect(() => () => clearTimeout(retry.current), []);
+
   if (!project) return <GoneDetail entity="project" id={id} />;
 
-  function renderRow({ item }: { item: string }) {
-    if (item === 'others') return <GroupHeader title="Other items" count={others.length} />;
-    if (item !== 'closed') return <ItemRow id={item} hideProject />;
-    return (
-      <GroupHeader
-        title="Done"
-        count={closed.length}
-        collapsed={!showsClosed}
-        onToggle={() => setShowsClosed(!showsClosed)}
-      />
-    );
-  }
-
   const target = { entity: 'project', id } as const;
-  const update = (patch: Patch<'project'>) => [updateRecord('project', id, patch)];
-  const header = (
-    <View style={styles.header}>
-      <NoticeMark {...target} />
-      <NameField {...target} rename={(_input, name) => update({ name })} />
-      <AutosaveField
-        {...target}
-        field="outcome"
-        label="Outcome"
-        placeholder="What will be true when this is finished?"
-        multiline
-        style={styles.outcome}
-      />
-      <View>
-        <GroupHeader title="Actions" count={actions.length} />
-        <ActionField
-          autoFocus={wide && isStalled(project, actions.length)}
-          draftKey={`newAction:${id}`}
-          filing={() => ({ given: { projectId: id } })}
-        />
-      </View>
-    </View>
-  );
-  const footer = (
-    <View style={styles.footer}>
-      <NotesField {...target} />
-      <Links texts={[project.name, project.outcome, project.notes]} />
-      <ChoiceChips
-        label="Status"
-        choices={PROJECT_STATUSES}
-        value={project.status}
-        onChange={(status) => void act(unlessDeleted('project', id, () => update({ status })))}
-      />
-      {!project.deleted && (
-        <Button label="Delete" hue="red" icon="trash-o" onPress={() => trashEdited(target)} />
-      )}
-    </View>
-  );
+  function filing() {
+    justAdded.current = true;
+    return { given: { projectId: id } };
+  }
 
   return (
     <Panel
       title="Project"
       onClose={closeDetail}
-      footer={elsewhere && <ElsewhereNote {...target} happened={elsewhere} />}
+      accessory={
+        <>
+          {lines.length > LONG_LIST && (
+            <Button
+              look="plain"
+              icon="arrow-up"
+              label="Details"
+              onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+            />
+          )}
+          {!project.deleted && (
+            <IconButton icon="trash-o" label="Delete" onPress={() => trashEdited(target)} />
+          )}
+        </>
+      }
+      footer={
+        <>
+          {elsewhere && <ElsewhereNote {...target} happened={elsewhere} />}
+          <ActionField
+            autoFocus={wide && isStalled(project, actions.length)}
+            draftKey={`newAction:${id}`}
+            filing={filing}
+          />
+        </>
+      }
       scrollsItself
     >
-      <RecordList
-        ids={rows}
-        renderRow={renderRow}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
+      <DragList
+        ref={list}
+        lines={lines}
+        header={<ProjectFields project={project} openActions={actions.length} />}
+        renderLine={renderLine}
+        onDrop={drop}
+        onScrollToIndexFailed={({ index, averageItemLength }) => {
+          // Past the end of what is drawn, which makes the list draw on.
+          const offset = 2 * averageItemLength * (index + LONG_LIST);
+          list.current?.scrollToOffset({ offset, animated: false });
+          retry.current = setTimeout(showLast, RETRY_MS);
+        }}
         contentContainerStyle={styles.content}
       />
     </Panel>
@@ -120,7 +158,4 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
 
 const styles = StyleSheet.create({
   content: { padding: 16, paddingTop: 4 },
-  header: { gap: 16, marginBottom: 8 },
-  outcome: { minHeight: 68 },
-  footer: { gap: 16, marginTop: 8 },
 });

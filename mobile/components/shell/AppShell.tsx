@@ -9,6 +9,7 @@ import AccountPrompts from '../auth/AccountPrompts';
 import AboveList from '../AboveList';
 import ZoneOffer from '../greenDays/ZoneOffer';
 import ReminderStrip from '../reminders/ReminderStrip';
+import MoveHost from '../planning/MoveHost';
 import ProcessHost from '../process/ProcessHost';
 import ToastHost from '../ToastHost';
 import WorkBar from '../work/WorkBar';
@@ -57,6 +58,7 @@ export default function AppShell() {
       </View>
       <FollowAddress />
       <ProcessHost />
+      <MoveHost />
     </Navigator>
   );
 }

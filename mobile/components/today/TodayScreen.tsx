@@ -1,99 +1,121 @@
-import { isDueBy, isOverdue } from '@gtd/core/actions/nextActions';
-import { appointmentsOn } from '@gtd/core/appointments/agenda';
-import { useCallback, useMemo } from 'react';
+import type { TodaySection } from '@gtd/core/actions/today';
+import type { RuleInput } from '@gtd/core/records/reader';
+import { dateInZone } from '@gtd/core/time/zone';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useList, useZone } from '@/hooks/records/useRecords';
 import { useSteady } from '@/hooks/records/useSteady';
 import { useToday } from '@/hooks/shell/useToday';
-import { APPOINTMENTS, DATED_ACTIONS } from '@/stores/records/queries';
+import { openMoveAll } from '@/stores/actions/planning';
+import { APPOINTMENTS, DATED_ITEMS } from '@/stores/records/queries';
+import { setLocalValue, useLocalValue } from '@/stores/shell/localValues';
 import { formatLongDay } from '@/utils/format';
 import AboveList from '../AboveList';
 import ItemRow from '../actions/ItemRow';
 import AppointmentRow from '../appointments/AppointmentRow';
+import AppText from '../AppText';
+import Button from '../Button';
+import ActionField from '../capture/ActionField';
 import EmptyState from '../EmptyState';
 import GreenDayCard from '../greenDays/GreenDayCard';
 import GroupHeader from '../GroupHeader';
 import RecordList from '../RecordList';
 import Screen from '../Screen';
+import { linesOf, readLine } from './lines';
 
 const TITLES: Record<string, string> = {
-  appointment: 'Appointments',
+  appointments: 'Appointments',
   overdue: 'Overdue',
   due: 'Due today',
-};
+  planned: 'Planned',
+  followUp: 'Follow up',
+} satisfies Record<TodaySection | 'appointments', string>;
 
-/** A section's lines: `<section>#<count>` for its header, then `<section>:<id>` for each row. */
-function section(name: string, records: readonly { id: string }[]): string[] {
-  if (records.length === 0) return [];
-  return [`${name}#${records.length}`, ...records.map(({ id }) => `${name}:${id}`)];
-}
+/** Whether this device shows the next seven days. */
+const WEEK_SHOWN = 'today:week';
 
-function GreenDayHeader() {
+const plannedForToday = ({ now, user }: RuleInput) => ({
+  given: { startDate: dateInZone(now, user.timezone) },
+});
+
+function Top() {
   return (
-    <AboveList style={styles.card}>
+    <AboveList style={styles.top}>
       <GreenDayCard />
+      <ActionField draftKey="newAction:today" filing={plannedForToday} />
     </AboveList>
   );
 }
 
-function NothingToday() {
+function WeekHeader({ count }: { count: number }) {
+  const shown = useLocalValue(WEEK_SHOWN);
   return (
-    <EmptyState
-      icon="star-o"
-      title="Nothing due today"
-      hint="Appointments and actions due today show here. Pick something from Next Actions."
+    <GroupHeader
+      title="Next 7 days"
+      count={count}
+      collapsed={!shown}
+      onToggle={() => setLocalValue(WEEK_SHOWN, shown ? '' : 'yes')}
     />
   );
 }
 
-/** The day at a glance: the Green Day, its appointments, then what is overdue or due. */
+const moveAll = <Button look="plain" label="Move all" onPress={openMoveAll} />;
+
+function renderLine({ item }: { item: string }) {
+  const { kind, key, detail } = readLine(item);
+  switch (kind) {
+    case 'item':
+      return <ItemRow id={key} onToday />;
+    case 'appointment':
+      return <AppointmentRow id={key} date={detail} />;
+    case 'section':
+      return (
+        <GroupHeader
+          title={TITLES[key] ?? ''}
+          count={Number(detail)}
+          trailing={key === 'overdue' && moveAll}
+        />
+      );
+    case 'week':
+      return <WeekHeader count={Number(detail)} />;
+    case 'day':
+      return (
+        <AppText variant="label" color="secondary" role="heading" aria-level={3} style={styles.day}>
+          {formatLongDay(key)}
+        </AppText>
+      );
+    default:
+      return (
+        <EmptyState
+          icon="star-o"
+          title="Nothing due today"
+          hint="Add an action above, or choose “Do today” on one in Next Actions."
+        />
+      );
+  }
+}
+
+/** The day at a glance: its appointments, what is due, planned or to be followed up, and the week ahead. */
 export default function TodayScreen() {
   const today = useToday();
   const zone = useZone();
-  const allAppointments = useList(APPOINTMENTS);
-  const appointments = useMemo(
-    () => appointmentsOn(allAppointments, today, zone),
-    [allAppointments, today, zone],
+  const appointments = useList(APPOINTMENTS);
+  const dated = useList(DATED_ITEMS);
+  const weekShown = useLocalValue(WEEK_SHOWN);
+  const { always, week } = useMemo(
+    () => linesOf(dated, appointments, today, zone),
+    [dated, appointments, today, zone],
   );
-  const actions = useList(DATED_ACTIONS).filter((action) => isDueBy(action, today));
-  const lines = useSteady([
-    ...section('appointment', appointments),
-    ...section(
-      'overdue',
-      actions.filter((action) => isOverdue(action, today)),
-    ),
-    ...section(
-      'due',
-      actions.filter((action) => !isOverdue(action, today)),
-    ),
-  ]);
-
-  const renderLine = useCallback(
-    ({ item }: { item: string }) => {
-      const [name = '', rest = ''] = item.split(/[#:]/);
-      if (item.includes('#'))
-        return <GroupHeader title={TITLES[name] ?? ''} count={Number(rest)} />;
-      return name === 'appointment' ? (
-        <AppointmentRow id={rest} date={today} />
-      ) : (
-        <ItemRow id={rest} />
-      );
-    },
-    [today],
-  );
+  const lines = useSteady(weekShown ? [...always, ...week] : always);
 
   return (
     <Screen title="Today" subtitle={formatLongDay(today)} scrollsItself>
-      <RecordList
-        ids={lines}
-        renderRow={renderLine}
-        ListHeaderComponent={GreenDayHeader}
-        ListEmptyComponent={NothingToday}
-      />
+      <RecordList ids={lines} renderRow={renderLine} ListHeaderComponent={Top} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 8 },
+  top: { gap: 8, marginBottom: 4 },
+  day: { paddingVertical: 8 },
 });

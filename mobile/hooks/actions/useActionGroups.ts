@@ -1,6 +1,6 @@
 import { groupActions } from '@gtd/core/actions/nextActions';
 import { useMemo } from 'react';
-import { CONTEXTS, OPEN_ACTIONS, PROJECTS } from '@/stores/records/queries';
+import { CONTEXTS, OPEN_ACTIONS, UNFINISHED_PROJECTS } from '@/stores/records/queries';
 import { useList } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 
@@ -8,10 +8,10 @@ import { useToday } from '@/hooks/shell/useToday';
 export function useActionGroups() {
   const actions = useList(OPEN_ACTIONS);
   const contexts = useList(CONTEXTS);
-  const onHold = useList(PROJECTS, 'onhold');
+  const projects = useList(UNFINISHED_PROJECTS);
   const today = useToday();
   return useMemo(
-    () => groupActions(actions, contexts, onHold, today),
-    [actions, contexts, onHold, today],
+    () => groupActions(actions, contexts, projects, today),
+    [actions, contexts, projects, today],
   );
 }

@@ -1,8 +1,12 @@
 import { createContext, useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { holdList, releaseList, useHeldList } from '@/stores/shell/heldList';
-
-type Hold = (heights?: Record<string, number | undefined>) => void;
+import {
+  holdList,
+  releaseByKey,
+  releaseList,
+  useHeldList,
+  type Hold,
+} from '@/stores/shell/heldList';
 
 /** How a row holds the list that it is in. */
 export const ListHold = createContext<Hold | null>(null);
@@ -20,11 +24,12 @@ export function useHold<Content>(content: Content): { shown: Content; hold: Hold
   const drawn = useRef(content);
   useLayoutEffect(() => void (drawn.current = content));
 
-  // What a key does is never delayed.
   useEffect(() => {
     if (!held || Platform.OS !== 'web') return;
-    window.addEventListener('keydown', releaseList, true);
-    return () => window.removeEventListener('keydown', releaseList, true);
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    for (const type of ['keydown', 'keyup']) window.addEventListener(type, releaseByKey, options);
+    return () => listening.abort();
   }, [held]);
 
   const hold = useCallback<Hold>((heights) => holdList(list, drawn.current, heights), [list]);

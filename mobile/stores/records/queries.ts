@@ -1,5 +1,6 @@
-import { byUrgency, isOpenAction } from '@gtd/core/actions/nextActions';
+import { isOpenAction } from '@gtd/core/actions/nextActions';
 import { byOrder } from '@gtd/core/actions/ordering';
+import { arrivalOf, byArrival } from '@gtd/core/actions/today';
 import { isInInbox, newestFirst } from '@gtd/core/capture/inbox';
 import { LIST_ORDER, listOf, type ItemListName } from '@gtd/core/lists/itemLists';
 import { byName, partKeyOf } from '@gtd/core/projects/projects';
@@ -16,11 +17,11 @@ export const INBOX = defineList({ entity: 'item', where: isInInbox, order: newes
 /** Every action still to be done, in the user's order. */
 export const OPEN_ACTIONS = defineList({ entity: 'item', where: isOpenAction, order: byOrder });
 
-/** Those with a due date, in Today's order. */
-export const DATED_ACTIONS = defineList({
+/** Every open item with a date, in the order in which they come to Today. */
+export const DATED_ITEMS = defineList({
   entity: 'item',
-  where: (item) => isOpenAction(item) && item.dueDate !== null,
-  order: byUrgency,
+  where: (item) => arrivalOf(item) !== null,
+  order: byArrival,
 });
 
 const itemList = (name: ItemListName) =>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES, type Hue } from '@/utils/theme';
-import Tappable from '../Tappable';
+import Tappable from './Tappable';
 
 interface ToggleProps {
   label: string;
