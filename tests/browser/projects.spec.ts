@@ -1,4 +1,5 @@
 import { updateRecord } from '@gtd/core/records/edits';
+import { checkbox, dragTo, expectOrder, rowOf, seedActions } from './support/actionRows';
 import {
   button,
   expect,
@@ -72,6 +73,7 @@ test('projects on hold or finished stay reachable, and deleting one keeps its ac
   for (const status of ['On hold', 'Finished']) {
     await mainRows(page).click();
     await button(sheet, status).click();
+    if (status === 'Finished') await button(page, 'Keep in Next Actions').click();
     await button(sheet, 'Close').click();
     await expect(sheet).toBeHidden();
     await expect(mainRows(page)).toHaveCount(0);
@@ -88,4 +90,62 @@ test('projects on hold or finished stay reachable, and deleting one keeps its ac
   expect(account.item(action)?.status).toBe('open');
   await button(page, 'Undo').click();
   await expect(mainRows(page)).toHaveText([/Garden.*1 open action$/]);
+});
+
+test('ten projects show one action each, in the order that was dragged', async ({
+  account,
+  openDevice,
+}) => {
+  const names = [...'ABCDEFGHIJ'];
+  for (const [at, name] of names.entries()) {
+    const projectId = await account.create('project', { name, oneAtATime: at > 0 });
+    const steps = Array.from({ length: at === 0 ? 5 : 4 }, (_, step) => `${name}${step}`);
+    await Promise.all(
+      steps.map((title, step) =>
+        account.create('item', { kind: 'action', title, projectId, sortOrder: at * 99 + step * 9 }),
+      ),
+    );
+  }
+  await account.inStep();
+  const page = await openDevice({ viewport: { width: 1280, height: 1000 } });
+  await goTo(page, 'Projects');
+  await mainRows(page).first().click();
+  await page.getByRole('switch', { name: 'One action at a time' }).click();
+  await dragTo(page, 'A2', 'A0', 'mouse');
+  await expectOrder(page, ['A2', 'A0', 'A1', 'A3', 'A4']);
+  await rowOf(page, 'A0').press('Alt+ArrowDown');
+  await expectOrder(page, ['A2', 'A1', 'A0', 'A3', 'A4']);
+
+  await goTo(page, 'Next');
+  const others = names.slice(1).map((name) => `${name}0`);
+  await expectOrder(page, ['A2', ...others]);
+  await checkbox(page, 'A2').click();
+  await expectOrder(page, ['A1', ...others]);
+});
+
+test('a long project keeps its fields in reach, and finishing it asks about its actions', async ({
+  account,
+  openDevice,
+}) => {
+  const projectId = await account.create('project', { name: 'Move house' });
+  const steps = Array.from({ length: 60 }, (_, at) => `Box ${at}`);
+  await seedActions(account, steps, { projectId });
+  const count = (status: string) => account.all('item').filter((i) => i.status === status).length;
+  const page = await openDevice(PHONE);
+  await goTo(page, 'Projects');
+  await mainRows(page).tap();
+
+  await field(page, 'New action').pressSequentially('Hand in the keys\n');
+  await expect(rowOf(page, 'Hand in the keys')).toBeInViewport();
+  await expect(field(page, 'New action')).toBeInViewport();
+  await button(page, 'Details').tap();
+  await expect(field(page, 'Notes')).toBeInViewport();
+
+  await button(page.getByRole('dialog'), 'Finished').tap();
+  await expect(page.getByText('What becomes of its 61 open actions?')).toBeVisible();
+  await button(page, 'Mark as cancelled').tap();
+  await expect.poll(() => count('cancelled')).toBe(61);
+  await button(page, 'Undo').tap();
+  await expect.poll(() => count('open')).toBe(61);
+  expect(account.all('project')).toMatchObject([{ status: 'active' }]);
 });
