@@ -48,10 +48,9 @@ export function createBackendClient(options: BackendClientOptions) {
     ...accountCalls(open, authorized),
 
     async push(request: PushRequest, limits?: CallLimits): Promise<PushReply> {
-      const reply = readReply(
-        pushReplySchema,
-        await authorized.post('/sync/push', request, limits),
-      );
+      // `post` would merge the settings twice, and every edit waits for this call.
+      const call = { method: 'post', url: '/sync/push', data: request, ...limits };
+      const reply = readReply(pushReplySchema, await authorized.request(call));
       const answersEach = request.entries.every(
         ({ entryId }, index) => reply.results[index]?.entryId === entryId,
       );

@@ -140,9 +140,9 @@ export class LocalCopy {
       if (this.accept(entity, record)) news.push({ entity, id: record.id });
     }
     this.confirmed.passPage(page);
+    this.view.refresh(news);
     // The next page is asked for first, so this one is stored while the server prepares that one.
     if (!this.confirmed.isStored) this.storeSoon();
-    this.view.refresh(news);
   }
 
   /** The device has every change that the server has. */
