@@ -19,6 +19,8 @@ export function openSqlite(path: string, log: Logger): Storage {
   file.pragma('fullfsync = ON');
   // One large push fills the usual 1,000 pages, and its reply would then wait for a checkpoint.
   file.pragma('wal_autocheckpoint = 4000');
+  // In KiB. The system caches the file too, so the usual 16 MB would only be a second copy.
+  file.pragma('cache_size = -4000');
   file.pragma('secure_delete = ON');
   // Open for as long as SQLite's own, since closing any descriptor drops the process's locks on the file.
   let fd = file.memory ? undefined : openSync(path, 'r+');
