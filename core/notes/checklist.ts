@@ -32,3 +32,11 @@ export function progressOf(lines: readonly ChecklistLine[]): string | null {
   const ticked = lines.filter((line) => line.ticked);
   return lines.length > 0 ? `${ticked.length} of ${lines.length}` : null;
 }
+
+/** Whether some notes are a checklist with at most one short line above it. */
+export function isOnlyChecklist(notes: string): boolean {
+  const [first = '', ...rest] = notes.split('\n');
+  const isBox = (line: string) => line.search(LINE) === 0;
+  const hasOnlyBoxes = rest.some(isBox) && rest.every((line) => isBox(line) || !line.trim());
+  return hasOnlyBoxes && (first.length <= 60 || isBox(first));
+}

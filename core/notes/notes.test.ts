@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checklistOf, checklistProgress, withLineToggled } from './checklist';
+import { checklistOf, checklistProgress, isOnlyChecklist, withLineToggled } from './checklist';
 import { findLinks } from './links';
 
 const urlsIn = (text: string) => findLinks([text]).map(({ url }) => url);
@@ -94,4 +94,12 @@ test('the search for links stops at the number asked for', () => {
     'example.com/0',
     'example.com/1',
   ]);
+});
+
+test.each([
+  ['Shop\n- [ ] eggs\n\n- [x] milk\n', true],
+  ['- [ ] eggs\n- [ ] milk\nAsk Sam first', false],
+  ['Shop', false],
+])('%j is only a checklist: %s', (notes, expected) => {
+  expect(isOnlyChecklist(notes)).toBe(expected);
 });

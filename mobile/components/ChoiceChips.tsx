@@ -3,7 +3,8 @@ import ChipRow from './ChipRow';
 import FormField from './FormField';
 
 interface ChoiceChipsProps<Value> {
-  label: string;
+  /** Left out where a row above names the choice. */
+  label?: string;
   choices: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;

@@ -6,6 +6,7 @@ const AREAS = [
   'gettingIn',
   'capture',
   'plainWords',
+  'process',
   'actions',
   'fields',
   'greenDays',

@@ -5,6 +5,7 @@ import { seedAction, seedActions, titlesOn } from './support/actionRows';
 import { button, expect, expectAccessible, field, goTo, PHONE } from './support/fixtures';
 import { setOffline, synced, test } from './support/fixtures';
 import { slide } from './support/slide';
+import { unfold } from './support/folds';
 
 const header = (page: Page, name: string) =>
   page.getByRole('button').filter({ has: page.getByRole('heading', { name, exact: true }) });
@@ -145,6 +146,7 @@ test('offline drags, edits and a deleted context all meet', async ({ account, op
   await checkbox(b, 'Y').tap();
   await rowOf(b, 'Z').tap();
   await field(b, 'Title').fill('Zed');
+  await unfold(b, 'Context');
   await button(b.getByRole('dialog'), 'Phone').tap();
   await button(b, 'Close').tap();
   await expect(header(b, 'Phone')).toContainText('1');

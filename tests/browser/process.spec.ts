@@ -14,6 +14,7 @@ import {
   TWO_SECONDS,
 } from './support/fixtures';
 import { expectItem, seedInbox, setDiskFull, sheet } from './support/inbox';
+import { unfold } from './support/folds';
 
 test('Acceptance check 3: process to action', async ({ openDevice, account }) => {
   await seedInbox(account, 'Call plumber');
@@ -43,6 +44,7 @@ test('the sheet keeps its place, its words and its choices', async ({ openDevice
 
   await row(page, 'Second').click();
   await expect(sheet(page).getByText('2 of 4')).toBeVisible();
+  await unfold(page, 'Priority');
   await button(page, 'High').click();
   await field(page, 'Notes').fill('Typed, then skipped');
   await button(page, 'Skip').click();
@@ -139,17 +141,20 @@ test('projects are found among hundreds or made, and names are suggested', async
   const idOf = (name: string) => account.all('project').find((one) => one.name === name)?.id;
 
   await row(page, 'Found').click();
+  await unfold(page, 'Project');
   await project.fill('217 cafe');
   await button(page, 'Café plan 217').click();
   await button(page, 'Save').click();
   await expectItem(account, 'Found', { projectId: projects[217]!.id });
 
+  await unfold(page, 'Project');
   await project.fill('Café');
   await button(page, 'New project “Café”').click();
   await button(page, 'Save').click();
   await expectItem(account, 'Made', { kind: 'action' });
   await expectItem(account, 'Made', { projectId: idOf('Café') });
 
+  await unfold(page, 'Project');
   await project.fill('Garden');
   await field(page, 'New context').fill('Outside');
   await button(page, 'Save').click();

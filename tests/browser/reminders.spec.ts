@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@gtd/core/time/units';
 import type { Page } from '@playwright/test';
 import { button, expect, expectAccessible, field, goTo, PHONE } from './support/fixtures';
 import { synced, test } from './support/fixtures';
+import { unfold } from './support/folds';
 
 const inMs = (ms: number) => new Date(Date.now() + ms).toISOString();
 const strip = (page: Page) => page.getByRole('alert').filter({ hasText: 'Reminder' });
@@ -35,6 +36,7 @@ test('Acceptance check 10: reminder without permission', async ({ account, openD
 
   await goTo(page, 'Next');
   await page.getByRole('button', { name: 'Call plumber' }).click();
+  await unfold(page, 'Reminder');
   await field(page, 'Reminder').fill(inMs(1.5 * MINUTE_MS).slice(0, 16));
   await expect(page.getByText('It will show only in the app')).toBeVisible();
   await button(page, 'Close').click();

@@ -13,6 +13,7 @@ import {
   synced,
   test,
 } from './support/fixtures';
+import { unfold } from './support/folds';
 
 const states = (account: NodeDevice) =>
   account
@@ -28,6 +29,7 @@ test('Acceptance check 9: repeat', async ({ account, openDevice }) => {
   const page = await openDevice(PHONE);
   await goTo(page, 'Next');
   await rowOf(page, 'Water plants').tap();
+  await unfold(page, 'Due date', 'Repeat');
   await field(page, 'Due date').fill(MONDAY);
   await button(page, 'Weekly').tap();
   await button(page, 'Done').tap();
@@ -100,6 +102,7 @@ test('"every weekday" and "3 days after I last did it" are two taps, or typed in
   await goTo(page, 'Next');
   await expect(rowOf(page, 'Stand up')).toContainText('Every weekday');
   await rowOf(page, 'Water plants').tap();
+  await unfold(page, 'Repeat');
   await button(page, 'Weekdays').tap();
   await expectItem(account, 'Water plants', weekdays);
   await button(page, 'Tuesday').tap();

@@ -4,6 +4,7 @@ import { instantAt } from '@gtd/core/time/zone';
 import type { Page } from '@playwright/test';
 import { expectOrder, rowOf, seedAction } from './support/actionRows';
 import { button, expect, expectAccessible, goTo, PHONE, rows, test } from './support/fixtures';
+import { unfold } from './support/folds';
 
 const DAY = new Date().toISOString().slice(0, 10);
 const NEXT_DAY = addDaysTo(DAY, 1);
@@ -65,6 +66,7 @@ test('"Today", picked in Los Angeles at 20:00, is the same date in Tokyo', async
 
   await goTo(here, 'Next');
   await rowOf(here, 'Call Ann').click();
+  await unfold(here, 'Due date');
   await button(here, 'Today').click();
   await expect.poll(() => account.item(id)?.dueDate).toBe(DAY);
   for (const page of [here, tokyo]) {

@@ -3,6 +3,7 @@ import { rowOf, seedAction } from './support/actionRows';
 import { button, expect, field, goTo, row, synced, test } from './support/fixtures';
 import { expectItem, pressKeys, seedInbox, sheet } from './support/inbox';
 import { everyValue, typeInto } from './support/typing';
+import { unfold } from './support/folds';
 
 test('a date, reminder, interval or name in the detail is saved only once it is finished', async ({
   account,
@@ -19,6 +20,7 @@ test('a date, reminder, interval or name in the detail is saved only once it is 
   await goTo(page, 'Next');
   await rowOf(page, 'Book van').click();
 
+  await unfold(page, 'Due date');
   await typeInto(field(page, 'Due date'), '01252047\n');
   await expectItem(account, 'Book van', { dueDate: '2047-01-25' });
   await typeInto(field(page, 'Due date'), '12152019\n');
@@ -28,6 +30,7 @@ test('a date, reminder, interval or name in the detail is saved only once it is 
   await expect(page.getByText(/^Due date was not saved\. The due date can't/)).toBeVisible();
 
   await rowOf(page, 'Book van').click();
+  await unfold(page, 'Context', 'Project', 'Reminder', 'Repeat');
   await typeInto(field(page, 'Repeat interval'), '1000\n');
   await expect(alert).toHaveText('The interval must be a whole number from 1 to 999.');
   await typeInto(field(page, 'Repeat interval'), '12\t');
@@ -54,6 +57,7 @@ test('a date, reminder, interval or name in the detail is saved only once it is 
 
   // A tap beside a half-typed value takes its place.
   await rowOf(page, 'Book van').click();
+  await unfold(page, 'Repeat');
   await typeInto(field(page, 'Repeat interval'), '3');
   await button(detail, 'Never').click();
   await synced(page);
@@ -132,6 +136,7 @@ test('Process takes only a whole date, and a name that is exact or was offered',
   const nameOf = (entity: 'project' | 'context') => account.all(entity).map(({ name }) => name);
   await row(page, 'Sofa').click();
 
+  await unfold(page, 'Project', 'Due date');
   await typeInto(field(page, 'Due date'), '0125');
   await button(page, 'Save').click();
   await expect(alert).toHaveText('Enter the whole date, with a four-digit year.');
@@ -147,6 +152,7 @@ test('Process takes only a whole date, and a name that is exact or was offered',
   await pressKeys(page, 'Enter', 'Enter');
   await expectItem(account, 'Call Max', { kind: 'action', contextId: phone });
 
+  await unfold(page, 'Priority', 'Project');
   await typeInto(project, 'Gar');
   await button(page, 'Save').click();
   await expect(alert).toHaveText('Choose a project that matches, or add this one as new.');

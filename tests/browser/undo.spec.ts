@@ -3,6 +3,7 @@ import { updateRecord } from '@gtd/core/records/edits';
 import { checkbox, expectOrder, rowOf, seedAction, seedActions } from './support/actionRows';
 import { button, expect, field, goTo, row, rows, synced, test } from './support/fixtures';
 import { captureField, pressKeys, seedInbox, sheet } from './support/inbox';
+import { unfold } from './support/folds';
 
 test('Undo goes back twenty actions, and stops at later work', async ({ account, openDevice }) => {
   const titles = Array.from({ length: 21 }, (_, at) => `Task ${at}`);
@@ -23,6 +24,7 @@ test('Undo goes back twenty actions, and stops at later work', async ({ account,
   await field(page, 'Notes').pressSequentially('Ask');
   await expect.poll(() => account.item(id)?.notes).toBe('Ask');
   await field(page, 'Notes').pressSequentially(' Max');
+  await unfold(page, 'Priority', 'Due date');
   await button(page, 'High').click();
   await button(page, 'Tomorrow').click();
   await expect.poll(() => account.item(id)?.dueDate).not.toBeNull();
@@ -73,6 +75,7 @@ test('Undo leaves no copies, and messages are true', async ({ account, openDevic
   await expect(rows(page)).toHaveCount(1);
 
   await rowOf(page, 'Pack').click();
+  await unfold(page, 'List');
   await button(page, 'Next Actions').click();
   await expect(
     page.getByText('It is hidden from Next Actions while “Move” is on hold.'),

@@ -10,6 +10,7 @@ import { useZone } from '@/hooks/records/useRecords';
 import { countOf, formatDay, formatMoment } from '@/utils/format';
 import Fact from '../Fact';
 import NoteFacts from '../notes/NoteFacts';
+import { PRIORITY_HUES } from '../pickers/priorityHues';
 
 interface ItemFactsProps {
   item: Item;
@@ -18,8 +19,6 @@ interface ItemFactsProps {
   contextName?: string;
   projectName?: string;
 }
-
-const PRIORITY_HUES = [undefined, undefined, 'amber', 'red'] as const;
 
 function waitedWords(item: Item, today: string, zone: string) {
   const days = daysBetween(dateInZone(waitedSince(item), zone), today);

@@ -10,6 +10,7 @@ import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
+import NoteFacts from '../notes/NoteFacts';
 import NoticeMark from '../notices/NoticeMark';
 import type { SwipeOffer } from '../swipe/rowSwipe';
 
@@ -22,7 +23,6 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
   const item = useRecordValue((records) => whole<'item'>(records.get('item', id)));
   if (!item) return null;
 
-  const preview = previewOf(item.notes);
   // A row that has left the Inbox keeps its place while the user taps in the list.
   const left = item.deleted || !isInInbox(item);
   const open = () => left || openProcess(id);
@@ -46,9 +46,9 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
       meta={
         isLater ? (
           <Fact icon="info-circle" text={LATER_KIND_WORDS} />
-        ) : preview ? (
-          <Fact icon="align-left" text={preview} />
-        ) : null
+        ) : (
+          <NoteFacts title={item.title} notes={item.notes} plainNotes={previewOf(item.notes)} />
+        )
       }
       trailing={
         <View style={styles.chevron}>

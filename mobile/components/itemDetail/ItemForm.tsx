@@ -6,12 +6,11 @@ import { useAutosave } from '@/hooks/editing/useAutosave';
 import { useItemWords } from '@/hooks/editing/useItemWords';
 import { closeDetail } from '@/stores/shell/detail';
 import ElsewhereNote from '../ElsewhereNote';
-import NoticeMark from '../notices/NoticeMark';
 import Panel from '../Panel';
 import WaitingOnField from '../pickers/WaitingOnField';
-import TextField from '../TextField';
 import ItemButtons from './ItemButtons';
 import ItemChoices from './ItemChoices';
+import ItemWords from './ItemWords';
 
 interface ItemFormProps {
   item: Item;
@@ -56,9 +55,7 @@ export default function ItemForm({ item, elsewhere }: ItemFormProps) {
         </>
       }
     >
-      <NoticeMark entity="item" id={id} />
-      <TextField label="Title" wraps {...title} />
-      <TextField label="Notes" multiline {...notes} />
+      <ItemWords item={item} title={title} notes={notes} />
       {(kind === 'waiting' || (usedWaitingOn && elsewhere)) && (
         <WaitingOnField {...waitingOn} onFocus={() => setUsedWaitingOn(true)} />
       )}

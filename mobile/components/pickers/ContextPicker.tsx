@@ -8,6 +8,7 @@ import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import FormField from '../FormField';
+import Icon from '../Icon';
 import TextField from '../TextField';
 
 /** Chooses a context, or none by tapping the chosen one again. A typed name makes a new one. */
@@ -22,7 +23,6 @@ export default function ContextPicker(props: RecordPickerProps) {
   return (
     <View {...area}>
       <FormField
-        label="Context"
         error={fieldProps.error}
         hint={wasFound ? `${NAME_TAKEN} It is chosen.` : fieldProps.hint}
       >
@@ -37,7 +37,12 @@ export default function ContextPicker(props: RecordPickerProps) {
             />
           ))}
           <View style={styles.field}>
+            <View style={styles.plus}>
+              <Icon name="plus" size={13} />
+            </View>
             <TextField
+              bare
+              style={styles.input}
               {...fieldProps}
               // Under the whole row, a message moves neither the chips nor the field.
               error={null}
@@ -59,5 +64,14 @@ export default function ContextPicker(props: RecordPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 190 },
+  field: { flexGrow: 1, flexBasis: 150 },
+  plus: {
+    position: 'absolute',
+    left: 12,
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  input: { marginHorizontal: 0, paddingLeft: 30, backgroundColor: 'transparent' },
 });

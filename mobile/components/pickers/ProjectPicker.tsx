@@ -8,7 +8,7 @@ import ChipRow from '../ChipRow';
 import FormField from '../FormField';
 import TextField from '../TextField';
 
-const SUGGESTED = 3;
+const SUGGESTED = 4;
 const FOUND = 6;
 
 /** Chooses among the latest projects or those found by typing, or makes one. */
@@ -26,7 +26,7 @@ export default function ProjectPicker(props: RecordPickerProps) {
 
   return (
     <View {...area}>
-      <FormField label="Project">
+      <FormField>
         <TextField
           {...fieldProps}
           label="Find or add a project"

@@ -1,11 +1,11 @@
 import type { Outcome } from '@gtd/core/process/outcomes';
+import { asksForMore, type FormName } from '@gtd/core/process/proposal';
 import { useLayoutEffect, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useCramped } from '@/hooks/shell/useCramped';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useWide } from '@/hooks/shell/useWide';
-import { asksForMore, type FormName } from '@/stores/capture/process';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -38,7 +38,7 @@ export default function OutcomeGrid({ selected, onPick, onSave, selectedTile }: 
         const ink = chosen ? 'accentText' : hue ? (`${hue}Text` as const) : 'text';
         const look = chosen
           ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
-          : { backgroundColor: hasForm ? undefined : colors.raised, borderColor: colors.border };
+          : { borderColor: colors.border };
         return (
           <Tappable
             key={to}

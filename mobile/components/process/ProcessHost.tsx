@@ -1,17 +1,22 @@
+import { whole } from '@gtd/core/records/reader';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useItemInProcess } from '@/hooks/capture/useItemInProcess';
 import { useKeys } from '@/hooks/keys/useKeys';
+import { useRecordValue } from '@/hooks/records/useRecords';
 import { closeProcess, openProcess, useProcess } from '@/stores/capture/process';
 import Sheet from '../Sheet';
 import ProcessPanel from './ProcessPanel';
 
 function ProcessSheet({ wanted }: { wanted: string }) {
   const { id, inbox, takenAway } = useItemInProcess(wanted);
-  if (!id) return null;
+  const item = useRecordValue((records) =>
+    id ? whole<'item'>(records.get('item', id)) : undefined,
+  );
+  if (!item) return null;
   return (
     <Sheet label="Process" size="tall" onClose={closeProcess}>
-      <ProcessPanel key={id} id={id} inbox={inbox} takenAway={takenAway} />
+      <ProcessPanel key={id} item={item} inbox={inbox} takenAway={takenAway} />
     </Sheet>
   );
 }

@@ -1,82 +1,76 @@
 import { itemAfter } from '@gtd/core/capture/inbox';
 import type { Outcome } from '@gtd/core/process/outcomes';
 import { putBackInInbox } from '@gtd/core/process/putBack';
-import { whole } from '@gtd/core/records/reader';
+import { asksForMore } from '@gtd/core/process/proposal';
+import type { Item } from '@gtd/core/records/types';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { useItemWords } from '@/hooks/editing/useItemWords';
+import { useProposal } from '@/hooks/capture/useProposal';
 import { useSubmit } from '@/hooks/editing/useSubmit';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useSaveKeys } from '@/hooks/keys/useSaveKeys';
-import { useRecordValue } from '@/hooks/records/useRecords';
 import {
-  asksForMore,
   changeForm,
   closeProcess,
   decide,
+  giveBack,
   openProcess,
   useProcess,
 } from '@/stores/capture/process';
+import { useProcessForm } from '@/stores/capture/processForms';
 import { act } from '@/stores/editing/edits';
 import { dropValues } from '@/stores/editing/typedValue';
-import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import ReadingChips from '../capture/ReadingChips';
+import ChipRow from '../ChipRow';
 import ElsewhereNote from '../ElsewhereNote';
 import ErrorBanner from '../ErrorBanner';
-import NoticeMark from '../notices/NoticeMark';
+import ItemWords from '../itemDetail/ItemWords';
 import Panel from '../Panel';
-import TextField from '../TextField';
-import ActionForm from './ActionForm';
-import AppointmentForm from './AppointmentForm';
-import type { FormHandle } from './formProps';
+import OutcomeForm, { FIELDS_IN_FORMS } from './OutcomeForm';
 import OutcomeGrid from './OutcomeGrid';
-import ProjectForm from './ProjectForm';
-import WaitingForm from './WaitingForm';
 
 interface ProcessPanelProps {
-  id: string;
+  item: Item;
   inbox: readonly string[];
   /** Set once another device has taken the item out of the Inbox. */
   takenAway?: { happened: string; next: string | undefined };
 }
 
-const FORMS = {
-  action: ActionForm,
-  project: ProjectForm,
-  appointment: AppointmentForm,
-  waiting: WaitingForm,
-};
-
-/** The fields that show their own refusal. Any other shows over the buttons. */
-const FIELDS_IN_FORMS = ['dueDate', 'endsAt', 'location', 'waitingOn'];
-
 const TAKEN_AWAY = 'Not saved: this has left the Inbox. Put it back, or skip it.';
 
 /** One inbox item in the Process sheet: its words, the outcomes, and the chosen outcome's form. */
-export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps) {
-  const item = useRecordValue((records) => whole<'item'>(records.get('item', id)));
-  const form = useProcess(({ forms }) => forms[id]) ?? {};
-  const { title, notes, saveWords } = useItemWords(id);
+export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelProps) {
+  const { id } = item;
+  const form = useProcessForm(id);
+  const refusal = useProcess(({ refused }) => (refused?.id === id ? refused.refusal : undefined));
+  const { proposal, title, notes, saveWords, outcomeNow } = useProposal(item, form);
   const titleField = useRef<TextInput>(null);
   const selectedTile = useRef<View>(null);
-  const shownForm = useRef<FormHandle>(null);
   const [triedAnyway, setTriedAnyway] = useState(false);
-  const { to = 'action', refusal } = form;
-  const Form = FORMS[to];
+  const focusOutcome = () => selectedTile.current?.focus();
 
-  function conclude(outcome: Outcome) {
+  function conclude(outcome: () => Outcome) {
     if (!saveWords()) return titleField.current?.focus();
     if (takenAway) return setTriedAnyway(true);
     // An outcome that takes one tap has no use for the choices in the form.
     dropValues();
-    void decide(id, outcome);
+    void decide(id, outcome());
   }
 
   function pick(picked: Outcome['to']) {
-    if (asksForMore(picked)) changeForm(id, { to: picked });
-    else conclude({ to: picked });
+    if (!asksForMore(picked)) return conclude(() => ({ to: picked }));
+    // On a phone a tap leaves the focus in the title, which each form shows with other words.
+    title.onBlur();
+    changeForm(id, { to: picked });
+  }
+
+  function removeChip(words: string) {
+    title.onBlur();
+    giveBack(id, words);
+    focusOutcome();
   }
 
   function skip() {
@@ -90,11 +84,10 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
     void act((input) => putBackInInbox(input, id));
   }
 
-  const onSave = useSubmit(() => shownForm.current && conclude(shownForm.current.outcome()));
+  const onSave = useSubmit(() => conclude(outcomeNow));
   const saveKeys = useSaveKeys(onSave);
   useKeys({ s: skip, e: () => titleField.current?.focus() });
 
-  if (!item) return null;
   return (
     <View style={styles.fill} {...saveKeys}>
       <Panel
@@ -128,32 +121,31 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
           </>
         }
       >
-        <View style={styles.words}>
-          <NoticeMark entity="item" id={id} />
-          <TextField
-            ref={titleField}
-            label="Title"
-            hideLabel
-            wraps
-            style={styles.title}
-            onSubmitEditing={() => selectedTile.current?.focus()}
-            {...title}
-          />
-          <TextField
-            label="Notes"
-            hideLabel
-            placeholder="Notes"
-            multiline
-            style={styles.notes}
-            {...notes}
-          />
-        </View>
-        <OutcomeGrid selected={to} selectedTile={selectedTile} onPick={pick} onSave={onSave} />
-        <Form
-          ref={shownForm}
+        <ItemWords
+          brief
+          item={item}
+          notes={notes}
+          title={{ ...title, ref: titleField, onSubmitEditing: focusOutcome }}
+        >
+          <ChipRow>
+            <ReadingChips
+              reading={proposal.reading}
+              onRemove={removeChip}
+              onNewName={focusOutcome}
+            />
+          </ChipRow>
+        </ItemWords>
+        <OutcomeGrid
+          selected={form.to ?? 'action'}
+          selectedTile={selectedTile}
+          onPick={pick}
+          onSave={onSave}
+        />
+        <OutcomeForm
           item={item}
           form={form}
-          onChange={(change) => changeForm(id, change)}
+          proposal={proposal}
+          refusal={refusal}
           onSave={onSave}
         />
       </Panel>
@@ -163,7 +155,4 @@ export default function ProcessPanel({ id, inbox, takenAway }: ProcessPanelProps
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  words: { gap: 8 },
-  title: { fontFamily: FONTS.semibold, lineHeight: 22, maxHeight: 110 },
-  notes: { lineHeight: 22, minHeight: 44, maxHeight: 110 },
 });

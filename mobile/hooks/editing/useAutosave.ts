@@ -26,7 +26,7 @@ export function useAutosave({ entity, id, field }: TextTarget, ownWrite?: DraftW
   return {
     value: text ?? stored,
     error,
-    onChangeText: (typed: string) => draft.type(typed, write),
+    onChangeText: (typed: string, writeThis = write) => draft.type(typed, writeThis),
     onBlur: () => void draft.leave(),
   };
 }

@@ -4,3 +4,6 @@ import type { View } from 'react-native';
 export function whenLeft(_area: View | null, then: () => void): void {
   then();
 }
+
+/** Moves the focus to a field that has just unfolded. A phone has no focus to move. */
+export function enterArea(_area: View | null, _byKey?: boolean): void {}

@@ -24,3 +24,15 @@ export function whenLeft(area: View | null, then: () => void): void {
   if (pressing) waiting.push(check);
   else setTimeout(check);
 }
+
+/**
+ * Moves the focus to a field that has just unfolded: into its input, so that what is typed next runs
+ * no shortcut, or to its first button where an input would raise a keyboard unasked.
+ */
+export function enterArea(area: View | null, byKey?: boolean): void {
+  if (!(area instanceof HTMLElement)) return;
+  const types = byKey || !matchMedia('(pointer: coarse)').matches;
+  const input = types ? area.querySelector('input') : null;
+  (input ?? area.querySelector('button') ?? area).focus({ preventScroll: true });
+  area.scrollIntoView({ block: 'nearest' });
+}

@@ -1,34 +1,19 @@
-import type { AppointmentTiming } from '@gtd/core/appointments/appointments';
 import { processItem, type ActionChoices, type Outcome } from '@gtd/core/process/outcomes';
+import { keepAsText, type ProcessForm } from '@gtd/core/process/proposal';
 import { create } from 'zustand';
 import { act, commit } from '@/stores/editing/edits';
 import { topOfInbox } from '@/stores/records/queries';
 import { refusalOf, type Refusal } from '@/stores/editing/refusal';
-
-const FORM_NAMES = ['action', 'project', 'appointment', 'waiting'] as const;
-export type FormName = (typeof FORM_NAMES)[number];
-
-/** Whether an outcome has a form. The others take one tap. */
-export const asksForMore = (to: Outcome['to']): to is FormName =>
-  FORM_NAMES.some((name) => name === to);
-
-/** What has been picked or typed for one item so far. */
-export interface ProcessForm extends Partial<ActionChoices> {
-  to?: FormName;
-  firstAction?: string;
-  timing?: AppointmentTiming;
-  waitingOn?: string;
-  refusal?: Refusal;
-}
+import { formOf, keepForm } from './processForms';
 
 interface ProcessState {
   /** The item in the sheet; null while it is closed. */
   itemId: string | null;
-  /** By item, so that skipping, closing, undoing or a failed save loses no choice. */
-  forms: Record<string, ProcessForm>;
+  /** Why the last Save failed, and for which item. */
+  refused: { id: string; refusal: Refusal } | null;
 }
 
-export const useProcess = create<ProcessState>(() => ({ itemId: null, forms: {} }));
+export const useProcess = create<ProcessState>(() => ({ itemId: null, refused: null }));
 
 const SAVED: Record<Outcome['to'], string> = {
   action: 'Added to Next Actions',
@@ -48,31 +33,39 @@ export function openProcess(id?: string): void {
 
 export const closeProcess = () => useProcess.setState({ itemId: null });
 
-function setForm(id: string, form: ProcessForm | undefined) {
-  const { [id]: replaced, ...others } = useProcess.getState().forms;
-  useProcess.setState({ forms: form ? { ...others, [id]: form } : others });
-}
-
 /** Keeps a choice for an item, and clears the last refusal. */
 export function changeForm(id: string, change: ProcessForm): void {
-  setForm(id, { ...useProcess.getState().forms[id], refusal: undefined, ...change });
+  keepForm(id, { ...formOf(id), ...change });
+  useProcess.setState({ refused: null });
+}
+
+/** Gives a phrase that was understood back to the item's title. */
+export function giveBack(id: string, words: string): void {
+  useProcess.setState({ refused: null });
+  void act((input) => keepAsText(input, id, words));
+}
+
+/** Keeps some fields as they were picked, beside those picked before. */
+export function pickChoices(id: string, change: Partial<ActionChoices>): void {
+  changeForm(id, { picks: { ...formOf(id).picks, ...change } });
 }
 
 /** Saves the sheet's outcome. A refusal, a failed write or Undo brings the item back into the sheet. */
 export async function decide(id: string, outcome: Outcome): Promise<void> {
-  const form = useProcess.getState().forms[id];
+  const form = formOf(id);
+  useProcess.setState({ refused: null });
   try {
     await commit((input) => processItem(input, id, outcome), {
       undo: SAVED[outcome.to],
       onUndo() {
-        changeForm(id, { ...form, refusal: undefined });
+        changeForm(id, form);
         if (useProcess.getState().itemId) openProcess(id);
       },
     });
-    setForm(id, undefined);
+    keepForm(id, null);
   } catch (error) {
-    changeForm(id, { ...form, refusal: refusalOf(error) });
-    openProcess(id);
+    keepForm(id, form);
+    useProcess.setState({ itemId: id, refused: { id, refusal: refusalOf(error) } });
   }
 }
 

@@ -1,5 +1,5 @@
 import type { TextTarget } from '@gtd/core/editing/typedText';
-import { getLocalValue, setLocalValue } from '@/stores/shell/localValues';
+import { fromJson, getLocalValue, setLocalValue } from '@/stores/shell/localValues';
 
 /** The stored text that a draft grew from, the record that held it, and its version then. */
 export interface Origin {
@@ -18,8 +18,7 @@ export interface KeptDraft {
 const nameOf = ({ id, field }: TextTarget) => `draft:1:${id}:${field}`;
 
 export function keptDraft(target: TextTarget): KeptDraft | null {
-  const kept = getLocalValue(nameOf(target));
-  return kept ? (JSON.parse(kept) as KeptDraft) : null;
+  return fromJson<KeptDraft>(getLocalValue(nameOf(target)));
 }
 
 /** Keeps a field's draft, or with null forgets it. */

@@ -1,13 +1,13 @@
 import { suggestedTiming, type AppointmentDraft } from '@gtd/core/appointments/appointments';
 import { ruleInput } from '@/stores/editing/edits';
-import { getLocalValue, setLocalValue } from '@/stores/shell/localValues';
+import { fromJson, getLocalValue, setLocalValue } from '@/stores/shell/localValues';
 
 const KEY = 'newAppointment:1';
 
 /** The new appointment that was being typed when its sheet closed, or else a blank one. */
 export function openDraft(): AppointmentDraft {
-  const kept = getLocalValue(KEY);
-  if (kept) return JSON.parse(kept) as AppointmentDraft;
+  const kept = fromJson<AppointmentDraft>(getLocalValue(KEY));
+  if (kept) return kept;
   const { user, now } = ruleInput();
   return { title: '', notes: '', ...suggestedTiming(user, now) };
 }

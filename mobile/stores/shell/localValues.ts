@@ -55,3 +55,12 @@ export function setLocalValue(name: string, text: string): void {
     .then(() => (value.written = true))
     .catch(() => undefined);
 }
+
+/** What was stored as JSON; null if nothing was, or if the app was killed between its parts. */
+export function fromJson<Value>(text: string): Value | null {
+  try {
+    return text ? (JSON.parse(text) as Value) : null;
+  } catch {
+    return null;
+  }
+}

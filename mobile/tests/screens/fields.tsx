@@ -3,7 +3,7 @@ import { createRecord } from '@gtd/core/records/edits';
 import { allLive } from '@gtd/core/records/reader';
 import { screen } from 'expo-router/testing-library';
 import { phone } from 'expo-localization';
-import { backFromSheet, press, type } from '../support/gestures';
+import { backFromSheet, press, type, unfold } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 
 // On a phone a tap on a button leaves the focus in the field, so no field here is ever left.
@@ -24,6 +24,7 @@ test('a name that is still in its field counts for Save and for Back', async () 
 
   await press('Next', 'tab');
   await press(/^Roof/);
+  await unfold('Project');
   await type('Find or add a project', 'House');
   await backFromSheet();
   expect(allLive(records, 'project')).toMatchObject([{ name: 'House' }]);

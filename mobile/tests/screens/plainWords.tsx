@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createRecord } from '@gtd/core/records/edits';
 import { allLive } from '@gtd/core/records/reader';
 import { act, screen } from 'expo-router/testing-library';
-import { enter, press, type } from '../support/gestures';
+import { enter, press, type, unfold } from '../support/gestures';
 import { renderApp, renderRoutes } from '../support/renderApp';
 
 const { received } = jest.requireMock('expo-sharing');
@@ -39,6 +39,7 @@ test("a project's add field takes a list, and the repeat field a wait after comp
 
   await enter('New action', '☑ Measure\n☐ Water');
   await press('Water');
+  await unfold('Repeat');
   await press('After I last did it');
   await press('3 days');
   expect(allLive(records, 'item')).toMatchObject([

@@ -5,7 +5,7 @@ import DatePickerDialog from '@react-native-community/datetimepicker/src/specs/N
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { closeProcess } from '@/stores/capture/process';
-import { backFromSheet, enter, fire, press, sheets } from '../support/gestures';
+import { backFromSheet, enter, fire, press, sheets, unfold } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 
 const IOS = Platform.OS === 'ios';
@@ -39,6 +39,7 @@ test('a sheet opens over the sheet that draws it', async () => {
 test("the system's picker sets a date, whatever the phone's zone", async () => {
   const item = createRecord('item', randomUUID(), { kind: 'action', title: 'Roof' });
   const { records } = await renderApp(`/next?open=item:${item.id}`, [item]);
+  await unfold('Start date');
   const timestamp = Date.parse('2040-03-01T12:00:00Z');
   if (IOS) {
     await press('Start date');

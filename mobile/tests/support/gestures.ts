@@ -25,3 +25,6 @@ export const sheets = () =>
 /** Android's Back button or VoiceOver's escape, over the one sheet that is showing. */
 export const backFromSheet = () =>
   act(async () => screen.UNSAFE_getByType(SheetWindow).props.onClose());
+
+/** Unfolds a field of the open editor. */
+export const unfold = (name: string) => press(new RegExp(`^${name}(:|$)`));

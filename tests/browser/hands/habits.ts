@@ -7,6 +7,7 @@ import { captureField } from '../support/inbox';
 import { ANY, Typed } from './oracle';
 import { editor, expectRefusal, inDays, leaveEditor, openItems } from './scene';
 import { SENTENCES, type Scene } from './scene';
+import { foldOf } from '../support/folds';
 
 const FINISHED = { status: 'done', completedAt: ANY };
 
@@ -127,6 +128,7 @@ async function typeDueDate(scene: Scene) {
   const kind = dice.weighted({ good: 2, beforeStart: 1, halfTyped: hands.touch ? 0 : 1 });
   const date = inDays(kind === 'beforeStart' ? -dice.between(20, 60) : dice.between(1, 400));
   if (kind === 'good') oracle.aim('item', action.id, { dueDate: date });
+  await hands.tapCarelessly(foldOf(scene.page, 'Due date'));
   await setDate(scene, 'Due date', date, kind === 'halfTyped' ? 6 : undefined);
   await leaveEditor(scene);
   if (kind !== 'good') await expectRefusal(scene, /due date/i);
@@ -185,6 +187,7 @@ async function processIntoProject(scene: Scene) {
   const known = elsewhere.all('project').find((p) => p.name.toLowerCase() === name.toLowerCase());
   if (!known) oracle.aimAtNew('project', { name });
   oracle.aim('item', id, { kind: 'action', projectId: known?.id ?? ANY });
+  await hands.tapCarelessly(foldOf(scene.page, 'Project'));
   await hands.tap(field(editor(scene), 'Find or add a project'));
   await hands.type(name);
   await hands.tapCarelessly(button(editor(scene), 'Save'));

@@ -60,7 +60,7 @@ export default function RepeatField({ value, onChange }: RepeatFieldProps) {
   }
 
   return (
-    <FormField label="Repeat">
+    <FormField>
       <ChipRow>
         <Chip label="Never" selected={value === null} onPress={() => set(null)} />
         {CHOICES.map(([label, unit]) => (

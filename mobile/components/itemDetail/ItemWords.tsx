@@ -1,0 +1,50 @@
+import type { Item } from '@gtd/core/records/types';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AutosavedText } from '@/hooks/editing/useAutosave';
+import { FONTS } from '@/utils/theme';
+import Links from '../notes/Links';
+import NotesEditor from '../notes/NotesEditor';
+import NoticeMark from '../notices/NoticeMark';
+import TextField, { type TextFieldProps } from '../TextField';
+
+interface ItemWordsProps {
+  item: Item;
+  title: Omit<TextFieldProps, 'label'>;
+  notes: AutosavedText;
+  /** Keeps long words from pushing what follows out of view. */
+  brief?: boolean;
+  /** Stands between the notes and the links. */
+  children?: ReactNode;
+}
+
+/** The top of Process and of the detail: an item's title, notes, checklist and links. */
+export default function ItemWords({ item, title, notes, brief, children }: ItemWordsProps) {
+  return (
+    <View>
+      <NoticeMark entity="item" id={item.id} />
+      <TextField
+        label="Title"
+        placeholder="Title"
+        bare
+        wraps
+        style={[styles.title, brief && styles.brief]}
+        {...title}
+      />
+      <NotesEditor bare notes={notes} style={brief && styles.brief} />
+      {children}
+      <Links texts={[item.title, item.notes]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    fontFamily: FONTS.semibold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+    paddingVertical: 8,
+  },
+  brief: { maxHeight: 122 },
+});

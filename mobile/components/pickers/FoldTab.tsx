@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useVisit } from '@/hooks/editing/useVisit';
+import { useColors } from '@/hooks/shell/useColors';
+import { SIZES } from '@/utils/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Tappable from '../Tappable';
+import type { FoldProps } from './fold';
+
+/** The small button of a field that is not set. */
+export default function FoldTab({ fold, visit, onVisited, onPress }: FoldProps) {
+  const { raised } = useColors();
+  return (
+    <Tappable
+      ref={useVisit(visit, onVisited)}
+      aria-label={fold.unsetName ?? fold.label}
+      aria-expanded={false}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.tab, { backgroundColor: raised }]}>
+        <Icon name={fold.icon} size={13} />
+        <AppText variant="label">{fold.label}</AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZES.touch, justifyContent: 'center', borderRadius: 8 },
+  tab: {
+    minHeight: 36,
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+});

@@ -1,0 +1,100 @@
+import type { ActionChoices } from '@gtd/core/process/outcomes';
+import type { ProcessForm } from '@gtd/core/process/proposal';
+import { quickDueDates } from '@gtd/core/process/suggestions';
+import { PRIORITY_NAMES } from '@gtd/core/words';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { useKeys } from '@/hooks/keys/useKeys';
+import { useIds } from '@/hooks/records/useRecords';
+import { useToday } from '@/hooks/shell/useToday';
+import { messageAt, type Refusal } from '@/stores/editing/refusal';
+import { CONTEXTS } from '@/stores/records/queries';
+import FormField from '../FormField';
+import ContextPicker from '../pickers/ContextPicker';
+import DuePicker from '../pickers/DuePicker';
+import type { FoldsHandle } from '../pickers/FoldedFields';
+import ItemFields from '../pickers/ItemFields';
+
+interface ChoicesFormProps {
+  to: 'action' | 'project' | 'waiting';
+  choices: ActionChoices;
+  picks: ProcessForm['picks'];
+  refusal?: Refusal;
+  onChange(change: Partial<ActionChoices>): void;
+  onSave(): void;
+}
+
+/** The value after this one, and none after the last. */
+const after = (values: readonly string[], value: string | null) =>
+  values[value === null ? 0 : values.indexOf(value) + 1] ?? null;
+
+/**
+ * The choices for a next action, a project's first action or something waited for. The usual ones lie
+ * open, unless the captured line has answered them. The rest are folded.
+ */
+export default function ChoicesForm(props: ChoicesFormProps) {
+  const { to, choices, picks = {}, refusal, onChange, onSave } = props;
+  const { contextId, dueDate, priority } = choices;
+  const contexts = useIds(CONTEXTS);
+  const dates = quickDueDates(useToday()).map(({ date }) => date);
+  const newContext = useRef<TextInput>(null);
+  const folds = useRef<FoldsHandle>(null);
+  // Decided once, so that no field changes its shape under the finger.
+  const [asks] = useState({
+    context: to !== 'waiting' && (!contextId || 'contextId' in picks),
+    due: to !== 'project' && (!dueDate || 'dueDate' in picks),
+  });
+
+  const unfold = (label: string) => () => folds.current?.unfold(label);
+  useKeys({
+    c: () => onChange({ contextId: after(contexts, contextId) }),
+    t: () => onChange({ dueDate: after(dates, dueDate) }),
+    i: () => onChange({ priority: (priority + 1) % PRIORITY_NAMES.length }),
+    a: asks.context ? () => newContext.current?.focus() : unfold('Context'),
+    p: unfold('Project'),
+    b: unfold('Start date'),
+    r: unfold('Repeat'),
+    m: unfold('Reminder'),
+  });
+
+  const forActions = { optional: to !== 'action' };
+  return (
+    <>
+      {asks.context && (
+        <FormField label="Context">
+          <ContextPicker
+            ref={newContext}
+            value={contextId}
+            onChange={(id) => onChange({ contextId: id })}
+            onSubmit={onSave}
+          />
+        </FormField>
+      )}
+      {asks.due && (
+        <FormField
+          label={to === 'waiting' ? 'Follow-up date' : 'Due date'}
+          error={messageAt(refusal, 'dueDate')}
+        >
+          <DuePicker brief value={dueDate} onChange={(date) => onChange({ dueDate: date })} />
+        </FormField>
+      )}
+      <ItemFields
+        ref={folds}
+        value={choices}
+        refusal={refusal}
+        onChange={onChange}
+        onSubmit={onSave}
+        adjust={{
+          contextId: asks.context ? null : { optional: to === 'waiting' },
+          dueDate: asks.due ? null : { optional: to === 'project' },
+          // "Project" is also an outcome's button.
+          projectId: to === 'project' ? null : { unsetName: 'Project: not set' },
+          startDate: forActions,
+          priority: forActions,
+          repeatRule: forActions,
+          reminderAt: forActions,
+        }}
+      />
+    </>
+  );
+}
