@@ -10,17 +10,18 @@ import type { FoldProps } from './fold';
 /** The small button of a field that is not set. */
 export default function FoldTab({ fold, visit, onVisited, onPress }: FoldProps) {
   const { raised } = useColors();
+  const name = fold.unsetName ?? fold.label;
   return (
     <Tappable
       ref={useVisit(visit, onVisited)}
-      aria-label={fold.unsetName ?? fold.label}
+      aria-label={name}
       aria-expanded={false}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.tab, { backgroundColor: raised }]}>
         <Icon name={fold.icon} size={13} />
-        <AppText variant="label">{fold.label}</AppText>
+        <AppText variant="label">{name}</AppText>
       </View>
     </Tappable>
   );

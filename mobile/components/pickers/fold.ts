@@ -11,7 +11,7 @@ export interface Fold {
   hue?: Hue;
   /** A context's colour. */
   dot?: string;
-  /** The name of its button while it is not set, if another button has the label's. */
+  /** What its button says while it is not set, if the label alone would be mistaken. */
   unsetName?: string;
   /** Shown only while it is set or unfolded. */
   optional?: boolean;

@@ -88,7 +88,7 @@ export default function ChoicesForm(props: ChoicesFormProps) {
           contextId: asks.context ? null : { optional: to === 'waiting' },
           dueDate: asks.due ? null : { optional: to === 'project' },
           // "Project" is also an outcome's button.
-          projectId: to === 'project' ? null : { unsetName: 'Project: not set' },
+          projectId: to === 'project' ? null : { unsetName: 'Project: none' },
           startDate: forActions,
           priority: forActions,
           repeatRule: forActions,
