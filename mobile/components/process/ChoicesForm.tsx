@@ -1,7 +1,6 @@
+import { dueDateAfter, priorityAfter, valueAfter } from '@gtd/core/actions/planning';
 import type { ActionChoices } from '@gtd/core/process/outcomes';
 import type { ProcessForm } from '@gtd/core/process/proposal';
-import { quickDueDates } from '@gtd/core/process/suggestions';
-import { PRIORITY_NAMES } from '@gtd/core/words';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useKeys } from '@/hooks/keys/useKeys';
@@ -24,10 +23,6 @@ interface ChoicesFormProps {
   onSave(): void;
 }
 
-/** The value after this one, and none after the last. */
-const after = (values: readonly string[], value: string | null) =>
-  values[value === null ? 0 : values.indexOf(value) + 1] ?? null;
-
 /**
  * The choices for a next action, a project's first action or something waited for. The usual ones lie
  * open, unless the captured line has answered them. The rest are folded.
@@ -36,7 +31,7 @@ export default function ChoicesForm(props: ChoicesFormProps) {
   const { to, choices, picks = {}, refusal, onChange, onSave } = props;
   const { contextId, dueDate, priority } = choices;
   const contexts = useIds(CONTEXTS);
-  const dates = quickDueDates(useToday()).map(({ date }) => date);
+  const today = useToday();
   const newContext = useRef<TextInput>(null);
   const folds = useRef<FoldsHandle>(null);
   // Decided once, so that no field changes its shape under the finger.
@@ -47,9 +42,9 @@ export default function ChoicesForm(props: ChoicesFormProps) {
 
   const unfold = (label: string) => () => folds.current?.unfold(label);
   useKeys({
-    c: () => onChange({ contextId: after(contexts, contextId) }),
-    t: () => onChange({ dueDate: after(dates, dueDate) }),
-    i: () => onChange({ priority: (priority + 1) % PRIORITY_NAMES.length }),
+    c: () => onChange({ contextId: valueAfter(contexts, contextId) }),
+    t: () => onChange({ dueDate: dueDateAfter(dueDate, today) }),
+    i: () => onChange({ priority: priorityAfter(priority) }),
     a: asks.context ? () => newContext.current?.focus() : unfold('Context'),
     p: unfold('Project'),
     b: unfold('Start date'),

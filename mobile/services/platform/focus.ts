@@ -6,4 +6,4 @@ export function whenLeft(_area: View | null, then: () => void): void {
 }
 
 /** Moves the focus to a field that has just unfolded. A phone has no focus to move. */
-export function enterArea(_area: View | null, _byKey?: boolean): void {}
+export const enterArea: (area: View | null, byKey?: boolean) => void = () => undefined;
