@@ -16,7 +16,7 @@ export interface DragState {
   onGrab(): void;
 }
 
-type PassedOn = 'contentContainerStyle' | 'onScrollToIndexFailed';
+type PassedOn = 'contentContainerStyle' | 'onScrollToIndexFailed' | 'onScrollOffsetChange';
 
 interface DragListProps extends Pick<DraggableFlatListProps<string>, PassedOn> {
   /** Distinct texts. */
@@ -51,6 +51,10 @@ export default function DragList(props: DragListProps) {
           {...dragProps}
           {...rest}
           ref={ref}
+          onScrollOffsetChange={(offset) => {
+            dragProps.onScrollOffsetChange(offset);
+            rest.onScrollOffsetChange?.(offset);
+          }}
           renderItem={renderItem}
           ListHeaderComponent={header}
           containerStyle={styles.fill}

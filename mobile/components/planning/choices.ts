@@ -39,6 +39,6 @@ export function planningSwipe(item: Item, today: string): SwipeOffer {
       ...dayChoices([item.id], today),
       { label: 'Pick a date', icon: 'calendar', run: () => openMoveMenu(item.id) },
     ],
-    width: 324,
+    width: 356,
   };
 }

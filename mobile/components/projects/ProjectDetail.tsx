@@ -1,7 +1,8 @@
 import { isStalled, partKey } from '@gtd/core/projects/projects';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useShowLast } from '@/hooks/actions/useShowLast';
 import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import { useIds } from '@/hooks/records/useRecords';
 import { useWide } from '@/hooks/shell/useWide';
@@ -25,9 +26,8 @@ interface ProjectDetailProps {
   id: string;
 }
 
-/** From this many lines on, the project's fields can be more than a flick away. */
-const LONG_LIST = 8;
-const RETRY_MS = 60;
+/** How far the list scrolls before the project's name and outcome are gone. */
+const FIELDS_GONE_AT = 160;
 
 /** A line is `<part> <id>` for a row, or `<part>#<count>` for a part's header. */
 const readLine = (line: string) => line.split(/[ #]/) as [part: string, rest: string];
@@ -82,28 +82,15 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
     [showsClosed],
   );
 
-  // A new action goes last, and is brought into view. Rows on the way have to be drawn first.
   const list = useRef<FlatList<string>>(null);
-  const justAdded = useRef(false);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const showLast = useCallback(() => {
-    clearTimeout(retry.current);
-    const index =
-      list.current?.props.data && Array.from(list.current.props.data).findLastIndex(isAction);
-    if (index && index > 0)
-      list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
-  }, []);
-  useEffect(() => {
-    if (justAdded.current) showLast();
-    justAdded.current = false;
-  }, [actions, showLast]);
-  useEffect(() => () => clearTimeout(retry.current), []);
+  const newAction = useShowLast(list, lines, isAction);
+  const [fieldsOutOfView, setFieldsOutOfView] = useState(false);
 
   if (!project) return <GoneDetail entity="project" id={id} />;
 
   const target = { entity: 'project', id } as const;
   function filing() {
-    justAdded.current = true;
+    newAction.expect();
     return { given: { projectId: id } };
   }
 
@@ -113,7 +100,7 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
       onClose={closeDetail}
       accessory={
         <>
-          {lines.length > LONG_LIST && (
+          {fieldsOutOfView && (
             <Button
               look="plain"
               icon="arrow-up"
@@ -122,7 +109,12 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
             />
           )}
           {!project.deleted && (
-            <IconButton icon="trash-o" label="Delete" onPress={() => trashEdited(target)} />
+            <IconButton
+              icon="trash-o"
+              label="Delete"
+              color="redText"
+              onPress={() => trashEdited(target)}
+            />
           )}
         </>
       }
@@ -144,12 +136,8 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
         header={<ProjectFields project={project} openActions={actions.length} />}
         renderLine={renderLine}
         onDrop={drop}
-        onScrollToIndexFailed={({ index, averageItemLength }) => {
-          // Past the end of what is drawn, which makes the list draw on.
-          const offset = 2 * averageItemLength * (index + LONG_LIST);
-          list.current?.scrollToOffset({ offset, animated: false });
-          retry.current = setTimeout(showLast, RETRY_MS);
-        }}
+        onScrollToIndexFailed={newAction.onScrollToIndexFailed}
+        onScrollOffsetChange={(offset) => setFieldsOutOfView(offset > FIELDS_GONE_AT)}
         contentContainerStyle={styles.content}
       />
     </Panel>

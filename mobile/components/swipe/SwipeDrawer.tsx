@@ -1,11 +1,12 @@
+import { useLayoutEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
-import { closeSwipe, DIRECT_WIDTH, pulled, type SwipeOffer } from './rowSwipe';
+import { closeSwipe, DIRECT_WIDTH, pull, SLIDE_MS, type SwipeOffer } from './rowSwipe';
 
 interface SwipeDrawerProps {
   offer: SwipeOffer;
@@ -15,6 +16,14 @@ interface SwipeDrawerProps {
 export default function SwipeDrawer({ offer }: SwipeDrawerProps) {
   const { buttons, width, caption, direct } = offer;
   const colors = useColors();
+  const pulled = useSharedValue(pull.getState().by);
+  useLayoutEffect(
+    () =>
+      pull.subscribe(({ by, slides }) =>
+        pulled.set(slides ? withTiming(by, { duration: SLIDE_MS }) : by),
+      ),
+    [pulled],
+  );
   const fromRight = useAnimatedStyle(() => ({
     transform: [{ translateX: width + Math.min(0, pulled.get()) }],
   }));

@@ -1,4 +1,4 @@
-import { clamp, makeMutable, withTiming } from 'react-native-reanimated';
+import { createStore } from 'zustand';
 import { isDragging } from '@/stores/shell/heldList';
 import type { Hue } from '@/utils/theme';
 import type { IconName } from '../Icon';
@@ -36,12 +36,12 @@ export const SWIPE_SLOP = { across: 10, down: 12 };
 export const DIRECT_WIDTH = 132;
 const DIRECT_NEEDS = 72;
 const OPENING_NEEDS = 56;
-const SLIDE_MS = 160;
+export const SLIDE_MS = 160;
 /** How many seconds of its speed a flick carries on for. */
 const FLICK = 0.1;
 
-/** How far the swiped row has been pulled: to the left if negative. */
-export const pulled = makeMutable(0);
+/** How far the swiped row has been pulled: to the left if negative. Once let go, it `slides` there. */
+export const pull = createStore(() => ({ by: 0, slides: false }));
 
 let touched: SwipeableRow | null = null;
 let swiped: { row: SwipeableRow; offer: SwipeOffer; from: number } | null = null;
@@ -57,7 +57,7 @@ export function touchRow(row: SwipeableRow | null): void {
 export function startSwipe(): void {
   if (!touched || isDragging()) return;
   clearTimeout(closing);
-  swiped = { row: touched, offer: touched.offer(), from: Math.min(0, pulled.get()) };
+  swiped = { row: touched, offer: touched.offer(), from: pull.getState().by };
   moving = true;
   touched.show(swiped.offer);
 }
@@ -66,12 +66,13 @@ function reach(across: number) {
   if (!swiped || !moving) return null;
   const { offer, from } = swiped;
   // The swipe that shuts the drawer must not run on into the action at the other end.
-  return clamp(from + across, -offer.width, offer.direct && from === 0 ? DIRECT_WIDTH : 0);
+  const most = offer.direct && from === 0 ? DIRECT_WIDTH : 0;
+  return Math.max(-offer.width, Math.min(from + across, most));
 }
 
 export function moveSwipe(across: number): void {
   const to = reach(across);
-  if (to !== null) pulled.set(to);
+  if (to !== null) pull.setState({ by: to, slides: false });
 }
 
 /** Lets go, at a speed in points a second. A swipe that the system took away ends at 0. */
@@ -86,7 +87,7 @@ export function endSwipe(across: number, speed = 0): void {
   }
   const needed = from < 0 ? offer.width - OPENING_NEEDS : OPENING_NEEDS;
   const opens = to < 0 && -(to + speed * FLICK) > needed;
-  pulled.set(withTiming(opens ? -offer.width : 0, { duration: SLIDE_MS }));
+  pull.setState({ by: opens ? -offer.width : 0, slides: true });
   if (!opens) closing = setTimeout(closeSwipe, SLIDE_MS);
 }
 
@@ -96,5 +97,5 @@ export function closeSwipe(): void {
   swiped.row.show(null);
   swiped = null;
   moving = false;
-  pulled.set(0);
+  pull.setState({ by: 0, slides: false });
 }

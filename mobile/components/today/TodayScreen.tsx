@@ -1,8 +1,9 @@
 import type { TodaySection } from '@gtd/core/actions/today';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { dateInZone } from '@gtd/core/time/zone';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { useKeys } from '@/hooks/keys/useKeys';
 import { useList, useZone } from '@/hooks/records/useRecords';
 import { useSteady } from '@/hooks/records/useSteady';
 import { useToday } from '@/hooks/shell/useToday';
@@ -39,10 +40,12 @@ const plannedForToday = ({ now, user }: RuleInput) => ({
 });
 
 function Top() {
+  const field = useRef<TextInput>(null);
+  useKeys({ a: () => field.current?.focus() });
   return (
     <AboveList style={styles.top}>
       <GreenDayCard />
-      <ActionField draftKey="newAction:today" filing={plannedForToday} />
+      <ActionField ref={field} confirms draftKey="newAction:today" filing={plannedForToday} />
     </AboveList>
   );
 }

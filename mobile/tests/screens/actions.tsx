@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { successorId } from '@gtd/core/records/derivedIds';
 import { createRecord } from '@gtd/core/records/edits';
 import { getLive } from '@gtd/core/records/reader';
+import { addDaysTo } from '@gtd/core/time/dates';
 import { act, screen } from 'expo-router/testing-library';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { backFromSheet, fire, press, type } from '../support/gestures';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import SwipeLine from '@/components/swipe/SwipeLine';
+import { backFromSheet, fire, press, sheets, type } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
 
 const action = (title: string, fields = {}) =>
@@ -66,4 +70,55 @@ test('from Today, words still being typed survive Back, Done and Delete', async 
   await press('Delete');
   expect(next()).toMatchObject({ deleted: true, notes: 'No more' });
   expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
+});
+
+/** Swipes the only row. A phone hands the touch to the row, then to each view around it. */
+async function swipe(translationX: number) {
+  const line = screen.UNSAFE_getByType(SwipeLine).find(({ type }) => typeof type === 'string');
+  await act(async () => {
+    for (let view: typeof line | null = line; view; view = view.parent) {
+      if (typeof view.type !== 'string') continue;
+      view.props.onTouchStart?.({ nativeEvent: {} });
+    }
+  });
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('row swipe'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: Math.sign(translationX) * 11 },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+}
+
+test('an action is planned by a swipe, and postponed by a swipe or a long press', async () => {
+  const report = action('Write report');
+  const { records } = await renderApp('/next', [report]);
+  const dates = () => getLive(records, 'item', report.id);
+
+  await swipe(40);
+  expect(dates()?.startDate).toBeNull();
+  await swipe(100);
+  const today = dates()!.startDate!;
+  expect(screen.getByText('Planned for Today: “Write report”')).toBeOnTheScreen();
+
+  await swipe(-100);
+  await press('Tomorrow');
+  expect(dates()).toMatchObject({ startDate: addDaysTo(today, 1), dueDate: null });
+  await press('Undo');
+
+  await fire(screen.getByText('Write report'), 'longPress');
+  expect(sheets()).toEqual(['Plan or move']);
+  await press('Not today');
+  expect(sheets()).toEqual([]);
+  expect(dates()).toMatchObject({ startDate: null, dueDate: null });
+});
+
+test('the same swipe offers Process and Delete in the Inbox', async () => {
+  const flyer = action('Old flyer', { kind: 'inbox' });
+  const { records } = await renderApp('/inbox', [flyer]);
+  await swipe(-100);
+  expect(screen.getByRole('button', { name: 'Process' })).toBeOnTheScreen();
+  await press('Delete');
+  expect(getLive(records, 'item', flyer.id)).toBeUndefined();
 });
