@@ -4,8 +4,7 @@ import type { Entity, Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
 import { completionOf } from '@gtd/core/sync/stubs';
 import type { Change } from '@gtd/core/wire/sync';
-import type { Database } from '../database/database';
-import { readPage } from '../sync/pull';
+import { readPage, type PageSource } from '../sync/pull';
 
 // So few that they usually fit, since finding where a page overflows means reading every size.
 const PAGE = { limit: 500, bytes: 512 * 1024 };
@@ -34,11 +33,11 @@ export class Outline {
 }
 
 /** An account's records, read page by page, with an outline in the place of each bulky one. */
-export async function readOutlines(db: Database, userId: string): Promise<RecordReader> {
+export async function readOutlines(source: PageSource, userId: string): Promise<RecordReader> {
   const tables: Partial<Record<Entity, Map<string, Stored | Outline>>> = {};
   for (let cursor = 0, more = true; more;) {
     const page = await readPage(
-      db,
+      source,
       userId,
       { cursor: String(cursor), limit: PAGE.limit },
       PAGE.bytes,

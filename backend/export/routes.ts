@@ -9,7 +9,7 @@ import { exportText } from './exportText';
 import { readOutlines } from './outlines';
 
 /** `/export`: all that the server holds for the caller, sent as fast as the caller reads it. */
-export const exportRoutes: Routes = (app, { db, auth, now }) => {
+export const exportRoutes: Routes = (app, { dialect, db, auth, now }) => {
   const gate = accountGate(
     ACCOUNT_LIMITS.exports,
     'This account has several exports under way. Try again when they are done.',
@@ -23,7 +23,7 @@ export const exportRoutes: Routes = (app, { db, auth, now }) => {
     async (request, reply) => {
       const { userId } = request.session;
       const outlined = buildExport({
-        records: await keepingPlace(request, readOutlines(db, userId)),
+        records: await keepingPlace(request, readOutlines({ db, dialect }, userId)),
         user: await readUserRecord(db, userId),
         devices: await listDevices(db, userId),
         now: new Date(now()).toISOString(),

@@ -16,10 +16,10 @@ export function compressLargeReplies(app: App, { PUBLIC_URL, TRUST_PROXY }: Sett
   const mayBeProxied = TRUST_PROXY.length > 0 || !isLoopback(new URL(PUBLIC_URL).hostname);
   app.addHook('onSend', (request, reply, payload, done) => {
     // A stream with a length is a file of the web app, which has its own compressed copy.
-    const isLarge =
-      typeof payload === 'string'
-        ? payload.length >= WORTH_COMPRESSING
-        : payload instanceof Readable && !reply.hasHeader('content-length');
+    const isWhole = typeof payload === 'string' || Buffer.isBuffer(payload);
+    const isLarge = isWhole
+      ? payload.length >= WORTH_COMPRESSING
+      : payload instanceof Readable && !reply.hasHeader('content-length');
     const pays =
       isLarge &&
       request.method === 'GET' &&
@@ -34,6 +34,6 @@ export function compressLargeReplies(app: App, { PUBLIC_URL, TRUST_PROXY }: Sett
     }
     // A failure reaches Fastify through the last stream of the pipeline.
     if (payload instanceof Readable) send(pipeline(payload, createGzip(QUICKLY), () => {}));
-    else compress(String(payload), QUICKLY).then(send, done);
+    else if (isWhole) compress(payload, QUICKLY).then(send, done);
   });
 }

@@ -2,7 +2,7 @@ import { STREAM_TIMING, type Hello } from '@gtd/core/wire/sync';
 import type { Session } from '../accounts/auth';
 import { unauthorized } from '../http/errors';
 import type { Services } from '../services';
-import { pageMembers, type TextPage } from './pages';
+import { pageJson, type TextPage } from './pages';
 import { readPage, type Position } from './pull';
 import type { StreamSocket } from './StreamSocket';
 import type { Turns } from './Turns';
@@ -11,7 +11,7 @@ import type { Turns } from './Turns';
 const STREAM_PAGE_BYTES = 256 * 1024;
 
 /** A page as the stream sends it. */
-export const changesMessage = (page: TextPage) => `{"type":"changes",${pageMembers(page)}}`;
+export const changesMessage = (page: TextPage) => pageJson(page, '"type":"changes",');
 
 /**
  * The pull, pushed to one device. It remembers a position and never a queue: a device that falls
@@ -81,14 +81,18 @@ export class Feed {
   private async sendNextPage() {
     this.behind = false;
     if (!this.isLive()) return;
-    const { db } = this.services;
-    const page = await readPage(db, this.session.userId, this.position, STREAM_PAGE_BYTES);
+    const page = await readPage(
+      this.services,
+      this.session.userId,
+      this.position,
+      STREAM_PAGE_BYTES,
+    );
     if (page.more) this.behind = true;
-    if (page.changes || !this.greeted) this.send(page, changesMessage(page));
+    if (page.changes.length > 0 || !this.greeted) this.send(page, changesMessage(page));
     this.greeted = true;
   }
 
-  private send({ cursor, mark }: TextPage, message: string | Buffer) {
+  private send({ cursor, mark }: TextPage, message: Buffer) {
     this.position = { cursor: String(cursor), mark };
     this.sent = this.socket.send(message);
   }

@@ -40,7 +40,7 @@ export class Feeds {
   deliver({ before, page }: Commit, sender: string) {
     if (!page) return;
     let message: Buffer | undefined;
-    const encode = () => (message ??= Buffer.from(changesMessage(page)));
+    const encode = () => (message ??= changesMessage(page));
     const isSender = (feed: Feed) => Number(feed.deviceId === sender);
     const feeds = [...(this.byUser.get(before.userId) ?? [])];
     // Each socket encrypts a copy of its own, so much data for many streams has to go in turns.

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
 import { readHeads, rewound } from './marks';
-import { pageMembers, toPage, type TextPage } from './pages';
+import { pageJson, toPage, type TextPage } from './pages';
 import type { Row } from './rows';
 
 /** Where a device stands, and how much it wants. */
@@ -14,12 +14,16 @@ export interface Position {
   limit?: number;
 }
 
+export type PageSource = Pick<Services, 'db' | 'dialect'>;
+
+const NO_CHANGES = Buffer.alloc(0);
+
 // So few records fit a page however large they are, and need no measuring.
 const ALWAYS_FIT = 2;
 
-/** The reply to a pull, as JSON text. */
-export async function pull({ db }: Pick<Services, 'db'>, userId: string, position: Position) {
-  return `{${pageMembers(await readPage(db, userId, position))}}`;
+/** The reply to a pull, as JSON. */
+export async function pull(source: PageSource, userId: string, position: Position) {
+  return pageJson(await readPage(source, userId, position));
 }
 
 /**
@@ -27,7 +31,7 @@ export async function pull({ db }: Pick<Services, 'db'>, userId: string, positio
  * past it, so a record that changes meanwhile moves to a later page, and the mark covers the rest.
  */
 export async function readPage(
-  db: Database,
+  { db, dialect }: PageSource,
   userId: string,
   { cursor, mark, limit = Infinity }: Position,
   maxBytes: number = LIMITS.pageBytes,
@@ -36,18 +40,21 @@ export async function readPage(
   const [head] = await readHeads(db, [{ userId, mark }]);
   if (!head || head instanceof Error) throw head;
   if (after > head.seq) throw rewound();
-  if (after === head.seq) return toPage('', head);
+  if (after === head.seq) return toPage(NO_CHANGES, head);
 
   const maxRecords = Math.min(limit, LIMITS.recordsPerPage);
   const fits = head.seq - after <= Math.min(ALWAYS_FIT, maxRecords);
   const range = { userId, after, upTo: head.seq };
   const upTo = fits ? head.seq : await findPageEnd(db, range, maxRecords, maxBytes);
   // The database joins the text faster than thousands of rows could be fetched.
-  const { rows } = await sql<{ changes: string | null }>`
-    select string_agg('{"entity":"' || entity || '","record":' || body || '}', ',') as changes
+  const text = sql`string_agg('{"entity":"' || entity || '","record":' || body || '}', ',')`;
+  const bytes =
+    dialect === 'sqlite' ? sql`cast(${text} as blob)` : sql`convert_to(${text}, 'UTF8')`;
+  const { rows } = await sql<{ changes: Buffer | null }>`
+    select ${bytes} as changes
     from (select entity, body from records where ${within({ ...range, upTo })} order by seq) as page
   `.execute(db);
-  return toPage(rows[0]?.changes ?? '', head, upTo);
+  return toPage(rows[0]?.changes ?? NO_CHANGES, head, upTo);
 }
 
 function readCursor(cursor: Position['cursor']): number {

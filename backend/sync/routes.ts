@@ -78,8 +78,8 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     async (request, reply) => {
       const { userId } = request.session;
       const reading = turns.take(userId, () => pull(services, userId, request.query));
-      const text = await keepingPlace(request, reading);
-      return reply.type('application/json').send(text);
+      const json = await keepingPlace(request, reading);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 

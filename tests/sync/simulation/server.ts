@@ -34,7 +34,7 @@ export class SimulatedServer {
   }
 
   async pull(position: Position): Promise<Page> {
-    return JSON.parse(await pull(this.services, this.userId, position));
+    return JSON.parse(String(await pull(this.services, this.userId, position)));
   }
 
   async everything(): Promise<Change[]> {
