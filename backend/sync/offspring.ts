@@ -1,7 +1,8 @@
 import { appointmentIdFor, projectIdFor, successorId } from '@gtd/core/records/derivedIds';
 import { live } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
-import { holdersOf, isStale } from '@gtd/core/sync/history';
+import { isStale } from '@gtd/core/sync/history';
+import { mergersOfNotes } from '@gtd/core/sync/mergeSeries';
 import type { Sender } from '@gtd/core/sync/readEntry';
 import type { PushEntry } from '@gtd/core/wire/sync';
 import type { Push } from './readPush';
@@ -19,7 +20,7 @@ async function mayHaveMissedEdits(workspace: Workspace, entry: PushEntry, { devi
     entry.entity === 'item' && !entry.recover && (await workspace.get('item', entry.id));
   if (!current) return false;
   const finishesMerged =
-    entry.payload.status === 'done' && holdersOf(current.history, 'notes').length > 1;
+    entry.payload.status === 'done' && mergersOfNotes(current.history, device).length > 0;
   return finishesMerged || isStale(current.history, device, entry.version);
 }
 

@@ -3,7 +3,7 @@ import { isInherited, longTextsOf } from '../records/fieldLists';
 import { fitsLength } from '../records/fields';
 import type { Draft } from './Draft';
 import { revives, sameValue, type Values } from './fieldGroups';
-import { holdersOf, newest, type Moment } from './history';
+import { holdersOf, isRelay, newest, type FieldStamp, type History, type Moment } from './history';
 import { mergeText } from './mergeText';
 import { relay, untouchedBy } from './relay';
 import type { Merged, Scene } from './settle';
@@ -41,9 +41,7 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
     return missedFinish ? follow(write, write.groups.flat(), before) : merged;
   }
 
-  // A device shows its own notes until its edit is confirmed, so it may not have seen them merged.
-  const writers = holdersOf(current.history, 'notes');
-  const mergers = writers.length > 1 ? writers.filter(({ device }) => device !== write.device) : [];
+  const mergers = mergersOfNotes(current.history, write.device);
   const edits = [...draft.rivals, ...mergers.map((stamp) => ({ ...stamp, fields: ['notes'] }))];
   const unseen = edits.flatMap(({ fields }) => fields);
   const editor = newest(edits.filter(({ fields }) => fields.some(isInherited)));
@@ -51,6 +49,17 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
   // What nobody has set on the next instance is a copy of the action as the finishing device saw it.
   const seen = { ...write.values, ...untouchedBy(next.history.stamps, next) };
   return editor && finishes ? follow(editor, unseen, seen) : merged;
+}
+
+/**
+ * The other devices' writes that the server has merged into an item's notes. A device shows its own
+ * text until its edit is confirmed, so it may not have seen these, whatever version it gives.
+ */
+export function mergersOfNotes(history: History, device: string): FieldStamp[] {
+  const holders = holdersOf(history, 'notes');
+  return holders.filter(
+    (stamp) => stamp.device !== device && (holders.length > 1 || isRelay(stamp.device)),
+  );
 }
 
 /** A field of the next instance, once an edit from `was` to `edited` has reached it. */

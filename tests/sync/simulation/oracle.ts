@@ -54,12 +54,9 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
       if (has(onScreen, typed)) continue;
       if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed)))
         continue;
-      // A record that is back from the trash has its values, unless a purge came in between.
-      const forms = [...records.values()].filter(
-        ({ id }) => ledger.itemOf(String(id)) === typed.id,
-      );
-      const mayBeGone =
-        forms.length === 0 || forms.some(({ deleted }) => deleted) || ledger.purges > 0;
+      // A record that is back from the trash has its values, unless a purge or a conversion came between.
+      const isLive = records.get(typed.id)?.deleted === false;
+      const mayBeGone = !isLive || ledger.converted.has(typed.id) || ledger.purges > 0;
       if (mayBeGone && later.some(({ trashed }) => has(trashed, typed))) continue;
       problems.push(`Lost: ${describe(typed)}`);
     }

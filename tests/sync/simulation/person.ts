@@ -252,6 +252,7 @@ export class Person extends Hands {
     const held = this.engine.records.get('item', id);
     const chosen = dice.pick<'notes'[]>([[], [], ['notes']]);
     const fields = {
+      kind: 'action' as const,
       title: this.text(held ? 'typed' : 'copied'),
       notes: chosen.length > 0 ? this.text() : '',
     };

@@ -55,8 +55,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'The mark is checked on every push, pull and hello',
     file: 'backend/sync/marks.ts',
-    find: 'if (!seen || ',
-    put: 'if (true || ',
+    find: 'if (seen && seen !== known)',
+    put: 'if (false)',
   },
   {
     rule: 'Recovery sets the version of waiting entries to 0',
