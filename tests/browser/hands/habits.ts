@@ -14,7 +14,8 @@ const FINISHED = { status: 'done', completedAt: ANY };
 /** Near enough to a date input's left edge to be in its first part, the month. */
 const FIRST_PART_PX = 20;
 
-const oneOffActions = (scene: Scene) => openItems(scene, 'action').filter((a) => !a.repeatRule);
+const oneOffActions = (scene: Scene) =>
+  openItems(scene, 'action').filter((a) => !a.repeatRule && a.startDate! <= inDays(0));
 
 async function openAction(scene: Scene) {
   const action = scene.dice.pick(oneOffActions(scene));
@@ -197,6 +198,38 @@ async function processIntoProject(scene: Scene) {
   await hands.tap(button(editor(scene), 'Close'));
 }
 
+/** Puts an action off until tomorrow. It is only planned, so its deadline must stay. */
+async function postpone(scene: Scene) {
+  const { page, hands, dice, oracle, elsewhere } = scene;
+  const { id, title } = dice.pick(oneOffActions(scene));
+  await goTo(page, 'Today');
+  const row = rowOf(page, title);
+  if (hands.touch) await hands.swipe(row, -120);
+  else await hands.tapCarelessly(button(row.locator('..'), 'Plan or move'));
+  if (dice.chance(0.5)) {
+    oracle.aim('item', id, { priority: 2 });
+    await elsewhere.save(updateRecord('item', id, { priority: 2 }));
+    await elsewhere.inStep();
+  }
+  oracle.aim('item', id, { startDate: inDays(1) });
+  await (hands.touch ? hands.tapCarelessly(button(page, 'Tomorrow')) : hands.press('2'));
+}
+
+/** Takes an action off Today, and plans it again from Next. */
+async function changeMind(scene: Scene) {
+  const { page, hands, dice, oracle } = scene;
+  const { id, title } = dice.pick(oneOffActions(scene));
+  for (const [place, key, startDate] of [
+    ['Today', 'l', null],
+    ['Next', 'd', inDays(0)],
+  ] as const) {
+    await goTo(page, place);
+    oracle.aim('item', id, { startDate });
+    await (hands.touch ? hands.swipe(rowOf(page, title), 110) : rowOf(page, title).press(key));
+    await oracle.verify();
+  }
+}
+
 async function restore(scene: Scene) {
   const { page, hands, oracle } = scene;
   await goTo(page, 'Trash');
@@ -217,6 +250,8 @@ export const HABITS = {
   renameContext,
   processAtOnce,
   processIntoProject,
+  postpone,
+  changeMind,
   restore,
 };
 

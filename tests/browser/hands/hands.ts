@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { Dice } from '../../sync/simulation/dice';
+import { slide } from '../support/slide';
 
 type Point = { x: number; y: number };
 
@@ -53,6 +54,17 @@ export class Hands {
     const points = [];
     for (const target of targets) points.push(await this.find(target));
     await this.tapAt(points);
+  }
+
+  /** A sideways swipe, to the right if positive, that strays a little up or down. */
+  async swipe(target: Locator, right: number) {
+    await this.find(target);
+    const down = this.dice.between(0, 16) - 8;
+    await slide(target, this.touch ? 'touch' : 'mouse', {
+      right,
+      down,
+      flick: this.dice.chance(0.5),
+    });
   }
 
   private async find(target: Locator, inset?: number): Promise<Point> {
