@@ -18,6 +18,7 @@ test('the frame holds still between screens, and a long title stays inside it', 
   await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
   expect(await frame()).toEqual(onInbox);
 
+  await goTo(page, 'Green Days');
   await button(page, `${completedAt.slice(0, 10)}, not green`).click();
   await expect(page.getByText(title)).toBeInViewport({ ratio: 1 });
 });

@@ -123,6 +123,10 @@ test('two keys postpone, the keys of Process work on a row, and each is one step
   await expect(rowOf(page, 'Charlie')).toHaveText(/Planned/);
   await keyboard.press('l');
   await expect(page.getByText('Taken off Today: “Charlie”')).toBeVisible();
+  await keyboard.press('Enter');
+  await button(page, 'Do today').click();
+  await expectItem(c, { startDate: day(0), dueDate: null });
+  await button(page, 'Close').click();
 
   await rowOf(page, 'Charlie').click({ button: 'right' });
   await expectAccessible(page);

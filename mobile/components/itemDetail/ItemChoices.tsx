@@ -15,6 +15,7 @@ import Button from '../Button';
 import ChoiceChips from '../ChoiceChips';
 import FinishedOnField from '../greenDays/FinishedOnField';
 import ItemFields from '../pickers/ItemFields';
+import TodayButton from '../planning/TodayButton';
 import NextInSeries from './NextInSeries';
 
 interface ItemChoicesProps {
@@ -58,6 +59,7 @@ export default memo(function ItemChoices({ item }: ItemChoicesProps) {
         repeatNote={<NextInSeries item={item} />}
         more={[listFold]}
       />
+      <TodayButton item={item} />
       {hasMissedDates(item, today) && (
         <Button label="Skip missed dates" icon="fast-forward" onPress={() => skipMissedDates(id)} />
       )}

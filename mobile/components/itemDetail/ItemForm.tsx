@@ -8,7 +8,6 @@ import { closeDetail } from '@/stores/shell/detail';
 import ElsewhereNote from '../ElsewhereNote';
 import Panel from '../Panel';
 import WaitingOnField from '../pickers/WaitingOnField';
-import TodayButton from '../planning/TodayButton';
 import ItemButtons from './ItemButtons';
 import ItemChoices from './ItemChoices';
 import ItemWords from './ItemWords';
@@ -49,7 +48,6 @@ export default function ItemForm({ item, elsewhere }: ItemFormProps) {
     <Panel
       title={TITLES[kind]}
       onClose={closeDetail}
-      accessory={(kind === 'action' || kind === 'waiting') && <TodayButton item={item} />}
       footer={
         <>
           {elsewhere && <ElsewhereNote entity="item" id={id} happened={elsewhere} />}

@@ -8,7 +8,6 @@ import { useIds } from '@/hooks/records/useRecords';
 import { useWide } from '@/hooks/shell/useWide';
 import { IN_PROJECT, movePast } from '@/stores/actions/nextActions';
 import { closeDetail } from '@/stores/shell/detail';
-import { trashEdited } from '@/stores/editing/editedRecord';
 import { PROJECT_PARTS } from '@/stores/records/queries';
 import DraggableAction from '../actions/DraggableAction';
 import DragList, { type DragState } from '../actions/DragList';
@@ -17,7 +16,6 @@ import Button from '../Button';
 import ActionField from '../capture/ActionField';
 import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
-import IconButton from '../IconButton';
 import GoneDetail from '../lists/GoneDetail';
 import Panel from '../Panel';
 import ProjectFields from './ProjectFields';
@@ -99,24 +97,14 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
       title="Project"
       onClose={closeDetail}
       accessory={
-        <>
-          {fieldsOutOfView && (
-            <Button
-              look="plain"
-              icon="arrow-up"
-              label="Details"
-              onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
-            />
-          )}
-          {!project.deleted && (
-            <IconButton
-              icon="trash-o"
-              label="Delete"
-              color="redText"
-              onPress={() => trashEdited(target)}
-            />
-          )}
-        </>
+        fieldsOutOfView && (
+          <Button
+            look="plain"
+            icon="arrow-up"
+            label="Details"
+            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        )
       }
       footer={
         <>

@@ -3,11 +3,12 @@ import { updateRecord, type Patch } from '@gtd/core/records/edits';
 import type { Project } from '@gtd/core/records/types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { unlessDeleted } from '@/stores/editing/editedRecord';
+import { trashEdited, unlessDeleted } from '@/stores/editing/editedRecord';
 import { act } from '@/stores/editing/edits';
 import AppText from '../AppText';
 import AutosaveField from '../AutosaveField';
 import ChoiceChips from '../ChoiceChips';
+import IconButton from '../IconButton';
 import NameField from '../NameField';
 import Links from '../notes/Links';
 import NotesField from '../notes/NotesField';
@@ -52,12 +53,25 @@ export default function ProjectFields({ project, openActions }: ProjectFieldsPro
       />
       <NotesField {...target} style={styles.brief} />
       <Links texts={[project.name, project.outcome, project.notes]} />
-      <ChoiceChips
-        label="Status"
-        choices={PROJECT_STATUSES}
-        value={project.status}
-        onChange={setStatus}
-      />
+      <View style={styles.status}>
+        <View style={styles.words}>
+          <ChoiceChips
+            label="Status"
+            choices={PROJECT_STATUSES}
+            value={project.status}
+            onChange={setStatus}
+          />
+        </View>
+        {!project.deleted && (
+          <IconButton
+            icon="trash-o"
+            label="Delete"
+            color="redText"
+            size={20}
+            onPress={() => trashEdited(target)}
+          />
+        )}
+      </View>
       <View style={styles.switch}>
         <View style={styles.words}>
           <AppText variant="row">{IN_TURNS}</AppText>
@@ -90,6 +104,7 @@ export default function ProjectFields({ project, openActions }: ProjectFieldsPro
 const styles = StyleSheet.create({
   fields: { gap: 12, marginBottom: 8 },
   brief: { minHeight: 44 },
+  status: { flexDirection: 'row', alignItems: 'flex-end' },
   switch: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
 });
