@@ -11,7 +11,7 @@ import { deviceStore } from '@/services/storage/deviceStore';
 import { secrets } from '@/services/storage/secrets';
 import { accountPrefix } from '@/services/sync/accountStorage';
 import { keepDraft } from '@/stores/lists/appointmentDraft';
-import { typeCapture } from '@/stores/capture/capture';
+import { captureDraft } from '@/stores/capture/capture';
 import { readLocalValues, setLocalValue } from '@/stores/shell/localValues';
 import { version } from '../../package.json';
 import { NodeDevice } from '../support/nodeDevice';
@@ -22,7 +22,11 @@ const inDays = (days: number) => new Date(Date.now() + days * DAY_MS).toISOStrin
 
 async function addEveryKindOfRecord(device: NodeDevice) {
   const contextId = await device.create('context', { name: 'Phone' });
-  const projectId = await device.create('project', { name: 'Move house', outcome: 'Unpacked' });
+  const projectId = await device.create('project', {
+    name: 'Move house',
+    outcome: 'Unpacked',
+    oneAtATime: true,
+  });
   const [startsAt, endsAt] = [inDays(2), inDays(2.1)];
   await device.create('appointment', { title: 'Viewing', startsAt, endsAt, reminderOffsetMin: 15 });
   const itemId = await device.create('item', {
@@ -32,14 +36,23 @@ async function addEveryKindOfRecord(device: NodeDevice) {
     contextId,
     projectId,
     dueDate: inDays(3).slice(0, 10),
-    repeatRule: 'FREQ=WEEKLY',
+    repeatRule: 'FREQ=WEEKLY;BYDAY=MO,FR',
     reminderAt: inDays(3),
   });
   await device.create('workSession', { itemId, startedAt: inDays(-1), endedAt: inDays(-0.98) });
   const date = inDays(-5).slice(0, 10);
-  await device.create('dayRecord', { date, green: true, source: 'manual', note: 'A good day' });
+  await device.create('dayRecord', {
+    date,
+    green: true,
+    source: 'manual',
+    note: 'A good day',
+    rest: true,
+  });
   await device.save(deleteRecord('item', await device.create('item', { title: 'In the trash' })));
-  await device.save(updateRecord('user', device.session.user.id, { defaultReminderMin: 10 }));
+  const restHistory = [{ since: inDays(-9), weekday: 0, rest: true }];
+  await device.save(
+    updateRecord('user', device.session.user.id, { defaultReminderMin: 10, restHistory }),
+  );
   await device.inStep();
   return itemId;
 }
@@ -79,7 +92,7 @@ async function addSessionAndDrafts({ url, session: { user }, tokens }: NodeDevic
     signedIn: { user, tokens },
   });
   (await readLocalValues(accountPrefix(url, user.id)))();
-  typeCapture('Half a thou');
+  captureDraft.type('Half a thou');
   keepDraft({ title: 'Dentist', notes: '', startsAt: inDays(7), endsAt: inDays(7.02) });
   setLocalValue(
     'reminders',
