@@ -38,7 +38,7 @@ function* batchesOf(list: object[]) {
   let [start, size] = [0, 0];
   for (const [index, one] of list.entries()) {
     const end = index + 1;
-    if (one instanceof Outline) size += one.size;
+    size += one instanceof Outline ? one.size : JSON.stringify(one).length;
     if (end < list.length && end - start < BATCH.records && size < BATCH.size) continue;
     yield list.slice(start, end);
     [start, size] = [end, 0];

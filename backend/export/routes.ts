@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
-import { buildExport } from '@gtd/core/export/buildExport';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { exportSteps } from '@gtd/core/export/buildExport';
 import { ACCOUNT_LIMITS } from '@gtd/core/limits';
+import type { Steps } from '@gtd/core/steps';
 import { listDevices } from '../accounts/devices';
 import { accountGate, keepingPlace } from '../http/accountGate';
 import { BEARER, type Routes } from '../http/routes';
@@ -8,12 +10,33 @@ import { readUserRecord } from '../sync/accountRecords';
 import { exportText } from './exportText';
 import { readOutlines } from './outlines';
 
+const TURN_MS = 5;
+
+async function runInTurns<Result>(steps: Steps<Result>): Promise<Result> {
+  for (let until = 0; ;) {
+    if (performance.now() > until) {
+      await nextTurn();
+      until = performance.now() + TURN_MS;
+    }
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
 /** `/export`: all that the server holds for the caller, sent as fast as the caller reads it. */
 export const exportRoutes: Routes = (app, { dialect, db, auth, now }) => {
   const gate = accountGate(
     ACCOUNT_LIMITS.exports,
     'This account has several exports under way. Try again when they are done.',
   );
+
+  async function outlineExport(userId: string) {
+    const records = await readOutlines({ db, dialect }, userId);
+    const user = await readUserRecord(db, userId);
+    const devices = await listDevices(db, userId);
+    return runInTurns(exportSteps({ records, user, devices, now: new Date(now()).toISOString() }));
+  }
+
   app.get(
     '/export',
     {
@@ -21,13 +44,7 @@ export const exportRoutes: Routes = (app, { dialect, db, auth, now }) => {
       schema: { summary: 'Export the whole account', security: BEARER },
     },
     async (request, reply) => {
-      const { userId } = request.session;
-      const outlined = buildExport({
-        records: await keepingPlace(request, readOutlines({ db, dialect }, userId)),
-        user: await readUserRecord(db, userId),
-        devices: await listDevices(db, userId),
-        now: new Date(now()).toISOString(),
-      });
+      const outlined = await keepingPlace(request, outlineExport(request.session.userId));
       const text = Readable.from(exportText(db, outlined), { objectMode: false });
       return reply.type('application/json; charset=utf-8').send(text);
     },

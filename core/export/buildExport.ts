@@ -2,6 +2,7 @@ import { dayRecordsForExport } from '../greenDays/exportDays';
 import { earliestFirst } from '../records/order';
 import { allLive, whole, type RecordReader } from '../records/reader';
 import type { Entity, Records, User } from '../records/types';
+import { runSteps, sortInSteps, type Steps } from '../steps';
 import type { DeviceRegistration } from '../wire/accounts';
 
 /** A device as the export lists it. */
@@ -30,30 +31,36 @@ export const EXPORT_KEYS = {
 } as const satisfies Record<Entity, keyof AccountExport>;
 
 /** What an export file holds. */
-export type AccountExport = ReturnType<typeof buildExport>;
+export type AccountExport = ReturnType<typeof exportSteps> extends Steps<infer File> ? File : never;
 
 /**
  * Everything that an account holds, the same from the server and from a device. Records in the trash
  * are there with `deleted: true`, and so are the replaced values of notices not yet dealt with.
  */
-export function buildExport({ records, user, devices, now }: ExportInput) {
+export function* exportSteps({ records, user, devices, now }: ExportInput) {
   return {
     formatVersion: 1,
     exportedAt: now,
     user,
     devices,
-    contexts: oldestFirst(records, 'context'),
-    items: oldestFirst(records, 'item'),
-    projects: oldestFirst(records, 'project'),
-    appointments: oldestFirst(records, 'appointment'),
-    workSessions: oldestFirst(records, 'workSession'),
-    dayRecords: dayRecordsForExport(records, user, now),
-    conflicts: allLive(records, 'conflict').sort(byAge),
+    contexts: yield* oldestFirst(records, 'context'),
+    items: yield* oldestFirst(records, 'item'),
+    projects: yield* oldestFirst(records, 'project'),
+    appointments: yield* oldestFirst(records, 'appointment'),
+    workSessions: yield* oldestFirst(records, 'workSession'),
+    dayRecords: yield* dayRecordsForExport(records, user, now),
+    conflicts: yield* sortInSteps(allLive(records, 'conflict'), byAge),
   };
 }
 
-function oldestFirst<E extends Entity>(records: RecordReader, entity: E): Records[E][] {
-  return Array.from(records.all(entity))
-    .flatMap<Records[E]>((stored) => whole<E>(stored) ?? [])
-    .sort(byAge);
+/** The export, made at once. */
+export const buildExport = (input: ExportInput): AccountExport => runSteps(exportSteps(input));
+
+function oldestFirst<E extends Entity>(records: RecordReader, entity: E): Steps<Records[E][]> {
+  const found: Records[E][] = [];
+  for (const stored of records.all(entity)) {
+    const record = whole<E>(stored);
+    if (record) found.push(record);
+  }
+  return sortInSteps<Records[E]>(found, byAge);
 }

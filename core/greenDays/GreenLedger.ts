@@ -1,6 +1,7 @@
 import { compareText, earliestFirst } from '../records/order';
-import { allLive, live, type RecordReader } from '../records/reader';
+import { allLive, live, NO_RECORDS, type RecordReader } from '../records/reader';
 import type { DayRecord, Entity, Stored, User, WorkSession } from '../records/types';
+import type { Steps } from '../steps';
 import { addDaysTo, addMonthsTo, daysBetween, monthLength } from '../time/dates';
 import { MINUTE_MS } from '../time/units';
 import { countedEnd, isForgotten, unendedSessions } from '../workSessions/sessions';
@@ -68,6 +69,18 @@ export class GreenLedger {
     for (const session of allLive(records, 'workSession')) this.fileEnded(session, true);
     this.unended = unendedSessions(records);
     this.fileUnended(true);
+  }
+
+  /** What `markedDays` of a new ledger would give, a record and a day at a time. */
+  static *markedDaysInSteps(records: RecordReader, user: User, now: string): Steps<Day[]> {
+    const ledger = new GreenLedger(NO_RECORDS, user, now);
+    for (const entity of ['item', 'dayRecord', 'workSession'] as const) {
+      for (const record of records.all(entity)) yield ledger.file(entity, record, true);
+    }
+    ledger.unended = unendedSessions(records);
+    ledger.fileUnended(true);
+    for (const date of ledger.touched) yield void ledger.day(date);
+    return ledger.markedDays();
   }
 
   /** Takes in changes that the records already show. */

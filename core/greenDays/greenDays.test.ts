@@ -12,6 +12,7 @@ import {
   setDayNote,
 } from './edits';
 import { setFinishedOn } from './finishedOn';
+import { runSteps } from '../steps';
 import { dayRecordsForExport } from './exportDays';
 import { RuleHistory } from './history';
 import { compareWeeks } from './week';
@@ -290,7 +291,7 @@ it('exports a record for every green day, automatic ones included', () => {
     ...setDayNote(input, '2027-01-02', 'Calm'),
     ...setDayByHand(input, '2027-01-03', false),
   ]);
-  expect(dayRecordsForExport(account.records, account.user, account.now)).toMatchObject([
+  expect(runSteps(dayRecordsForExport(account.records, account.user, account.now))).toMatchObject([
     { id: dayRecordId(account.user.id, '2027-01-01'), green: true, source: 'auto' },
     { date: '2027-01-02', green: true, source: 'auto', note: 'Calm' },
     { date: '2027-01-03', green: false, source: 'manual' },

@@ -2,7 +2,7 @@ import { GreenLedger } from '../greenDays/GreenLedger';
 import { dayRecordId } from '../records/derivedIds';
 import { deriveRecord, updateRecord, type Edit } from '../records/edits';
 import { defaultsOf, fieldsOf, laterFields } from '../records/fieldLists';
-import { whole, type RecordReader, type RuleInput } from '../records/reader';
+import { NO_RECORDS, whole, type RecordReader, type RuleInput } from '../records/reader';
 import type { Entity, Records, Stored, User, Values } from '../records/types';
 import { sameValue } from '../sync/fieldGroups';
 import type { Change } from '../wire/sync';
@@ -102,7 +102,7 @@ function readerOf({ lists }: CheckedExport): RecordReader {
   const tables = LISTED_ENTITIES.map((entity) => {
     return [entity, new Map(lists[entity].map((record) => [record.id, record]))];
   });
-  return laidOver({ get: () => undefined, all: () => [] }, Object.fromEntries(tables));
+  return laidOver(NO_RECORDS, Object.fromEntries(tables));
 }
 
 function laidOver(records: RecordReader, tables: Tables): RecordReader {

@@ -6,6 +6,9 @@ export interface RecordReader {
   all<E extends Entity>(entity: E): Iterable<Stored<E>>;
 }
 
+/** An account that holds nothing. */
+export const NO_RECORDS: RecordReader = { get: () => undefined, all: () => [] };
+
 /** All that a rule may know of the world, so that rules stay pure. */
 export interface RuleInput {
   records: RecordReader;
