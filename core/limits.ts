@@ -3,6 +3,8 @@ export const LIMITS = {
   title: 500,
   projectName: 120,
   contextName: 40,
+  /** Live ones, in one account. */
+  contexts: 1000,
   shortText: 1000,
   longText: 100_000,
   greenThreshold: 1440,

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { addSessionFacts, createAccountTables } from '../accounts/tables';
 import { OperatorError } from '../config/operatorError';
 import { createReminderTables } from '../reminders/tables';
+import { addContextKeys } from '../sync/contextKeys';
 import { createSyncTables } from '../sync/tables';
 import { addUsage } from '../sync/usage';
 import type { Database, Dialect } from './database';
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, (db: Database, dialect: Dialect) => Promise<voi
   '005-usage': addUsage,
   '006-server-state': createServerState,
   '007-session-facts': addSessionFacts,
+  '008-context-keys': addContextKeys,
 };
 
 const MIGRATION_LOCK = 0x677464;

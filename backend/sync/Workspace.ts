@@ -6,6 +6,7 @@ import type { Tracked } from '@gtd/core/sync/history';
 import { listDevices } from '../accounts/devices';
 import type { Database } from '../database/database';
 import { trackReminders, type RecordWrite } from '../reminders/queries';
+import { readContextNames } from './contextKeys';
 import { newHead, type Head } from './marks';
 import { changesOf, toPage, type TextPage } from './pages';
 import {
@@ -28,6 +29,8 @@ export interface Held extends Tracked {
 }
 
 const LIGHT_WORK_BYTES = 256 * 1024;
+// Finding a free name for a context may try every name in use.
+const LIGHT_WORK_NAMES = 100;
 // The writing comes after the deadline, so it needs a bound of its own.
 const TURN_BYTES = 1024 * 1024;
 
@@ -63,7 +66,8 @@ export class Workspace {
   /** Whether it has had its share of a transaction. Light work always goes on, as no delay is its doing. */
   hasHadItsTurn(deadline: number): boolean {
     if (this.spilled || this.putBytes > TURN_BYTES) return true;
-    return this.heldBytes > LIGHT_WORK_BYTES && performance.now() > deadline;
+    const isHeavy = this.heldBytes > LIGHT_WORK_BYTES || (this.names?.size ?? 0) > LIGHT_WORK_NAMES;
+    return isHeavy && performance.now() > deadline;
   }
 
   /** Takes what was found under these keys. A large record is read when its turn comes. */
@@ -101,16 +105,7 @@ export class Workspace {
 
   /** The ids of the live contexts, by name. */
   async contextNames(): Promise<ReadonlyMap<string, string>> {
-    if (this.names) return this.names;
-    const rows = await this.trx
-      .selectFrom('records')
-      .select('body')
-      .where('userId', '=', this.head.userId)
-      .where('entity', '=', 'context')
-      .execute();
-    this.names = new Map();
-    for (const { body } of rows) this.rename(undefined, JSON.parse(body));
-    return this.names;
+    return (this.names ??= await readContextNames(this.trx, this.head.userId));
   }
 
   /** The platforms of the user's devices, by their ids. */

@@ -1,3 +1,5 @@
+import { LIMITS } from '@gtd/core/limits';
+import { live } from '@gtd/core/records/reader';
 import { InvalidInput } from '@gtd/core/records/validation';
 import type { PushEntry } from '@gtd/core/wire/sync';
 import type { Settings } from '../config/settings';
@@ -120,7 +122,7 @@ async function applyEntries(
     try {
       if (entry instanceof InvalidInput) throw entry;
       const known = statuses.get(entry.entryId);
-      const full = fullPart(workspace.usage, settings);
+      const full = fullPart(workspace.usage, settings) ?? (await fullOfContexts(workspace, entry));
       if (known) results.accept(entryId, await replayEntry(workspace, entry, known));
       else if (blocked.has(recordKey)) results.hold(entryId);
       else if (full && !(await isDeleting(workspace, push, entry, full))) {
@@ -138,6 +140,13 @@ async function applyEntries(
     await workspace.makeRoom();
   }
   return { progress, count, accepted };
+}
+
+/** Whether an entry could make or bring back one context too many. */
+async function fullOfContexts(workspace: Workspace, { entity, id, op }: PushEntry) {
+  if (entity !== 'context' || op === 'delete') return undefined;
+  if ((await workspace.contextNames()).size < LIMITS.contexts) return undefined;
+  return live((await workspace.get(entity, id))?.record) ? undefined : 'contexts';
 }
 
 /**

@@ -10,6 +10,7 @@ import { create, edit, openAccount, remove } from '../../tests/support/wireAccou
 import { accountGate, keepingPlace } from '../http/accountGate';
 import { sendError } from '../http/errors';
 import { describeEachDatabase, openTestApp } from '../testing/eachDatabase';
+import { addContextKeys } from './contextKeys';
 import { EntryAllowance } from './EntryAllowance';
 import { readHeads } from './marks';
 import { purgeTombstones } from './purge';
@@ -55,6 +56,32 @@ describeEachDatabase("An account's size", (open) => {
 
     await purgeTombstones({ ...server.services, now: () => Date.now() + 31 * DAY_MS });
     await me.push('A', churn);
+  });
+
+  test('one context too many waits until another is deleted, and the rest can be edited', async () => {
+    const server = await open();
+    const me = await openAccount(server);
+    const kind = { entity: 'context' };
+    const named = (name: string) => create({ name }, kind);
+    for (let n = 0; n < LIMITS.contexts; n += 500) {
+      await me.push(
+        'A',
+        Array.from({ length: 500 }, (_, at) => named(`Place \0${n + at}`)),
+      );
+    }
+    const [first, second] = await me.all('context');
+    const outbox = [named('Garden'), edit(first, { name: 'garden' }, 1, kind)];
+    const reply = await me.post('A', outbox);
+    expect(refusal(reply)).toEqual([429, 'account_full']);
+    expect(reply.json().error.message).toContain('1000 contexts');
+
+    const { db, dialect } = server.services;
+    await sql`drop index "liveContexts"`.execute(db);
+    await sql`alter table records drop column "contextKey"`.execute(db);
+    await addContextKeys(db, dialect);
+    await me.send('A', remove(second, 2, kind));
+    const { results } = await me.push('A', outbox);
+    expect(results.map(({ record }) => record.name)).toEqual(['Garden (2)', 'garden']);
   });
 
   test('the running count equals what the migration measures', async () => {

@@ -4,6 +4,7 @@ import type { Entity, Stored } from '@gtd/core/records/types';
 import type { Tracked } from '@gtd/core/sync/history';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { storedContextKey } from './contextKeys';
 import type { SyncTables } from './tables';
 import { values, wanted } from './valuesList';
 
@@ -25,6 +26,7 @@ const COLUMNS = [
   'size',
   'deletedAt',
   'subjectId',
+  'contextKey',
   'history',
   'body',
 ] as const;
@@ -51,6 +53,7 @@ export function toRow(userId: string, entity: Entity, tracked: Tracked, seq: num
     size: Buffer.byteLength(body),
     deletedAt: record.deleted && !isStub(record) ? Date.parse(record.updatedAt) : null,
     subjectId: conflict ? conflict.recordId : null,
+    contextKey: entity === 'context' ? storedContextKey(record) : null,
     history: JSON.stringify(history),
     body,
   };

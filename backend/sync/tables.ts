@@ -17,6 +17,8 @@ export interface SyncTables {
     deletedAt: number | null;
     /** Set on a live conflict: the record that it names. */
     subjectId: string | null;
+    /** Set on a live context: the key of its name, as JSON. */
+    contextKey: string | null;
     history: string;
     /** The record as JSON, ready to send. JSON escapes what PostgreSQL's text would refuse. */
     body: string;

@@ -1,3 +1,4 @@
+import { TOO_MANY_CONTEXTS } from '@gtd/core/contexts/edits';
 import { isStub } from '@gtd/core/records/reader';
 import type { Stored } from '@gtd/core/records/types';
 import { ERROR_CODES } from '@gtd/core/wire/errors';
@@ -31,14 +32,16 @@ export function fullPart({ liveBytes, trashBytes }: Usage, { ACCOUNT_MB }: Setti
   return liveBytes >= limit ? 'records' : undefined;
 }
 
-export type FullPart = NonNullable<ReturnType<typeof fullPart>>;
+export type FullPart = 'records' | 'trash' | 'contexts';
 
 /** The answer to a push that has to wait for room. It is a 429, on which every client waits. */
 export function accountFull(part: FullPart, { ACCOUNT_MB }: Settings): TryLater {
-  const message =
-    part === 'records'
-      ? `This account has reached its limit of ${ACCOUNT_MB} MB. Delete something to make room.`
-      : "This account's Trash is full. Room comes back 30 days after each deletion, or when the backend's limit is raised.";
+  const message = {
+    records: `This account has reached its limit of ${ACCOUNT_MB} MB. Delete something to make room.`,
+    trash:
+      "This account's Trash is full. Room comes back 30 days after each deletion, or when the backend's limit is raised.",
+    contexts: TOO_MANY_CONTEXTS,
+  }[part];
   return new TryLater(429, ERROR_CODES.accountFull, message, RETRY_SECONDS);
 }
 

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
+import { LIMITS } from '../limits';
 import { contextIdFor, contextKey } from '../records/derivedIds';
+import { createRecord } from '../records/edits';
 import { allLive } from '../records/reader';
 import { InvalidInput } from '../records/validation';
 import { addContext, deleteContext, renameContext } from './edits';
@@ -29,6 +31,15 @@ test.each([
   const home = add(account, 'Home');
   expect(() => addContext(account, name)).toThrow(message);
   expect(() => renameContext(account, home.id, name)).toThrow(message);
+});
+
+test('a context past the limit is refused', () => {
+  const account = new MemoryAccount();
+  const numbers = Array.from({ length: LIMITS.contexts }, (_, n) => n);
+  account.save(
+    numbers.map((n) => createRecord('context', account.newId(), { name: `Place ${n}` })),
+  );
+  expect(() => addContext(account, 'Garden')).toThrow('at most 1000 contexts');
 });
 
 test('a context may change the case of its own name', () => {

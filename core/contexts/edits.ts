@@ -1,4 +1,5 @@
 import { sortOrderAt } from '../actions/ordering';
+import { LIMITS } from '../limits';
 import { contextIdFor, contextKey } from '../records/derivedIds';
 import {
   createRecord,
@@ -16,6 +17,9 @@ import { leastUsedColor } from './palette';
 /** Why a second context of one name is refused. */
 export const NAME_TAKEN = 'A context with this name already exists.';
 
+/** Why an account at the limit gets no further context. */
+export const TOO_MANY_CONTEXTS = `An account can have at most ${LIMITS.contexts} contexts. Delete one to make room.`;
+
 /** The live context of this name, whatever its letter case. */
 export function contextNamed(records: RecordReader, name: string): Context | undefined {
   const key = contextKey(name);
@@ -25,9 +29,11 @@ export function contextNamed(records: RecordReader, name: string): Context | und
 /** A new context, after the others. Two offline devices that add one name make one context. */
 export function addContext({ records, user, now, newId }: RuleInput, typedName: string): [Edit] {
   const name = freeName(records, typedName);
+  const others = allLive(records, 'context');
+  if (others.length >= LIMITS.contexts) throw new InvalidInput(TOO_MANY_CONTEXTS, 'name');
   const fields = {
     name,
-    color: leastUsedColor(allLive(records, 'context').map(({ color }) => color)),
+    color: leastUsedColor(others.map(({ color }) => color)),
     sortOrder: sortOrderAt(now),
   };
   const id = contextIdFor(user.id, name);
