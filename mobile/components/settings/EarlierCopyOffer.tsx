@@ -2,7 +2,12 @@ import type { CheckedExport } from '@gtd/core/import/readExport';
 import { useEffect, useState } from 'react';
 import { useAttempt } from '@/hooks/editing/useAttempt';
 import { useAccount, useIsReachable } from '@/stores/account/account';
-import { eraseLeftCopy, findEarlierCopy, readLeftCopy } from '@/stores/account/leftCopies';
+import {
+  eraseLeftCopy,
+  findEarlierCopy,
+  readLeftCopy,
+  retireLeftCopy,
+} from '@/stores/account/leftCopies';
 import type { StoredCopy } from '@/stores/account/leftCopies';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -31,6 +36,11 @@ export default function EarlierCopyOffer() {
     setErasing(false);
   }
 
+  async function retire() {
+    if (copy) await retireLeftCopy(account, copy);
+    setCopy(null);
+  }
+
   return (
     <>
       {copy && (
@@ -51,7 +61,7 @@ export default function EarlierCopyOffer() {
           <Button look="plain" label="Erase them" onPress={() => setErasing(true)} />
         </Banner>
       )}
-      {opened && <ImportDialog file={opened} onImported={erase} onClose={() => setOpened(null)} />}
+      {opened && <ImportDialog file={opened} onImported={retire} onClose={() => setOpened(null)} />}
       {erasing && (
         <Confirmation
           title="Erase the earlier lists?"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/editing/useAttempt';
-import { useSyncStatus } from '@/stores/account/account';
+import { useIsReachable, useSyncStatus } from '@/stores/account/account';
 import { signOut } from '@/stores/account/session';
 import { hasUnsavedWords } from '@/stores/shell/localValues';
 import { countOf } from '@/utils/format';
@@ -8,12 +8,15 @@ import Button from '../Button';
 import Confirmation from './Confirmation';
 import SettingRow from './SettingRow';
 
+const ERASES = 'Erases your lists and reminders from this device';
+const OUT_OF_REACH = 'The backend is out of reach: if it is gone for good, export your data first.';
 const KEPT =
   'Signing out erases your lists from this device. What has not been sent stays here, readable, until you next sign in to this account.';
 
 /** Signs out at once, or asks first if something has not been sent. */
 export default function SignOutRow() {
   const pending = useSyncStatus((status) => status.pending + status.damaged.length);
+  const reachable = useIsReachable();
   const [confirming, setConfirming] = useState(false);
   const { busy, attempt } = useAttempt();
   const leave = (keep: 'unsent' | 'nothing') => void attempt(keep, () => signOut(keep));
@@ -27,7 +30,7 @@ export default function SignOutRow() {
       <SettingRow
         icon="sign-out"
         label="Sign out"
-        hint="Erases your lists and reminders from this device"
+        hint={reachable ? ERASES : `${ERASES}. ${OUT_OF_REACH}`}
         busy={busy !== null}
         onPress={() => (unsent() ? setConfirming(true) : leave('unsent'))}
       />

@@ -1,5 +1,7 @@
 import { deviceStore } from '../storage/deviceStore';
+import { LongTexts } from '../storage/longTexts';
 import { accountPrefix, eraseAccountStorage, eraseConfirmedRecords } from '../sync/accountStorage';
+import { holdsWords, isDraftName, localValuesPrefix } from './localDrafts';
 
 /** One account's share of this device's storage. */
 export interface StoredCopy {
@@ -18,6 +20,8 @@ const ERASURE = 'erasure:';
 const noteKey = ({ backendUrl, userId }: StoredCopy) => ERASURE + accountPrefix(backendUrl, userId);
 const ownerKey = ({ backendUrl, userId }: StoredCopy) =>
   `${accountPrefix(backendUrl, userId)}owner`;
+const localValuesOf = ({ backendUrl, userId }: StoredCopy) =>
+  localValuesPrefix(accountPrefix(backendUrl, userId));
 
 /**
  * Notes that a closed account's copy is to go, and returns the function that erases it. If the app is
@@ -34,8 +38,20 @@ async function erase({ kept, ...copy }: Erasure): Promise<void> {
   const hasUnsent = await eraseConfirmedRecords(deviceStore, copy.backendUrl, copy.userId);
   if (kept === 'nothing' || (kept === 'outbox' && !hasUnsent)) {
     await eraseAccountStorage(deviceStore, copy.backendUrl, copy.userId);
+  } else {
+    const prefix = localValuesOf(copy);
+    for (const key of await deviceStore.keys()) {
+      if (key.startsWith(prefix) && !isDraftName(key.slice(prefix.length)))
+        await deviceStore.remove(key);
+    }
   }
   await deviceStore.remove(noteKey(copy));
+}
+
+/** A closed account's drafts, each with its name. */
+export async function draftsOf(copy: StoredCopy): Promise<[string, string][]> {
+  const values = await new LongTexts(deviceStore, localValuesOf(copy)).readAll();
+  return Object.entries(values).filter(([name, text]) => holdsWords(name, text));
 }
 
 /** Finishes the erasures that were cut short. Call it before any account opens. */

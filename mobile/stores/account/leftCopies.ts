@@ -5,10 +5,17 @@ import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { randomUUID } from 'expo-crypto';
 import { createPublicClient } from '@/services/api/backendClient';
 import type { BackendError } from '@/services/api/backendError';
-import { beginErasure, noteOwner, ownerOf, storedCopies } from '@/services/session/storedCopies';
+import {
+  beginErasure,
+  draftsOf,
+  noteOwner,
+  ownerOf,
+  storedCopies,
+} from '@/services/session/storedCopies';
 import type { StoredCopy } from '@/services/session/storedCopies';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { openSyncEngine } from '@/services/sync/engine';
+import { fromJson, getLocalValue, setLocalValue } from '@/stores/shell/localValues';
 import { userOf, type Account } from './account';
 
 // A session that ends without the user's doing leaves its copy on the device. The account may since
@@ -49,7 +56,27 @@ export async function findEarlierCopy(account: Account): Promise<StoredCopy | nu
 export const readLeftCopy = async (account: Account, copy: StoredCopy): Promise<CheckedExport> =>
   checkExport(await exportOf(account, copy));
 
-async function exportOf(account: Account, { backendUrl, userId }: StoredCopy) {
+/**
+ * Ends the import of a left copy: its drafts move to the open account, and it is erased. One with a
+ * damaged change, which no import can carry, stays until the user erases it.
+ */
+export async function retireLeftCopy(account: Account, copy: StoredCopy): Promise<void> {
+  for (const [name, text] of await draftsOf(copy)) {
+    const here = getLocalValue(name);
+    // A form, stored as JSON, can't be joined with another.
+    if (here && (here.includes(text) || fromJson(here))) continue;
+    setLocalValue(name, here ? `${here}\n${text}` : text);
+  }
+  const { engine } = await openCopy(account, copy);
+  if (engine.status().damaged.length === 0) await eraseLeftCopy(copy);
+}
+
+async function exportOf(account: Account, copy: StoredCopy) {
+  const { engine, user } = await openCopy(account, copy);
+  return buildExport({ records: engine.records, user, devices: [], now: new Date().toISOString() });
+}
+
+async function openCopy(account: Account, { backendUrl, userId }: StoredCopy) {
   const { client, deviceId } = account;
   // For a copy that is only an Outbox, and so has no settings of its own.
   const fallback = { ...userOf(account), id: userId, email: '' };
@@ -63,6 +90,5 @@ async function exportOf(account: Account, { backendUrl, userId }: StoredCopy) {
     newId: randomUUID,
   });
   await engine.close();
-  const user = getLive(engine.records, 'user', userId) ?? fallback;
-  return buildExport({ records: engine.records, user, devices: [], now: new Date().toISOString() });
+  return { engine, user: getLive(engine.records, 'user', userId) ?? fallback };
 }

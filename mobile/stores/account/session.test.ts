@@ -3,6 +3,7 @@ import { createRecord } from '@gtd/core/records/edits';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { saveSession } from '@/services/session/savedSession';
+import { accountPrefix } from '@/services/sync/accountStorage';
 import { cutOffSessions } from '../../../backend/accounts/cutOff';
 import { deleteAccount as closeAccountOnServer } from '../../../backend/accounts/deletion';
 import { listSessions } from '../../../backend/accounts/devices';
@@ -15,7 +16,7 @@ import { commit, ruleInput } from '@/stores/editing/edits';
 import { FieldDraft } from '@/stores/editing/fieldDraft';
 import { getLocalValue, setLocalValue } from '@/stores/shell/localValues';
 import { importAccount } from './importAccount';
-import { findEarlierCopy, readLeftCopy } from './leftCopies';
+import { findEarlierCopy, readLeftCopy, retireLeftCopy } from './leftCopies';
 import { createAccount, signIn } from './signIn';
 import { deleteAccount, reloadSession, signOut, switchSession, useSession } from './session';
 
@@ -232,6 +233,20 @@ test.each(['captureDraft', 'newAction:none', 'draft:1:id:notes'])(
   },
 );
 
+test('words typed in Process outlast a sign-out, but a mere pick or a search does not', async () => {
+  const typed = await signInAfresh();
+  setLocalValue('processForms:1', JSON.stringify({ id: { firstAction: 'Half a thought' } }));
+  setLocalValue('searchQuery', 'divorce');
+  await signOut();
+  expect(storedFor(typed)).toContain('Half a thought');
+  expect(storedFor(typed)).not.toContain('divorce');
+
+  const picked = await signInAfresh();
+  setLocalValue('processForms:1', JSON.stringify({ id: { to: 'project', firstAction: ' ' } }));
+  await signOut();
+  expect(storedFor(picked)).toBe('');
+});
+
 test('an erasure that is cut short is finished at the next start', async () => {
   const session = await withUnsentChange();
   const remove = deviceStore.remove.bind(deviceStore);
@@ -266,6 +281,7 @@ test('a device that was cut off keeps only its Outbox, and one whose session is 
 test('the copy of an account that the backend has lost is offered to a new one at its address', async () => {
   const before = await withUnsentChange();
   const { id, email } = before.signedIn.user;
+  setLocalValue('captureDraft', 'Typed before');
   await server.services.db.deleteFrom('accounts').where('id', '=', id).execute();
   server.cutStreams();
   await untilEnded('expired');
@@ -279,4 +295,14 @@ test('the copy of an account that the backend has lost is offered to a new one a
   await importAccount(await readLeftCopy(currentAccount(), copy));
   const titles = [...ruleInput().records.all('item')].map(({ title }) => title);
   expect(titles.sort()).toEqual(['Synced title', 'Unsent title']);
+
+  const damagedKey = `${accountPrefix(copy.backendUrl, id)}sync:outbox:99`;
+  await deviceStore.set(damagedKey, '{"title":"Torn');
+  setLocalValue('captureDraft', 'Typed since');
+  await retireLeftCopy(currentAccount(), copy);
+  expect(storedFor(before)).toContain('Torn');
+  await deviceStore.remove(damagedKey);
+  await retireLeftCopy(currentAccount(), copy);
+  expect(getLocalValue('captureDraft')).toBe('Typed since\nTyped before');
+  expect(storedFor(before)).toBe('');
 });

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { fromJson, holdsWords, localValuesPrefix } from '@/services/session/localDrafts';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { LongTexts } from '@/services/storage/longTexts';
 
@@ -8,12 +9,10 @@ const useLocalValues = create<Record<string, string>>(() => ({}));
 const newer = new Map<string, { text: string; written: boolean }>();
 let stored: LongTexts | null = null;
 
-const prefixOf = (accountPrefix: string) => `${accountPrefix}app:`;
-
 /** Reads an account's values, and returns the function that puts them in use. */
 export async function readLocalValues(accountPrefix: string): Promise<() => void> {
   for (const [name, { written }] of newer) if (written) newer.delete(name);
-  const ours = new LongTexts(deviceStore, prefixOf(accountPrefix));
+  const ours = new LongTexts(deviceStore, localValuesPrefix(accountPrefix));
   const loaded = Object.entries(await ours.readAll());
   return () => {
     // What was typed meanwhile is kept, but only for the account that it was typed in.
@@ -26,20 +25,15 @@ export async function readLocalValues(accountPrefix: string): Promise<() => void
 
 /** Stores no more of an account's values, so that none comes back after it is erased. */
 export function stopStoringLocalValues(accountPrefix: string): void {
-  if (stored?.prefix === prefixOf(accountPrefix)) stored = null;
+  if (stored?.prefix === localValuesPrefix(accountPrefix)) stored = null;
 }
 
 /** A value outside React; '' when unset. */
 export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?? '';
 
-/** The names under which fields keep words that are not yet in a record. */
-const DRAFT_NAME = /^(captureDraft|new[A-Z]|draft:)/;
-
 /** Whether a field holds words that have not been saved as a record. */
 export const hasUnsavedWords = () =>
-  Object.entries(useLocalValues.getState()).some(
-    ([name, text]) => DRAFT_NAME.test(name) && text.trim(),
-  );
+  Object.entries(useLocalValues.getState()).some(([name, text]) => holdsWords(name, text));
 
 /** A value that survives a restart; '' when unset. */
 export const useLocalValue = (name: string) => useLocalValues((values) => values[name] ?? '');
@@ -56,11 +50,4 @@ export function setLocalValue(name: string, text: string): void {
     .catch(() => undefined);
 }
 
-/** What was stored as JSON; null if nothing was, or if the app was killed between its parts. */
-export function fromJson<Value>(text: string): Value | null {
-  try {
-    return text ? (JSON.parse(text) as Value) : null;
-  } catch {
-    return null;
-  }
-}
+export { fromJson };
