@@ -2,7 +2,9 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@gtd/core/time/units';
 import type { Page } from '@playwright/test';
+import { startBackendProcess } from '../support/backendProcess';
 import { NodeDevice, PASSWORD } from '../support/nodeDevice';
+import { freePort } from '../support/proxy';
 import { startStandIn } from '../support/standIn';
 import { button, capture, expect, expectAccessible, field, goTo, PHONE } from './support/fixtures';
 import { row, setOffline, signIn, submitSignIn, synced, test } from './support/fixtures';
@@ -67,6 +69,22 @@ test("a first magic link takes the account from whoever signed up with one's add
   await expect(button(phone, 'Use link')).toBeVisible();
   await squatter.goto(await mailedLink(backend.dataDir, account.email));
   await synced(squatter);
+});
+
+test('"sends no mail" is no longer said once the backend has a relay', async ({ newDevice }) => {
+  const backend = await startBackendProcess();
+  const page = await newDevice();
+  await page.goto(backend.url);
+  await button(page, 'Continue').click();
+  await submitSignIn(page, 'no-account@example.com', 'Send magic link', '');
+  await expect(page.getByText(/This backend sends no mail/)).toBeVisible();
+
+  // The address has no account, so the relay is never called.
+  Object.assign(backend.env, { SMTP_URL: `smtp://127.0.0.1:${await freePort()}` });
+  await backend.restart('SIGKILL');
+  await button(page, 'Send magic link').click();
+  await expect(page.getByText(/a link is on its way/)).toBeVisible();
+  await backend.stop();
 });
 
 test('an app served from elsewhere takes its link by paste, and sends what waited', async ({

@@ -4,10 +4,12 @@ import { checkExport, LISTED_ENTITIES } from '@gtd/core/import/readExport';
 import { getLive } from '@gtd/core/records/reader';
 import { describe, expect, test } from 'vitest';
 import type { NodeDevice } from '../support/nodeDevice';
+import { TEST_DATABASE_URL } from '../support/postgres';
 import { openDevice, useStandIn } from '../sync/devices';
 import { readSample, releases } from './samples';
 
-const [first, second] = [useStandIn(), useStandIn()];
+const first = useStandIn();
+const second = useStandIn(TEST_DATABASE_URL ? 'postgres' : 'memory');
 
 const inputOf = ({ engine: { records }, session }: NodeDevice) => ({
   records,

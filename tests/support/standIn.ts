@@ -21,7 +21,11 @@ import { purge } from '../../backend/jobs/purge';
 import { pushDueReminders } from '../../backend/reminders/pushDueReminders';
 import type { Services } from '../../backend/services';
 import { fatalCode } from '../../backend/sync/StreamSocket';
-import { startTestServices, TEST_PASSWORD } from '../../backend/testing/testApp';
+import {
+  startTestServices,
+  TEST_PASSWORD,
+  type TestAppOptions,
+} from '../../backend/testing/testApp';
 
 /** The account that every stand-in starts with. These tokens neither expire nor rotate. */
 export const STAND_IN = {
@@ -65,9 +69,14 @@ async function addFixedAccount(services: Services) {
   return { accessToken: STAND_IN.accessToken, refreshToken: STAND_IN.refreshToken, user };
 }
 
-/** The real routes over an in-memory database, in this process, with switches that make calls fail. */
-export async function startStandIn({ tls = true, env = {} as Record<string, string> } = {}) {
+/** The real routes over a fresh database, in this process, with switches that make calls fail. */
+export async function startStandIn({
+  tls = true,
+  env,
+  database,
+}: TestAppOptions & { tls?: boolean } = {}) {
   const { services, clock, close } = await startTestServices({
+    database,
     env: { AUTH_CALLS_PER_MINUTE: '1000000', ...env },
   });
   const tokens = await addFixedAccount(services);

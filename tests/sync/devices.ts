@@ -1,11 +1,12 @@
 import { afterAll, afterEach, beforeAll, onTestFinished } from 'vitest';
+import type { TestAppOptions } from '../../backend/testing/testApp';
 import { NodeDevice, type DeviceOptions } from '../support/nodeDevice';
 import { startStandIn, type StandIn } from '../support/standIn';
 
 /** One stand-in backend for a test file. Its switches and clock are reset after each test. */
-export function useStandIn() {
+export function useStandIn(database?: TestAppOptions['database']) {
   const standIn = {} as StandIn;
-  beforeAll(async () => void Object.assign(standIn, await startStandIn()));
+  beforeAll(async () => void Object.assign(standIn, await startStandIn({ database })));
   afterEach(() => {
     standIn.reset();
     standIn.clock.set(Date.now());
