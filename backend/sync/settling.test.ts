@@ -311,3 +311,14 @@ test('an origin that does not fit its text rejects the entry', async () => {
   );
   expect(result).toMatchObject({ status: 'rejected', error: { field: 'origins' } });
 });
+
+test('a deletion names the unseen lines that a relayed edit has built on', async () => {
+  const item = await me.add({ title: 'Bins', repeatRule: 'FREQ=WEEKLY', notes: 'a' });
+  await me.push('A', finish(item, 1));
+  const next = (await live('item')).find(({ id }) => id === successorId(item.id));
+  await me.send('A', type(next, 'a\nfrom A', 2));
+  await me.send('B', type(item, 'a\nfrom A', 3));
+  await me.send('B', type({ ...item, notes: 'a\nfrom A' }, 'a\nfrom A\nfrom B', 4));
+  await me.send('C', remove(next, 5));
+  expect(await lost()).toEqual([{ notes: 'a\nfrom A\nfrom B' }]);
+});

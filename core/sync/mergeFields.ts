@@ -27,6 +27,9 @@ function splitDates(draft: Draft, group: Group): Group[] {
 
 const wins = ({ write }: Draft, rival?: FieldStamp) => !rival || isNewer(write, rival);
 
+const isLongText = ({ write }: Draft, [name = '']: Group) =>
+  fieldsOf(write.entity).get(name)?.holds === 'longText';
+
 function mergeGroup(draft: Draft, group: Group) {
   const { write } = draft;
   const rival = rivalOf(draft, group);
@@ -45,6 +48,8 @@ function mergeGroup(draft: Draft, group: Group) {
   if (agreed) draft.share(group, agreed);
   else if (rival && mergeLines(draft, group, rival)) return;
   else if (rival && !wins(draft, rival)) draft.lose(pick(write.values, group), rival);
+  // The lines that a relayed edit builds on are still their authors'.
+  else if (!contested && write.relayedPast && isLongText(draft, group)) draft.share(group);
   else {
     if (contested) draft.beat(group, rival);
     draft.take(group);
@@ -94,8 +99,7 @@ function mergeLines(draft: Draft, group: Group, rival: FieldStamp): boolean {
   const { write, values } = draft;
   const [name = ''] = group;
   const base = write.was[name];
-  const isLong = fieldsOf(write.entity).get(name)?.holds === 'longText';
-  if (!isLong || typeof base !== 'string') return false;
+  if (!isLongText(draft, group) || typeof base !== 'string') return false;
 
   const [typed, stored] = [String(write.values[name]), String(values[name])];
   const writeWins = wins(draft, rival);

@@ -1,3 +1,4 @@
+import { LIMITS } from '@gtd/core/limits';
 import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
 import type { Services } from '../../../backend/services';
 import { SimulatedDevice } from './device';
@@ -59,7 +60,11 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
         if (deed.device === device.name && deed.outcome === 'saved') deed.outcome = 'unknown';
       }
     },
-    setClock: (device: SimulatedDevice) => (device.clockAheadMs = dice.pick(CLOCK_ERRORS)),
+    setClock(device: SimulatedDevice) {
+      device.clockAheadMs = dice.pick(CLOCK_ERRORS);
+      // Such a device purges its own tombstones at once.
+      if (device.clockAheadMs > LIMITS.trashDays * DAY_MS) ledger.purges++;
+    },
     async purge() {
       time.skipped += 31 * DAY_MS;
       ledger.purges++;
