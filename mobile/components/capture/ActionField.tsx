@@ -4,12 +4,13 @@ import type { RuleInput } from '@gtd/core/records/reader';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { draftOf } from '@/stores/capture/drafts';
+import type { DraftName } from '@/stores/shell/localValues';
 import { countOf } from '@/utils/format';
 import LineField from './LineField';
 
 interface ActionFieldProps {
   /** Where the unsent text is kept, so that it outlives the screen. */
-  draftKey: string;
+  draftKey: DraftName;
   /** Where the actions go. It is asked when they are sent. */
   filing(input: RuleInput): Filing;
   autoFocus?: boolean;

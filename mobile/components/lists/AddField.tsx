@@ -2,7 +2,12 @@ import type { Edit } from '@gtd/core/records/edits';
 import type { RuleInput } from '@gtd/core/records/reader';
 import { useState } from 'react';
 import { canWrite, claimWriting, commit, saveErrorText } from '@/stores/editing/edits';
-import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/shell/localValues';
+import {
+  getLocalValue,
+  setLocalValue,
+  useLocalValue,
+  type DraftName,
+} from '@/stores/shell/localValues';
 import Button from '../Button';
 import TextField from '../TextField';
 
@@ -11,7 +16,7 @@ interface AddFieldProps {
   /** Shows the label above the field, and not as its placeholder. */
   labelAbove?: boolean;
   /** Where the unsent text is kept, so that it outlives the screen. */
-  draftKey: string;
+  draftKey: DraftName;
   add(input: RuleInput, text: string): readonly Edit[];
   autoFocus?: boolean;
 }

@@ -1,7 +1,7 @@
 import { deviceStore } from '../storage/deviceStore';
 import { LongTexts } from '../storage/longTexts';
 import { accountPrefix, eraseAccountStorage, eraseConfirmedRecords } from '../sync/accountStorage';
-import { holdsWords, isDraftName, localValuesPrefix } from './localDrafts';
+import { holdsWords, isDraftName, localValuesPrefix, type DraftName } from './localNames';
 
 /** One account's share of this device's storage. */
 export interface StoredCopy {
@@ -49,9 +49,11 @@ async function erase({ kept, ...copy }: Erasure): Promise<void> {
 }
 
 /** A closed account's drafts, each with its name. */
-export async function draftsOf(copy: StoredCopy): Promise<[string, string][]> {
+export async function draftsOf(copy: StoredCopy): Promise<[DraftName, string][]> {
   const values = await new LongTexts(deviceStore, localValuesOf(copy)).readAll();
-  return Object.entries(values).filter(([name, text]) => holdsWords(name, text));
+  return Object.entries(values).filter((entry): entry is [DraftName, string] =>
+    holdsWords(...entry),
+  );
 }
 
 /** Finishes the erasures that were cut short. Call it before any account opens. */

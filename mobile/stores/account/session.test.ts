@@ -223,7 +223,7 @@ test('signing out erases the copy, and what is unsent only when asked', async ()
   expect(storedFor(discarded)).toBe('');
 });
 
-test.each(['captureDraft', 'newAction:none', 'draft:1:id:notes'])(
+test.each(['captureDraft', 'newAction:none', 'newAppointment:1', 'draft:1:id:notes'])(
   'words left in %s outlast a sign-out',
   async (name) => {
     const session = await signInAfresh();
@@ -232,6 +232,13 @@ test.each(['captureDraft', 'newAction:none', 'draft:1:id:notes'])(
     expect(storedFor(session)).toContain('Half a thought');
   },
 );
+
+test('a draft that is stored in several parts outlasts a sign-out whole', async () => {
+  const session = await signInAfresh();
+  setLocalValue('captureDraft', `${'x'.repeat(300_000)} the end`);
+  await signOut();
+  expect(storedFor(session)).toContain('the end');
+});
 
 test('words typed in Process outlast a sign-out, but a mere pick or a search does not', async () => {
   const typed = await signInAfresh();

@@ -5,7 +5,12 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { currentUserId } from '@/stores/account/account';
 import { commit, saveErrorText } from '@/stores/editing/edits';
-import { getLocalValue, setLocalValue, useLocalValue } from '@/stores/shell/localValues';
+import {
+  getLocalValue,
+  setLocalValue,
+  useLocalValue,
+  type DraftName,
+} from '@/stores/shell/localValues';
 
 interface DraftState {
   /** The field's text while it differs from the stored one, which also holds what is being saved. */
@@ -27,12 +32,12 @@ const phrasesIn = (stored: string) => (stored ? stored.split('\n') : []);
 /** The unsent text of a field that adds items. It outlives the screen, a restart and a failed save. */
 export class Draft {
   readonly useState = create<DraftState>(() => ({ typed: null, error: null }));
-  readonly plainKey: string;
+  readonly plainKey: DraftName;
   /** Texts that have left the field but are not on disk, so that being killed now loses none. */
   private readonly unsaved = new Set<{ text: string }>();
   private savesUnderWay = 0;
 
-  constructor(readonly key: string) {
+  constructor(readonly key: DraftName) {
     this.plainKey = `plainWords:${key}`;
   }
 
@@ -109,7 +114,7 @@ export class Draft {
 const drafts = new Map<string, Draft>();
 
 /** The draft that is stored under this key. Fields with one key share it. */
-export function draftOf(key: string): Draft {
+export function draftOf(key: DraftName): Draft {
   const draft = drafts.get(key) ?? new Draft(key);
   drafts.set(key, draft);
   return draft;

@@ -15,7 +15,7 @@ export interface KeptDraft {
   origin: Origin;
 }
 
-const nameOf = ({ id, field }: TextTarget) => `draft:1:${id}:${field}`;
+const nameOf = ({ id, field }: TextTarget) => `draft:1:${id}:${field}` as const;
 
 export function keptDraft(target: TextTarget): KeptDraft | null {
   return fromJson<KeptDraft>(getLocalValue(nameOf(target)));

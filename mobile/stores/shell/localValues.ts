@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import { fromJson, holdsWords, localValuesPrefix } from '@/services/session/localDrafts';
+import { fromJson, holdsWords, localValuesPrefix } from '@/services/session/localNames';
+import type { DraftName, LocalName } from '@/services/session/localNames';
 import { deviceStore } from '@/services/storage/deviceStore';
 import { LongTexts } from '@/services/storage/longTexts';
 
@@ -29,17 +30,17 @@ export function stopStoringLocalValues(accountPrefix: string): void {
 }
 
 /** A value outside React; '' when unset. */
-export const getLocalValue = (name: string) => useLocalValues.getState()[name] ?? '';
+export const getLocalValue = (name: LocalName) => useLocalValues.getState()[name] ?? '';
 
 /** Whether a field holds words that have not been saved as a record. */
 export const hasUnsavedWords = () =>
   Object.entries(useLocalValues.getState()).some(([name, text]) => holdsWords(name, text));
 
 /** A value that survives a restart; '' when unset. */
-export const useLocalValue = (name: string) => useLocalValues((values) => values[name] ?? '');
+export const useLocalValue = (name: LocalName) => useLocalValues((values) => values[name] ?? '');
 
 /** Shows a value at once and stores it; '' removes it. */
-export function setLocalValue(name: string, text: string): void {
+export function setLocalValue(name: LocalName, text: string): void {
   const value = { text, written: false };
   newer.set(name, value);
   useLocalValues.setState({ [name]: text });
@@ -50,4 +51,4 @@ export function setLocalValue(name: string, text: string): void {
     .catch(() => undefined);
 }
 
-export { fromJson };
+export { fromJson, type DraftName };
