@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** A run of lines that was replaced. `at` is its place among the earlier text's lines. */
 export interface Hunk {
