@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { MemoryAccount } from '../../tests/support/memoryAccount';
 import { titleOf } from '../lists/entries';
 import { deleteRecord, updateRecord } from '../records/edits';
-import { search } from './search';
+import { foldRecords, search } from './search';
 
 const found = (account: MemoryAccount, query: string) =>
-  search(account.records, query).map(({ record }) => titleOf(record));
+  search(foldRecords(account.records), query).map(({ record }) => titleOf(record));
 
 test.each([
   ['Café order', 'CAFE'],

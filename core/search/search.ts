@@ -7,13 +7,13 @@ import { fold } from './fold';
 
 type Searchable = Entry['record'];
 
-/** A record as search reads it. Its details are folded only once a query needs them. */
-interface Folded {
+/** A record as search reads it. */
+export interface Folded {
   entry: Entry;
   title: string;
-  details: string | undefined;
+  /** The title and every other text. */
+  text: string;
   closed: boolean;
-  /** A number, because sorting the thousands of matches of one letter is most of the work. */
   made: number;
 }
 
@@ -23,43 +23,50 @@ const foldedRecords = new WeakMap<Searchable, Folded>();
 const latestMade = (a: Folded, b: Folded) =>
   b.made - a.made || compareText(a.entry.record.id, b.entry.record.id);
 
+/** All that can be found, folded and in order. It serves every query until a record changes. */
+export function foldRecords(records: RecordReader): Folded[] {
+  return entriesWhere(records, (record) => !record.deleted)
+    .map(folded)
+    .sort(latestMade);
+}
+
 /**
  * The items, projects and appointments that hold every word of the query, without case or accents.
  * Matches in the title come first, then open before finished, then the latest made.
  */
-export function search(records: RecordReader, query: string): Entry[] {
+export function search(all: readonly Folded[], query: string): Entry[] {
   const words = [...new Set(fold(query).split(/\s+/))].filter((word) => word !== '');
   if (words.length === 0) return [];
 
-  const ranks: Folded[][] = [[], [], [], []];
-  for (const entry of entriesWhere(records, (record) => !record.deleted)) {
-    const text = folded(entry);
-    const missing = words.filter((word) => !text.title.includes(word));
-    const details = missing.length > 0 ? (text.details ??= fold(detailsOf(entry))) : '';
-    if (missing.every((word) => details.includes(word))) {
-      ranks[(missing.length > 0 ? 2 : 0) + (text.closed ? 1 : 0)]?.push(text);
-    }
+  // One pass for each word, since Hermes has no compiler to make a closure for each record free.
+  let matches = all;
+  for (const word of words) matches = matches.filter(({ text }) => text.includes(word));
+
+  const ranks: [Entry[], Entry[], Entry[], Entry[]] = [[], [], [], []];
+  for (const { entry, title, closed } of matches) {
+    const inTitle = words.every((word) => title.includes(word));
+    ranks[(inTitle ? 0 : 2) + (closed ? 1 : 0)]?.push(entry);
   }
-  return ranks.flatMap((rank) => rank.sort(latestMade).map(({ entry }) => entry));
+  return ranks[0].concat(...ranks.slice(1));
 }
 
 function folded(entry: Entry): Folded {
   const { record } = entry;
-  let text = foldedRecords.get(record);
-  if (!text) {
+  let known = foldedRecords.get(record);
+  if (!known) {
     const title = fold(titleOf(record));
-    const made = Date.parse(record.createdAt);
-    text = { entry, title, details: undefined, closed: isClosed(record), made };
-    foldedRecords.set(record, text);
+    const text = fold(textOf(entry));
+    known = { entry, title, text, closed: isClosed(record), made: Date.parse(record.createdAt) };
+    foldedRecords.set(record, known);
   }
-  return text;
+  return known;
 }
 
-function detailsOf({ entity, record }: Entry): string {
-  const values: Values = { ...record };
-  // The first text is the title.
-  const [, ...details] = textsOf(entity);
-  return details.map((name) => values[name] ?? '').join('\n');
+function textOf({ entity, record }: Entry): string {
+  const values = record as unknown as Values;
+  return textsOf(entity)
+    .map((name) => values[name] ?? '')
+    .join('\n');
 }
 
 const isClosed = (record: Searchable) =>

@@ -1,9 +1,7 @@
-import type { RecordReader } from '@gtd/core/records/reader';
-import { search } from '@gtd/core/search/search';
-import { useCallback, useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
-import { useEntries } from '@/hooks/lists/useEntries';
 import { focusFirstRow } from '@/hooks/lists/useRowFocus';
+import { useSearch } from '@/hooks/lists/useSearch';
 import { setLocalValue, useLocalValue } from '@/stores/shell/localValues';
 import { countOf } from '@/utils/format';
 import EmptyState from '../EmptyState';
@@ -25,8 +23,24 @@ export default function SearchScreen() {
   const typed = useLocalValue(QUERY);
   // The typed key is drawn first, so that a slow phone never holds it back.
   const query = useDeferredValue(typed).trim();
-  const entries = useEntries(
-    useCallback((records: RecordReader) => search(records, query), [query]),
+  const entries = useSearch(query);
+  const results = useMemo(
+    () => (
+      <EntryList
+        // A new list starts at the top, and draws one screenful before the rest.
+        key={query}
+        entries={entries}
+        Row={SearchRow}
+        empty={
+          <EmptyState
+            icon="search"
+            title={query ? 'No matches' : 'Find anything you have saved'}
+            hint={query ? 'Try fewer words, or look in the Trash.' : 'Type a word or part of one.'}
+          />
+        }
+      />
+    ),
+    [entries, query],
   );
 
   return (
@@ -52,17 +66,7 @@ export default function SearchScreen() {
         />
       }
     >
-      <EntryList
-        entries={entries}
-        Row={SearchRow}
-        empty={
-          <EmptyState
-            icon="search"
-            title={query ? 'No matches' : 'Find anything you have saved'}
-            hint={query ? 'Try fewer words, or look in the Trash.' : 'Type a word or part of one.'}
-          />
-        }
-      />
+      {results}
     </Screen>
   );
 }

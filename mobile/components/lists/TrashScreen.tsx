@@ -2,7 +2,7 @@ import { LIMITS } from '@gtd/core/limits';
 import { trashEntries } from '@gtd/core/lists/trash';
 import type { RecordReader } from '@gtd/core/records/reader';
 import { useCallback } from 'react';
-import { useEntries } from '@/hooks/lists/useEntries';
+import { useScan } from '@/hooks/lists/useScan';
 import { useNow } from '@/hooks/shell/useToday';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
@@ -12,7 +12,7 @@ import TrashRow from './TrashRow';
 /** What was deleted and can still be restored. */
 export default function TrashScreen() {
   const now = useNow();
-  const entries = useEntries(
+  const entries = useScan(
     useCallback((records: RecordReader) => trashEntries(records, now), [now]),
   );
   return (

@@ -1,13 +1,12 @@
-import type { Entry } from '@gtd/core/lists/entries';
 import type { RecordReader } from '@gtd/core/records/reader';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useAccount } from '@/stores/account/account';
 
 /** What a scan of the records finds, scanned again when they change. Keep `find`'s identity stable. */
-export function useEntries(find: (records: RecordReader) => Entry[]): readonly Entry[] {
+export function useScan<Found extends object>(find: (records: RecordReader) => Found): Found {
   const { records } = useAccount().engine;
   const scan = useMemo(() => {
-    let found: Entry[] | undefined;
+    let found: Found | undefined;
     return {
       read: () => (found ??= find(records)),
       subscribe: (listener: () => void) =>
@@ -17,5 +16,5 @@ export function useEntries(find: (records: RecordReader) => Entry[]): readonly E
         }),
     };
   }, [records, find]);
-  return useSyncExternalStore(scan.subscribe, scan.read);
+  return useSyncExternalStore(scan.subscribe, () => scan.read());
 }
