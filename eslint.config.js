@@ -17,6 +17,13 @@ const NOT_IN_HERMES = [
   ),
 ].map((use) => ({ ...use, message: "The phone's engine, Hermes, lacks this." }));
 
+/** On showing a kept screen, React 19.2 reads a store again only if its reader was new at the last render. */
+const STEADY_READER = {
+  selector:
+    'CallExpression[callee.name=/^use(SyncExternal)?Store$/]:not([arguments.1.type="ArrowFunctionExpression"], [arguments.1.callee.name="useShallow"])',
+  message: 'Pass an inline reader, or a kept screen will miss what changed while it was hidden.',
+};
+
 /** Imports run one way: routes → components → hooks → stores → services → core, and backend → core. */
 function forbidImports(files, group) {
   const patterns = [{ group, message: 'Imports run one way; see docs/architecture.md.' }];
@@ -47,6 +54,7 @@ export default tseslint.config(
       'react-hooks/exhaustive-deps': 'error',
       // Users' text must never reach a log.
       'no-console': 'error',
+      'no-restricted-syntax': ['error', STEADY_READER],
     },
   },
   {

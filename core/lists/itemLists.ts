@@ -3,7 +3,7 @@ import type { Item } from '../records/types';
 import { LIST_NAMES } from '../words';
 
 /** The plain lists of items. With the Inbox and Next Actions they hold every item that is not deleted. */
-export type ItemListName = 'waiting' | 'someday' | 'reference' | 'done';
+export type ItemListName = keyof typeof LIST_ORDER;
 
 /** Whether a later release has put an item in a list that this one lacks. */
 export const isOfLaterKind = ({ kind }: Item) => !(kind in LIST_NAMES);

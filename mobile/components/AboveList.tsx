@@ -6,12 +6,15 @@ import { useHeldList } from '@/stores/shell/heldList';
 export default function AboveList({ style, ...rest }: ViewProps) {
   const frame = useRef<View>(null);
   const [height, setHeight] = useState<number>();
-  useEffect(
-    () =>
-      useHeldList.subscribe(({ held }, before) => {
-        if (!held || !before.held) setHeight(held ? frame.current?.offsetHeight : undefined);
-      }),
-    [],
-  );
+  useEffect(() => {
+    const stop = useHeldList.subscribe(({ held }, before) => {
+      if (!held || !before.held) setHeight(held ? frame.current?.offsetHeight : undefined);
+    });
+    return () => {
+      stop();
+      // A hidden screen does not hear of the release.
+      setHeight(undefined);
+    };
+  }, []);
   return <View {...rest} ref={frame} style={[style, height !== undefined && { height }]} />;
 }

@@ -1,11 +1,17 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { FONTS, type Colors } from '@/utils/theme';
+import LightText from './light/LightText';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof styles;
   color?: keyof Colors;
 }
+
+const HEADINGS: Partial<Record<string, TextProps>> = {
+  title: { role: 'heading', 'aria-level': 1 },
+  heading: { role: 'heading', 'aria-level': 2 },
+};
 
 /** All text in the app. `title` and `heading` are headings to a screen reader. */
 export default function AppText({
@@ -15,11 +21,9 @@ export default function AppText({
   ...rest
 }: AppTextProps) {
   const colors = useColors();
-  const level = { title: 1, heading: 2 }[String(variant)];
   return (
-    <Text
-      role={level ? 'heading' : undefined}
-      aria-level={level}
+    <LightText
+      {...HEADINGS[variant]}
       {...rest}
       style={[styles[variant], { color: colors[color] }, style]}
     />

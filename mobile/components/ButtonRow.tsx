@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from './light/Box';
 
 interface ButtonRowProps {
   children: ReactNode;
@@ -8,9 +9,9 @@ interface ButtonRowProps {
 /** Buttons of equal width, which wrap where their labels would not fit. */
 export default function ButtonRow({ children }: ButtonRowProps) {
   return (
-    <View style={styles.row}>
-      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
-    </View>
+    <Box style={styles.row}>
+      {Children.map(children, (button) => button && <Box style={styles.cell}>{button}</Box>)}
+    </Box>
   );
 }
 

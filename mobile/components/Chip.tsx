@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
+import Box from './light/Box';
 import Tappable, { type TappableProps } from './Tappable';
 
 interface ChipProps extends TappableProps {
@@ -29,13 +30,13 @@ export default function Chip({ label, selected, icon, dot, style, ...rest }: Chi
       {...rest}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, look]}>
-        {dot && <View style={[styles.dot, { backgroundColor: selected ? colors.onFill : dot }]} />}
+      <Box style={[styles.pill, look]}>
+        {dot && <Box style={[styles.dot, { backgroundColor: selected ? colors.onFill : dot }]} />}
         {icon && <Icon name={icon} size={14} color={selected ? 'onFill' : 'secondary'} />}
         <AppText variant="label" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-      </View>
+      </Box>
     </Tappable>
   );
 }

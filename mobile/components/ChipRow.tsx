@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from './light/Box';
 
 interface ChipRowProps {
   children: ReactNode;
@@ -7,7 +8,7 @@ interface ChipRowProps {
 
 /** Chips that wrap onto further lines. */
 export default function ChipRow({ children }: ChipRowProps) {
-  return <View style={styles.row}>{children}</View>;
+  return <Box style={styles.row}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

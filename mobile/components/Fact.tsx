@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import type { Hue } from '@/utils/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
+import Box from './light/Box';
 
 interface FactProps {
   text: string;
@@ -16,12 +17,12 @@ export default function Fact({ text, icon, hue }: FactProps) {
   const colors = useColors();
   const ink = hue ? (`${hue}Text` as const) : 'secondary';
   return (
-    <View style={[styles.fact, hue && [styles.badge, { backgroundColor: colors[`${hue}Tint`] }]]}>
+    <Box style={[styles.fact, hue && [styles.badge, { backgroundColor: colors[`${hue}Tint`] }]]}>
       {icon && <Icon name={icon} size={12} color={ink} />}
       <AppText variant="caption" color={ink} numberOfLines={1} style={styles.text}>
         {text}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

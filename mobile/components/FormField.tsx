@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '@/hooks/shell/useAnnouncement';
 import AppText from './AppText';
+import Box from './light/Box';
 
 interface FormFieldProps {
   label?: string;
@@ -19,7 +20,7 @@ export default function FormField(props: FormFieldProps) {
   const { label, error, hint, errorId, style, children } = props;
   useAnnouncement(error);
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {label ? (
         <AppText variant="label" color="secondary">
           {label}
@@ -36,7 +37,7 @@ export default function FormField(props: FormFieldProps) {
           {hint}
         </AppText>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

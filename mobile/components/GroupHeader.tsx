@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SIZES } from '@/utils/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import Box from './light/Box';
 import Tappable from './Tappable';
 
 interface GroupHeaderProps {
@@ -21,7 +22,7 @@ export default function GroupHeader(props: GroupHeaderProps) {
   const { title, count, dot, onToggle, collapsed = false, trailing } = props;
   const words = (
     <>
-      {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
+      {dot ? <Box style={[styles.dot, { backgroundColor: dot }]} /> : null}
       <AppText
         variant="strong"
         role="heading"
@@ -39,19 +40,19 @@ export default function GroupHeader(props: GroupHeaderProps) {
     </>
   );
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       {onToggle ? (
         <Tappable aria-expanded={!collapsed} onPress={onToggle} style={styles.words}>
-          <View style={styles.chevron}>
+          <Box style={styles.chevron}>
             <Icon name={collapsed ? 'chevron-right' : 'chevron-down'} size={12} />
-          </View>
+          </Box>
           {words}
         </Tappable>
       ) : (
-        <View style={styles.words}>{words}</View>
+        <Box style={styles.words}>{words}</Box>
       )}
       {trailing}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import type { Hue } from '@/utils/theme';
 import Icon, { type IconName } from './Icon';
+import Box from './light/Box';
 
 interface IconTileProps {
   icon: IconName;
@@ -14,9 +15,9 @@ export default function IconTile({ icon, hue = 'accent', size = 48 }: IconTilePr
   const backgroundColor = useColors()[`${hue}Tint`];
   const shape = { width: size, height: size, borderRadius: size / 4 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor }]}>
+    <Box style={[styles.tile, shape, { backgroundColor }]}>
       <Icon name={icon} size={size / 2} color={`${hue}Text`} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { OnTap } from '@/hooks/lists/useHold';
 import { useColors } from '@/hooks/shell/useColors';
 import { releaseAfterPause } from '@/stores/shell/heldList';
 import type { KeyBindings } from '@/utils/keys';
 import AppText from './AppText';
 import HoldingRow from './HoldingRow';
+import Box from './light/Box';
 import type { SwipeOffer } from './swipe/rowSwipe';
 import { ignoreRelease } from './swipe/SwipedRows';
 import SwipeLine from './swipe/SwipeLine';
@@ -55,7 +56,7 @@ export default function ListRow(props: ListRowProps) {
         { backgroundColor: selected ? colors.accentTint : colors.surface, borderColor: border },
       ]}
     >
-      {edge ? <View style={[styles.edge, { backgroundColor: edge }]} /> : null}
+      {edge ? <Box style={[styles.edge, { backgroundColor: edge }]} /> : null}
       <SwipeLine offer={swipe} onMenu={onMenu} style={styles.line}>
         {leading}
         {/* Opening a row holds nothing: a pane may be about to change its width. */}
@@ -75,7 +76,7 @@ export default function ListRow(props: ListRowProps) {
             >
               {title}
             </AppText>
-            {meta ? <View style={styles.meta}>{meta}</View> : null}
+            {meta ? <Box style={styles.meta}>{meta}</Box> : null}
           </Tappable>
         </OnTap>
         {trailing}

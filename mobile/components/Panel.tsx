@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import AppText from './AppText';
 import FormScroll from './FormScroll';
 import IconButton from './IconButton';
+import Box from './light/Box';
 
 interface PanelProps {
   title: string;
@@ -22,21 +23,21 @@ export default function Panel(props: PanelProps) {
   const { title, onClose, accessory, footer, scrollsItself, children } = props;
   const { border } = useColors();
   return (
-    <View style={styles.grow}>
-      <View style={styles.header}>
+    <Box style={styles.grow}>
+      <Box style={styles.header}>
         <AppText variant="heading" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {accessory}
         <IconButton icon="times" label="Close" onPress={onClose} />
-      </View>
+      </Box>
       {scrollsItself ? (
-        <View style={styles.grow}>{children}</View>
+        <Box style={styles.grow}>{children}</Box>
       ) : (
         <FormScroll contentStyle={styles.body}>{children}</FormScroll>
       )}
-      {footer ? <View style={[styles.footer, { borderColor: border }]}>{footer}</View> : null}
-    </View>
+      {footer ? <Box style={[styles.footer, { borderColor: border }]}>{footer}</Box> : null}
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SIZES } from '@/utils/theme';
 import AppText from './AppText';
 import FormScroll from './FormScroll';
+import Box from './light/Box';
 
 interface ScreenProps {
   title: string;
@@ -20,27 +21,27 @@ interface ScreenProps {
 export default function Screen(props: ScreenProps) {
   const { title, subtitle, accessory, pinned, scrollsItself, children } = props;
   return (
-    <View style={styles.fill}>
-      <View style={[columnStyle, styles.top]}>
-        <View style={styles.titleLine}>
+    <Box style={styles.fill}>
+      <Box style={[columnStyle, styles.top]}>
+        <Box style={styles.titleLine}>
           <AppText variant="title" style={styles.title}>
             {title}
           </AppText>
           {accessory}
-        </View>
+        </Box>
         {subtitle ? (
           <AppText variant="small" color="secondary" style={styles.subtitle}>
             {subtitle}
           </AppText>
         ) : null}
         {pinned}
-      </View>
+      </Box>
       {scrollsItself ? (
         children
       ) : (
         <FormScroll contentStyle={[columnStyle, styles.body]}>{children}</FormScroll>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from './AppText';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
+import Box from './light/Box';
 
 interface SectionProps {
   title?: string;
@@ -17,17 +18,17 @@ interface SectionProps {
 export default function Section({ title, icon, style, children }: SectionProps) {
   const { surface, border } = useColors();
   return (
-    <View style={[styles.section, { backgroundColor: surface, borderColor: border }, style]}>
+    <Box style={[styles.section, { backgroundColor: surface, borderColor: border }, style]}>
       {title ? (
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {icon && <IconTile icon={icon} size={32} />}
           <AppText variant="heading" style={styles.title}>
             {title}
           </AppText>
-        </View>
+        </Box>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 

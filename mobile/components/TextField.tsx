@@ -1,9 +1,10 @@
 import { useId, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useInputStyle } from '@/hooks/editing/useInputStyle';
 import { SIZES } from '@/utils/theme';
 import FormField from './FormField';
+import Box from './light/Box';
 
 export interface TextFieldProps extends TextInputProps {
   /** The visible label and the accessible name. */
@@ -34,7 +35,7 @@ export default function TextField(props: TextFieldProps) {
       hint={hint}
       errorId={errorId}
     >
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -55,9 +56,9 @@ export default function TextField(props: TextFieldProps) {
             style,
           ]}
         />
-        {inset && <View style={styles.inset}>{inset}</View>}
+        {inset && <Box style={styles.inset}>{inset}</Box>}
         {trailing}
-      </View>
+      </Box>
     </FormField>
   );
 }

@@ -27,6 +27,46 @@
       #root {
         display: flex;
       }
+      /* What react-native-web's View and Text begin with, for components/light. Any style outweighs it. */
+      :where(.box, .text) {
+        position: relative;
+        box-sizing: border-box;
+        border: 0 solid black;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.text) {
+        display: inline;
+        font: 14px system-ui;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line, .clamped) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+        overflow-wrap: normal;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        overflow: clip;
+        -webkit-box-orient: vertical;
+      }
+      :where(.unselectable) {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       :focus-visible,
       [data-card]:has([data-row]:focus-visible) {
         outline: 2px solid light-dark(#0060c9, #52a6ff) !important;

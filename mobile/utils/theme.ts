@@ -71,6 +71,7 @@ export const FONTS = {
   regular: face('Inter_400Regular'),
   medium: face('Inter_500Medium'),
   semibold: face('Inter_600SemiBold'),
+  icons: 'FontAwesome',
 };
 
 export const SIZES = {

@@ -1,5 +1,5 @@
 import ItemListScreen from '@/components/lists/ItemListScreen';
 
 export default function DoneRoute() {
-  return <ItemListScreen title="Done" list="done" />;
+  return <ItemListScreen list="done" />;
 }

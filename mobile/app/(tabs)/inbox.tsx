@@ -1,1 +1,4 @@
-export { default } from '@/components/inbox/InboxScreen';
+import InboxScreen from '@/components/inbox/InboxScreen';
+import { tabRoute } from '@/components/shell/tabRoute';
+
+export default tabRoute(InboxScreen);

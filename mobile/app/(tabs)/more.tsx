@@ -1,1 +1,4 @@
-export { default } from '@/components/more/MoreScreen';
+import MoreScreen from '@/components/more/MoreScreen';
+import { tabRoute } from '@/components/shell/tabRoute';
+
+export default tabRoute(MoreScreen);

@@ -1,1 +1,4 @@
-export { default } from '@/components/actions/NextActions';
+import NextActions from '@/components/actions/NextActions';
+import { tabRoute } from '@/components/shell/tabRoute';
+
+export default tabRoute(NextActions);

@@ -1,5 +1,5 @@
 import ItemListScreen from '@/components/lists/ItemListScreen';
 
 export default function ReferenceRoute() {
-  return <ItemListScreen title="Reference" list="reference" />;
+  return <ItemListScreen list="reference" />;
 }

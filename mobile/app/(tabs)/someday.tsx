@@ -1,5 +1,5 @@
 import ItemListScreen from '@/components/lists/ItemListScreen';
 
 export default function SomedayRoute() {
-  return <ItemListScreen title="Someday" list="someday" />;
+  return <ItemListScreen list="someday" />;
 }

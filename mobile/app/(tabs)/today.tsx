@@ -1,1 +1,4 @@
-export { default } from '@/components/today/TodayScreen';
+import { tabRoute } from '@/components/shell/tabRoute';
+import TodayScreen from '@/components/today/TodayScreen';
+
+export default tabRoute(TodayScreen);

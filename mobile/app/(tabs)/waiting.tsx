@@ -1,5 +1,5 @@
 import ItemListScreen from '@/components/lists/ItemListScreen';
 
 export default function WaitingRoute() {
-  return <ItemListScreen title="Waiting" list="waiting" />;
+  return <ItemListScreen list="waiting" />;
 }

@@ -1,5 +1,5 @@
 import { SCHEDULED } from '@gtd/core/actions/nextActions';
-import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { IN_NEXT, movePast } from '@/stores/actions/nextActions';
@@ -39,11 +39,12 @@ export default memo(function ActionList({ lines, empty }: ActionListProps) {
 
   // A field opened by key may be far above the row in view.
   const field = lines.findIndex((line) => line.startsWith('field'));
-  const showField = useEffectEvent(() => {
-    if (field > 0) list.current?.scrollToIndex({ index: field - 1, animated: false });
-  });
-  const fieldLine = lines[field];
-  useEffect(() => showField(), [fieldLine]);
+  const shownField = useRef<string>(undefined);
+  useEffect(() => {
+    const isNew = shownField.current !== lines[field];
+    shownField.current = lines[field];
+    if (isNew && field > 0) list.current?.scrollToIndex({ index: field - 1, animated: false });
+  }, [lines, field]);
 
   return (
     <DragList

@@ -1,8 +1,9 @@
 import type { Item } from '@gtd/core/records/types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import type { KeyBindings } from '@/utils/keys';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import Tappable from '../Tappable';
 import { ROW_CONTROL } from './rowControl';
 
@@ -29,11 +30,11 @@ export default function DoneCheckbox({ item, onPress, keys }: DoneCheckboxProps)
       keys={keys}
       style={styles.target}
     >
-      <View style={[styles.ring, look]}>
+      <Box style={[styles.ring, look]}>
         {checked && (
           <Icon name={item.status === 'done' ? 'check' : 'minus'} size={12} color="onFill" />
         )}
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { moveAction, type ActionOrder } from '@/stores/actions/nextActions';
+import Box from '../light/Box';
 import DragHandle from './DragHandle';
 import type { DragState } from './DragList';
 import ItemRow from './ItemRow';
@@ -14,13 +15,13 @@ export default function DraggableAction(props: DraggableActionProps) {
   const { order, lifted, onGrab, keys, ...row } = props;
   const step = (by: number) => moveAction(order, row.id, by);
   return (
-    <View style={lifted && styles.lifted}>
+    <Box style={lifted && styles.lifted}>
       <ItemRow
         {...row}
         keys={{ 'Alt+ArrowUp': () => step(-1), 'Alt+ArrowDown': () => step(1), ...keys }}
         trailing={<DragHandle onGrab={onGrab} onStep={step} />}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useRecord, useZone } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
@@ -9,6 +9,7 @@ import { moveToTrash } from '@/stores/lists/trash';
 import { formatMoment, formatTime } from '@/utils/format';
 import AppText from '../AppText';
 import Fact from '../Fact';
+import Box from '../light/Box';
 import ListRow from '../ListRow';
 import NoteFacts from '../notes/NoteFacts';
 import NoticeMark from '../notices/NoticeMark';
@@ -44,14 +45,14 @@ export default memo(function AppointmentRow({ id, date }: AppointmentRowProps) {
       keys={{ Delete: remove, Backspace: remove }}
       below={<NoticeMark entity="appointment" id={id} flush />}
       leading={
-        <View style={styles.times}>
+        <Box style={styles.times}>
           <AppText variant="label">{start ?? (end ? 'Until' : 'All day')}</AppText>
           {end && (
             <AppText variant="caption" color="secondary">
               {end}
             </AppText>
           )}
-        </View>
+        </Box>
       }
       meta={
         <>

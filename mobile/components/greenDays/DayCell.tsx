@@ -5,6 +5,7 @@ import { useColors } from '@/hooks/shell/useColors';
 import { useLedger } from '@/hooks/greenDays/useGreenDays';
 import { FONTS } from '@/utils/theme';
 import AppText from '../AppText';
+import Box from '../light/Box';
 import Tappable, { type TappableProps } from '../Tappable';
 import DayMark, { markRadius } from './DayMark';
 import { dayLabel } from './words';
@@ -51,7 +52,7 @@ export default function DayCell(props: DayCellProps) {
       style={[styles.cell, pressable.style]}
     >
       {joined && (
-        <View
+        <Box
           style={[
             styles.band,
             joinsLeft && styles.left,
@@ -61,7 +62,7 @@ export default function DayCell(props: DayCellProps) {
           ]}
         />
       )}
-      <View
+      <Box
         style={[
           styles.halo,
           { width: size, height: size, borderRadius: markRadius(day, mark) + HALO },
@@ -83,9 +84,9 @@ export default function DayCell(props: DayCellProps) {
           </AppText>
         </DayMark>
         {day.record?.note.trim() ? (
-          <View style={[styles.note, { backgroundColor: colors[ink] }]} />
+          <Box style={[styles.note, { backgroundColor: colors[ink] }]} />
         ) : null}
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,7 +1,8 @@
 import type { Day } from '@gtd/core/greenDays/judgeDay';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
+import Box from '../light/Box';
 import ProgressRing from './ProgressRing';
 
 interface DayMarkProps {
@@ -23,14 +24,14 @@ export default function DayMark({ day, size, ringed, children }: DayMarkProps) {
 
   function shape() {
     const whole = [styles.whole, { borderRadius: markRadius(day, size) }];
-    if (day.green) return <View style={[whole, { backgroundColor: colors.greenFill }]} />;
+    if (day.green) return <Box style={[whole, { backgroundColor: colors.greenFill }]} />;
     if (day.rest) {
       const side = { width: size * 0.82, height: size * 0.82, borderRadius: size * 0.2 };
       const look = { backgroundColor: colors.raised, borderColor: colors.outline };
-      return <View style={[styles.diamond, side, look]} />;
+      return <Box style={[styles.diamond, side, look]} />;
     }
     if (day.reason === 'setByHand') {
-      return <View style={[whole, styles.turnedOff, { borderColor: colors.outline }]} />;
+      return <Box style={[whole, styles.turnedOff, { borderColor: colors.outline }]} />;
     }
     if (!ringed && day.progress === 0) return null;
     const stroke = Math.max(2.5, size / 13);
@@ -38,10 +39,10 @@ export default function DayMark({ day, size, ringed, children }: DayMarkProps) {
   }
 
   return (
-    <View style={[styles.mark, { width: size, height: size }]}>
+    <Box style={[styles.mark, { width: size, height: size }]}>
       {shape()}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { monthOf } from '@gtd/core/time/dates';
-import { useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalendarCursor } from '@/hooks/greenDays/useCalendarCursor';
 import { useToday } from '@/hooks/shell/useToday';
@@ -11,15 +11,28 @@ import MonthCard from './MonthCard';
 import WeekCard from './WeekCard';
 import YearCard from './YearCard';
 
+interface CardsProps {
+  today: string;
+  cursor: string;
+  moveCursor(date: string | null): void;
+}
+
 /** The month, the week, the year, and a day's summary: beside the month on the desktop, in a sheet on a phone. */
 export default function GreenCalendar() {
-  const wide = useWide();
   const today = useToday();
   const [cursor, moveCursor] = useCalendarCursor(today);
+  return <Cards today={today} cursor={cursor} moveCursor={moveCursor} />;
+}
+
+// Apart from the cursor's hook, which reads the address and so redraws on every navigation.
+const Cards = memo(function Cards({ today, cursor, moveCursor }: CardsProps) {
+  const wide = useWide();
   // Null until the user turns to a day, so that an untouched summary follows today over midnight.
   const [opened, setOpened] = useState<string | null>(null);
   const [sheetOpen, setSheetOpen] = useState(false);
   const selected = opened ?? today;
+  // The screen is kept, and is about today again when the user comes back to it.
+  useEffect(() => () => setOpened(null), []);
 
   function open(date: string) {
     moveCursor(date);
@@ -52,7 +65,7 @@ export default function GreenCalendar() {
       {sheetOpen && !wide && <DaySheet date={selected} onClose={() => setSheetOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },

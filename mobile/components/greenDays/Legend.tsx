@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText';
+import Box from '../light/Box';
 import DayMark from './DayMark';
 
 const KEYS = [
@@ -15,12 +16,12 @@ export default function Legend() {
   return (
     <View style={styles.legend} aria-hidden>
       {KEYS.map(({ name, ...day }) => (
-        <View key={name} style={styles.key}>
+        <Box key={name} style={styles.key}>
           <DayMark day={{ rest: false, progress: 2, threshold: 3, ...day }} size={13} />
           <AppText variant="caption" color="secondary">
             {name}
           </AppText>
-        </View>
+        </Box>
       ))}
     </View>
   );

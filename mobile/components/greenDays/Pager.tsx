@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import Box from '../light/Box';
 
 interface PagerProps {
   title: string;
@@ -16,7 +17,7 @@ interface PagerProps {
 /** The head of a week, a month or a year, with arrows to the one before and after. */
 export default function Pager({ title, subtitle, unit, isLast, onTurn, children }: PagerProps) {
   return (
-    <View style={styles.pager}>
+    <Box style={styles.pager}>
       <View style={styles.words} aria-live="polite">
         <AppText variant="heading">{title}</AppText>
         <AppText variant="small" color="secondary">
@@ -41,7 +42,7 @@ export default function Pager({ title, subtitle, unit, isLast, onTurn, children 
         repeats
         onPress={() => onTurn(1)}
       />
-    </View>
+    </Box>
   );
 }
 

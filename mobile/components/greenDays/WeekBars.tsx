@@ -6,6 +6,7 @@ import { useColors } from '@/hooks/shell/useColors';
 import { countOf } from '@/utils/format';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import WeekdayNames from './WeekdayNames';
 import { dayState, formatWeekday, unitOf } from './words';
 
@@ -32,8 +33,8 @@ export default function WeekBars({ weeks: { week, before, measure }, today }: We
     day.green ? colors.green : day[measure] > 0 ? colors.streak : colors.border;
 
   return (
-    <View style={styles.chart}>
-      <View style={styles.columns}>
+    <Box style={styles.chart}>
+      <Box style={styles.columns}>
         <Svg width="100%" height={HEIGHT} style={styles.goals} aria-hidden>
           {goals.map(
             (amount, column) =>
@@ -62,13 +63,13 @@ export default function WeekBars({ weeks: { week, before, measure }, today }: We
               aria-label={`${formatWeekday(day.date)}: ${said}`}
               style={styles.column}
             >
-              <View
+              <Box
                 style={[
                   styles.earlier,
                   { height: earlier && heightOf(earlier), backgroundColor: colors.outline },
                 ]}
               />
-              <View style={styles.stack}>
+              <Box style={styles.stack}>
                 {amount === 0 && day.rest ? (
                   <Icon name="moon-o" size={14} />
                 ) : (
@@ -83,40 +84,40 @@ export default function WeekBars({ weeks: { week, before, measure }, today }: We
                     </AppText>
                   )
                 )}
-                <View
+                <Box
                   style={[
                     styles.bar,
                     { height: heightOf(amount), backgroundColor: colourOf(day) },
                     amount > 0 && { borderWidth: 1, borderColor: colors.green },
                   ]}
                 />
-              </View>
-              <View style={styles.earlier} />
+              </Box>
+              <Box style={styles.earlier} />
             </View>
           );
         })}
-      </View>
+      </Box>
       <WeekdayNames from={week.days[0]?.date ?? today} />
-      <View style={styles.keys}>
-        <View style={styles.key}>
-          <View style={[styles.swatch, { backgroundColor: colors.green }]} />
+      <Box style={styles.keys}>
+        <Box style={styles.key}>
+          <Box style={[styles.swatch, { backgroundColor: colors.green }]} />
           <AppText variant="caption" color="secondary">
             {measure === 'minutes' ? 'Minutes' : 'Actions'}
           </AppText>
-        </View>
-        <View style={styles.key}>
-          <View style={[styles.swatch, styles.earlier, { backgroundColor: colors.outline }]} />
+        </Box>
+        <Box style={styles.key}>
+          <Box style={[styles.swatch, styles.earlier, { backgroundColor: colors.outline }]} />
           <AppText variant="caption" color="secondary">
             Week before
           </AppText>
-        </View>
+        </Box>
         {goal ? (
           <AppText variant="caption" color="secondary">
             - - Goal: {goal}
           </AppText>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -6,6 +6,7 @@ import { formatMinutes } from '@/utils/duration';
 import { countOf } from '@/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';
+import Box from '../light/Box';
 
 interface WeekProjectsProps {
   projects: ProjectTally[];
@@ -36,7 +37,7 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
   const widthOf = (tally: Tally): DimensionValue => `${(100 * tally[measure]) / most}%`;
 
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       <AppText variant="label" color="secondary">
         By project
       </AppText>
@@ -48,15 +49,15 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
           aria-label={`${name ?? 'No project'}: ${say(week)}, the week before: ${say(before)}`}
           style={styles.project}
         >
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <AppText variant="label" numberOfLines={1} style={styles.name}>
               {name ?? 'No project'}
             </AppText>
             <AppText variant="small">{say(week)}</AppText>
-          </View>
-          <View style={[styles.track, { backgroundColor: colors.raised }]}>
-            <View style={[styles.track, { width: widthOf(week), backgroundColor: colors.green }]} />
-          </View>
+          </Box>
+          <Box style={[styles.track, { backgroundColor: colors.raised }]}>
+            <Box style={[styles.track, { width: widthOf(week), backgroundColor: colors.green }]} />
+          </Box>
           <AppText variant="caption" color="secondary">
             Week before: {say(before)}
           </AppText>
@@ -69,7 +70,7 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
           onPress={() => setShowsAll(true)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

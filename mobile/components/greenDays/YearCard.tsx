@@ -1,9 +1,10 @@
 import { addMonthsTo } from '@gtd/core/time/dates';
 import { memo, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLedger, useWeekStart } from '@/hooks/greenDays/useGreenDays';
 import { useWide } from '@/hooks/shell/useWide';
 import { countOf } from '@/utils/format';
+import Box from '../light/Box';
 import Section from '../Section';
 import MiniMonth from './MiniMonth';
 import Pager from './Pager';
@@ -32,20 +33,20 @@ export default memo(function YearCard({ month: wanted, onShow }: YearCardProps) 
         unit="year"
         onTurn={(step) => onShow(addMonthsTo(month, 12 * step))}
       />
-      <View style={styles.months}>
+      <Box style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => addMonthsTo(january, index)).map(
           (each, index) => (
-            <View key={index} style={{ width }}>
+            <Box key={index} style={{ width }}>
               <MiniMonth
                 month={each}
                 weekStart={weekStart}
                 shown={each === month}
                 onShow={onShow}
               />
-            </View>
+            </Box>
           ),
         )}
-      </View>
+      </Box>
     </Section>
   );
 });

@@ -2,13 +2,14 @@ import { isInInbox } from '@gtd/core/capture/inbox';
 import { isOfLaterKind, LATER_KIND_WORDS } from '@gtd/core/lists/itemLists';
 import { whole } from '@gtd/core/records/reader';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRecordValue } from '@/hooks/records/useRecords';
 import { openProcess, settleFromList } from '@/stores/capture/process';
 import { openDetail } from '@/stores/shell/detail';
 import { previewOf } from '@/utils/format';
 import Fact from '../Fact';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import ListRow from '../ListRow';
 import NoteFacts from '../notes/NoteFacts';
 import NoticeMark from '../notices/NoticeMark';
@@ -51,9 +52,9 @@ export default memo(function InboxRow({ id }: InboxRowProps) {
         )
       }
       trailing={
-        <View style={styles.chevron}>
+        <Box style={styles.chevron}>
           <Icon name={item.deleted ? 'trash-o' : 'angle-right'} color="outline" />
-        </View>
+        </Box>
       }
       below={<NoticeMark entity="item" id={id} flush />}
       onPress={tap}

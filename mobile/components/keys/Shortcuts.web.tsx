@@ -7,8 +7,8 @@ import { useRowFocus } from '@/hooks/lists/useRowFocus';
 import { useWide } from '@/hooks/shell/useWide';
 import IconButton from '../IconButton';
 import Sheet from '../Sheet';
+import { KEYED_PLACES } from '../shell/places';
 import KeyHelp from './KeyHelp';
-import { KEYED_PLACES } from './keyMap';
 
 const AFTER_G = Object.fromEntries(
   KEYED_PLACES.map(({ key, path }) => [key, () => router.navigate(path)]),

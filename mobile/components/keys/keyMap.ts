@@ -1,28 +1,5 @@
 import { OUTCOME_CHOICES } from '../process/outcomeChoices';
-import { MAIN_PLACES, MORE_PLACES } from '../shell/places';
-
-const PLACES = [...MAIN_PLACES, ...MORE_PLACES];
-
-/** The key that leads to each screen, after G. */
-const PLACE_KEYS: Record<(typeof PLACES)[number]['path'], string> = {
-  '/inbox': 'i',
-  '/next': 'n',
-  '/today': 't',
-  '/green-days': 'g',
-  '/projects': 'p',
-  '/waiting': 'w',
-  '/someday': 's',
-  '/reference': 'r',
-  '/appointments': 'a',
-  '/review': 'v',
-  '/done': 'd',
-  '/trash': 'x',
-  '/search': 'f',
-  '/settings': ',',
-};
-
-/** Every screen, with its key. */
-export const KEYED_PLACES = PLACES.map((place) => ({ ...place, key: PLACE_KEYS[place.path] }));
+import { KEYED_PLACES } from '../shell/places';
 
 /** What `?` lists: by group, what is done and each key that does it. */
 export const KEY_GROUPS: Record<string, [does: string, ...keys: string[]][]> = {

@@ -1,18 +1,13 @@
 import type { Entry } from '@gtd/core/lists/entries';
 import { listOf } from '@gtd/core/lists/itemLists';
-import type { IconName } from '../Icon';
-
-const HOMES = {
-  inbox: { text: 'Inbox', icon: 'inbox' },
-  action: { text: 'Next action', icon: 'check-square-o' },
-  waiting: { text: 'Waiting', icon: 'hourglass-half' },
-  someday: { text: 'Someday', icon: 'lightbulb-o' },
-  reference: { text: 'Reference', icon: 'book' },
-  done: { text: 'Done', icon: 'check' },
-  project: { text: 'Project', icon: 'folder-o' },
-  appointment: { text: 'Appointment', icon: 'calendar' },
-} as const satisfies Record<string, { text: string; icon: IconName }>;
+import { PLACES } from '../shell/places';
 
 /** Where a record belongs, as a fact for a row of a mixed list. */
-export const homeOf = (entry: Entry) =>
-  HOMES[entry.entity === 'item' ? listOf(entry.record) : entry.entity];
+export function homeOf(entry: Entry) {
+  if (entry.entity === 'project') return { text: 'Project', icon: PLACES.projects.icon };
+  if (entry.entity === 'appointment')
+    return { text: 'Appointment', icon: PLACES.appointments.icon };
+  const list = listOf(entry.record);
+  if (list === 'action') return { text: 'Next action', icon: PLACES.next.icon };
+  return { text: PLACES[list].label, icon: PLACES[list].icon };
+}

@@ -1,29 +1,23 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useCramped } from '@/hooks/shell/useCramped';
-import { SOFT_SHADOW, type Hue } from '@/utils/theme';
+import { SOFT_SHADOW } from '@/utils/theme';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
-import type { Place } from '../shell/places';
+import Box from '../light/Box';
+import type { TiledPlace } from '../shell/places';
 import Tappable from '../Tappable';
 
 interface MoreTileProps {
-  place: Place;
-  caption: string;
+  place: TiledPlace;
 }
 
-const HUES: Partial<Record<string, Hue>> = {
-  '/waiting': 'amber',
-  '/someday': 'amber',
-  '/done': 'green',
-  '/trash': 'red',
-};
-
 /** A tile of More, named by its label alone. */
-export default function MoreTile({ place, caption }: MoreTileProps) {
+export default function MoreTile({ place }: MoreTileProps) {
   const { surface, border } = useColors();
   const cramped = useCramped();
+  const caption = place.useCaption();
   return (
     <Tappable
       role="link"
@@ -36,13 +30,13 @@ export default function MoreTile({ place, caption }: MoreTileProps) {
         { backgroundColor: surface, borderColor: border },
       ]}
     >
-      <IconTile icon={place.icon} hue={HUES[place.path]} />
-      <View style={styles.words}>
+      <IconTile icon={place.icon} hue={place.hue} />
+      <Box style={styles.words}>
         <AppText variant="strong">{place.label}</AppText>
         <AppText variant="caption" color="secondary">
           {caption}
         </AppText>
-      </View>
+      </Box>
     </Tappable>
   );
 }

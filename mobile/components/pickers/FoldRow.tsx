@@ -5,6 +5,7 @@ import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import FormField from '../FormField';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import Tappable from '../Tappable';
 import type { FoldProps } from './fold';
 
@@ -24,13 +25,13 @@ export default function FoldRow({ fold, open, visit, onVisited, onPress }: FoldR
         onPress={onPress}
         style={styles.line}
       >
-        <View style={styles.icon}>
+        <Box style={styles.icon}>
           <Icon name={icon} size={15} color={hue ? `${hue}Text` : 'secondary'} />
-        </View>
+        </Box>
         <AppText variant="label" color="secondary" style={styles.label}>
           {label}
         </AppText>
-        {dot && <View style={[styles.dot, { backgroundColor: dot }]} />}
+        {dot && <Box style={[styles.dot, { backgroundColor: dot }]} />}
         <AppText
           variant="row"
           color={hue ? `${hue}Text` : 'text'}

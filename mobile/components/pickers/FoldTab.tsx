@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useVisit } from '@/hooks/editing/useVisit';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import Tappable from '../Tappable';
 import type { FoldProps } from './fold';
 
@@ -19,10 +20,10 @@ export default function FoldTab({ fold, visit, onVisited, onPress }: FoldProps) 
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.tab, { backgroundColor: raised }]}>
+      <Box style={[styles.tab, { backgroundColor: raised }]}>
         <Icon name={fold.icon} size={13} />
         <AppText variant="label">{name}</AppText>
-      </View>
+      </Box>
     </Tappable>
   );
 }

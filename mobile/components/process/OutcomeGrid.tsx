@@ -9,6 +9,7 @@ import { useWide } from '@/hooks/shell/useWide';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import Box from '../light/Box';
 import Tappable from '../Tappable';
 import { OUTCOME_CHOICES } from './outcomeChoices';
 
@@ -31,7 +32,7 @@ export default function OutcomeGrid({ selected, onPick, onSave, selectedTile }: 
   }, [selected, selectedTile]);
 
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {OUTCOME_CHOICES.map(({ to, label, key, icon, hue }) => {
         const chosen = to === selected;
         const hasForm = asksForMore(to);
@@ -62,7 +63,7 @@ export default function OutcomeGrid({ selected, onPick, onSave, selectedTile }: 
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

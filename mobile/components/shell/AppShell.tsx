@@ -14,6 +14,7 @@ import ProcessHost from '../process/ProcessHost';
 import ToastHost from '../ToastHost';
 import WorkBar from '../work/WorkBar';
 import DetailHost from './DetailHost';
+import KeptScreens from './KeptScreens';
 import { placeRouter } from './placeRouter';
 import Sidebar from './Sidebar';
 import SyncBanner from './SyncBanner';
@@ -26,7 +27,7 @@ function FollowAddress() {
   return null;
 }
 
-/** The frame around every screen behind sign-in. Only the screen in view is mounted. */
+/** The frame around every screen behind sign-in. */
 export default function AppShell() {
   usePreparedLedger();
   const wide = useWide();
@@ -47,7 +48,7 @@ export default function AppShell() {
           {wide && <Sidebar />}
           <View role="main" style={styles.fill}>
             <View style={styles.fill}>
-              <Navigator.Slot />
+              <KeptScreens />
               <ToastHost />
             </View>
             <WorkBar />

@@ -7,7 +7,7 @@ import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import PlaceLink from './PlaceLink';
-import { MAIN_PLACES, MORE_PLACES, type Place } from './places';
+import { PLACES, TABS, TILES, type Place } from './places';
 
 /** The desktop's list of every screen. */
 export default function Sidebar() {
@@ -26,7 +26,7 @@ export default function Sidebar() {
         <AppText variant="label" color={current ? 'accentText' : 'text'} style={styles.label}>
           {place.label}
         </AppText>
-        {place.path === '/inbox' && inboxCount > 0 && (
+        {place === PLACES.inbox && inboxCount > 0 && (
           <AppText variant="caption" color={current ? 'accentText' : 'secondary'}>
             {inboxCount.toLocaleString()}
           </AppText>
@@ -41,9 +41,9 @@ export default function Sidebar() {
       style={[styles.sidebar, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <View role="tablist" style={styles.entries}>
-        {MAIN_PLACES.map(entry)}
+        {TABS.filter((place) => place !== PLACES.more).map(entry)}
         <View style={[styles.rule, { backgroundColor: colors.border }]} />
-        {MORE_PLACES.map(entry)}
+        {TILES.map(entry)}
       </View>
     </ScrollView>
   );

@@ -5,21 +5,21 @@ import { useColors } from '@/hooks/shell/useColors';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import PlaceLink from './PlaceLink';
-import { MAIN_PLACES, MORE } from './places';
+import { PLACES, TABS } from './places';
 
 /** The phone's five bottom tabs. More stands for every screen that it leads to. */
 export default function TabBar() {
   const { surface, border } = useColors();
   const { bottom } = useSafeAreaInsets();
   const path = usePathname();
-  const current = MAIN_PLACES.find((place) => place.path === path) ?? MORE;
+  const current = TABS.find((place) => place.path === path) ?? PLACES.more;
 
   return (
     <View
       role="tablist"
       style={[styles.bar, { backgroundColor: surface, borderColor: border, paddingBottom: bottom }]}
     >
-      {[...MAIN_PLACES, MORE].map((place) => {
+      {TABS.map((place) => {
         const ink = place === current ? 'accentText' : 'secondary';
         return (
           <PlaceLink key={place.path} place={place} current={place === current} style={styles.tab}>

@@ -11,7 +11,7 @@ export function useAutosave({ entity, id, field }: TextTarget, ownWrite?: DraftW
     ((_input, text, basedOn) => [{ op: 'update', entity, id, fields: { [field]: text }, basedOn }]);
   const stored = useRecordValue((records) => storedText(records, { entity, id, field }));
   const draft = useMemo(() => FieldDraft.of({ entity, id, field }), [entity, id, field]);
-  const { text, error } = useSyncExternalStore(draft.subscribe, draft.snapshot);
+  const { text, error } = useSyncExternalStore(draft.subscribe, () => draft.snapshot());
   const resume = useEffectEvent(() => draft.resume(write));
 
   useEffect(() => {

@@ -26,7 +26,7 @@ export function useTypedValue<Typed>(label: string, save: ValueField<Typed>['sav
   }, [value]);
 
   return {
-    ...useStore(value.state),
+    ...useStore(value.state, (state) => state),
     area,
     type: value.type,
     pick: value.pick,

@@ -1,6 +1,6 @@
 import { calendarDate } from '@gtd/core/records/fields';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 /**
  * The date that the calendar is on, and the way to move it; null means today. Any month but this
@@ -8,7 +8,11 @@ import { useEffect, useState } from 'react';
  */
 export function useCalendarCursor(today: string): [string, (date: string | null) => void] {
   const { month } = useLocalSearchParams<{ month?: string }>();
-  const [moved, move] = useState(() => calendarDate.safeParse(`${month}-01`).data ?? null);
+  const inAddress = () => calendarDate.safeParse(`${month}-01`).data ?? null;
+  const [moved, move] = useState(inAddress);
+  // The screen is kept, and this runs each time that it is shown.
+  const followAddress = useEffectEvent(() => move(inAddress()));
+  useLayoutEffect(() => followAddress(), []);
   const cursor = moved ?? today;
   const away = cursor.slice(0, 7) === today.slice(0, 7) ? undefined : cursor.slice(0, 7);
 

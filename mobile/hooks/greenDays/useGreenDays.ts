@@ -37,7 +37,7 @@ export function useStreakEndsBefore(date: string | null): boolean {
 /** The week that begins on `first`, and the one before. It redraws on every change to the records. */
 export function useWeeks(first: string): WeekComparison {
   const account = useAccount();
-  const state = useStore(ledgerStoreOf(account));
+  const state = useStore(ledgerStoreOf(account), (latest) => latest);
   return useMemo(
     () => compareWeeks(state.ledger, account.engine.records, first),
     [state, account, first],

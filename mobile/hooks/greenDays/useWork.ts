@@ -8,7 +8,7 @@ import { workStoreOf } from '@/stores/greenDays/work';
 import { useRecordValue } from '@/hooks/records/useRecords';
 import { useNow } from '@/hooks/shell/useToday';
 
-const useWorkState = () => useStore(workStoreOf(useAccount().engine.records));
+const useWorkState = () => useStore(workStoreOf(useAccount().engine.records), (state) => state);
 
 /** The work that is running or paused, on any device. */
 export function useWork(): CurrentWork | undefined {

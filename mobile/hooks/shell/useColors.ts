@@ -1,7 +1,8 @@
-import { useScheme } from '@/stores/shell/appearance';
+import { createContext, use } from 'react';
 import { PALETTES, type Colors } from '@/utils/theme';
 
+// A context, since every text and icon reads it and a subscription for each would slow a list.
+export const ColorsContext = createContext<Colors>(PALETTES.light);
+
 /** The palette in force. */
-export function useColors(): Colors {
-  return PALETTES[useScheme()];
-}
+export const useColors = () => use(ColorsContext);

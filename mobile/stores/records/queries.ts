@@ -28,12 +28,9 @@ const itemList = (name: ItemListName) =>
   defineList({ entity: 'item', where: (item) => listOf(item) === name, order: LIST_ORDER[name] });
 
 /** The plain lists of items. */
-export const ITEM_LISTS = {
-  waiting: itemList('waiting'),
-  someday: itemList('someday'),
-  reference: itemList('reference'),
-  done: itemList('done'),
-};
+export const ITEM_LISTS = Object.fromEntries(
+  (Object.keys(LIST_ORDER) as ItemListName[]).map((name) => [name, itemList(name)]),
+) as Record<ItemListName, GroupsQuery<'item'>>;
 
 /** Every context, in the user's order. */
 export const CONTEXTS = defineList({ entity: 'context', order: byOrder });

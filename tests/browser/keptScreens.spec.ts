@@ -1,0 +1,56 @@
+import { seedActions } from './support/actionRows';
+import { button, expect, goTo, mainRows, PHONE, row, test } from './support/fixtures';
+import { seedInbox } from './support/inbox';
+
+test('a tab is kept as it was left, unseen and deaf meanwhile, and is current on return', async ({
+  account,
+  openDevice,
+}) => {
+  const titles = Array.from({ length: 30 }, (_, at) => `Action ${at}.`);
+  const ids = await seedActions(account, titles);
+  await seedInbox(account, 'A thought');
+  const page = await openDevice();
+  const kept = row(page, 'Action 15.');
+
+  await goTo(page, 'Next');
+  await kept.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const [element, place] = [await kept.elementHandle(), await kept.boundingBox()];
+
+  await goTo(page, 'Inbox');
+  await expect(mainRows(page)).toHaveText([/A thought/]);
+  await expect(page.getByText('Action 15.')).toHaveCount(0);
+  // In Next Actions, A opens a field.
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('a');
+  await page.keyboard.press('j');
+  await expect(row(page, 'A thought')).toBeFocused();
+
+  await account.editItem(ids[15]!, { title: 'Action 15. Renamed' });
+  await seedInbox(account, 'Another thought');
+  await expect(row(page, 'Another thought')).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  expect(await element!.textContent()).not.toContain('Renamed');
+
+  await goTo(page, 'Next');
+  await expect(kept.getByText('Renamed')).toHaveCSS('color', 'rgb(255, 255, 255)');
+  expect(await kept.evaluate((now, before) => now === before, element)).toBe(true);
+  expect((await kept.boundingBox())?.y).toBe(place!.y);
+  await expect(page.getByRole('textbox', { name: 'New action' })).toHaveCount(0);
+});
+
+test('a tab that is left under a sheet comes back without it', async ({ openDevice }) => {
+  const page = await openDevice(PHONE);
+  await goTo(page, 'Green Days');
+  const day = page.locator('[aria-current=date]');
+  await day.tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  // As a tapped notification would, which the sheet does not cover.
+  await page.locator('[role=tab][aria-label=Today]').dispatchEvent('click');
+  await expect(page.getByRole('heading', { name: 'Today', level: 1 })).toBeVisible();
+  await goTo(page, 'Green Days');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await day.tap();
+  await button(page.getByRole('dialog'), 'Close').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
