@@ -123,7 +123,8 @@ export const DATE_FORMS: Form[] = [
   dateForm('(?:(?:at )?the )?end of (?:the |this )?(day|week|month)', 'end', endOf),
   dateForm(`(${FULL_DAY})`, 'clause', afterToday),
   dateForm('(tues?|thu(?:rs?)?|fri|weds)', 'end', afterToday),
-  // These are words too.
+  // These are words too, unless another word shows them to be days.
+  dateForm(`(mon|wed|sat|sun)(?= (?:${DAY_PART}))`, 'end', afterToday),
   dateForm('(mon|wed|sat)', 'end', afterToday, { needsLead: true }),
   dateForm('(mon|wed|sat|sun)', 'beside', afterToday),
 ];

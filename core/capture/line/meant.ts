@@ -1,4 +1,6 @@
-import type { Place, When } from './grammar';
+import { weekdayOf } from '../../time/dates';
+import { wallClock } from '../../time/zone';
+import { ANY_DAY, dayOf, type Place, type Scene, type When } from './grammar';
 import type { Word } from './words';
 
 // A phrase that has the shape of a date may still be part of what the line is about: "Book a table for
@@ -55,11 +57,17 @@ const isCapital = (word?: Word) => word !== undefined && /^\p{Lu}/u.test(word.ty
 const textOf = (words: readonly Word[]) => words.map(({ text }) => text).join(' ');
 const isDeadline = (word?: Word) => word?.text === 'by' || word?.text === 'due';
 
+/** Ways to write a day that are too unsure to read: "21/1", "21.1.27", "the 21st", "Mon", "2moro". */
+const MAY_BE_A_DAY =
+  /^(?:\d\d?[./-]\d\d?(?:[./-]\d+)?|\d\d?(?:st|nd|rd|th)|mon|wed|2?(?:to)?mor+ow?)$/;
+const ONLY_A_WEEKDAY = new RegExp(`^(?:on |by |due )?(${ANY_DAY})$`);
+
 /** The candidates that are clearly meant. `marked` holds the places of @, # and ! words. */
 export function clearlyMeant(
   words: readonly Word[],
   candidates: readonly Candidate[],
   marked: ReadonlySet<number>,
+  scene: Scene,
 ): Candidate[] {
   const begins = new Set(candidates.map(({ from }) => from));
   const isEdge = (at: number) => !words[at] || marked.has(at);
@@ -140,5 +148,33 @@ export function clearlyMeant(
     if (run?.at(-1)?.to === candidate.from && !isDue) run.push(candidate);
     else runs.push([candidate]);
   }
-  return runs.flatMap(believed);
+  const meant = runs.flatMap(believed);
+  if (!isDayInDoubt(words, candidates, meant, scene)) return meant;
+  return meant.filter(({ when }) => when?.kind !== 'time' && when?.kind !== 'due');
+}
+
+/** Whether a time of day could be on another day than the one that it would get. */
+function isDayInDoubt(
+  words: readonly Word[],
+  candidates: readonly Candidate[],
+  meant: readonly Candidate[],
+  { now, zone, today }: Scene,
+): boolean {
+  const clock = meant.map(({ when }) => when).find((when) => when?.kind === 'time');
+  if (!clock || clock.date) return false;
+
+  const day = meant.find(({ when }) => when !== clock);
+  if (day) {
+    // "Wednesday 1pm", typed on a Wednesday morning, is today or a week from now.
+    const weekday = ONLY_A_WEEKDAY.exec(textOf(words.slice(day.from, day.to)))?.[1];
+    const isToCome = clock.time > wallClock(now, zone).time;
+    return weekday !== undefined && dayOf(weekday) === weekdayOf(today) && isToCome;
+  }
+
+  // A time alone falls on today or tomorrow, which is wrong for "Friday meeting at 3pm".
+  const isRead = (at: number) => meant.some(({ from, to }) => from <= at && at < to);
+  return (
+    candidates.some(({ when, place }) => when?.kind !== 'time' && place !== 'beside') ||
+    words.some(({ text }, at) => MAY_BE_A_DAY.test(text) && !isRead(at))
+  );
 }

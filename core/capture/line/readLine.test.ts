@@ -130,3 +130,28 @@ describe('suggestions', () => {
     expect(suggested.map(({ line }) => line)).toEqual(lines);
   });
 });
+
+describe('a time whose day is in doubt, on a Wednesday at 10:20', () => {
+  const { account } = furnished('2027-01-06T10:20:00.000Z');
+  test.each([
+    'Dentist 3/4 at 3pm',
+    'Dentist 21.1. 3pm',
+    'Dentist 15th at 3pm',
+    'Dentist 2moro at 3pm',
+    'Friday meeting at 3pm',
+    'Dentist Wednesday 3pm',
+  ])('%j stays text', (line) => {
+    expect(readLine(account, line)).toMatchObject({ title: line, phrases: [] });
+  });
+
+  test.each([
+    ['Buy sun cream at 3pm', '2027-01-06T15:00'],
+    ["Prepare Friday's slides at 3pm", '2027-01-06T15:00'],
+    ['Dentist Wednesday 9am', '2027-01-13T09:00'],
+    ['Dentist next Wednesday 3pm', '2027-01-13T15:00'],
+    ['Dentist every Wednesday 3pm', '2027-01-06T15:00'],
+    ['Take out the Sunday roast in 20 minutes', '2027-01-06T10:40'],
+  ])('%j is at %s', (line, time) => {
+    expect(readLine(account, line).choices.reminderAt).toBe(`${time}:00.000Z`);
+  });
+});

@@ -118,7 +118,7 @@ function findPhrases({ records, user, now }: Reader, line: string): Phrase[] {
       candidates.push({ when: match.when, place: match.place, from: at, to: at + length });
     }
   }
-  for (const { when, from, to } of clearlyMeant(words, candidates, marked)) {
+  for (const { when, from, to } of clearlyMeant(words, candidates, marked, scene)) {
     const last = words[to - 1];
     if (when && last)
       add(when, from, last.end + (/\.m$/.test(last.text) && last.closing[0] === '.' ? 1 : 0));

@@ -45,6 +45,7 @@ test.each([
   ['first.txt', { titles: 261, wrong: [], missed: 0 }],
   ['second.txt', { titles: 256, wrong: [], missed: 13 }],
   ['third.txt', { titles: 198, wrong: ['Get the Mail on Sunday => 01-10'], missed: 6 }],
+  ['fourth.txt', { titles: 392, wrong: [], missed: 13 }],
 ])('the everyday titles of %s are read as meant, or left alone', (file, expected) => {
   const { titles, wrong, missed } = measure(file);
   expect({ titles, wrong, missed: missed.length }, missed.join('\n')).toEqual(expected);
