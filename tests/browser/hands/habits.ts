@@ -66,6 +66,27 @@ async function capture(scene: Scene) {
   await hands.press('Enter');
 }
 
+async function addAsAction(scene: Scene) {
+  const { page, hands, dice, oracle, elsewhere } = scene;
+  const title = `${dice.pick(['ring the tiler', 'order pegs'])} ${dice.between(100, 999)}`;
+  const contextId = elsewhere.all('context').find(({ name }) => name === 'Phone')!.id;
+  const keepsDate = dice.chance(0.7);
+  await goTo(page, 'Inbox');
+  await hands.tap(captureField(page));
+  await hands.type(`${title} tomorrow !high @pho`);
+  await (hands.touch ? hands.tapCarelessly(button(page, 'Phone')) : hands.press('Tab'));
+  if (!keepsDate) await hands.tapCarelessly(button(page, 'Remove due date: Tomorrow'));
+  oracle.aimAtNew('item', {
+    ...(keepsDate ? { title, dueDate: inDays(1) } : { title: `${title} tomorrow`, dueDate: null }),
+    kind: 'action',
+    priority: 3,
+    contextId,
+  });
+  if (hands.touch || dice.chance(0.5)) await hands.tapCarelessly(button(page, 'Add as action'));
+  else await hands.press('Control+Enter');
+  await expect(captureField(page)).toHaveValue('');
+}
+
 async function tickOff(scene: Scene) {
   const { page, hands, dice, oracle } = scene;
   const actions = openItems(scene, 'action').filter(({ startDate }) => startDate! <= inDays(0));
@@ -238,9 +259,24 @@ async function restore(scene: Scene) {
   await hands.tapCarelessly(page.getByRole('button', { name: /^Restore .* crate/ }).first());
 }
 
+async function markRestDay(scene: Scene) {
+  const { page, hands, dice, oracle, elsewhere } = scene;
+  // Today is left to the note across midnight, which expects to make its record.
+  const taken = [inDays(0), ...elsewhere.all('dayRecord').map(({ date }) => date)];
+  const days = Array.from({ length: 19 }, (_, at) => `${inDays(0).slice(0, 8)}${at + 10}`);
+  const date = dice.pick(days.filter((day) => !taken.includes(day)));
+  await goTo(page, 'Green Days');
+  await hands.tapCarelessly(page.getByRole('button', { name: date }));
+  oracle.aimAtNew('dayRecord', { date, rest: true, green: false, source: 'auto' });
+  await hands.tapCarelessly(page.getByRole('switch', { name: 'Rest day' }));
+  if (hands.touch) await leaveEditor(scene);
+  await expect(button(page, `${date}, rest day`)).toBeVisible();
+}
+
 /** What a person does. Each may come twice in a story. */
 export const HABITS = {
   capture,
+  addAsAction,
   tickOff,
   finishAndUndo,
   writeNotes,
@@ -253,6 +289,7 @@ export const HABITS = {
   postpone,
   changeMind,
   restore,
+  markRestDay,
 };
 
 /** Ends a story, as it leaves the device's clock in another day. */
