@@ -20,7 +20,7 @@ type DayValues = Partial<Omit<Fields<'dayRecord'>, 'date'>>;
 const FIRST_THRESHOLDS = { actions: 3, minutes: 60 };
 
 /** How many rest days can be marked at once. */
-const LONGEST_HOLIDAY = 366;
+export const LONGEST_HOLIDAY = 366;
 
 /** Sets a day by hand, which overrules the automatic rule on that day. */
 export function setDayByHand(input: RuleInput, date: string, green: boolean): Edit[] {
@@ -49,9 +49,15 @@ export function setRestDays(input: RuleInput, first: string, last: string, rest:
   if (count > LONGEST_HOLIDAY) {
     throw new InvalidInput(`Up to ${LONGEST_HOLIDAY} days can be marked at once.`, 'last');
   }
+  const dates = Array.from({ length: count }, (_, day) => addDaysTo(first, day));
+  return setRestOn(input, dates, rest);
+}
+
+/** The same, for days that need not be in a row. */
+export function setRestOn(input: RuleInput, dates: readonly string[], rest: boolean): Edit[] {
   const history = new RuleHistory(input.user);
   const write = dayWriter(input);
-  return Array.from({ length: count }, (_, day) => addDaysTo(first, day)).flatMap((date) => {
+  return dates.flatMap((date) => {
     // A day that is no exception keeps no mark, so that it follows the weekly days if they change.
     const isException = rest || history.restsWeeklyOn(dayNumber(date));
     return write(date, { rest: isException ? rest : null });

@@ -22,7 +22,9 @@ export interface DatedSpan {
 
 /** A date as the number of days since 1970-01-01, which was a Thursday. */
 export const dayNumber = (date: string) => Date.parse(date) / DAY_MS;
-const weekdayOf = (day: number) => (((day + 4) % 7) + 7) % 7;
+
+/** The weekday of such a number, with Sunday as 0, which is how rest days are stored. */
+export const restWeekday = (day: number) => (((day + 4) % 7) + 7) % 7;
 
 const later = (a: string, b: string) => (a > b ? a : b);
 
@@ -90,7 +92,7 @@ export class RuleHistory {
 
   /** Whether a day, given by its number, falls on one of the weekly rest days of its time. */
   restsWeeklyOn(day: number): boolean {
-    return this.rests[weekdayOf(day)]?.at(day) ?? false;
+    return this.rests[restWeekday(day)]?.at(day) ?? false;
   }
 
   /** The time zone that was in force at an instant. */

@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
 import { GreenAccount } from '../../tests/support/greenAccount';
 import { addDaysTo } from '../time/dates';
+import { earlierRestDays } from './earlierRest';
 import {
   changeGreenSettings,
   setDayNote,
   setRestDays,
+  setRestOn,
   setWeeklyRest,
   weeklyRestDays,
 } from './edits';
@@ -105,4 +107,22 @@ it.each([
   ['2028-01-06', 'Up to 366 days'],
 ])('refuses a holiday from 5 January 2027 to %s', (last, message) => {
   expect(() => setRestDays(withWeekends(), january(5), last, true)).toThrow(message);
+});
+
+it('weekends chosen today are offered back to the first green day, and marked only when asked', () => {
+  const account = new GreenAccount({ timezone: 'UTC', greenThreshold: 1 });
+  for (const day of [7, 8, 10, 11, 12, 13, 14, 15, 18]) account.finish(`${january(day)}T12:00:00Z`);
+  for (const weekday of [6, 0])
+    account.save(setWeeklyRest(account.at('2027-01-18T13:00Z'), weekday, true));
+  const offered = () => earlierRestDays(account.ledger, weeklyRestDays(account.user));
+  expect(streakOn(account, 18)).toBe(1);
+  expect(offered()).toEqual([9, 16, 17].map(january));
+
+  account.save(setRestOn(account, offered(), true));
+  expect(streakOn(account, 18)).toBe(9);
+  expect(offered()).toEqual([]);
+
+  account.save(setRestDays(account, january(23), january(23), false));
+  account.at('2027-01-25T13:00Z');
+  expect(offered()).toEqual([]);
 });

@@ -74,6 +74,10 @@ function whyHidden(item: Item | undefined, records: RecordReader): string | unde
 export function describeStep(step: Step): string {
   const subject = subjectOf(step);
   if (!subject) return `adding ${step.changes.length.toLocaleString('en-US')} items`;
+  if (subject.entity === 'dayRecord') {
+    const days = step.changes.length;
+    return `the change to ${days > 1 ? `${days} days` : 'a day'}`;
+  }
   const moved = step.changes.filter((change) => changedFields(change).includes('dueDate')).length;
   if (moved > 1) return `moving ${moved.toLocaleString('en-US')} actions`;
   return `${verbFor(subject, step)} ${subjectWords(subject)}`;
