@@ -284,6 +284,24 @@ it("sets a week's actions and time by project beside the week before", () => {
   });
 });
 
+it.each([
+  ['actions', [null, 'Garden']],
+  ['minutes', ['Garden', null]],
+] as const)(
+  "under the rule %s, the week's projects are in the order of that",
+  (greenRule, names) => {
+    const account = new GreenAccount({ timezone: 'UTC', greenRule });
+    const { id: projectId } = account.add('project', { name: 'Garden' });
+    const { id: itemId } = account.add('item', { kind: 'action', title: 'Dig', projectId });
+    const times = { startedAt: '2027-01-11T09:00:00Z', endedAt: '2027-01-11T10:00:00Z' };
+    account.add('workSession', { itemId, ...times });
+    account.finish('2027-01-12T10:00:00Z');
+    account.at('2027-01-13T08:00Z');
+    const { projects } = compareWeeks(account.ledger, account.records, '2027-01-11');
+    expect(projects.map(({ name }) => name)).toEqual(names);
+  },
+);
+
 it('exports a record for every green day, automatic ones included', () => {
   const account = streakOf(3, '2027-01-01', '12:00:00');
   const input = account.at('2027-01-05T12:00Z');

@@ -29,7 +29,7 @@ export interface WeekComparison {
   before: Week;
   /** What the bars show: what the rule of the week's last day counts, or actions if that is manual. */
   measure: keyof Tally;
-  /** The projects of either week, the busiest first. They add up to the totals. */
+  /** The projects of either week, the longest bar first. They add up to the totals. */
   projects: ProjectTally[];
 }
 
@@ -66,11 +66,14 @@ export function compareWeeks(
   }
 
   const { rule } = ledger.history.goalOn(addDaysTo(first, 6));
+  const measure = rule === 'minutes' ? 'minutes' : 'actions';
   return {
     week: readWeek('week', first),
     before: readWeek('before', addDaysTo(first, -7)),
-    measure: rule === 'minutes' ? 'minutes' : 'actions',
-    projects: [...projects.values()].sort(busiestFirst),
+    measure,
+    projects: [...projects.values()].sort(
+      (a, b) => b.week[measure] - a.week[measure] || busiestFirst(a, b),
+    ),
   };
 }
 

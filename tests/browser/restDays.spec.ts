@@ -1,4 +1,12 @@
-import { TWO_SECONDS, button, expect, field, goTo, test } from './support/fixtures';
+import {
+  TWO_SECONDS,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goTo,
+  test,
+} from './support/fixtures';
 
 test('earlier weekends are marked in one tap, and Undo takes back rest days and goals everywhere', async ({
   account,
@@ -14,7 +22,8 @@ test('earlier weekends are marked in one tap, and Undo takes back rest days and 
   const seen = (name: string) => expect(field(other, name)).toBeVisible(TWO_SECONDS);
   const undo = () => page.keyboard.press('Control+z');
   await goTo(other, 'Green Days');
-  await goTo(page, 'Settings');
+  await goTo(page, 'Green Days');
+  await button(page, 'Goal and rest days').click();
 
   await button(page, 'Minutes').click();
   await expect(other.getByText('Marked green by hand, with 0 of 60 minutes.')).toBeVisible();
@@ -22,6 +31,7 @@ test('earlier weekends are marked in one tap, and Undo takes back rest days and 
   await button(page, 'Sunday').click();
   await seen('2026-03-15, rest day');
   await seen('Current streak: 1');
+  await expectAccessible(page);
   await button(page, 'Also mark 4 earlier days, from Feb 28').click();
   await seen('Current streak: 7');
 

@@ -95,7 +95,7 @@ export default function LineField(props: LineFieldProps) {
           )
         }
       />
-      <View aria-live="polite">
+      <View aria-live="polite" style={styles.below}>
         {suggestions.length > 0 && (
           <ChipRow>
             {suggestions.map((suggestion) => (
@@ -152,6 +152,7 @@ export default function LineField(props: LineFieldProps) {
 
 const styles = StyleSheet.create({
   field: { minHeight: SIZES.touch, maxHeight: 154, lineHeight: 22 },
+  below: { marginTop: 4 },
   asAction: { marginLeft: 'auto', paddingHorizontal: 6 },
   hint: { minHeight: SIZES.touch, justifyContent: 'center' },
 });

@@ -34,5 +34,5 @@ export default memo(function DayPane({ date, onUse }: DayPaneProps) {
 
 const styles = StyleSheet.create({
   pane: { flexGrow: 1, flexShrink: 1, flexBasis: 300, minWidth: 0 },
-  card: { flexGrow: 1, gap: 16 },
+  card: { gap: 16 },
 });

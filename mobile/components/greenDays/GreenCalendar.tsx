@@ -68,6 +68,6 @@ const Cards = memo(function Cards({ today, cursor, moveCursor }: CardsProps) {
 });
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 16 },
   month: { flexGrow: 1, flexShrink: 1, flexBasis: 330, minWidth: 0 },
 });

@@ -29,7 +29,6 @@ export default function Legend() {
 
 const styles = StyleSheet.create({
   legend: {
-    marginTop: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

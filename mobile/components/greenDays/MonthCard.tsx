@@ -6,6 +6,7 @@ import { countOf } from '@/utils/format';
 import Button from '../Button';
 import Section from '../Section';
 import SwipeArea from '../SwipeArea';
+import GoalButton from './GoalButton';
 import Legend from './Legend';
 import MonthGrid from './MonthGrid';
 import Pager from './Pager';
@@ -62,11 +63,12 @@ export default function MonthCard({ style, onToday, ...grid }: MonthCardProps) {
         <MonthGrid {...grid} />
       </SwipeArea>
       <Legend />
+      <GoalButton />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 8 },
+  card: { paddingHorizontal: 8, paddingBottom: 8 },
   today: { paddingHorizontal: 6 },
 });

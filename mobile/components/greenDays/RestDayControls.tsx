@@ -26,7 +26,7 @@ export default function RestDayControls({ day: { date, rest } }: RestDayControls
         <View style={styles.words}>
           <AppText variant="strong">Rest day</AppText>
           <AppText variant="small" color="secondary">
-            Your streak carries on over it.
+            A day off that keeps your streak.
           </AppText>
         </View>
         <Toggle

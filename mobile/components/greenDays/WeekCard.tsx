@@ -68,7 +68,7 @@ export default memo(function WeekCard({ date }: WeekCardProps) {
               </View>
             ))}
           </View>
-          <WeekProjects projects={weeks.projects} />
+          <WeekProjects projects={weeks.projects} measure={weeks.measure} />
         </View>
       </Section>
     </View>

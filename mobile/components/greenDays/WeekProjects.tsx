@@ -10,6 +10,8 @@ import Box from '../light/Box';
 
 interface WeekProjectsProps {
   projects: ProjectTally[];
+  /** What the bars show. */
+  measure: keyof Tally;
 }
 
 const FIRST_SHOWN = 5;
@@ -19,8 +21,8 @@ function say({ actions, minutes }: Tally): string {
   return parts.filter(Boolean).join(' · ') || 'nothing';
 }
 
-/** Where a week's actions and time went. The bars show time, or actions if none was recorded. */
-export default function WeekProjects({ projects }: WeekProjectsProps) {
+/** Where a week's actions and time went. */
+export default function WeekProjects({ projects, measure }: WeekProjectsProps) {
   const colors = useColors();
   const [showsAll, setShowsAll] = useState(false);
   if (projects.length === 0) {
@@ -31,9 +33,7 @@ export default function WeekProjects({ projects }: WeekProjectsProps) {
     );
   }
 
-  const tallies = projects.map(({ week }) => week);
-  const measure = tallies.some(({ minutes }) => minutes > 0) ? 'minutes' : 'actions';
-  const most = Math.max(1, ...tallies.map((tally) => tally[measure]));
+  const most = Math.max(1, ...projects.map(({ week }) => week[measure]));
   const widthOf = (tally: Tally): DimensionValue => `${(100 * tally[measure]) / most}%`;
 
   return (

@@ -1,11 +1,13 @@
 import { earlierRestDays } from '@gtd/core/greenDays/earlierRest';
 import { setRestOn, setWeeklyRest, weeklyRestDays } from '@gtd/core/greenDays/edits';
 import { addDaysTo } from '@gtd/core/time/dates';
+import { StyleSheet, View } from 'react-native';
 import { useLedger, useWeekStart } from '@/hooks/greenDays/useGreenDays';
 import { useUser } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 import { act } from '@/stores/editing/edits';
 import { countOf } from '@/utils/format';
+import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -40,19 +42,26 @@ export default function WeeklyRestField() {
           );
         })}
       </ChipRow>
-      <AppText variant="small" color="secondary">
-        A streak carries on over a rest day. These apply from today on; to mark one day or a
-        holiday, open it in the calendar.
-      </AppText>
-      {earlier[0] && (
-        <Button
-          icon="history"
-          label={`Also mark ${offered}, from ${shortDate(earlier[0], today)}`}
-          onPress={() =>
-            void act((input) => setRestOn(input, earlier, true), { undo: `Marked ${offered}` })
-          }
-        />
-      )}
+      <View style={styles.foot}>
+        {earlier[0] ? (
+          <Button
+            icon="history"
+            label={`Also mark ${offered}, from ${shortDate(earlier[0], today)}`}
+            onPress={() =>
+              void act((input) => setRestOn(input, earlier, true), { undo: `Marked ${offered}` })
+            }
+          />
+        ) : (
+          <AppText variant="small" color="secondary">
+            Days off that keep your streak, from today on. For a holiday, open its first day.
+          </AppText>
+        )}
+      </View>
     </FormField>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall with the offer as without, so that in a sheet no weekday moves between two taps.
+  foot: { minHeight: SIZES.touch, justifyContent: 'center' },
+});

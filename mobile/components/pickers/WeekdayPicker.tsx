@@ -1,4 +1,4 @@
-import { DAY_NAMES } from '@gtd/core/actions/repeatRule';
+import { DAY_NAMES, WORKING_DAYS } from '@gtd/core/actions/repeatRule';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
@@ -13,34 +13,38 @@ interface WeekdayPickerProps {
 /** The days of a weekly repeat, as seven round buttons that fit one line of a phone. */
 export default function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   const { accentFill, surface, border } = useColors();
+  const days = DAY_NAMES.map((name, day) => {
+    const selected = value.includes(day);
+    const look = selected
+      ? { backgroundColor: accentFill, borderColor: accentFill }
+      : { backgroundColor: surface, borderColor: border };
+    return (
+      <Tappable
+        key={name}
+        aria-label={name}
+        aria-pressed={selected}
+        accessibilityState={{ selected }}
+        onPress={() => onChange(selected ? value.filter((d) => d !== day) : [...value, day])}
+        style={[styles.day, look]}
+      >
+        <AppText variant="label" color={selected ? 'onFill' : 'text'}>
+          {name.slice(0, 2)}
+        </AppText>
+      </Tappable>
+    );
+  });
+  // Where the line is too short, the weekend goes to the next one whole.
   return (
-    <View role="group" aria-label="Days of the week" style={styles.week}>
-      {DAY_NAMES.map((name, day) => {
-        const selected = value.includes(day);
-        const look = selected
-          ? { backgroundColor: accentFill, borderColor: accentFill }
-          : { backgroundColor: surface, borderColor: border };
-        return (
-          <Tappable
-            key={name}
-            aria-label={name}
-            aria-pressed={selected}
-            accessibilityState={{ selected }}
-            onPress={() => onChange(selected ? value.filter((d) => d !== day) : [...value, day])}
-            style={[styles.day, look]}
-          >
-            <AppText variant="label" color={selected ? 'onFill' : 'text'}>
-              {name.slice(0, 2)}
-            </AppText>
-          </Tappable>
-        );
-      })}
+    <View role="group" aria-label="Days of the week" style={[styles.days, styles.week]}>
+      <View style={styles.days}>{days.slice(0, WORKING_DAYS.length)}</View>
+      <View style={styles.days}>{days.slice(WORKING_DAYS.length)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
+  week: { marginTop: 4 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: 4 },
   day: {
     minWidth: SIZES.touch,
     minHeight: SIZES.touch,
