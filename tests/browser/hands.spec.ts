@@ -1,6 +1,7 @@
 import { NodeDevice } from '../support/nodeDevice';
 import { Dice } from '../sync/simulation/dice';
-import { HABITS, writeAcrossMidnight } from './hands/habits';
+import { writeAcrossMidnight } from './hands/greenDayHabits';
+import { HABITS } from './hands/habits';
 import { Hands } from './hands/hands';
 import { Oracle } from './hands/oracle';
 import { furnish } from './hands/scene';

@@ -2,8 +2,9 @@ import { expect } from '@playwright/test';
 import { deleteRecord, updateRecord } from '@gtd/core/records/edits';
 import { addDaysTo } from '@gtd/core/time/dates';
 import { checkbox, rowOf } from '../support/actionRows';
-import { button, field, goTo, rows, synced } from '../support/device';
-import { captureField } from '../support/inbox';
+import { button, field, goTo, rows } from '../support/device';
+import { addAsAction, capture } from './captureHabits';
+import { markRestDay } from './greenDayHabits';
 import { ANY, Typed } from './oracle';
 import { editor, expectRefusal, inDays, leaveEditor, openItems } from './scene';
 import { SENTENCES, type Scene } from './scene';
@@ -46,45 +47,6 @@ async function setDate(scene: Scene, name: string, value: string, keys?: number)
   const [year, month, day, ...time] = value.split(/\D/);
   await scene.hands.tap(input, FIRST_PART_PX);
   await scene.hands.type([month, day, year, ...time].join('').slice(0, keys));
-}
-
-async function capture(scene: Scene) {
-  const { page, hands, dice, oracle } = scene;
-  const title = `${dice.pick(['phone dad', 'new pedals', 'unpack 7 boxes'])} ${dice.between(100, 999)}`;
-  await goTo(page, 'Next');
-  await hands.tap(page.getByRole('tab', { name: 'Inbox', exact: true }));
-  if (hands.touch) await hands.tap(captureField(page));
-  else await captureField(page).waitFor();
-  await hands.type(title);
-  if (dice.chance(0.3)) {
-    await page.waitForTimeout(500);
-    await page.reload();
-    await expect(captureField(page)).toHaveValue(title);
-    await hands.tap(captureField(page));
-  }
-  oracle.aimAtNew('item', { title, kind: 'inbox' });
-  await hands.press('Enter');
-}
-
-async function addAsAction(scene: Scene) {
-  const { page, hands, dice, oracle, elsewhere } = scene;
-  const title = `${dice.pick(['ring the tiler', 'order pegs'])} ${dice.between(100, 999)}`;
-  const contextId = elsewhere.all('context').find(({ name }) => name === 'Phone')!.id;
-  const keepsDate = dice.chance(0.7);
-  await goTo(page, 'Inbox');
-  await hands.tap(captureField(page));
-  await hands.type(`${title} tomorrow !high @pho`);
-  await (hands.touch ? hands.tapCarelessly(button(page, 'Phone')) : hands.press('Tab'));
-  if (!keepsDate) await hands.tapCarelessly(button(page, 'Remove due date: Tomorrow'));
-  oracle.aimAtNew('item', {
-    ...(keepsDate ? { title, dueDate: inDays(1) } : { title: `${title} tomorrow`, dueDate: null }),
-    kind: 'action',
-    priority: 3,
-    contextId,
-  });
-  if (hands.touch || dice.chance(0.5)) await hands.tapCarelessly(button(page, 'Add as action'));
-  else await hands.press('Control+Enter');
-  await expect(captureField(page)).toHaveValue('');
 }
 
 async function tickOff(scene: Scene) {
@@ -259,20 +221,6 @@ async function restore(scene: Scene) {
   await hands.tapCarelessly(page.getByRole('button', { name: /^Restore .* crate/ }).first());
 }
 
-async function markRestDay(scene: Scene) {
-  const { page, hands, dice, oracle, elsewhere } = scene;
-  // Today is left to the note across midnight, which expects to make its record.
-  const taken = [inDays(0), ...elsewhere.all('dayRecord').map(({ date }) => date)];
-  const days = Array.from({ length: 19 }, (_, at) => `${inDays(0).slice(0, 8)}${at + 10}`);
-  const date = dice.pick(days.filter((day) => !taken.includes(day)));
-  await goTo(page, 'Green Days');
-  await hands.tapCarelessly(page.getByRole('button', { name: date }));
-  oracle.aimAtNew('dayRecord', { date, rest: true, green: false, source: 'auto' });
-  await hands.tapCarelessly(page.getByRole('switch', { name: 'Rest day' }));
-  if (hands.touch) await leaveEditor(scene);
-  await expect(button(page, `${date}, rest day`)).toBeVisible();
-}
-
 /** What a person does. Each may come twice in a story. */
 export const HABITS = {
   capture,
@@ -291,18 +239,3 @@ export const HABITS = {
   restore,
   markRestDay,
 };
-
-/** Ends a story, as it leaves the device's clock in another day. */
-export async function writeAcrossMidnight(scene: Scene) {
-  const { page, hands, dice, oracle } = scene;
-  const today = inDays(0);
-  await page.clock.install({ time: `${today}T23:55:00Z` });
-  await page.reload();
-  await synced(page);
-  await goTo(page, 'Green Days');
-  await hands.tap(page.getByRole('button', { name: today }));
-  const sentence = dice.pick(SENTENCES);
-  oracle.aimAtNew('dayRecord', { date: today, note: new Typed(sentence) });
-  await hands.tap(field(page, 'Note'));
-  await hands.type(sentence, () => page.clock.fastForward('06:00'));
-}
