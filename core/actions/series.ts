@@ -1,3 +1,4 @@
+import { withoutTicks } from '../notes/checklist';
 import { updateRecord, type Edit, type Patch } from '../records/edits';
 import { inheritedFrom } from '../records/fieldLists';
 import type { Fields, Item } from '../records/types';
@@ -53,7 +54,7 @@ export function caughtUpSchedule(item: Schedule, today: string, zone: string) {
 export function successorOf(item: Item, finishedAt: string, zone: string): Fields<'item'> | null {
   const schedule = nextSchedule(item, dateInZone(finishedAt, zone), zone);
   if (!schedule) return null;
-  return { ...inheritedFrom(item), ...schedule };
+  return { ...inheritedFrom(item), notes: withoutTicks(item.notes), ...schedule };
 }
 
 /** Refuses to finish an action whose next date this release can't work out, which would end its series. */

@@ -22,6 +22,13 @@ export function withLineToggled(notes: string, { ticked, mark }: ChecklistLine):
   return notes.slice(0, mark[0]) + (ticked ? ' ' : 'x') + notes.slice(mark[1]);
 }
 
+/** The notes with every box emptied, as the next instance of a repeat gets them. */
+export function withoutTicks(notes: string): string {
+  return notes.replace(LINE, (line, lead: string, mark: string) =>
+    mark.trim() ? `${lead} ${line.slice(lead.length + mark.length)}` : line,
+  );
+}
+
 /** "2 of 5", or null for notes with no boxes. */
 export function checklistProgress(notes: string): string | null {
   return progressOf(checklistOf(notes));

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { withoutTicks } from '../notes/checklist';
 import { isInherited, longTextsOf } from '../records/fieldLists';
 import { fitsLength } from '../records/fields';
 import type { Draft } from './Draft';
@@ -23,7 +24,7 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
   const follow = (by: Moment, names: string[], was: Values) => {
     const values: Values = {};
     for (const name of names.filter((name) => isInherited(name) && revives([name]))) {
-      values[name] = followed(name, was[name], after[name], held[name]);
+      values[name] = followed(name, handedOn(was, name), handedOn(after, name), held[name]);
     }
     // As after a change by hand, a new rule counts from the instance's own due date.
     if ('repeatRule' in values && values.repeatRule !== held.repeatRule) {
@@ -60,6 +61,12 @@ export function mergersOfNotes(history: History, device: string): FieldStamp[] {
   return holders.filter(
     (stamp) => stamp.device !== device && (holders.length > 1 || isRelay(stamp.device)),
   );
+}
+
+/** An instance's field as the next one gets it. A checklist's ticks belong to their own instance. */
+function handedOn(values: Values, name: string): unknown {
+  const value = values[name];
+  return name === 'notes' && typeof value === 'string' ? withoutTicks(value) : value;
 }
 
 /** A field of the next instance, once an edit from `was` to `edited` has reached it. */

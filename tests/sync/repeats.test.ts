@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { finishItem } from '@gtd/core/actions/edits';
+import { successorId } from '@gtd/core/records/derivedIds';
 import { expect, test } from 'vitest';
 import type { NodeDevice } from '../support/nodeDevice';
 import { openPair, reconnect, useStandIn } from './devices';
@@ -32,3 +33,25 @@ test.each([
     expect(a.all('conflict')).toEqual([]);
   }
 });
+
+test.each([false, true])(
+  'a checklist comes back unticked, with a line added elsewhere (that one first: %s)',
+  async (editFirst) => {
+    const { a, b, id } = await openPair(standIn.url);
+    await a.editItem(id, {
+      repeatRule: 'FREQ=WEEKLY',
+      notes: 'Bag [x]\r\n- [X] towel\n- [ ] soap',
+    });
+    await reconnect(a, b);
+    a.goOffline();
+    b.goOffline();
+    await finish(a, id, '2027-01-02T12:00:00.000Z');
+    const edited = 'Bag [x]\r\n- [X] towel\n- [x] soap\n- [ ] cap';
+    await b.editItem(id, { notes: edited });
+    await (editFirst ? reconnect(b, a) : reconnect(a, b));
+
+    expect(a.item(id)).toMatchObject({ status: 'done', notes: edited });
+    expect(b.item(successorId(id))?.notes).toBe('Bag [x]\r\n- [ ] towel\n- [ ] soap\n- [ ] cap');
+    expect(a.all('conflict')).toEqual([]);
+  },
+);
