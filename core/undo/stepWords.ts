@@ -1,10 +1,13 @@
 import { isOpenAction } from '../actions/nextActions';
 import { waitsItsTurn } from '../projects/turns';
+import { fieldsOf } from '../records/fieldLists';
 import { getLive, type RecordReader } from '../records/reader';
 import type { Entity, Item } from '../records/types';
 import { changedFields, type Change, type Step } from './steps';
 
 const LONGEST_NAME = 40;
+
+const DATES = ['startDate', 'dueDate', 'startsAt', 'endsAt'];
 
 const UNNAMED: Partial<Record<Entity, string>> = {
   user: 'the settings',
@@ -87,7 +90,15 @@ function verbFor(change: Change, step: Step): string {
   if (!change.before) return change.restored ? 'restoring' : 'adding';
   if (!change.after) return step.madeCopies ? 'processing' : 'deleting';
   const fields = changedFields(change);
-  const item = itemIn(change.after);
-  if (item && fields.includes('status')) return item.status === 'open' ? 'reopening' : 'finishing';
-  return fields.includes('kind') || fields.join() === 'sortOrder' ? 'moving' : 'the change to';
+  const [before, after] = [itemIn(change.before), itemIn(change.after)];
+  if (after && fields.includes('status'))
+    return after.status === 'open' ? 'reopening' : 'finishing';
+  if (fields.includes('kind')) return before?.kind === 'inbox' ? 'processing' : 'moving';
+  if (fields.join() === 'sortOrder') return 'moving';
+  if (fields.some((name) => DATES.includes(name))) return 'rescheduling';
+  const [notice, ...others] = fields
+    .map((name) => fieldsOf(change.entity).get(name)?.notice)
+    .filter((notice) => Array.isArray(notice));
+  const isOneField = notice && others.length === 0 && nameIn(change);
+  return isOneField ? `the change to ${notice[0]} in` : 'the change to';
 }

@@ -9,6 +9,7 @@ import {
   reopenItem,
   trashItem,
 } from '../actions/edits';
+import { doToday } from '../actions/planning';
 import { entriesWhere } from '../lists/entries';
 import { trashEntries } from '../lists/trash';
 import { processItem } from '../process/outcomes';
@@ -144,4 +145,15 @@ test('the next instance that a message names is an open one', () => {
   account.save(reopenItem(account, id));
   account.save(finishItem(account, id));
   expect(nextOpenInstance(account.records, id)?.dueDate).toBe('2027-01-08');
+});
+
+test('an Undo says what it took back', () => {
+  const account = new MemoryAccount();
+  const { id } = account.add('item', { title: 'Pack' });
+  const say = (edits: Edit[]) => describeStep(stepOf(account, edits));
+  expect(say(processItem(account, id, { to: 'action' }))).toBe('processing “Pack”');
+  expect(say(doToday(account, id))).toBe('rescheduling “Pack”');
+  expect(say(changeItem(account, id, { notes: '- [x] a' }))).toBe('the change to Notes in “Pack”');
+  expect(say(changeItem(account, id, { notes: '', priority: 1 }))).toBe('the change to “Pack”');
+  expect(say(moveToKind(account, id, 'someday'))).toBe('moving “Pack”');
 });
