@@ -26,7 +26,12 @@ export default function ToastHost({ atTop }: ToastHostProps) {
         if (!toast) return null;
         return (
           <View key={slot} style={[styles.toast, { backgroundColor: colors.toast }]}>
-            <AppText variant="small" color="onFill" numberOfLines={4} style={styles.message}>
+            <AppText
+              variant="small"
+              color="onFill"
+              numberOfLines={4}
+              style={[styles.message, atTop && styles.tight]}
+            >
               {toast.message}
             </AppText>
             {toast.action && (
@@ -71,6 +76,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
+  // Two lines must not reach down over the sheet's Close button.
+  tight: { paddingVertical: 4 },
   action: {
     minHeight: SIZES.touch,
     paddingHorizontal: 16,

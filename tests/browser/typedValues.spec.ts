@@ -161,11 +161,17 @@ test('Process takes only a whole date, and a name that is exact or was offered',
   await page.keyboard.press('Enter');
   await expectItem(account, 'Weed', { kind: 'action', projectId: garden, priority: 3 });
 
-  // A fast typist adds a context, saves, and files the next item without a pause.
-  await page.keyboard.type('aErrands\n\n5');
+  // A fast typist fills three fields, goes on with keys after each, and files the next item too.
+  await page.keyboard.type('aErrands\nipGarden\nib01252047\ni\n5');
   await expectItem(account, 'Last', { kind: 'someday' });
   const errands = account.all('context').find(({ name }) => name === 'Errands');
-  await expectItem(account, 'Stamps', { kind: 'action', contextId: errands!.id });
+  await expectItem(account, 'Stamps', {
+    kind: 'action',
+    contextId: errands!.id,
+    projectId: garden,
+    startDate: '2047-01-25',
+    priority: 3,
+  });
   expect(nameOf('context').sort()).toEqual(['Errands', 'Phone']);
   expect(nameOf('project').sort()).toEqual(['Den', 'Garden']);
 });

@@ -3,6 +3,7 @@ import type { ActionChoices } from '@gtd/core/process/outcomes';
 import type { ProcessForm } from '@gtd/core/process/proposal';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { AfterEnter } from '@/hooks/editing/useTypedValue';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useIds } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
@@ -21,6 +22,8 @@ interface ChoicesFormProps {
   refusal?: Refusal;
   onChange(change: Partial<ActionChoices>): void;
   onSave(): void;
+  /** Moves the focus to where the keys of Process work. */
+  backToKeys(): void;
 }
 
 /**
@@ -28,7 +31,7 @@ interface ChoicesFormProps {
  * open, unless the captured line has answered them. The rest are folded.
  */
 export default function ChoicesForm(props: ChoicesFormProps) {
-  const { to, choices, picks = {}, refusal, onChange, onSave } = props;
+  const { to, choices, picks = {}, refusal, onChange, onSave, backToKeys } = props;
   const { contextId, dueDate, priority } = choices;
   const contexts = useIds(CONTEXTS);
   const today = useToday();
@@ -40,12 +43,23 @@ export default function ChoicesForm(props: ChoicesFormProps) {
     due: to !== 'project' && (!dueDate || 'dueDate' in picks),
   });
 
-  const unfold = (label: string) => () => folds.current?.unfold(label);
+  // Whoever came into a field by its key goes on with keys after Enter, and those must not be typed.
+  const cameByKey = useRef(false);
+  const byKey = (enterField: () => void) => () => {
+    cameByKey.current = true;
+    enterField();
+  };
+  function afterEnter() {
+    if (cameByKey.current) backToKeys();
+    cameByKey.current = false;
+  }
+
+  const unfold = (label: string) => byKey(() => folds.current?.unfold(label));
   useKeys({
     c: () => onChange({ contextId: valueAfter(contexts, contextId) }),
     t: () => onChange({ dueDate: dueDateAfter(dueDate, today) }),
     i: () => onChange({ priority: priorityAfter(priority) }),
-    a: asks.context ? () => newContext.current?.focus() : unfold('Context'),
+    a: asks.context ? byKey(() => newContext.current?.focus()) : unfold('Context'),
     p: unfold('Project'),
     b: unfold('Start date'),
     r: unfold('Repeat'),
@@ -54,7 +68,7 @@ export default function ChoicesForm(props: ChoicesFormProps) {
 
   const forActions = { optional: to !== 'action' };
   return (
-    <>
+    <AfterEnter value={afterEnter}>
       {asks.context && (
         <FormField label="Context">
           <ContextPicker
@@ -90,6 +104,6 @@ export default function ChoicesForm(props: ChoicesFormProps) {
           reminderAt: forActions,
         }}
       />
-    </>
+    </AfterEnter>
   );
 }

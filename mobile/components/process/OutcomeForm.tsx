@@ -13,13 +13,15 @@ interface OutcomeFormProps {
   proposal: Proposal;
   refusal?: Refusal;
   onSave(): void;
+  backToKeys(): void;
 }
 
 /** The fields that show their own refusal. */
 export const FIELDS_IN_FORMS = ['dueDate', 'endsAt', 'location', 'waitingOn'];
 
 /** What the chosen outcome asks for. */
-export default function OutcomeForm({ item, form, proposal, refusal, onSave }: OutcomeFormProps) {
+export default function OutcomeForm(props: OutcomeFormProps) {
+  const { item, form, proposal, refusal, onSave, backToKeys } = props;
   const { id } = item;
   const { to = 'action' } = form;
   if (to === 'appointment') {
@@ -61,6 +63,7 @@ export default function OutcomeForm({ item, form, proposal, refusal, onSave }: O
         refusal={refusal}
         onChange={(change) => pickChoices(id, change)}
         onSave={onSave}
+        backToKeys={backToKeys}
       />
     </>
   );

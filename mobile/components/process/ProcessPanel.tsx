@@ -147,6 +147,7 @@ export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelPro
           proposal={proposal}
           refusal={refusal}
           onSave={onSave}
+          backToKeys={focusOutcome}
         />
       </Panel>
     </View>
