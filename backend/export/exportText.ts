@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AccountExport } from '@gtd/core/export/buildExport';
 import { isStub } from '@gtd/core/records/reader';
 import type { Database } from '../database/database';
 import { readBodies } from '../sync/accountRecords';
+import { giveWay } from './giveWay';
 import { Outline } from './outlines';
 
 const BATCH = { records: 500, size: 512 * 1024 };
@@ -29,7 +29,7 @@ async function* listText(db: Database, userId: string, list: object[]) {
     if (texts.length === 0) continue;
     yield before + texts.join();
     before = ',';
-    await nextTurn();
+    await giveWay();
   }
   yield ']';
 }

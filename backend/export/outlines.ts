@@ -1,13 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isStub, type RecordReader } from '@gtd/core/records/reader';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
 import { completionOf } from '@gtd/core/sync/stubs';
 import type { Change } from '@gtd/core/wire/sync';
 import { readPage, type PageSource } from '../sync/pull';
+import { giveWay } from './giveWay';
 
 // So few that they usually fit, since finding where a page overflows means reading every size.
-const PAGE = { limit: 500, bytes: 512 * 1024 };
+const PAGE = { limit: 250, bytes: 512 * 1024 };
 
 /** Green Days reads these whole. */
 const KEPT_WHOLE: readonly Entity[] = ['workSession', 'dayRecord'];
@@ -51,7 +51,7 @@ export async function readOutlines(source: PageSource, userId: string): Promise<
     }
     ({ cursor, more } = page);
     // SQLite answers without yielding, so a long read would otherwise stall every request.
-    await nextTurn();
+    await giveWay();
   }
 
   const table = <E extends Entity>(entity: E) =>

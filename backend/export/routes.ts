@@ -1,27 +1,13 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { exportSteps } from '@gtd/core/export/buildExport';
 import { ACCOUNT_LIMITS } from '@gtd/core/limits';
-import type { Steps } from '@gtd/core/steps';
 import { listDevices } from '../accounts/devices';
 import { accountGate, keepingPlace } from '../http/accountGate';
 import { BEARER, type Routes } from '../http/routes';
 import { readUserRecord } from '../sync/accountRecords';
 import { exportText } from './exportText';
+import { runGivingWay } from './giveWay';
 import { readOutlines } from './outlines';
-
-const TURN_MS = 5;
-
-async function runInTurns<Result>(steps: Steps<Result>): Promise<Result> {
-  for (let until = 0; ;) {
-    if (performance.now() > until) {
-      await nextTurn();
-      until = performance.now() + TURN_MS;
-    }
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
 
 /** `/export`: all that the server holds for the caller, sent as fast as the caller reads it. */
 export const exportRoutes: Routes = (app, { dialect, db, auth, now }) => {
@@ -34,7 +20,9 @@ export const exportRoutes: Routes = (app, { dialect, db, auth, now }) => {
     const records = await readOutlines({ db, dialect }, userId);
     const user = await readUserRecord(db, userId);
     const devices = await listDevices(db, userId);
-    return runInTurns(exportSteps({ records, user, devices, now: new Date(now()).toISOString() }));
+    return runGivingWay(
+      exportSteps({ records, user, devices, now: new Date(now()).toISOString() }),
+    );
   }
 
   app.get(
