@@ -14,7 +14,7 @@ import { settingsToTake } from './settings';
 export interface ImportPlan {
   /** Settings, and marks on days that must stay green. Save them before the records. */
   edits: Edit[];
-  /** The records that are missing here, or newer in the file. */
+  /** The records that are missing here, newer in the file, or changed there and never sent. */
   records: Change[];
   /** How many of the file's records are here already, the same or newer. */
   alreadyHere: number;
@@ -40,7 +40,10 @@ export function planImport(input: RuleInput, file: CheckedExport): ImportPlan {
       const record = rehome<ListedEntity>(entity, original);
       const held = records.get(entity, record.id);
       if (held && entity !== 'context' && entity !== 'dayRecord') isFirstImport = false;
-      if (!held || replaces(entity, record, held)) table.set(record.id, record);
+      // An unsent change goes in even if it is older: it loses there, and waits in a notice.
+      const isNews = (held: Stored) =>
+        record.updatedAt > held.updatedAt || file.unsent?.has(original.id);
+      if (!held || (isNews(held) && differs(entity, record, held))) table.set(record.id, record);
       else alreadyHere++;
     }
   }
@@ -65,9 +68,9 @@ export function planImport(input: RuleInput, file: CheckedExport): ImportPlan {
   return { edits, records: changes, alreadyHere };
 }
 
-/** Whether the file's record is a later state of the one held. */
-function replaces(entity: Entity, record: Records[Entity], held: Stored): boolean {
-  if (record.updatedAt <= held.updatedAt || entity === 'conflict') return false;
+/** Whether the file's record is another state of the one held. */
+function differs(entity: Entity, record: Records[Entity], held: Stored): boolean {
+  if (entity === 'conflict') return false;
   const [mine, theirs]: [Values, Values] = [{ ...held }, { ...record }];
   // A context that only shares its name with one of this account is merged into that.
   if (entity === 'context' && mine.createdAt !== record.createdAt) return false;

@@ -17,6 +17,8 @@ export interface CheckedExport {
   exportedAt: string;
   user: User;
   lists: { [E in ListedEntity]: Records[E][] };
+  /** In a device's copy: the ids of the records with changes that no backend has seen. */
+  unsent?: ReadonlySet<string>;
 }
 
 const FORMAT_VERSION = 1;

@@ -76,3 +76,22 @@ test('text that a newer record of the file replaces waits in a notice', async ()
   expect(device.item(id).notes).toBe('Typed elsewhere');
   expect(device.all('conflict')).toMatchObject([{ losingFields: { notes: 'Typed here' } }]);
 });
+
+test("an unsent edit in a lost account's copy waits in a notice if the record here is newer", async () => {
+  const device = await openDevice(first.url);
+  const id = await device.create('item', { title: 'Call plumber' });
+  await device.inStep();
+  const file = checkExport(await device.client.fetchExport());
+  file.lists.item[0].notes = 'Typed offline';
+  device.clockAheadMs = 1000;
+  await device.editItem(id, { notes: 'Typed later' });
+  await device.inStep();
+
+  expect(planImport(inputOf(device), file).records).toEqual([]);
+  const { records } = planImport(inputOf(device), { ...file, unsent: new Set([id]) });
+  await device.engine.saveImported(records);
+  await device.inStep();
+  await device.until(() => device.all('conflict').length > 0);
+  expect(device.item(id).notes).toBe('Typed later');
+  expect(device.all('conflict')).toMatchObject([{ losingFields: { notes: 'Typed offline' } }]);
+});

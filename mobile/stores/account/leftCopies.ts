@@ -46,15 +46,19 @@ export async function findEarlierCopy(account: Account): Promise<StoredCopy | nu
   for (const copy of await eraseDeletedCopies(account.backendUrl, id)) {
     let owner = await ownerOf(copy);
     // Release 1.0.0 noted no owner.
-    if (owner === null) await noteOwner(copy, (owner = (await exportOf(account, copy)).user.email));
+    if (owner === null) await noteOwner(copy, (owner = (await openCopy(account, copy)).user.email));
     if (owner === email) return copy;
   }
   return null;
 }
 
 /** A left copy, with the changes that wait in it, ready to import. */
-export const readLeftCopy = async (account: Account, copy: StoredCopy): Promise<CheckedExport> =>
-  checkExport(await exportOf(account, copy));
+export async function readLeftCopy(account: Account, copy: StoredCopy): Promise<CheckedExport> {
+  const { engine, user } = await openCopy(account, copy);
+  const now = new Date().toISOString();
+  const file = checkExport(buildExport({ records: engine.records, user, devices: [], now }));
+  return { ...file, unsent: new Set(engine.waiting(Infinity).map(({ record }) => record.id)) };
+}
 
 /**
  * Ends the import of a left copy: its drafts move to the open account, and it is erased. One with a
@@ -69,11 +73,6 @@ export async function retireLeftCopy(account: Account, copy: StoredCopy): Promis
   }
   const { engine } = await openCopy(account, copy);
   if (engine.status().damaged.length === 0) await eraseLeftCopy(copy);
-}
-
-async function exportOf(account: Account, copy: StoredCopy) {
-  const { engine, user } = await openCopy(account, copy);
-  return buildExport({ records: engine.records, user, devices: [], now: new Date().toISOString() });
 }
 
 async function openCopy(account: Account, { backendUrl, userId }: StoredCopy) {

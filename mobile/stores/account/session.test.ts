@@ -299,7 +299,9 @@ test('the copy of an account that the backend has lost is offered to a new one a
   await createAccount(before.backend, { email, password: 'a long password' });
   await vi.waitFor(() => expect(currentAccount().engine.status().hasAllRecords).toBe(true));
   const copy = await findEarlierCopy(currentAccount());
-  await importAccount(await readLeftCopy(currentAccount(), copy));
+  const file = await readLeftCopy(currentAccount(), copy);
+  expect(file.unsent.size).toBe(1);
+  await importAccount(file);
   const titles = [...ruleInput().records.all('item')].map(({ title }) => title);
   expect(titles.sort()).toEqual(['Synced title', 'Unsent title']);
 
