@@ -43,6 +43,12 @@ function subjectOf({ changes }: Step): Change | undefined {
   return named[0] ?? changes.at(-1);
 }
 
+/** The project or appointment that an item was made into. Its name may be shorter than the item's. */
+const becameOf = ({ changes, madeCopies }: Step) =>
+  madeCopies && changes.some(({ entity, after }) => entity === 'item' && !after)
+    ? changes.find((change) => change.entity !== 'item' && !change.before && nameIn(change))
+    : undefined;
+
 const itemIn = (record: Change['after']) => (record && 'kind' in record ? record : undefined);
 
 /**
@@ -50,7 +56,7 @@ const itemIn = (record: Change['after']) => (record && 'kind' in record ? record
  * record out of sight. Empty if there is nothing to say.
  */
 export function stepMessage(step: Step, words: string | undefined, records: RecordReader): string {
-  const subject = subjectOf(step);
+  const subject = becameOf(step) ?? subjectOf(step);
   const name = subject && nameIn(subject);
   if (!name) return words ?? '';
 

@@ -134,6 +134,10 @@ test('a message names the record, and says what hides it', () => {
   expect(say(changeItem(account, id, { projectId: null }))).toBe('');
   expect(say(changeItem(account, id, { projectId }))).toMatch(/^“Pack” is hidden/);
   expect(describeStep(stepOf(account, trashItem(account, id)))).toBe('deleting “Pack”');
+
+  const line = account.add('item', { title: 'Roof by Friday' }).id;
+  const made = processItem(account, line, { ...asProject, title: 'Roof' });
+  expect(say(made, 'Made a project')).toBe('Made a project: “Roof”');
 });
 
 test('the next instance that a message names is an open one', () => {

@@ -2,7 +2,7 @@ import { successorId } from '@gtd/core/records/derivedIds';
 import { updateRecord } from '@gtd/core/records/edits';
 import { checkbox, expectOrder, rowOf, seedAction, seedActions } from './support/actionRows';
 import { button, expect, field, goTo, row, rows, synced, test } from './support/fixtures';
-import { captureField, pressKeys, seedInbox, sheet } from './support/inbox';
+import { captureField, expectItem, pressKeys, seedInbox, sheet } from './support/inbox';
 import { unfold } from './support/folds';
 
 test('Undo goes back twenty actions, and stops at later work', async ({ account, openDevice }) => {
@@ -89,4 +89,25 @@ test('Undo leaves no copies, and messages are true', async ({ account, openDevic
   await expect.poll(() => account.item(run)?.status).toBe('done');
   expect(account.item(successorId(run))).toMatchObject({ notes: 'By the river', status: 'open' });
   expect(account.all('conflict')).toEqual([]);
+});
+
+test('the key after an Undo in Process reaches the item that came back, with its line and picks', async ({
+  account,
+  openDevice,
+}) => {
+  const [, bystander] = await seedInbox(account, 'Pay rent 2047-02-01', 'Bystander');
+  const page = await openDevice();
+  await pressKeys(page, 'p', 'i');
+  // All in one task of the page, as when the disk is slower than the typist.
+  await page.evaluate(async () => {
+    for (const key of ['7', 'u', 'i']) {
+      document.activeElement!.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+      for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+    }
+  });
+  await synced(page);
+  await expect(field(page, 'Title')).toHaveValue('Pay rent');
+  await pressKeys(page, 'Enter');
+  await expectItem(account, 'Pay rent', { kind: 'action', dueDate: '2047-02-01', priority: 2 });
+  expect(account.item(bystander!)).toMatchObject({ kind: 'inbox', version: 1 });
 });

@@ -53,16 +53,18 @@ export function pickChoices(id: string, change: Partial<ActionChoices>): void {
 /** Saves the sheet's outcome. A refusal, a failed write or Undo brings the item back into the sheet. */
 export async function decide(id: string, outcome: Outcome): Promise<void> {
   const form = formOf(id);
+  let undone = false;
   useProcess.setState({ refused: null });
   try {
     await commit((input) => processItem(input, id, outcome), {
       undo: SAVED[outcome.to],
       onUndo() {
+        undone = true;
         changeForm(id, form);
         if (useProcess.getState().itemId) openProcess(id);
       },
     });
-    keepForm(id, null);
+    if (!undone) keepForm(id, null);
   } catch (error) {
     keepForm(id, form);
     useProcess.setState({ itemId: id, refused: { id, refusal: refusalOf(error) } });

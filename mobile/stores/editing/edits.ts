@@ -91,11 +91,12 @@ async function undoAction(action: Undoable): Promise<void> {
       action.onUndo || step.changes.length === 0 ? undefined : { label: 'Redo', run: redo };
     // At once, so that it can't replace the message of a quick next press.
     showToast('undo', { message: `Undone: ${what}`, action: offer });
-    await saved;
+    // At once too, since the next key is meant for what has come back.
     action.onUndo?.();
+    await saved;
   } catch (error) {
-    // Only a failed write is worth another try.
-    if (!(error instanceof InvalidInput)) remember(action);
+    // Only a failed write is worth another try, which must not give the input back twice.
+    if (!(error instanceof InvalidInput)) remember({ step: action.step });
     showToast('undo', { message: saveErrorText(error) });
   }
 }
