@@ -14,6 +14,8 @@ interface NameFieldProps {
   rename(input: RuleInput, name: string): readonly Edit[];
 }
 
+const AS_HEADING = { placeholder: 'Name', bare: true, heading: true, wraps: true };
+
 /** A record's name, saved when it is finished. One given elsewhere meanwhile becomes a notice. */
 export default function NameField({ entity, id, rename }: NameFieldProps) {
   const { engine } = useAccount();
@@ -32,7 +34,7 @@ export default function NameField({ entity, id, rename }: NameFieldProps) {
   return (
     <ValueField
       label="Name"
-      wraps={entity === 'project'}
+      {...(entity === 'project' && AS_HEADING)}
       value={name}
       save={save}
       onBegin={() => (begun.current = { name, version: engine.versionOf(entity, id, 'name') })}

@@ -2,7 +2,7 @@ import { useId, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useInputStyle } from '@/hooks/editing/useInputStyle';
-import { SIZES } from '@/utils/theme';
+import { FONTS, SIZES } from '@/utils/theme';
 import FormField from './FormField';
 import Box from './light/Box';
 
@@ -20,11 +20,14 @@ export interface TextFieldProps extends TextInputProps {
   wraps?: boolean;
   /** Reads as part of the page, with no box and no label above. Give it a placeholder. */
   bare?: boolean;
+  /** The large words at the top of an editor. */
+  heading?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export default function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, hint, trailing, inset, wraps, bare, style, ...rest } = props;
+  const { label, hideLabel, error, hint, trailing, inset, wraps, bare, heading, style, ...rest } =
+    props;
   const colors = useColors();
   const box = useInputStyle(Boolean(error));
   const errorId = useId();
@@ -52,6 +55,7 @@ export default function TextField(props: TextFieldProps) {
             styles.input,
             rest.multiline && styles.tall,
             bare && [styles.bare, !error && styles.unboxed],
+            heading && styles.heading,
             Boolean(inset) && styles.besideInset,
             style,
           ]}
@@ -69,6 +73,13 @@ const styles = StyleSheet.create({
   // Its text lines up with the page's, and the focus ring stands outside that.
   bare: { minHeight: SIZES.touch, marginHorizontal: -9, paddingLeft: 8, paddingRight: 8 },
   unboxed: { borderColor: 'transparent' },
+  heading: {
+    fontFamily: FONTS.semibold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+    paddingVertical: 8,
+  },
   besideInset: { paddingRight: SIZES.touch },
   inset: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   tall: { minHeight: 88, maxHeight: 360, textAlignVertical: 'top' },

@@ -99,7 +99,7 @@ test("an appointment's times, a context's name and the zone are saved only once 
   await page.keyboard.type('Viewing');
   await typeInto(field(sheet(page), 'End'), '012020470300P');
   await typeInto(field(sheet(page), 'Start'), '012020470200P');
-  await button(page, 'Save').click();
+  await page.keyboard.press('Control+Enter');
   await expect
     .poll(() => account.all('appointment').find(({ title }) => title === 'Viewing'))
     .toMatchObject({ startsAt: '2047-01-20T14:00:00.000Z', endsAt: '2047-01-20T15:00:00.000Z' });

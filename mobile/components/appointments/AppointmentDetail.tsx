@@ -1,5 +1,6 @@
 import { updateRecord, type Patch } from '@gtd/core/records/edits';
 import { lineOrNull } from '@gtd/core/records/fields';
+import { View } from 'react-native';
 import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import { closeDetail } from '@/stores/shell/detail';
 import { trashEdited, unlessDeleted } from '@/stores/editing/editedRecord';
@@ -33,8 +34,20 @@ export default function AppointmentDetail({ id }: AppointmentDetailProps) {
       onClose={closeDetail}
       footer={elsewhere && <ElsewhereNote {...target} happened={elsewhere} />}
     >
-      <NoticeMark {...target} />
-      <AutosaveField {...target} field="title" label="Title" wraps />
+      <View>
+        <NoticeMark {...target} />
+        <AutosaveField
+          {...target}
+          field="title"
+          label="Title"
+          placeholder="Title"
+          bare
+          heading
+          wraps
+        />
+        <NotesField {...target} />
+        <Links texts={[appointment.title, appointment.location, appointment.notes]} />
+      </View>
       <StartAndEnd value={appointment} onChange={(times) => commit(change(times))} />
       <AutosaveField
         {...target}
@@ -44,8 +57,6 @@ export default function AppointmentDetail({ id }: AppointmentDetailProps) {
           updateRecord('appointment', id, { location: lineOrNull(typed) }, basedOn),
         ]}
       />
-      <NotesField {...target} />
-      <Links texts={[appointment.title, appointment.location, appointment.notes]} />
       <ReminderOffsetPicker
         value={appointment.reminderOffsetMin}
         onChange={(reminderOffsetMin) => void act(change({ reminderOffsetMin }))}

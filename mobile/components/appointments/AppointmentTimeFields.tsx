@@ -7,13 +7,15 @@ import StartAndEnd from './StartAndEnd';
 interface AppointmentTimeFieldsProps {
   value: AppointmentTiming;
   onChange(value: AppointmentTiming): void;
+  /** Runs on Enter in the location. */
+  onSubmit(): void;
   /** Shown beside its field, if that is one of these. */
   error?: Refusal | null;
 }
 
 /** When and where a new appointment is, and its reminder. */
 export default function AppointmentTimeFields(props: AppointmentTimeFieldsProps) {
-  const { value, onChange, error } = props;
+  const { value, onChange, onSubmit, error } = props;
   return (
     <>
       <StartAndEnd
@@ -23,6 +25,8 @@ export default function AppointmentTimeFields(props: AppointmentTimeFieldsProps)
       />
       <TextField
         label="Location"
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
         value={value.location ?? ''}
         error={messageAt(error, 'location')}
         onChangeText={(location) => onChange({ ...value, location: location || null })}

@@ -1,7 +1,9 @@
 import { datesOf } from '@gtd/core/appointments/agenda';
 import { newAppointment, type AppointmentDraft } from '@gtd/core/appointments/appointments';
 import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSubmit } from '@/hooks/editing/useSubmit';
+import { useSaveKeys } from '@/hooks/keys/useSaveKeys';
 import { useZone } from '@/hooks/records/useRecords';
 import { useToday } from '@/hooks/shell/useToday';
 import { dropDraft, keepDraft, openDraft } from '@/stores/lists/appointmentDraft';
@@ -23,7 +25,15 @@ interface NewAppointmentSheetProps {
 }
 
 /** The editor of a new appointment. Closing it keeps what was typed; only Discard drops it. */
-export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointmentSheetProps) {
+export default function NewAppointmentSheet(props: NewAppointmentSheetProps) {
+  return (
+    <Sheet label="New appointment" onClose={props.onClose}>
+      <Form {...props} />
+    </Sheet>
+  );
+}
+
+function Form({ onClose, onSaved }: NewAppointmentSheetProps) {
   const zone = useZone();
   const today = useToday();
   const [draft, setDraft] = useState(openDraft);
@@ -57,6 +67,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
   }
 
   const onSave = useSubmit(save);
+  const saveKeys = useSaveKeys(onSave);
 
   // The field at fault may have scrolled out of view.
   const notSaved = error?.field ? 'Not saved. Check the marked field.' : error?.message;
@@ -71,7 +82,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
   );
 
   return (
-    <Sheet label="New appointment" onClose={onClose}>
+    <View style={styles.form} {...saveKeys}>
       <Panel title="New appointment" onClose={onClose} footer={footer}>
         <TextField
           label="Title"
@@ -81,7 +92,7 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
           error={messageAt(error, 'title')}
           onChangeText={(title) => change({ title })}
         />
-        <AppointmentTimeFields value={draft} onChange={change} error={error} />
+        <AppointmentTimeFields value={draft} onChange={change} onSubmit={onSave} error={error} />
         <TextField
           label="Notes"
           multiline
@@ -90,6 +101,10 @@ export default function NewAppointmentSheet({ onClose, onSaved }: NewAppointment
           onChangeText={(notes) => change({ notes })}
         />
       </Panel>
-    </Sheet>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flexShrink: 1 },
+});

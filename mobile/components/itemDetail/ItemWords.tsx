@@ -2,7 +2,6 @@ import type { Item } from '@gtd/core/records/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AutosavedText } from '@/hooks/editing/useAutosave';
-import { FONTS } from '@/utils/theme';
 import Links from '../notes/Links';
 import NotesEditor from '../notes/NotesEditor';
 import NoticeMark from '../notices/NoticeMark';
@@ -27,8 +26,9 @@ export default function ItemWords({ item, title, notes, brief, children }: ItemW
         label="Title"
         placeholder="Title"
         bare
+        heading
         wraps
-        style={[styles.title, brief && styles.brief]}
+        style={brief && styles.brief}
         {...title}
       />
       <NotesEditor bare notes={notes} style={brief && styles.brief} />
@@ -39,12 +39,5 @@ export default function ItemWords({ item, title, notes, brief, children }: ItemW
 }
 
 const styles = StyleSheet.create({
-  title: {
-    fontFamily: FONTS.semibold,
-    fontSize: 20,
-    lineHeight: 26,
-    letterSpacing: -0.3,
-    paddingVertical: 8,
-  },
   brief: { maxHeight: 122 },
 });

@@ -30,6 +30,7 @@ export default function OutcomeForm(props: OutcomeFormProps) {
         value={proposal.timing}
         error={refusal}
         onChange={(timing) => changeForm(id, { timing })}
+        onSubmit={onSave}
       />
     );
   }

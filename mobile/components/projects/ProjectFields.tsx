@@ -41,8 +41,12 @@ export default function ProjectFields({ project, openActions }: ProjectFieldsPro
 
   return (
     <View style={styles.fields}>
-      <NoticeMark {...target} />
-      <NameField {...target} rename={(_input, name) => update({ name })} />
+      <View>
+        <NoticeMark {...target} />
+        <NameField {...target} rename={(_input, name) => update({ name })} />
+        <NotesField {...target} />
+        <Links texts={[project.name, project.outcome, project.notes]} />
+      </View>
       <AutosaveField
         {...target}
         field="outcome"
@@ -51,8 +55,6 @@ export default function ProjectFields({ project, openActions }: ProjectFieldsPro
         multiline
         style={styles.brief}
       />
-      <NotesField {...target} style={styles.brief} />
-      <Links texts={[project.name, project.outcome, project.notes]} />
       <View style={styles.status}>
         <View style={styles.words}>
           <ChoiceChips
