@@ -40,10 +40,11 @@ export function progressOf(lines: readonly ChecklistLine[]): string | null {
   return lines.length > 0 ? `${ticked.length} of ${lines.length}` : null;
 }
 
-/** Whether some notes are a checklist with at most one short line above it. */
-export function isOnlyChecklist(notes: string): boolean {
+/** Of notes that are only a checklist, the one short line above it, or ''. Of any others, null. */
+export function checklistHeading(notes: string): string | null {
   const [first = '', ...rest] = notes.split('\n');
   const isBox = (line: string) => line.search(LINE) === 0;
-  const hasOnlyBoxes = rest.some(isBox) && rest.every((line) => isBox(line) || !line.trim());
-  return hasOnlyBoxes && (first.length <= 60 || isBox(first));
+  if (!rest.every((line) => isBox(line) || !line.trim())) return null;
+  if (isBox(first)) return '';
+  return rest.some(isBox) && first.length <= 60 ? first.trim() : null;
 }

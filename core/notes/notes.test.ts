@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checklistOf, checklistProgress, isOnlyChecklist, withLineToggled } from './checklist';
+import { checklistHeading, checklistOf, checklistProgress, withLineToggled } from './checklist';
 import { findLinks } from './links';
 
 const urlsIn = (text: string) => findLinks([text]).map(({ url }) => url);
@@ -97,9 +97,13 @@ test('the search for links stops at the number asked for', () => {
 });
 
 test.each([
-  ['Shop\n- [ ] eggs\n\n- [x] milk\n', true],
-  ['- [ ] eggs\n- [ ] milk\nAsk Sam first', false],
-  ['Shop', false],
-])('%j is only a checklist: %s', (notes, expected) => {
-  expect(isOnlyChecklist(notes)).toBe(expected);
+  ['- [ ] eggs', ''],
+  ['- [ ] eggs\n\n- [x] milk\n', ''],
+  ['Corner shop\r\n- [ ] eggs', 'Corner shop'],
+  [`${'long '.repeat(20)}\n- [ ] eggs`, null],
+  ['- [ ] eggs\nThen pay', null],
+  ['Corner shop', null],
+  ['', null],
+])('the heading of %j, if it is only a checklist, is %j', (notes, heading) => {
+  expect(checklistHeading(notes)).toBe(heading);
 });

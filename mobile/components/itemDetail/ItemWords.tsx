@@ -31,7 +31,7 @@ export default function ItemWords({ item, title, notes, brief, children }: ItemW
         style={brief && styles.brief}
         {...title}
       />
-      <NotesEditor bare notes={notes} style={brief && styles.brief} />
+      <NotesEditor notes={notes} style={brief && styles.brief} />
       {children}
       <Links texts={[item.title, item.notes]} />
     </View>

@@ -60,7 +60,7 @@ export default function Checklist({ lines, onToggle }: ChecklistProps) {
   });
 
   return (
-    <View role="group" aria-label="Checklist">
+    <View role="group" aria-label="Checklist" style={styles.list}>
       <AppText variant="label" color="secondary">
         Checklist · {progressOf(lines)}
       </AppText>
@@ -75,6 +75,7 @@ export default function Checklist({ lines, onToggle }: ChecklistProps) {
 }
 
 const styles = StyleSheet.create({
+  list: { marginTop: 4 },
   line: {
     minHeight: SIZES.touch,
     marginHorizontal: -8,

@@ -1,6 +1,6 @@
 import {
+  checklistHeading,
   checklistOf,
-  isOnlyChecklist,
   withLineToggled,
   type ChecklistLine,
 } from '@gtd/core/notes/checklist';
@@ -8,21 +8,24 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AutosavedText } from '@/hooks/editing/useAutosave';
 import { useColors } from '@/hooks/shell/useColors';
+import { SIZES } from '@/utils/theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
 import TextField, { type TextFieldProps } from '../TextField';
 import Checklist from './Checklist';
 
-interface NotesEditorProps extends Pick<TextFieldProps, 'bare' | 'style'> {
+interface NotesEditorProps extends Pick<TextFieldProps, 'style'> {
   notes: AutosavedText;
 }
 
 /** Notes as plain text, and under them the lines that have a box, to tick. */
-export default function NotesEditor({ notes, bare, style }: NotesEditorProps) {
+export default function NotesEditor({ notes, style }: NotesEditorProps) {
   const lines = useMemo(() => checklistOf(notes.value), [notes.value]);
-  const { secondary } = useColors();
-  // Text that the checkboxes repeat is cut short until it is entered. It does not shrink again,
+  const { surface } = useColors();
+  // Text that the checkboxes repeat is covered until it is entered. It is not covered again,
   // which would move the box that the next tap is aimed at.
   const [wasEntered, setWasEntered] = useState(false);
-  const isBrief = !wasEntered && isOnlyChecklist(notes.value);
+  const heading = wasEntered || notes.error ? null : checklistHeading(notes.value);
 
   // A tick is typed into the text in view, so it is saved and merged with any words still unsaved.
   function toggle(line: ChecklistLine) {
@@ -31,23 +34,43 @@ export default function NotesEditor({ notes, bare, style }: NotesEditorProps) {
   }
 
   return (
-    <View style={styles.notes}>
+    <View>
       <TextField
         label="Notes"
-        placeholder={bare ? 'Notes' : undefined}
-        bare={bare}
+        placeholder="Notes"
+        bare
         multiline
         onFocus={() => setWasEntered(true)}
-        style={[styles.text, style, isBrief && [styles.brief, { color: secondary }]]}
+        style={[styles.text, style, heading !== null && styles.covered]}
         {...notes}
       />
+      {heading !== null && (
+        <View aria-hidden style={[styles.cover, { backgroundColor: surface }]}>
+          <AppText color={heading ? 'text' : 'secondary'} numberOfLines={1} style={styles.heading}>
+            {heading || 'Edit the list'}
+          </AppText>
+          <Icon name="pencil" size={13} />
+        </View>
+      )}
       {lines.length > 0 && <Checklist lines={lines} onToggle={toggle} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: 12 },
   text: { lineHeight: 22 },
-  brief: { maxHeight: 56, minHeight: 44 },
+  covered: { maxHeight: SIZES.touch },
+  cover: {
+    position: 'absolute',
+    top: 0,
+    left: -9,
+    right: -9,
+    minHeight: SIZES.touch,
+    paddingHorizontal: 9,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'none',
+  },
+  heading: { flexShrink: 1 },
 });

@@ -8,5 +8,5 @@ interface NotesFieldProps {
 
 /** A record's notes and their checklist, saved as they are typed or ticked. */
 export default function NotesField({ entity, id }: NotesFieldProps) {
-  return <NotesEditor bare notes={useAutosave({ entity, id, field: 'notes' })} />;
+  return <NotesEditor notes={useAutosave({ entity, id, field: 'notes' })} />;
 }
