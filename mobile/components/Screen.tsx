@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   // Close under the title, whose line is as tall as a button on every screen.
   subtitle: { marginTop: -14 },
   body: { paddingTop: 4, paddingBottom: 72, gap: 16 },

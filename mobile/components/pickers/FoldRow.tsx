@@ -28,18 +28,22 @@ export default function FoldRow({ fold, open, visit, onVisited, onPress }: FoldR
         <Box style={styles.icon}>
           <Icon name={icon} size={15} color={hue ? `${hue}Text` : 'secondary'} />
         </Box>
-        <AppText variant="label" color="secondary" style={styles.label}>
-          {label}
-        </AppText>
-        {dot && <Box style={[styles.dot, { backgroundColor: dot }]} />}
-        <AppText
-          variant="row"
-          color={hue ? `${hue}Text` : 'text'}
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
+        <View style={styles.words}>
+          <AppText variant="label" color="secondary" style={styles.label}>
+            {label}
+          </AppText>
+          <View style={styles.setting}>
+            {dot && <Box style={[styles.dot, { backgroundColor: dot }]} />}
+            <AppText
+              variant="row"
+              color={hue ? `${hue}Text` : 'text'}
+              numberOfLines={2}
+              style={styles.value}
+            >
+              {value}
+            </AppText>
+          </View>
+        </View>
         <Icon name={open ? 'angle-up' : 'angle-down'} size={16} color="outline" />
       </Tappable>
       {open || error ? (
@@ -63,9 +67,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  icon: { width: 20, alignItems: 'center' },
-  label: { flexGrow: 1, paddingRight: 8 },
+  icon: { minWidth: 20, alignItems: 'center' },
+  // A value with no room beside its name goes under it.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
+  label: { flexGrow: 1 },
+  setting: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  value: { flexShrink: 1, fontSize: 15, textAlign: 'right' },
+  value: { flexShrink: 1, minWidth: 0, fontSize: 15 },
   editor: { paddingHorizontal: 12, paddingTop: 2, paddingBottom: 12 },
 });

@@ -47,14 +47,14 @@ function Entry({ choice }: { choice: Choice }) {
       style={[styles.entry, { borderColor: border }]}
     >
       <Icon name={icon} size={16} color="accentText" />
-      <AppText variant="row" style={styles.label}>
-        {label}
-      </AppText>
-      {date && (
-        <AppText variant="small" color="secondary">
-          {formatWeekday(date)}
-        </AppText>
-      )}
+      <View style={styles.words}>
+        <AppText variant="row">{label}</AppText>
+        {date && (
+          <AppText variant="small" color="secondary">
+            {formatWeekday(date)}
+          </AppText>
+        )}
+      </View>
       {wide && (
         <AppText variant="caption" style={[styles.key, { backgroundColor: raised }]}>
           {key.toUpperCase()}
@@ -116,6 +116,13 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderWidth: 1,
   },
-  label: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   key: { minWidth: 24, paddingVertical: 3, borderRadius: 4, textAlign: 'center' },
 });

@@ -80,7 +80,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 4,
   },
-  halfWidth: { flexBasis: '40%', minHeight: SIZES.touch, flexDirection: 'row', gap: 8 },
+  halfWidth: {
+    flexBasis: 'auto',
+    minWidth: '48%',
+    paddingHorizontal: 6,
+    minHeight: SIZES.touch,
+    flexDirection: 'row',
+    gap: 8,
+  },
   label: { flexShrink: 1, maxWidth: '100%', textAlign: 'center', letterSpacing: -0.2 },
   key: { position: 'absolute', top: 4, left: 8 },
 });
