@@ -3,6 +3,7 @@ import { addDaysTo } from '@gtd/core/time/dates';
 import type { Locator, Page } from '@playwright/test';
 import { checkbox, expectOrder, rowOf, seedAction, seedActions } from './support/actionRows';
 import { button, expect, expectAccessible, field, goTo, PHONE, test } from './support/fixtures';
+import { unfold } from './support/folds';
 import { slide } from './support/slide';
 
 const day = (days: number) => addDaysTo(new Date().toISOString().slice(0, 10), days);
@@ -124,6 +125,8 @@ test('two keys postpone, the keys of Process work on a row, and each is one step
   await keyboard.press('l');
   await expect(page.getByText('Taken off Today: “Charlie”')).toBeVisible();
   await keyboard.press('Enter');
+  await unfold(page, 'Start date');
+  await keyboard.type('01252047');
   await button(page, 'Do today').click();
   await expectItem(c, { startDate: day(0), dueDate: null });
   await button(page, 'Close').click();

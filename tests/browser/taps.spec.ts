@@ -110,9 +110,11 @@ test('a finished row keeps its place and height while taps go on', async ({
     await page.clock.runFor(700);
     await expect(checkbox(page, 'A')).toBeChecked();
     expect(await placeOfC()).toEqual(before);
+    await expect(button(page, 'Dismiss')).toBeVisible();
   }
   await page.clock.runFor(400);
   await expectOrder(page, ['C']);
+  await expect(button(page, 'Dismiss')).toBeHidden();
 });
 
 test('a row that is let go above the scrolled list lands there', async ({

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { useWording } from '@/hooks/sync/useWording';
@@ -8,6 +8,7 @@ import {
   openReminder,
   useReminders,
 } from '@/stores/reminders/reminders';
+import { useHeldList } from '@/stores/shell/heldList';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -19,7 +20,11 @@ import Tappable from '../Tappable';
 export default function ReminderStrip() {
   const { accentTint, border } = useColors();
   const { moment } = useWording();
-  const due = useReminders((state) => state.due);
+  const latest = useReminders((state) => state.due);
+  // The strip's room is kept while rows stand still under a finger, and must not be left empty.
+  const rowsAreHeld = useHeldList(({ held }) => held !== null);
+  const [due, setDue] = useState(latest);
+  if (!rowsAreHeld && due !== latest) setDue(latest);
   useEffect(followTappedAlerts, []);
 
   const reminder = due.at(-1);
