@@ -1,5 +1,5 @@
 import { updateRecord } from '@gtd/core/records/edits';
-import { checkbox, dragTo, expectOrder, rowOf, seedActions } from './support/actionRows';
+import { checkbox, dragTo, expectOrder, rowOf, seedActions, titlesOn } from './support/actionRows';
 import {
   button,
   expect,
@@ -138,6 +138,10 @@ test('a long project keeps its fields in reach, and finishing it asks about its 
   await field(page, 'New action').pressSequentially('Hand in the keys\n');
   await expect(rowOf(page, 'Hand in the keys')).toBeInViewport();
   await expect(field(page, 'New action')).toBeInViewport();
+  await dragTo(page, 'Box 58', 'Box 55', 'touch');
+  await expect
+    .poll(async () => (await titlesOn(page)).slice(-6, -2))
+    .toEqual(['Box 58', 'Box 55', 'Box 56', 'Box 57']);
   await button(page, 'Details').tap();
   await expect(field(page, 'Notes')).toBeInViewport();
 

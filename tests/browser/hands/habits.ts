@@ -106,6 +106,21 @@ async function writeNotesInProcess(scene: Scene) {
   await typeNotes(scene, await openInProcess(scene), [{ kind: 'someday' }, { deleted: true }]);
 }
 
+/** Ticks one line of a checklist, after the other device may have ticked the next. */
+async function tickALine(scene: Scene) {
+  const { page, hands, dice, oracle, elsewhere } = scene;
+  const { id } = await openAction(scene);
+  for (const eggs of dice.pick([[' '], [' ', 'x']])) {
+    const notes = `- [ ] milk\n- [${eggs}] eggs`;
+    oracle.aim('item', id, { notes });
+    await elsewhere.editItem(id, { notes });
+    await expect(field(editor(scene), 'Notes')).toHaveValue(notes);
+  }
+  oracle.aim('item', id, { notes: elsewhere.item(id)!.notes.replace('[ ]', '[x]') });
+  await hands.tapCarelessly(checkbox(page, 'milk'));
+  await leaveEditor(scene, { orReload: true });
+}
+
 async function typeDueDate(scene: Scene) {
   const { hands, dice, oracle } = scene;
   const action = await openAction(scene);
@@ -229,6 +244,7 @@ export const HABITS = {
   finishAndUndo,
   writeNotes,
   writeNotesInProcess,
+  tickALine,
   typeDueDate,
   typeEndTime,
   renameContext,
