@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRecord } from '@gtd/core/records/edits';
 import { allLive } from '@gtd/core/records/reader';
+import { addDaysTo } from '@gtd/core/time/dates';
 import { screen } from 'expo-router/testing-library';
 import { fire } from '../support/gestures';
 import { renderApp } from '../support/renderApp';
@@ -52,4 +53,21 @@ test('a day becomes a rest day, and time that is added to it shows in the week',
   expect(allLive(records, 'workSession')).toMatchObject([{ added: true, minutes: 30 }]);
   await fire(screen.getByLabelText('Close'), 'press');
   expect(await screen.findByLabelText('Work: 30 min, the week before: 0 min')).toBeTruthy();
+});
+
+test('a weekly rest day is chosen under the calendar, and its last date marked with it', async () => {
+  const greenDays = Array.from({ length: 8 }, (_, back) => addDaysTo(today, -back));
+  const [dayOff] = greenDays.splice(3, 1);
+  const marks = greenDays.map((date) =>
+    createRecord('dayRecord', randomUUID(), { date, green: true, source: 'manual' }),
+  );
+  await renderApp('/green-days', marks);
+  expect(await screen.findByLabelText('Current streak: 3')).toBeTruthy();
+
+  await fire(screen.getByRole('button', { name: 'Goal and rest days' }), 'press');
+  const weekday = new Date(dayOff).toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
+  await fire(screen.getByLabelText(weekday), 'press');
+  await fire(await screen.findByLabelText(/^Also mark 1 earlier day,/), 'press');
+  await fire(screen.getByLabelText('Close'), 'press');
+  expect(await screen.findByLabelText('Current streak: 7')).toBeTruthy();
 });
