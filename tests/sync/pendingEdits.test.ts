@@ -1,4 +1,6 @@
-import { updateRecord } from '@gtd/core/records/edits';
+import { keepThis } from '@gtd/core/notices/resolve';
+import { projectIdFor } from '@gtd/core/records/derivedIds';
+import { deleteRecord, deriveRecord, updateRecord } from '@gtd/core/records/edits';
 import { expect, test, vi } from 'vitest';
 import type { NodeDevice } from '../support/nodeDevice';
 import { openPair, pushesWith, reconnect, useStandIn } from './devices';
@@ -100,4 +102,52 @@ test('A draft that could not be stored leaves the one before it', async () => {
   a.storage.full = false;
   await reconnect(a, b);
   expect(b.item(id)!.notes).toBe('Kept');
+});
+
+test('A save that is being stored does not split the conversion before it', async () => {
+  const { a, b, id } = await pairWithNote('first');
+  const projectId = projectIdFor(id);
+  a.goOffline();
+  b.goOffline();
+  await b.editItem(id, { notes: 'first\nfrom B' });
+  await a.save(
+    deriveRecord('project', projectId, { name: 'Plumbing', notes: 'first' }, ['name', 'notes']),
+    deleteRecord('item', id),
+  );
+  const set = a.storage.set.bind(a.storage);
+  const slowWrite = vi.spyOn(a.storage, 'set').mockImplementationOnce(async (key, value) => {
+    await vi.waitFor(() => expect(pushedEntries()).not.toEqual([]), 10_000);
+    await reconnect(b);
+    return set(key, value);
+  });
+  const saved = a.save(updateRecord('project', projectId, { name: 'Pipes' }));
+  await vi.waitFor(() => expect(slowWrite).toHaveBeenCalled());
+  a.goOnline();
+  await saved;
+  await reconnect(a, b);
+  expect(b.all('project')).toMatchObject([{ name: 'Pipes', notes: 'first\nfrom B' }]);
+  expect(b.all('conflict')).toEqual([]);
+});
+
+test('A notice takes no answer while a waiting edit hides the text that won', async () => {
+  const { a, b, id } = await pairWithNote('Milk');
+  a.goOffline();
+  a.clockAheadMs = -5000;
+  const basedOn = a.engine.versionOf('item', id, 'notes');
+  await a.editItem(id, { notes: 'Oat milk' });
+  a.clockAheadMs = 0;
+  await b.editItem(id, { notes: 'Soy milk' });
+  await reconnect(b, a);
+  a.goOffline();
+  await a.save(
+    updateRecord('item', id, { notes: 'Oat milk\nTea' }, basedOn, { notes: 'Oat milk' }),
+  );
+  const [notice] = a.all('conflict');
+  await expect(a.save(...keepThis(notice!.id))).rejects.toThrow('has not synced yet');
+
+  await reconnect(a, b);
+  expect(a.item(id)!.notes).toBe('Soy milk\nTea');
+  expect(a.all('conflict')).toMatchObject([{ losingFields: { notes: 'Oat milk' } }]);
+  await a.save(...keepThis(notice!.id));
+  expect(a.all('conflict')).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@gtd/core/limits';
 import type { Entity } from '@gtd/core/records/types';
 import { withGroups, type Values } from '@gtd/core/sync/fieldGroups';
+import { textBefore } from '@gtd/core/sync/textOrigin';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { PushEntry } from '@gtd/core/wire/sync';
 
@@ -47,6 +48,12 @@ export const holdsRecord = ({ payload }: OutboxEntry) => 'id' in payload;
 /** The fields that the entry sets. */
 export const fieldsSetBy = ({ entity, changed, payload }: OutboxEntry): string[] =>
   changed ? [...changed, ...withGroups(entity, changed)] : Object.keys(payload);
+
+/** The text that the entry's edit of a long text began with, if it says. */
+export function grownFrom({ origins, payload }: OutboxEntry, field: string): string | undefined {
+  const origin = origins?.[field];
+  return origin && textBefore(String(payload[field]), origin);
+}
 
 /** Whether the entry has used up its attempts. */
 export const hasFailed = (entry: OutboxEntry) => entry.attempts >= LIMITS.attempts;

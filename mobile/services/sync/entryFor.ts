@@ -7,8 +7,8 @@ import { InvalidInput } from '@gtd/core/records/validation';
 import { checkChange, checkNew } from '@gtd/core/records/versions';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { pick, revives, sameValue, withGroups } from '@gtd/core/sync/fieldGroups';
-import { originOf, textBefore } from '@gtd/core/sync/textOrigin';
-import { holdsRecord, mayBeOvertaken, precedes, type OutboxEntry } from './entry';
+import { originOf } from '@gtd/core/sync/textOrigin';
+import { grownFrom, holdsRecord, mayBeOvertaken, precedes, type OutboxEntry } from './entry';
 import { oldestVersion, shownRecord, versionOfField, versionOfRecord } from './overlay';
 import type { Layers } from './overlay';
 
@@ -139,9 +139,4 @@ function inPlaceOf(earlier: readonly OutboxEntry[], entry: OutboxEntry, layers: 
     recover: earlier[0]?.recover,
     replaces: earlier.map(({ id }) => id),
   };
-}
-
-function grownFrom({ origins, payload }: OutboxEntry, field: string): string | undefined {
-  const origin = origins?.[field];
-  return origin && textBefore(String(payload[field]), origin);
 }

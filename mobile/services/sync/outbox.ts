@@ -8,6 +8,8 @@ export type EntryStage = 'storing' | 'unsent' | 'maybeSent';
 export class Outbox {
   private stages = new Map<OutboxEntry, EntryStage>();
   private byRecord = new Map<string, OutboxEntry[]>();
+  /** The ids of the entries whose place is taken by one that is being stored. */
+  private readonly beingReplaced = new Set<string>();
   private readonly failedSet = new Set<OutboxEntry>();
   private failedList: OutboxEntry[] | undefined;
 
@@ -38,6 +40,11 @@ export class Outbox {
     return this.stages.get(entry);
   }
 
+  /** Whether an entry is not on disk yet, or is about to be replaced by one that is being stored. */
+  awaitsWrite(entry: OutboxEntry): boolean {
+    return this.stageOf(entry) === 'storing' || this.beingReplaced.has(entry.id);
+  }
+
   advance(entries: readonly OutboxEntry[], stage: EntryStage): void {
     for (const entry of entries) if (this.stages.has(entry)) this.stages.set(entry, stage);
   }
@@ -49,6 +56,7 @@ export class Outbox {
       if (queue) queue.push(entry);
       else this.byRecord.set(key, [entry]);
       this.stages.set(entry, stage);
+      if (stage === 'storing') entry.replaces?.forEach((id) => this.beingReplaced.add(id));
     }
     this.listFailed(entries);
   }
@@ -64,6 +72,7 @@ export class Outbox {
   remove(entries: readonly OutboxEntry[]): void {
     for (const entry of entries) {
       if (!this.stages.delete(entry)) continue;
+      for (const id of [entry.id, ...(entry.replaces ?? [])]) this.beingReplaced.delete(id);
       const key = keyOf(refOf(entry));
       const queue = this.byRecord.get(key) ?? [];
       queue.splice(queue.indexOf(entry), 1);

@@ -3,7 +3,14 @@ import type { Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { pick, revives, type Values } from '@gtd/core/sync/fieldGroups';
-import { awaitsUpdate, fieldsSetBy, holdsRecord, precedes, type OutboxEntry } from './entry';
+import {
+  awaitsUpdate,
+  fieldsSetBy,
+  grownFrom,
+  holdsRecord,
+  precedes,
+  type OutboxEntry,
+} from './entry';
 
 /** One record as the device knows it: the server's copy, and the entries that wait, in order. */
 export interface Layers {
@@ -37,6 +44,14 @@ export function wholePayload({ confirmed, entries }: Layers, entry: OutboxEntry)
 export function versionOfField({ confirmed, entries }: Layers, field: string): number {
   const hiding = entries.findLast((entry) => fieldsSetBy(entry).includes(field));
   return hiding?.version ?? confirmed?.version ?? 0;
+}
+
+/** Whether a waiting edit of a long text hides a confirmed text that it has yet to be merged with. */
+export function hidesNewerText({ confirmed, entries }: Layers, field: string): boolean {
+  const first = entries.find((entry) => fieldsSetBy(entry).includes(field));
+  const begun = first && grownFrom(first, field);
+  const held: Values = { ...whole(confirmed) };
+  return begun !== undefined && field in held && begun !== held[field];
 }
 
 /** The oldest version behind any field on screen. */

@@ -140,7 +140,7 @@ export class Pusher {
       if (acceptances.isWaiting(entry)) continue;
       const queue = local.outbox.entriesFor(refOf(entry));
       const ahead = heldBack.get(queue) ?? [];
-      if (this.isDue(entry, queue) && !ahead.some((one) => precedes(one, entry))) yield [entry];
+      if (this.isDue(entry) && !ahead.some((one) => precedes(one, entry))) yield [entry];
       else if (ahead.push(entry) === 1) heldBack.set(queue, ahead);
     }
   }
@@ -151,15 +151,14 @@ export class Pusher {
     if (this.refusal?.code !== ERROR_CODES.accountFull) return;
     for (const queue of local.outbox.queues()) {
       const entries = queue.filter((one) => !acceptances.isWaiting(one) && !mayBeOvertaken(one));
-      const canGo = entries.length <= this.batchSize && entries.every((e) => this.isDue(e, queue));
+      const canGo = entries.length <= this.batchSize && entries.every((e) => this.isDue(e));
       if (canGo && entries.at(-1)?.op === 'delete') yield entries;
     }
   }
 
-  private isDue(entry: OutboxEntry, queue: readonly OutboxEntry[]): boolean {
+  private isDue(entry: OutboxEntry): boolean {
     const { local } = this.options;
-    // An entry that is being stored may be about to replace this one.
-    if (local.outbox.stageOf(queue.at(-1) ?? entry) === 'storing') return false;
+    if (local.outbox.awaitsWrite(entry)) return false;
     if (this.resting.has(entry) || local.isDormant(entry)) return false;
     return !hasFailed(entry) || this.reprieved.has(entry);
   }

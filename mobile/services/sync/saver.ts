@@ -1,9 +1,13 @@
 import type { Edit } from '@gtd/core/records/edits';
+import { isEntity } from '@gtd/core/records/entities';
+import { getLive } from '@gtd/core/records/reader';
+import { InvalidInput } from '@gtd/core/records/validation';
 import type { Change } from '@gtd/core/wire/sync';
 import type { OutboxEntry } from './entry';
 import { entriesFor } from './entryFor';
 import { importedEntry } from './importedEntry';
 import type { LocalCopy } from './localCopy';
+import { hidesNewerText } from './overlay';
 import { keyOf } from './tables';
 
 interface Group {
@@ -32,6 +36,7 @@ export class Saver {
     const { local, userId, newId, now } = this.options;
     const isUnsent = (entry: OutboxEntry) => local.outbox.stageOf(entry) !== 'maybeSent';
     const occasion = { userId, newId, now: now().toISOString(), isUnsent };
+    for (const edit of edits) this.checkAnswer(edit);
     // An edit builds on those before it, which are not in the Outbox yet.
     const queues = new Map<string, readonly OutboxEntry[]>();
     const entries = edits.flatMap((edit) => {
@@ -57,6 +62,20 @@ export class Saver {
   /** Resolves when no save is under way. */
   async finish(): Promise<void> {
     while (this.lastWrite) await this.lastWrite.catch(() => {});
+  }
+
+  /**
+   * While the text that won is hidden under the user's own, a notice shows the wrong two sides, and
+   * either answer could drop the lines that the user chose.
+   */
+  private checkAnswer({ op, entity, id }: Edit): void {
+    const { local } = this.options;
+    const notice = op === 'delete' && entity === 'conflict' && getLive(local.view, entity, id);
+    if (!notice || !isEntity(notice.entity)) return;
+    const layers = local.layersOf({ entity: notice.entity, id: notice.recordId });
+    if (Object.keys(notice.losingFields).some((field) => hidesNewerText(layers, field))) {
+      throw new InvalidInput('Your last edit of this text has not synced yet. Choose once it has.');
+    }
   }
 
   private async store(entries: OutboxEntry[]): Promise<void> {
