@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteRecord } from '@gtd/core/records/edits';
 import { DAY_MS } from '@gtd/core/time/units';
 import { expect, test, vi } from 'vitest';
@@ -95,23 +96,39 @@ test("After 30 days a tombstone's content is gone from the device, unless a noti
   const contested = await a.create('item', { title: 'Contested' });
   await reconnect(a, b);
   b.goOffline();
+  const away = await openDevice(backend.url, { email: a.email });
+  away.goOffline();
+  await away.editItem(id, { notes: 'Arrives after the purge' });
   await b.editItem(contested, { notes: 'Lost to the deletion' });
   a.clockAheadMs = 1000;
   await a.save(deleteRecord('item', id), deleteRecord('item', contested));
   await reconnect(a, b);
 
+  // A clock that is wrong erases nothing.
+  b.haste = 1000;
+  b.clockAheadMs = 365 * DAY_MS;
+  b.goOffline();
+  await b.restart();
+  await sleep(100);
+  expect(b.engine.records.get('item', id)).toMatchObject({ title: 'Call plumber' });
+
+  b.haste = 1;
+  b.clockAheadMs = 32 * DAY_MS;
+  backend.clock.advance(31 * DAY_MS);
+  await b.restart();
+  await b.create('item', { title: 'A month later' });
+  await reconnect(b);
   b.goOffline();
   b.haste = 1000;
-  b.clockAheadMs = 31 * DAY_MS;
   await b.restart();
   await vi.waitFor(() => expect(everythingOn(b)).not.toContain('Call plumber'), 20_000);
   expect(b.engine.records.get('item', id)).toMatchObject({ purged: true });
   expect(everythingOn(b)).toContain('Contested');
 
-  // The clock was wrong, and the Trash comes back.
+  // An edit that loses to the deletion raises a notice, for which the content is fetched again.
   b.haste = 1;
-  b.clockAheadMs = 0;
+  await reconnect(away, b);
   await b.restart();
-  await reconnect(b);
+  await b.inStep();
   expect(b.engine.records.get('item', id)).toMatchObject({ title: 'Call plumber' });
 });

@@ -32,6 +32,8 @@ interface StoredSession {
 /** Reads the session. A read error is thrown, never taken for being signed out. */
 export async function loadSession(): Promise<SavedSession> {
   const [found, storedTokens] = await Promise.all([deviceStore.get(SESSION), secrets.get(TOKENS)]);
+  // The keychain outlives a wiped storage and, on an iPhone, the app itself.
+  if (!found) await forgetDeviceId();
   const stored = found ?? (storedTokens && (await restoreSpare(SESSION)));
   if (!stored) return { backend: null, signedIn: null };
 
@@ -65,4 +67,12 @@ export async function loadDeviceId(): Promise<string> {
   const id = randomUUID();
   await secrets.set(DEVICE_ID, id);
   return id;
+}
+
+/**
+ * For when the local copy is lost or erased. The server takes a device to know all that it once
+ * wrote, so under the old id a new edit could overwrite those values without a notice.
+ */
+export function forgetDeviceId(): Promise<void> {
+  return secrets.remove(DEVICE_ID);
 }

@@ -9,7 +9,7 @@ export interface Checkpoint {
   hasSynced?: boolean;
   /** The kinds of record that the app knew when it moved the cursor. It passed over any others. */
   entities?: readonly string[];
-  /** Set once the device has purged a tombstone by its own clock. */
+  /** Set once the device has purged a tombstone by itself. */
   hasPurged?: boolean;
 }
 

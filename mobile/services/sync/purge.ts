@@ -18,7 +18,11 @@ export function startPurging(local: LocalCopy, clock: Clock): () => void {
   const deletedOnes = () => confirmed.all().filter(({ record }) => record.deleted);
 
   function expiry(): (record: Stored) => boolean {
-    const cutoff = clock.now().getTime() - LIMITS.trashDays * DAY_MS;
+    // The device's clock may be far ahead, but no confirmed time lies in the server's future.
+    const serverReached = confirmed
+      .all()
+      .reduce((latest, { record }) => Math.max(latest, Date.parse(record.updatedAt)), 0);
+    const cutoff = Math.min(clock.now().getTime(), serverReached) - LIMITS.trashDays * DAY_MS;
     const named = new Set(allLive(view, 'conflict').map(({ recordId }) => recordId));
     return ({ id, updatedAt }) => Date.parse(updatedAt) < cutoff && !named.has(id);
   }
@@ -38,7 +42,7 @@ export function startPurging(local: LocalCopy, clock: Clock): () => void {
     alarm.set(HOUR_MS);
   }
 
-  // A clock that was ahead, or a notice that came later, can prove a purge wrong.
+  // A notice that arrived after the purge needs its record's content, which the server still has.
   if (confirmed.checkpoint.hasPurged) {
     const hasExpired = expiry();
     const wasWrong = deletedOnes().some(({ record }) => isStub(record) && !hasExpired(record));

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createBackendClient } from '@/services/api/backendClient';
 import { watchConditions } from '@/services/platform/conditions';
 import { registrationOf } from '@/services/platform/registration';
-import { loadDeviceId, saveTokens } from '@/services/session/savedSession';
+import { forgetDeviceId, loadDeviceId, saveTokens } from '@/services/session/savedSession';
 import type { SavedSession, TokenPair } from '@/services/session/savedSession';
 import { beginErasure, type Kept, type StoredCopy } from '@/services/session/storedCopies';
 import { deviceStore } from '@/services/storage/deviceStore';
@@ -83,10 +83,12 @@ export async function closeAccount(): Promise<void> {
 }
 
 /** Lets nothing more of a closed account be written, and begins to erase its copy. */
-export function beginErasing(copy: StoredCopy, kept: Kept): Promise<() => Promise<void>> {
+export async function beginErasing(copy: StoredCopy, kept: Kept): Promise<() => Promise<void>> {
   if (kept === 'nothing') FieldDraft.forget(copy.userId);
   stopStoringLocalValues(accountPrefix(copy.backendUrl, copy.userId));
-  return beginErasure(copy, kept);
+  const erase = await beginErasure(copy, kept);
+  await forgetDeviceId();
+  return erase;
 }
 
 /** Registers the device once each start. */

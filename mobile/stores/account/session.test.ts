@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createRecord } from '@gtd/core/records/edits';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { deviceStore } from '@/services/storage/deviceStore';
-import { saveSession } from '@/services/session/savedSession';
+import { loadDeviceId, loadSession, saveSession } from '@/services/session/savedSession';
 import { accountPrefix } from '@/services/sync/accountStorage';
 import { cutOffSessions } from '../../../backend/accounts/cutOff';
 import { deleteAccount as closeAccountOnServer } from '../../../backend/accounts/deletion';
@@ -221,6 +221,21 @@ test('signing out erases the copy, and what is unsent only when asked', async ()
   const discarded = await withUnsentChange();
   await signOut('nothing');
   expect(storedFor(discarded)).toBe('');
+});
+
+test('a device takes a new id when its copy is erased or lost, and only then', async () => {
+  await signInAfresh();
+  const first = currentAccount().deviceId;
+  await loadSession();
+  expect(await loadDeviceId()).toBe(first);
+
+  await signOut();
+  const second = await loadDeviceId();
+  expect(second).not.toBe(first);
+
+  await deviceStore.remove('session');
+  await loadSession();
+  expect(await loadDeviceId()).not.toBe(second);
 });
 
 test.each(['captureDraft', 'newAction:none', 'newAppointment:1', 'draft:1:id:notes'])(

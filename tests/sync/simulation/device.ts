@@ -22,7 +22,8 @@ export class SimulatedDevice {
 
   constructor(
     private readonly world: World,
-    readonly name: string,
+    /** Its id, which changes when its storage is wiped. */
+    public name: string,
     readonly user: User,
   ) {
     this.network = new SimulatedNetwork(world, name);

@@ -53,6 +53,8 @@ export class Ledger {
   readonly shared = SHARED;
   /** Items that someone has made a project or an appointment of. */
   readonly converted = new Set<string>();
+  /** The ids that devices had before their storage was wiped. */
+  readonly wiped = new Set<string>();
   restores = 0;
   purges = 0;
   private serial = 0;

@@ -143,7 +143,9 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
   for (const notice of noticesIn(final)) {
     const values = ledger.valuesOf(notice.recordId, notice.losingFields ?? {});
     const { recordId } = notice;
-    if (ledger.solo.has(recordId) || ledger.divided.has(recordId) || ledger.isShared(recordId)) {
+    // A request from before a wipe may arrive late, and is then another device's.
+    const isDivided = ledger.divided.has(recordId) && ledger.wiped.size === 0;
+    if (ledger.solo.has(recordId) || isDivided || ledger.isShared(recordId)) {
       problems.push(`Noise: a notice on ${notice.recordId}, where no two devices clashed`);
     }
     if (!notice.deleted && values.length === 0) problems.push(`Noise: ${notice.id} is empty`);

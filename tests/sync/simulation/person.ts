@@ -57,7 +57,8 @@ export class Person extends Hands {
   private draft:
     | { run: number; id: string; field: string; basedOn: number; text: unknown; over: Value[] }
     | undefined;
-  private readonly soloId: string;
+  /** The record that this device alone touches, by its id. */
+  private readonly soloIds = new Map<string, string>();
 
   constructor(
     world: World,
@@ -66,8 +67,14 @@ export class Person extends Hands {
     private readonly seat: number,
   ) {
     super(world, ledger, device);
-    this.soloId = world.dice.uuid();
-    ledger.solo.add(this.soloId);
+    this.soloId();
+  }
+
+  private soloId() {
+    const id = this.soloIds.get(this.device.name) ?? this.world.dice.uuid();
+    this.soloIds.set(this.device.name, id);
+    this.ledger.solo.add(id);
+    return id;
   }
 
   act() {
@@ -204,8 +211,9 @@ export class Person extends Hands {
   }
 
   editSolo() {
-    const item = this.shown('item', this.soloId);
-    if (!this.engine.records.get('item', this.soloId)) this.capture(this.soloId);
+    const id = this.soloId();
+    const item = this.shown('item', id);
+    if (!this.engine.records.get('item', id)) this.capture(id);
     else if (item?.deleted) this.undo(item);
     else if (item && this.world.dice.chance(0.2)) this.trash(item);
     else if (item) this.set('item', item, { title: this.text() });

@@ -1,4 +1,3 @@
-import { LIMITS } from '@gtd/core/limits';
 import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
 import type { Services } from '../../../backend/services';
 import { SimulatedDevice } from './device';
@@ -59,12 +58,10 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
       for (const deed of ledger.deeds) {
         if (deed.device === device.name && deed.outcome === 'saved') deed.outcome = 'unknown';
       }
+      ledger.wiped.add(device.name);
+      device.name += '+';
     },
-    setClock(device: SimulatedDevice) {
-      device.clockAheadMs = dice.pick(CLOCK_ERRORS);
-      // Such a device purges its own tombstones at once.
-      if (device.clockAheadMs > LIMITS.trashDays * DAY_MS) ledger.purges++;
-    },
+    setClock: (device: SimulatedDevice) => (device.clockAheadMs = dice.pick(CLOCK_ERRORS)),
     async purge() {
       time.skipped += 31 * DAY_MS;
       ledger.purges++;
