@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { changeGreenSettings } from '@gtd/core/greenDays/edits';
 import { deleteRecord, deriveRecord, restoreRecord } from '@gtd/core/records/edits';
 import { expect, test, vi } from 'vitest';
 import type { NodeDevice } from '../support/nodeDevice';
@@ -139,4 +140,22 @@ test('Older records get their defaults, and later values block no edit', async (
   await a.restart();
   await a.editItem(id, { title: 'Edited' });
   expect(a.item(id)).toMatchObject({ priority: 0, kind: 'habit', title: 'Edited' });
+});
+
+test("A device that lacks the account's time zone can change the Green Day rule", async () => {
+  const a = await openDevice(backend.url);
+  a.goOffline();
+  await storeAsEarlier(a, ({ records }) => {
+    for (const [entity, record] of records) if (entity === 'user') record.timezone = 'Mars/Gale';
+  });
+  await a.restart();
+  for (const change of [{ rule: 'minutes' }, { threshold: 45 }] as const) {
+    const [user] = a.all('user');
+    const now = new Date().toISOString();
+    const input = { records: a.engine.records, user: user!, now, newId: randomUUID };
+    await a.save(...changeGreenSettings(input, change));
+  }
+  expect(a.all('user')).toMatchObject([
+    { greenRule: 'minutes', greenThreshold: 45, timezone: 'Mars/Gale' },
+  ]);
 });

@@ -86,7 +86,10 @@ export class Acceptances {
     local.takeConfirmations(acceptances, keepUnknownFields(acceptances, local.outbox, newId));
     for (const { entry, status, losingFields = {} } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
-      const lostSomething = Object.keys(missedValues(entry.entity, losingFields)).length > 0;
+      // A clash in what the item has become shows only in the notice, which has the entry's id.
+      const lostSomething =
+        Object.keys(missedValues(entry.entity, losingFields)).length > 0 ||
+        local.confirmed.get('conflict', entry.id)?.deleted === false;
       emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
     }
   }
