@@ -92,13 +92,13 @@ export class PushQueue {
 
   private async settle(group: Waiting[]) {
     try {
-      const outcomes = await commitPushes(
+      const verdicts = await commitPushes(
         this.services,
         group.map(({ push }) => push),
       );
-      outcomes.forEach((outcome, index) => {
-        if (outcome instanceof HttpError) group[index]?.reject(outcome);
-        else group[index]?.resolve(outcome);
+      verdicts.forEach((verdict, index) => {
+        if (verdict instanceof HttpError) group[index]?.reject(verdict);
+        else group[index]?.resolve(verdict);
       });
     } catch (error) {
       // Each is tried alone, so that only a push that is at fault fails.

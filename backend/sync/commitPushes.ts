@@ -51,25 +51,25 @@ export function commitPushes(
     const stored = await findRows(trx, keys, SMALL_RECORD_BYTES);
 
     const rules = { settings, deadline: performance.now() + TURN_MS };
-    const outcomes = [];
+    const verdicts = [];
     for (const [index, push] of pushes.entries()) {
       const isOwn = ({ userId }: { userId: string }) => userId === push.sender.userId;
       const head = heads[index] ?? accountDeleted();
       if (head instanceof HttpError) {
-        outcomes.push(head);
+        verdicts.push(head);
         continue;
       }
       const workspace = new Workspace(trx, head, push.sender.now);
       workspace.load(push.keys, stored.filter(isOwn));
       const applied = await applyEntries(workspace, push, replayed.filter(isOwn), rules);
-      outcomes.push({ before: head, ...applied, ...(await workspace.finish()) });
+      verdicts.push({ before: head, ...applied, ...(await workspace.finish()) });
     }
 
     await store(
       trx,
-      outcomes.flatMap((outcome) => (outcome instanceof HttpError ? [] : outcome)),
+      verdicts.flatMap((verdict) => (verdict instanceof HttpError ? [] : verdict)),
     );
-    return outcomes;
+    return verdicts;
   });
 }
 

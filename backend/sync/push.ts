@@ -27,7 +27,7 @@ export async function push(
 }
 
 async function commitAlone(services: PushServices, one: Push): Promise<Commit> {
-  const [outcome] = await commitPushes(services, [one]);
-  if (!outcome || outcome instanceof HttpError) throw outcome;
-  return outcome;
+  const [verdict] = await commitPushes(services, [one]);
+  if (!verdict || verdict instanceof HttpError) throw verdict;
+  return verdict;
 }

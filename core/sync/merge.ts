@@ -1,6 +1,6 @@
 import type { Stored, Stub } from '../records/types';
 import type { PushEntry } from '../wire/sync';
-import { Draft } from './Draft';
+import { MergingRecord } from './MergingRecord';
 import { NO_HISTORY, type Tracked } from './history';
 import { mergeConflict } from './mergeConflict';
 import { mergeConversion } from './mergeConversion';
@@ -23,24 +23,24 @@ export function merge(entry: PushEntry, current: Tracked | undefined, scene: Sce
   }
   if (!current) return settle(create(write), scene);
 
-  const draft = new Draft(write, current);
-  const converted = mergeConversion(draft, scene);
+  const merging = new MergingRecord(write, current);
+  const converted = mergeConversion(merging, scene);
   if (converted) return converted;
 
   const { deleted } = current.record;
-  if (write.deletes) (deleted ? deleteAgain : deleteLive)(draft);
-  else (deleted ? editDeleted : editLive)(draft);
-  return followSeries(draft, settle(draft, scene), scene);
+  if (write.deletes) (deleted ? deleteAgain : deleteLive)(merging);
+  else (deleted ? editDeleted : editLive)(merging);
+  return followSeries(merging, settle(merging, scene), scene);
 }
 
 /** Stores the whole payload. Fields that the entry does not name count as written by no one. */
-function create(write: Write): Draft {
+function create(write: Write): MergingRecord {
   const updatedAt = new Date(write.at).toISOString();
   const blank: Stub = { id: write.id, version: 0, updatedAt, deleted: true, purged: true };
-  const draft = new Draft(write, { record: blank, history: NO_HISTORY });
-  draft.supplyContent();
-  draft.values.deleted = write.deletes;
-  for (const group of write.groups) draft.take(group);
-  if (write.setsDeleted || write.deletes) draft.takeDeleted();
-  return draft;
+  const merging = new MergingRecord(write, { record: blank, history: NO_HISTORY });
+  merging.supplyContent();
+  merging.values.deleted = write.deletes;
+  for (const group of write.groups) merging.take(group);
+  if (write.setsDeleted || write.deletes) merging.takeDeleted();
+  return merging;
 }

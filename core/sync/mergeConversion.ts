@@ -1,6 +1,6 @@
 import { projectWords } from '../process/projectWords';
 import type { Conflict } from '../records/types';
-import { DELETED, Draft } from './Draft';
+import { DELETED, MergingRecord } from './MergingRecord';
 import { fieldGroups, missedValues, pick, type Group, type Values } from './fieldGroups';
 import { isNewer, isRelay, newest, type FieldStamp, type Moment } from './history';
 import { mergeFields } from './mergeFields';
@@ -13,9 +13,9 @@ import { settle, type Merged, type Relative, type Scene } from './settle';
 
 const WORDS = ['title', 'notes'];
 
-/** Merges an entry that meets a conversion of its item. Undefined, with the draft untouched, for any other. */
-export function mergeConversion(draft: Draft, scene: Scene): Merged | undefined {
-  const { write, current } = draft;
+/** Merges an entry that meets a conversion of its item. For any other it does nothing. */
+export function mergeConversion(merging: MergingRecord, scene: Scene): Merged | undefined {
+  const { write, current } = merging;
   const made = scene.offspring?.filter(({ entity }) => entity !== 'item') ?? [];
   const own = made.find(({ history: { writers, claim } }) =>
     [...writers, claim].some((stamp) => stamp?.device === write.device),
@@ -23,65 +23,70 @@ export function mergeConversion(draft: Draft, scene: Scene): Merged | undefined 
   const target = own ?? made[0];
   if (!target || write.recover || write.createIfAbsent) return undefined;
   if (!current.record.deleted)
-    return write.deletes ? convertEdited(draft, target, scene) : undefined;
+    return write.deletes ? convertEdited(merging, target, scene) : undefined;
 
-  const conversion = draft.rivalFor(DELETED);
+  const conversion = merging.rivalFor(DELETED);
   if (!conversion) return undefined;
-  if (!write.setsDeleted) return editConverted(draft, target, conversion, scene);
+  if (!write.setsDeleted) return editConverted(merging, target, conversion, scene);
   const other = made.find((record) => record !== own);
   return write.deletes && own && other
-    ? convertAgain(draft, own, other, conversion, scene)
+    ? convertAgain(merging, own, other, conversion, scene)
     : undefined;
 }
 
 /** The conversion arrives after an edit that it had not seen. */
-function convertEdited(draft: Draft, target: Relative, scene: Scene): Merged {
-  const { write } = draft;
+function convertEdited(merging: MergingRecord, target: Relative, scene: Scene): Merged {
+  const { write } = merging;
   const unseen = fieldGroups('item').flatMap((group) => {
-    const rival = isDecision(group) && draft.rivalFor(group);
+    const rival = isDecision(group) && merging.rivalFor(group);
     return rival ? { group, rival } : [];
   });
   const decision = newest(unseen.map(({ rival }) => rival));
   if (decision && isNewer(decision, lastWork(target, write))) {
     return displace(
-      settle(draft, scene),
+      settle(merging, scene),
       target,
       write,
-      { entity: 'item', ...draft.current },
+      { entity: 'item', ...merging.current },
       decision,
       scene,
     );
   }
-  for (const { group, rival } of unseen) draft.beat(group, rival);
-  draft.takeDeleted();
-  return relayUnseenWords(draft, naming(target, settle(draft, scene)), target, scene);
+  for (const { group, rival } of unseen) merging.beat(group, rival);
+  merging.takeDeleted();
+  return relayUnseenWords(merging, naming(target, settle(merging, scene)), target, scene);
 }
 
 /** An edit arrives after a conversion that it had not seen. */
-function editConverted(draft: Draft, target: Relative, conversion: FieldStamp, scene: Scene) {
-  const { write } = draft;
-  const decided = write.groups.filter((group) => isDecision(group) && draft.differs(group));
+function editConverted(
+  merging: MergingRecord,
+  target: Relative,
+  conversion: FieldStamp,
+  scene: Scene,
+) {
+  const { write } = merging;
+  const decided = write.groups.filter((group) => isDecision(group) && merging.differs(group));
   if (decided.length > 0 && isNewer(write, lastWork(target, conversion))) {
-    draft.takeDeleted();
-    draft.supplyContent();
-    mergeFields(draft);
-    const merged = settle(draft, scene);
+    merging.takeDeleted();
+    merging.supplyContent();
+    mergeFields(merging);
+    const merged = settle(merging, scene);
     return displace(merged, target, conversion, { entity: 'item', ...merged }, write, scene);
   }
 
-  const words = WORDS.filter((name) => draft.sets(name));
-  const known = words.filter((name) => !draft.rivalFor([name]));
-  const was = { ...pick(draft.values, known), ...write.was };
+  const words = WORDS.filter((name) => merging.sets(name));
+  const known = words.filter((name) => !merging.rivalFor([name]));
+  const was = { ...pick(merging.values, known), ...write.was };
   // The item keeps the words too, in case it comes back. A clash is raised once, where they now live.
-  if (draft.whole)
+  if (merging.whole)
     mergeFields(
-      draft,
+      merging,
       words.map((name) => [name]),
     );
-  draft.beaten = [];
+  merging.beaten = [];
   if (decided.length > 0) {
-    draft.lose(pick(write.values, decided.flat()), conversion);
-    draft.supplyContent();
+    merging.lose(pick(write.values, decided.flat()), conversion);
+    merging.supplyContent();
   }
   const values = wordsIn(target, pick(write.values, words));
   const edit = {
@@ -90,25 +95,25 @@ function editConverted(draft: Draft, target: Relative, conversion: FieldStamp, s
     was: { outcome: '', ...wordsIn(target, was) },
     past: conversion,
   };
-  return relay(naming(target, settle(draft, scene)), target, edit, scene);
+  return relay(naming(target, settle(merging, scene)), target, edit, scene);
 }
 
 /** One device made a project of the item, and another an appointment. */
 function convertAgain(
-  draft: Draft,
+  merging: MergingRecord,
   own: Relative,
   other: Relative,
   first: FieldStamp,
   scene: Scene,
 ) {
-  const { write } = draft;
-  draft.takeDeleted('share');
-  const merged = settle(draft, scene);
+  const { write } = merging;
+  merging.takeDeleted('share');
+  const merged = settle(merging, scene);
   if (isNewer(lastWork(other, first), lastWork(own, write))) {
     return displace(merged, own, write, other, first, scene);
   }
   const displaced = displace(merged, other, first, own, write, scene);
-  return draft.whole ? relayUnseenWords(draft, displaced, own, scene) : displaced;
+  return merging.whole ? relayUnseenWords(merging, displaced, own, scene) : displaced;
 }
 
 /** Whether setting a group says what is to become of an item, as its list or a date does. */
@@ -129,12 +134,17 @@ function wordsIn({ entity }: Relative, { title, notes }: Values): Values {
   return notes === undefined ? titles : { ...titles, notes };
 }
 
-function relayUnseenWords(draft: Draft, merged: Merged, target: Relative, scene: Scene): Merged {
-  const { write } = draft;
-  const editor = newest(draft.rivalsFor(WORDS));
+function relayUnseenWords(
+  merging: MergingRecord,
+  merged: Merged,
+  target: Relative,
+  scene: Scene,
+): Merged {
+  const { write } = merging;
+  const editor = newest(merging.rivalsFor(WORDS));
   if (!editor) return merged;
-  const unseen = WORDS.filter((name) => draft.rivalFor([name]));
-  const values = wordsIn(target, pick(draft.values, unseen));
+  const unseen = WORDS.filter((name) => merging.rivalFor([name]));
+  const values = wordsIn(target, pick(merging.values, unseen));
   const sinceMade = target.history.stamps.filter(
     ({ device, makes, recovered }) => device !== write.device || !makes || recovered,
   );
@@ -152,11 +162,14 @@ function displace(
   winner: Moment,
   scene: Scene,
 ) {
-  const draft = new Draft(writeFor(winner, lost, { deletes: true, setsDeleted: true }), lost);
-  const values = pick(draft.values, [lost.entity === 'project' ? 'name' : 'title']);
-  draft.beaten.push({ values, loser, winner, recovered: false, final: true });
-  draft.takeDeleted();
-  const both = alsoSettle(merged, draft, scene);
+  const merging = new MergingRecord(
+    writeFor(winner, lost, { deletes: true, setsDeleted: true }),
+    lost,
+  );
+  const values = pick(merging.values, [lost.entity === 'project' ? 'name' : 'title']);
+  merging.beaten.push({ values, loser, winner, recovered: false, final: true });
+  merging.takeDeleted();
+  const both = alsoSettle(merged, merging, scene);
   return naming(kept, both, lost.record.id);
 }
 

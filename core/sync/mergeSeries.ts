@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { withoutTicks } from '../notes/checklist';
 import { isInherited, longTextsOf } from '../records/fieldLists';
 import { fitsLength } from '../records/fields';
-import type { Draft } from './Draft';
+import type { MergingRecord } from './MergingRecord';
 import { revives, sameValue, type Values } from './fieldGroups';
 import { holdersOf, isRelay, newest, type FieldStamp, type History, type Moment } from './history';
 import { mergeText } from './mergeText';
@@ -13,8 +13,8 @@ import type { Merged, Scene } from './settle';
  * One device edited a repeating action while another finished it. Whichever arrives second, the edit
  * goes on to the next instance, in the fields that have not been changed there.
  */
-export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged {
-  const { write, current } = draft;
+export function followSeries(merging: MergingRecord, merged: Merged, scene: Scene): Merged {
+  const { write, current } = merging;
   const next = scene.offspring?.find(({ entity }) => entity === 'item');
   if (!next || write.recover || write.deletes || merged.record.deleted) return merged;
 
@@ -38,15 +38,15 @@ export function followSeries(draft: Draft, merged: Merged, scene: Scene): Merged
     ({ device }) => device === write.device,
   );
   if (before.status === 'done') {
-    const missedFinish = draft.rivalFor(['status']) && !hasFinished;
+    const missedFinish = merging.rivalFor(['status']) && !hasFinished;
     return missedFinish ? follow(write, write.groups.flat(), before) : merged;
   }
 
   const mergers = mergersOfNotes(current.history, write.device);
-  const edits = [...draft.rivals, ...mergers.map((stamp) => ({ ...stamp, fields: ['notes'] }))];
+  const edits = [...merging.rivals, ...mergers.map((stamp) => ({ ...stamp, fields: ['notes'] }))];
   const unseen = edits.flatMap(({ fields }) => fields);
   const editor = newest(edits.filter(({ fields }) => fields.some(isInherited)));
-  const finishes = draft.sets('status') && write.values.status === 'done';
+  const finishes = merging.sets('status') && write.values.status === 'done';
   // What nobody has set on the next instance is a copy of the action as the finishing device saw it.
   const seen = { ...write.values, ...untouchedBy(next.history.stamps, next) };
   return editor && finishes ? follow(editor, unseen, seen) : merged;

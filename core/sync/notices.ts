@@ -2,13 +2,13 @@ import { longTextsOf } from '../records/fieldLists';
 import { live } from '../records/reader';
 import { FIELD_SCHEMAS } from '../records/schemas';
 import type { Conflict, FieldsInput, Stored } from '../records/types';
-import type { Beaten, Draft } from './Draft';
+import type { Beaten, MergingRecord } from './MergingRecord';
 import { missedValues, type Values } from './fieldGroups';
 import { authorOf, type Loss, type Moment } from './history';
 import type { Sender, Write } from './readEntry';
 import { originOf, textBefore } from './textOrigin';
 
-// Forgetting a loss only leaves a notice that could have been withdrawn.
+// Bounds a record's history. Past it, an old notice merely stays when it could have been withdrawn.
 const REMEMBERED_LOSSES = 64;
 
 /** What the merge needs to know of conflict records. */
@@ -65,9 +65,9 @@ export function raiseNotice(write: Write, beaten: Beaten[], version: number, sce
  * A draft that its own device replaced is no loss. If the device sets a field again before it has
  * seen what beat its earlier value, that value is taken out of its conflict record.
  */
-export function withdrawDrafts(draft: Draft, scene: NoticeScene) {
-  const { write, current } = draft;
-  const isSet = (field: string) => (field === 'deleted' ? write.setsDeleted : draft.sets(field));
+export function withdrawDrafts(merging: MergingRecord, scene: NoticeScene) {
+  const { write, current } = merging;
+  const isSet = (field: string) => (field === 'deleted' ? write.setsDeleted : merging.sets(field));
   const remaining: Loss[] = [];
   const amended = new Map<string, Conflict>();
 
@@ -80,7 +80,7 @@ export function withdrawDrafts(draft: Draft, scene: NoticeScene) {
     const stored = live<'conflict'>(scene.conflicts.get(conflictId));
     const isUnaware = write.relayedPast || (write.base > 0 && write.base < loss.beatenAt);
     if (!stored || !(field in stored.losingFields) || !isUnaware) continue;
-    if (!isReplaced(draft, stored, loss)) {
+    if (!isReplaced(merging, stored, loss)) {
       remaining.push(loss);
       continue;
     }
@@ -96,8 +96,12 @@ export function withdrawDrafts(draft: Draft, scene: NoticeScene) {
  * An edit of a long text replaces only the lines that it changed. A text that lost is replaced once
  * each of its lost lines has been retyped, or is in the record or the new notice.
  */
-function isReplaced(draft: Draft, { losingFields, origins }: Conflict, { field, shared }: Loss) {
-  const { write, values, beaten } = draft;
+function isReplaced(
+  merging: MergingRecord,
+  { losingFields, origins }: Conflict,
+  { field, shared }: Loss,
+) {
+  const { write, values, beaten } = merging;
   const [lost, origin] = [losingFields[field], origins?.[field]];
   if (typeof lost !== 'string' || (!origin && !(field in write.was))) return !shared;
 

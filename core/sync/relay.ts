@@ -1,5 +1,5 @@
 import { furtherNoticeId } from '../records/derivedIds';
-import { Draft } from './Draft';
+import { MergingRecord } from './MergingRecord';
 import { groupsOf, sameValue, type Values } from './fieldGroups';
 import { relayOf, type FieldStamp, type Moment } from './history';
 import { mergeFields } from './mergeFields';
@@ -29,11 +29,11 @@ export function writeFor(by: Moment, { entity, record }: Relative, more: Partial
   };
 }
 
-/** Adds to an entry's result what a draft of one of the item's offspring comes to. */
-export function alsoSettle(merged: Merged, draft: Draft, scene: Scene): Merged {
-  const { entity } = draft.write;
+/** Settles a record that was made of the entry's item, and adds it to the entry's result. */
+export function alsoSettle(merged: Merged, merging: MergingRecord, scene: Scene): Merged {
+  const { entity } = merging.write;
   const noticeId = merged.notices.length > 0 ? furtherNoticeId(scene.noticeId) : scene.noticeId;
-  const { record, history, notices, amended } = settle(draft, { ...scene, noticeId });
+  const { record, history, notices, amended } = settle(merging, { ...scene, noticeId });
   return {
     ...merged,
     notices: [...merged.notices, ...notices],
@@ -49,9 +49,12 @@ export function relay(merged: Merged, target: Relative, edit: Relay, scene: Scen
   if (names.length === 0) return merged;
   const relayedPast: FieldStamp = { device: past.device, at: past.at, version: 1, fields: names };
   const groups = groupsOf(target.entity, names);
-  const draft = new Draft(writeFor(by, target, { groups, values, was, relayedPast }), target);
-  mergeFields(draft);
-  return alsoSettle(merged, draft, scene);
+  const merging = new MergingRecord(
+    writeFor(by, target, { groups, values, was, relayedPast }),
+    target,
+  );
+  mergeFields(merging);
+  return alsoSettle(merged, merging, scene);
 }
 
 /** The values of a record that none of these writes has set. */

@@ -2,7 +2,7 @@ import { isStub } from '../records/reader';
 import type { Conflict, Entity, Stored } from '../records/types';
 import { freeContextName, type ContextNames } from './contextNames';
 import { derivedFields } from './derivedFields';
-import type { Draft } from './Draft';
+import type { MergingRecord } from './MergingRecord';
 import type { Values } from './fieldGroups';
 import type { Tracked } from './history';
 import { raiseNotice, withdrawDrafts, type NoticeScene } from './notices';
@@ -35,35 +35,36 @@ export interface Merged extends Tracked {
   offspring: Relative[];
 }
 
-/** Turns a finished draft into the record's next version, its history and its notice. */
-export function settle(draft: Draft, scene: Scene): Merged {
-  const { write, values, beaten } = draft;
-  const before = draft.current.record;
+/** Ends a merge: gives the record's next version, its history and its notice. */
+export function settle(merging: MergingRecord, scene: Scene): Merged {
+  const { write, values, beaten } = merging;
+  const before = merging.current.record;
   if (write.entity === 'context' && !values.deleted && typeof values.name === 'string') {
     values.name = freeContextName(values.name, write.id, scene.contextNames);
   }
 
-  const record = before.version === 0 || draft.hasChanged() ? nextVersion(draft, scene) : before;
-  const history = draft.history(record.version);
-  const { amended, remaining } = withdrawDrafts(draft, scene);
-  const { notice, losses } = raiseNotice(write, draft.quiet ? [] : beaten, record.version, scene);
+  const record =
+    before.version === 0 || merging.hasChanged() ? nextVersion(merging, scene) : before;
+  const history = merging.history(record.version);
+  const { amended, remaining } = withdrawDrafts(merging, scene);
+  const { notice, losses } = raiseNotice(write, merging.quiet ? [] : beaten, record.version, scene);
   if (history.losses || losses.length > 0) history.losses = [...remaining, ...losses];
 
   const merged = { record, history, notices: notice ? [notice] : [], amended, offspring: [] };
-  const stale = draft.stale && !(write.createIfAbsent && !before.deleted);
+  const stale = merging.stale && !(write.createIfAbsent && !before.deleted);
   if (!stale && beaten.length === 0) return { status: 'applied', ...merged };
   const losingFields: Values = Object.assign({}, ...beaten.map(({ values }) => values));
   return { status: 'conflict', losingFields, ...merged };
 }
 
-/** The draft as the record's next version, with what the server sets. */
-function nextVersion(draft: Draft, { sender: { userId } }: Scene): Stored {
-  const { entity, id, createdAt } = draft.write;
-  const before = draft.current.record;
-  const at = Math.max(draft.storedTime(), Date.parse(before.updatedAt));
+/** The merged values as the record's next version, with the fields that the server sets. */
+function nextVersion(merging: MergingRecord, { sender: { userId } }: Scene): Stored {
+  const { entity, id, createdAt } = merging.write;
+  const before = merging.current.record;
+  const at = Math.max(merging.storedTime(), Date.parse(before.updatedAt));
   const updatedAt = new Date(at).toISOString();
-  const record = Object.assign(draft.values, { id, version: before.version + 1, updatedAt });
-  if (!draft.whole) return toStub(entity, record);
+  const record = Object.assign(merging.values, { id, version: before.version + 1, updatedAt });
+  if (!merging.whole) return toStub(entity, record);
   if (isStub(before)) Object.assign(record, { userId, createdAt: createdAt ?? updatedAt });
   // Its fields were each checked by the entity's schema, on the way in.
   return Object.assign(record, derivedFields(entity, record)) as unknown as Stored;

@@ -86,7 +86,7 @@ export class Acceptances {
     local.takeConfirmations(acceptances, keepUnknownFields(acceptances, local.outbox, newId));
     for (const { entry, status, losingFields = {} } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
-      // A clash in what the item has become shows only in the notice, which has the entry's id.
+      // A clash in the item's project or appointment shows only as a notice with the entry's id.
       const lostSomething =
         Object.keys(missedValues(entry.entity, losingFields)).length > 0 ||
         local.confirmed.get('conflict', entry.id)?.deleted === false;

@@ -16,7 +16,7 @@ export interface Checkpoint {
 /** The checkpoint from which every record is fetched again. */
 export const fromTheStart = ({ mark, hasSynced }: Checkpoint): Checkpoint => ({ mark, hasSynced });
 
-/** The later of two marks. A tie keeps the first, which the server has yet to vouch for. */
+/** The later of two marks. A tie keeps `held`: if they differ, sending it reveals the restore. */
 export function laterMark(held: string | undefined, seen: string | undefined): string | undefined {
   if (!held || !seen) return held ?? seen;
   return parseInt(seen, 10) > parseInt(held, 10) ? seen : held;

@@ -65,11 +65,12 @@ export interface SyncStatus {
 /** What the engine tells the app, beside changed records. */
 export type SyncEvent =
   | { type: 'status'; status: SyncStatus }
+  /** A write of this device met another's. `lostSomething` if they clashed. */
   | { type: 'staleWrite'; entity: Entity; id: string; lostSomething: boolean }
   | { type: 'signedOut'; reason: 'expired' | 'cutOff' | 'gone' | 'accountDeleted' }
   | ReminderMessage;
 
-/** One account's local copy and Outbox, and the link that keeps them in step with the backend. */
+/** One account's local copy and Outbox, kept in step with the backend. */
 export interface SyncEngine {
   readonly records: RecordView;
   status(): SyncStatus;

@@ -8,7 +8,7 @@ import { systemClock, type Clock } from './clock';
 import type { SyncEngine, SyncEvent } from './contract';
 import { Emitter } from './emitter';
 import { entryIdAt } from './entry';
-import { Link } from './link';
+import { Scheduler } from './scheduler';
 import { LocalCopy } from './localCopy';
 import { versionOfField, versionOfRecord } from './overlay';
 import { startPurging } from './purge';
@@ -16,7 +16,7 @@ import { Recovery } from './recovery';
 import { Saver } from './saver';
 import { statusReader } from './status';
 
-/** Added to `versionOf` for each recovery, so that a version from before one can be told. */
+/** Added to `versionOf` for each recovery, so that `rebased` recognizes a version from before one. */
 const VERSIONS_PER_HISTORY = 2 ** 32;
 
 export interface SyncEngineOptions {
@@ -47,13 +47,22 @@ function createEngine(
   const emit = (event: SyncEvent) => events.emit(event);
 
   const local = new LocalCopy({ files, stored, user, clock, onChange });
-  const onWritten = () => link.wake();
+  const onWritten = () => scheduler.wake();
   const saver = new Saver({ local, userId: user.id, newId, now: () => clock.now(), onWritten });
   const recovery = new Recovery({ files, stored, local, saver, newId });
-  const link: Link = new Link({ local, recovery, client, clock, deviceId, newId, emit, onChange });
+  const scheduler: Scheduler = new Scheduler({
+    local,
+    recovery,
+    client,
+    clock,
+    deviceId,
+    newId,
+    emit,
+    onChange,
+  });
   const stopPurging = startPurging(local, clock);
 
-  const readStatus = statusReader(local, link);
+  const readStatus = statusReader(local, scheduler);
   let status = readStatus();
   let closing: Promise<void> | undefined;
 
@@ -111,8 +120,8 @@ function createEngine(
       assertOpen();
       const entry = failedEntry(entryId);
       if (!entry) return;
-      link.pusher.retry(entry);
-      link.wake();
+      scheduler.pusher.retry(entry);
+      scheduler.wake();
     },
 
     async discard(entryId) {
@@ -120,7 +129,7 @@ function createEngine(
       const entry = failedEntry(entryId);
       if (!entry) return;
       local.discard(entry);
-      link.wake();
+      scheduler.wake();
       await local.onDisk(() => local.outboxFiles.update());
     },
 
@@ -129,10 +138,10 @@ function createEngine(
       await local.onDisk(() => local.outboxFiles.removeDamaged(number));
     },
 
-    setConditions: (conditions) => link.setConditions(conditions),
+    setConditions: (conditions) => scheduler.setConditions(conditions),
 
     close() {
-      link.stop();
+      scheduler.stop();
       stopPurging();
       return (closing ??= saver.finish().then(() => local.close()));
     },

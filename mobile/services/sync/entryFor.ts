@@ -76,7 +76,7 @@ function update(edit: Update, record: object | undefined, layers: Layers, now: s
     const part = byVersion.get(version) ?? { changed: [] };
     byVersion.set(version, part);
     part.changed.push(name);
-    // A guess at the text that the typing began with could remove the other side's lines.
+    // An origin is sent only if it is certain: a wrong one removes the other device's lines.
     const begun = grewFrom?.[name] ?? (version === onScreen ? before[name] : undefined);
     if (typeof begun === 'string' && longTextsOf(entity).includes(name)) {
       part.origins = { ...part.origins, [name]: originOf(begun, String(after[name])) };

@@ -72,7 +72,7 @@ export class LocalCopy {
     return { confirmed, entries: this.outbox.entriesFor(ref) };
   }
 
-  /** Whether an entry that was set aside rests with its record in the Trash, which it would revive. */
+  /** Whether an entry awaits a backend update while its record is deleted. Sending it would revive that. */
   isDormant(entry: OutboxEntry): boolean {
     return mayBeOvertaken(entry) && !!this.view.get(entry.entity, entry.entityId)?.deleted;
   }
@@ -151,7 +151,7 @@ export class LocalCopy {
     const now = clock.now();
     if (Math.abs(now.getTime() - Date.parse(this.lastSyncAt ?? '')) < MINUTE_MS) return;
     const at = (this.lastSyncAt = now.toISOString());
-    // Only a time for display is at stake.
+    // The time is only for display, so a failed write is ignored.
     this.diskWork = this.diskWork.then(() => files.write('lastSync', 0, { at }).catch(() => {}));
     onChange();
   }
@@ -194,7 +194,7 @@ export class LocalCopy {
     });
   }
 
-  // Waiting entries need content to lie over, so under them a stub stays a whole tombstone.
+  // Waiting entries hold only changed fields. If their record arrives purged, it keeps its content.
   private accept(entity: Entity, record: Stored): boolean {
     const { id } = record;
     const isNeeded = isStub(record) && this.outbox.entriesFor({ entity, id }).length > 0;

@@ -41,7 +41,7 @@ export class OutboxFiles {
     private readonly currentMark: () => string | undefined,
   ) {
     for (const { number, content } of stored<UnfinishedFile>('unfinished')) {
-      // Where the range is lost, part of an action is better than none.
+      // If the mark is damaged, the files count: part of an action is better than none of it.
       const last = content?.last ?? number - 1;
       this.abandoned.set(number, { last });
       this.reserve(number, Math.max(number, last));
@@ -72,7 +72,8 @@ export class OutboxFiles {
     const range = { last: first + runs.length - 1 };
     this.reserve(first, range.last);
     try {
-      // Only one key is atomic, so what needs several counts from the moment its notice is gone.
+      // Only a single key is written atomically. So an action that needs several files is marked
+      // as unfinished first, and a start that finds the mark ignores those files.
       if (runs.length > 1) await this.files.write('unfinished', first, range);
       for (const [index, run] of runs.entries()) await this.write(first + index, run);
       if (runs.length > 1) await this.files.remove('unfinished', first);

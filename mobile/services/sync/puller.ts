@@ -13,7 +13,7 @@ export class Puller {
   received = 0;
   private timeouts = 0;
   private streamPages = 0;
-  /** A mark that is known to lead to the latest one. */
+  /** The cursor's mark, once the server has confirmed that it is in its history. */
   private vouched: string | undefined;
 
   constructor(

@@ -15,7 +15,7 @@ import { attemptDelay, pushTimeout, retryAfter } from './pacing';
 import type { Recovery } from './recovery';
 import { keyOf } from './tables';
 
-/** At six bytes a unit, the worst case, this still fits a request. */
+/** In characters. JSON takes up to six bytes for one, and the batch must still fit a request. */
 const BATCH_WEIGHT = LIMITS.requestBytes / 8;
 const NO_REASON: WireError = { code: 'rejected', message: 'The backend refused this change.' };
 
@@ -56,7 +56,7 @@ export class Pusher {
 
   /** The oldest entries that can go now. One that can't holds back only those for its record. */
   nextBatch(): Batch | undefined {
-    // Each batch has to step over these, so a pull clears them first.
+    // Accepted entries that wait for a page slow down each search for a batch. A pull clears them.
     if (this.options.acceptances.waitingCount >= LIMITS.recordsPerPage) return undefined;
     const batch: Batch = { entries: [], onWire: [], weight: 0 };
     for (const entries of this.standingBy.isSet ? this.deletions() : this.dueEntries()) {

@@ -1,11 +1,11 @@
 import type { FailedEntry, SyncStatus } from './contract';
 import { awaitsUpdate, refOf, type OutboxEntry } from './entry';
-import type { Link } from './link';
+import type { Scheduler } from './scheduler';
 import type { LocalCopy } from './localCopy';
 import { wholePayload } from './overlay';
 
 /** Gives the function that reads the status, which is the same object until something changes. */
-export function statusReader(local: LocalCopy, link: Link): () => SyncStatus {
+export function statusReader(local: LocalCopy, scheduler: Scheduler): () => SyncStatus {
   let last: SyncStatus | undefined;
   let described = { failed: [] as readonly OutboxEntry[], dormantCount: 0 };
   let stuck: Pick<SyncStatus, 'failed' | 'awaitingUpdate'> = { failed: [], awaitingUpdate: [] };
@@ -33,13 +33,14 @@ export function statusReader(local: LocalCopy, link: Link): () => SyncStatus {
     const pending = recordCount - [...queues].filter((queue) => !local.isPending(queue)).length;
     const hasAllRecords = !!local.confirmed.checkpoint.hasSynced;
     const next: SyncStatus = {
-      link: link.state,
+      link: scheduler.state,
       pending,
       ...stuck,
       damaged: local.outboxFiles.damaged,
-      refusal: pending > 0 ? link.pusher.refusal : null,
+      refusal: pending > 0 ? scheduler.pusher.refusal : null,
       hasAllRecords,
-      firstSyncCount: hasAllRecords || link.state === 'offline' ? null : link.puller.received,
+      firstSyncCount:
+        hasAllRecords || scheduler.state === 'offline' ? null : scheduler.puller.received,
       lastSyncAt: local.lastSyncAt,
       storageFault: local.storageFault,
     };

@@ -13,8 +13,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'In a new record, fields outside `changed` count as written by no one',
     file: 'core/sync/merge.ts',
-    find: 'for (const group of write.groups) draft.take(group);',
-    put: 'write.createIfAbsent = false; draft.take(Object.keys(write.values));',
+    find: 'for (const group of write.groups) merging.take(group);',
+    put: 'write.createIfAbsent = false; merging.take(Object.keys(write.values));',
   },
   {
     rule: 'A derived record names in `changed` only what the user chose',
@@ -32,7 +32,7 @@ export const SABOTAGES: Sabotage[] = [
     rule: 'An upsert that is not stale revives a tombstone',
     file: 'core/sync/mergeDeletion.ts',
     find: 'if (onlyReorders ||',
-    put: 'if (!draft.stale || onlyReorders ||',
+    put: 'if (!merging.stale || onlyReorders ||',
   },
   {
     rule: 'A draft that its own device replaced is withdrawn from its notice',
@@ -67,9 +67,9 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'Every differing field of a recovered record is a clash, whoever wrote it last',
     file: 'core/sync/mergeFields.ts',
-    find: 'const rival = rivalOf(draft, group);',
-    put: `const rival = rivalOf(draft, group);
-      if (write.recover && rival?.device[0] === write.device[0]) return draft.take(group);`,
+    find: 'const rival = rivalOf(merging, group);',
+    put: `const rival = rivalOf(merging, group);
+      if (write.recover && rival?.device[0] === write.device[0]) return merging.take(group);`,
   },
   {
     rule: "A further edit of a field takes its last entry's version",
@@ -104,13 +104,13 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'The rivals of a merged text keep their share in it',
     file: 'core/sync/mergeFields.ts',
-    find: 'draft.share(group, { [name]: kept });',
-    put: 'draft.take(group, { [name]: kept });',
+    find: 'merging.share(group, { [name]: kept });',
+    put: 'merging.take(group, { [name]: kept });',
   },
   {
     rule: 'A line that lost is withdrawn only once its own device has retyped it',
     file: 'core/sync/notices.ts',
-    find: 'if (!isReplaced(draft, stored, loss))',
+    find: 'if (!isReplaced(merging, stored, loss))',
     put: 'if (false)',
   },
   {
@@ -128,7 +128,7 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'The outcome that lost is kept in a notice',
     file: 'core/sync/mergeConversion.ts',
-    find: 'draft.beaten.push(',
+    find: 'merging.beaten.push(',
     put: 'void (',
   },
   {

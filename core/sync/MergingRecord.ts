@@ -21,20 +21,20 @@ export interface Beaten {
   recovered: boolean;
   /** Whether other devices have a share in them, so that the loser alone can't take them back. */
   shared?: boolean;
-  /** Whether no later draft can take them back. */
+  /** Whether they stay in their notice even if the loser sets those fields again. */
   final?: true;
   /** Where only some lines of a text lost: the text that stands. */
   keptText?: string;
 }
 
 /** A record while one write is merged into it: its values, who set them, and what has lost. */
-export class Draft {
+export class MergingRecord {
   values: Values;
   beaten: Beaten[] = [];
   readonly stale: boolean;
   /** Whether the record has content, as opposed to being a stub. */
   whole: boolean;
-  /** Set where the loss is nothing that a person did, and so makes no notice. */
+  /** Set where the clash is with a copy that nobody typed, such as a next instance. It raises no notice. */
   quiet = false;
   /** The writes that still stand, and that the device had not seen. */
   readonly rivals: FieldStamp[];
@@ -99,7 +99,7 @@ export class Draft {
     }
   }
 
-  /** Sets a group to what suits the write and its rivals, which keep their say in later clashes. */
+  /** Sets a group to a value that the write and its rivals agree on. All stay on record as its writers. */
   share(group: Group, values = this.write.values) {
     this.take(group, values);
     for (const name of group) this.taken.set(name, this.rivalsFor([name]));
@@ -169,7 +169,7 @@ export class Draft {
     if (this.taken.size > 0) history.stamps = this.survivingStamps();
 
     if (createIfAbsent) {
-      // On a live record it raises no version, so no device can be said to have seen it yet.
+      // If it raised no version, it counts as the next one, since no device has seen it yet.
       const claim = { device, at: this.write.at, version: changed ? version : version + 1 };
       if (!history.claim || isNewer(claim, history.claim)) history.claim = claim;
     } else if (this.taken.size > 0) {

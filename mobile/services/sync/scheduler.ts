@@ -24,7 +24,7 @@ import { Stream } from './stream';
 const AFTER_FAILED_PUSH: Pause = { ms: 50 };
 const AFTER_FAILED_RECOVERY: Pause = { ms: 5000, firm: true };
 
-export interface LinkOptions {
+export interface SchedulerOptions {
   local: LocalCopy;
   recovery: Recovery;
   client: SyncClient;
@@ -35,8 +35,8 @@ export interface LinkOptions {
   onChange: () => void;
 }
 
-/** Keeps the local copy in step, in rounds: push, pull, then listen on the stream. */
-export class Link {
+/** Decides when to talk to the backend. Each round pushes, pulls, and then listens on the stream. */
+export class Scheduler {
   state: SyncStatus['link'] = 'connecting';
   readonly puller: Puller;
   readonly pusher: Pusher;
@@ -47,7 +47,7 @@ export class Link {
   /** Rounds in a row that did not reach the backend. */
   private failures = 0;
 
-  constructor(private readonly options: LinkOptions) {
+  constructor(private readonly options: SchedulerOptions) {
     const { local, client, clock, onChange } = options;
     const acceptances = (this.acceptances = new Acceptances(options));
     this.rounds = new Rounds(clock, (signal) =>
@@ -125,14 +125,17 @@ export class Link {
   /** Pushes until nothing is due or a push fails, and says whether all went well. */
   private async pushOutbox(signal: AbortSignal): Promise<boolean> {
     const { local, client } = this.options;
-    let isInDoubt = this.failures > 0 || !this.conditions.online;
-    // Coming from offline, the first push may be a moment too early.
+    let mayBeUnreachable = this.failures > 0 || !this.conditions.online;
+    // The first push after being offline may fail because the network is not quite back.
     let isExcused = this.state === 'offline';
     for (let batch; (batch = this.pusher.nextBatch());) {
-      if (isInDoubt && batch.entries.some((entry) => local.outbox.stageOf(entry) === 'unsent')) {
-        // A push with no answer may have arrived, and then no later draft can replace its entries.
+      if (
+        mayBeUnreachable &&
+        batch.entries.some((entry) => local.outbox.stageOf(entry) === 'unsent')
+      ) {
+        // Once pushed, even in vain, an entry can't be replaced by a later draft. So ask first.
         await askHealth(client, signal);
-        isInDoubt = false;
+        mayBeUnreachable = false;
         continue;
       }
       if (this.puller.isCursorInDoubt) {
@@ -178,7 +181,7 @@ export class Link {
     if (error.code === ERROR_CODES.rewound && local.confirmed.checkpoint.mark) {
       return void this.onRewound();
     }
-    // A backend that takes no changes may still give them.
+    // A backend that refuses pushes may still answer pulls, so the next round starts at once.
     if (isRefusal(error) && this.pusher.standBy(error)) return { ms: 0 };
 
     const backoff = reconnectDelay(++this.failures, conditions);
