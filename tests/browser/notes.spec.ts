@@ -1,6 +1,6 @@
 import { checkbox, rowOf, seedAction } from './support/actionRows';
 import { button, expect, expectAccessible, field, goTo, row, test } from './support/fixtures';
-import { expectItem, pressKeys, seedInbox, sheet } from './support/inbox';
+import { expectItem, pressKeys, sheet } from './support/inbox';
 
 test('links open and boxes tick, in every editor', async ({ account, backend, openDevice }) => {
   const url = `${backend.url}/health`;
@@ -10,13 +10,14 @@ test('links open and boxes tick, in every editor', async ({ account, backend, op
   await account.create('project', { name: 'Reading', notes: many });
   const times = { startsAt: '2047-01-10T09:00:00.000Z', endsAt: '2047-01-10T10:00:00.000Z' };
   await account.create('appointment', { title: 'Talk', location: 'jo@example.com', ...times });
-  await seedInbox(account, `Read ${url}`);
+  await account.create('item', { title: `Read ${url}`, notes: '- [ ] a page\n'.repeat(20) });
   const page = await openDevice();
   const detail = page.getByRole('complementary');
 
   // Enter on a link opens it, and does not save the form around it.
   await expect(row(page, 'Read')).toContainText('Link');
   await row(page, 'Read').click();
+  await expect(sheet(page).getByRole('checkbox')).toHaveCount(3);
   const opened = page.context().waitForEvent('page');
   await sheet(page).getByRole('link').press('Enter');
   await expect(await opened).toHaveURL(url);

@@ -31,7 +31,7 @@ export default function ItemWords({ item, title, notes, brief, children }: ItemW
         style={brief && styles.brief}
         {...title}
       />
-      <NotesEditor notes={notes} style={brief && styles.brief} />
+      <NotesEditor notes={notes} brief={brief} />
       {children}
       <Links texts={[item.title, item.notes]} />
     </View>

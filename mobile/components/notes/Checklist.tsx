@@ -11,6 +11,8 @@ import Tappable from '../Tappable';
 interface ChecklistProps {
   lines: readonly ChecklistLine[];
   onToggle(line: ChecklistLine): void;
+  /** Shows only a few at first. */
+  brief?: boolean;
 }
 
 interface BoxProps extends Omit<ChecklistLine, 'mark'> {
@@ -19,6 +21,7 @@ interface BoxProps extends Omit<ChecklistLine, 'mark'> {
 }
 
 const AT_FIRST = 25;
+const AT_FIRST_IF_BRIEF = 3;
 const MORE = 100;
 
 const Box = memo(function Box({ text, ticked, place, onToggle }: BoxProps) {
@@ -49,8 +52,8 @@ const Box = memo(function Box({ text, ticked, place, onToggle }: BoxProps) {
 });
 
 /** The lines of some notes that have a box, as checkboxes. */
-export default function Checklist({ lines, onToggle }: ChecklistProps) {
-  const [shown, setShown] = useState(AT_FIRST);
+export default function Checklist({ lines, onToggle, brief }: ChecklistProps) {
+  const [shown, setShown] = useState(brief ? AT_FIRST_IF_BRIEF : AT_FIRST);
   // Each key typed in the notes moves the lines after it. With one handler they are not redrawn.
   const latest = useRef({ lines, onToggle });
   useLayoutEffect(() => void (latest.current = { lines, onToggle }));

@@ -11,15 +11,17 @@ import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
-import TextField, { type TextFieldProps } from '../TextField';
+import TextField from '../TextField';
 import Checklist from './Checklist';
 
-interface NotesEditorProps extends Pick<TextFieldProps, 'style'> {
+interface NotesEditorProps {
   notes: AutosavedText;
+  /** Keeps long notes from pushing what follows out of view. */
+  brief?: boolean;
 }
 
 /** Notes as plain text, and under them the lines that have a box, to tick. */
-export default function NotesEditor({ notes, style }: NotesEditorProps) {
+export default function NotesEditor({ notes, brief }: NotesEditorProps) {
   const lines = useMemo(() => checklistOf(notes.value), [notes.value]);
   const { surface } = useColors();
   // Text that the checkboxes repeat is covered until it is entered. It is not covered again,
@@ -41,7 +43,7 @@ export default function NotesEditor({ notes, style }: NotesEditorProps) {
         bare
         multiline
         onFocus={() => setWasEntered(true)}
-        style={[styles.text, style, heading !== null && styles.covered]}
+        style={[styles.text, brief && styles.brief, heading !== null && styles.covered]}
         {...notes}
       />
       {heading !== null && (
@@ -52,13 +54,14 @@ export default function NotesEditor({ notes, style }: NotesEditorProps) {
           <Icon name="pencil" size={13} />
         </View>
       )}
-      {lines.length > 0 && <Checklist lines={lines} onToggle={toggle} />}
+      {lines.length > 0 && <Checklist lines={lines} onToggle={toggle} brief={brief} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   text: { lineHeight: 22 },
+  brief: { maxHeight: 122 },
   covered: { maxHeight: SIZES.touch },
   cover: {
     position: 'absolute',

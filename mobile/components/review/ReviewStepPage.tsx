@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useColors } from '@/hooks/shell/useColors';
 import { completeReview, goToStep } from '@/stores/lists/review';
 import AppText from '../AppText';
@@ -14,10 +14,16 @@ interface ReviewStepPageProps {
   number: number;
 }
 
+/** In a window lower than this, or with text as much larger, the full heading would crowd out the list. */
+const ROOMY_HEIGHT = 660;
+
 /** One step of the review. Its buttons stand above the list, where Undo can't cover them. */
 export default function ReviewStepPage({ step, number }: ReviewStepPageProps) {
   const { accent, border } = useColors();
   const isLast = number === REVIEW_STEPS.length;
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
+  const place = `Step ${number} of ${REVIEW_STEPS.length}`;
 
   const pinned = (
     <>
@@ -31,9 +37,11 @@ export default function ReviewStepPage({ step, number }: ReviewStepPageProps) {
       </View>
       <View aria-live="polite">
         <AppText variant="heading">{step.title}</AppText>
-        <AppText variant="small" color="secondary">
-          {step.hint}
-        </AppText>
+        {roomy && (
+          <AppText variant="small" color="secondary">
+            {step.hint}
+          </AppText>
+        )}
       </View>
       <ButtonRow>
         <Button label="Back" onPress={() => goToStep(number - 1)} />
@@ -48,8 +56,8 @@ export default function ReviewStepPage({ step, number }: ReviewStepPageProps) {
 
   return (
     <Screen
-      title="Weekly review"
-      subtitle={`Step ${number} of ${REVIEW_STEPS.length}`}
+      title={roomy ? 'Weekly review' : place}
+      subtitle={roomy ? place : undefined}
       pinned={pinned}
       scrollsItself
     >
