@@ -24,7 +24,7 @@ export default function ReminderStrip() {
   // The strip's room is kept while rows stand still under a finger, and must not be left empty.
   const rowsAreHeld = useHeldList(({ held }) => held !== null);
   const [due, setDue] = useState(latest);
-  if (!rowsAreHeld && due !== latest) setDue(latest);
+  if (due !== latest && (latest.length > 0 || !rowsAreHeld)) setDue(latest);
   useEffect(followTappedAlerts, []);
 
   const reminder = due.at(-1);
