@@ -95,7 +95,7 @@ test('the key after an Undo in Process reaches the item that came back, with its
   account,
   openDevice,
 }) => {
-  const [, bystander] = await seedInbox(account, 'Pay rent 2047-02-01', 'Bystander');
+  const [, bystander] = await seedInbox(account, 'Pay rent 2047-02-01', 'Bystander', 'Last');
   const page = await openDevice();
   await pressKeys(page, 'p', 'i');
   // All in one task of the page, as when the disk is slower than the typist.
@@ -110,4 +110,11 @@ test('the key after an Undo in Process reaches the item that came back, with its
   await pressKeys(page, 'Enter');
   await expectItem(account, 'Pay rent', { kind: 'action', dueDate: '2047-02-01', priority: 2 });
   expect(account.item(bystander!)).toMatchObject({ kind: 'inbox', version: 1 });
+
+  // A form that comes back must not swallow the second U.
+  await page.keyboard.type('e two\n4Max\n');
+  await expectItem(account, 'Bystander two', { kind: 'waiting', waitingOn: 'Max' });
+  await page.keyboard.type('uu');
+  await expectItem(account, 'Bystander', { kind: 'inbox' });
+  await expect(field(page, 'Waiting on')).toHaveValue('Max');
 });

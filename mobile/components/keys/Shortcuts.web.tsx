@@ -5,6 +5,7 @@ import { useKeyFilter } from '@/hooks/keys/useKeyFilter';
 import { useKeys } from '@/hooks/keys/useKeys';
 import { useRowFocus } from '@/hooks/lists/useRowFocus';
 import { useWide } from '@/hooks/shell/useWide';
+import { focusAtEnd } from '@/utils/focusAtEnd';
 import IconButton from '../IconButton';
 import Sheet from '../Sheet';
 import { KEYED_PLACES } from '../shell/places';
@@ -14,10 +15,7 @@ const AFTER_G = Object.fromEntries(
   KEYED_PLACES.map(({ key, path }) => [key, () => router.navigate(path)]),
 );
 
-function editOpenDetail() {
-  const field = document.querySelector('aside')?.querySelector('textarea, input');
-  if (field instanceof HTMLElement) field.focus();
-}
+const editOpenDetail = () => focusAtEnd(document.querySelector<HTMLElement>('aside textarea'));
 
 /** The keys that work on every screen, and the button that lists all keys. */
 export default function Shortcuts() {

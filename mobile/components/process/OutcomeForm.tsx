@@ -12,6 +12,8 @@ interface OutcomeFormProps {
   form: ProcessForm;
   proposal: Proposal;
   refusal?: Refusal;
+  /** How often a tile has been picked. Each time, the form's first field takes the focus. */
+  turn: number;
   onSave(): void;
   backToKeys(): void;
 }
@@ -21,7 +23,7 @@ export const FIELDS_IN_FORMS = ['dueDate', 'endsAt', 'location', 'waitingOn'];
 
 /** What the chosen outcome asks for. */
 export default function OutcomeForm(props: OutcomeFormProps) {
-  const { item, form, proposal, refusal, onSave, backToKeys } = props;
+  const { item, form, proposal, refusal, turn, onSave, backToKeys } = props;
   const { id } = item;
   const { to = 'action' } = form;
   if (to === 'appointment') {
@@ -35,11 +37,13 @@ export default function OutcomeForm(props: OutcomeFormProps) {
     );
   }
 
-  const lead = { autoFocus: true, returnKeyType: 'done', onSubmitEditing: onSave } as const;
+  // A form that comes back by Undo or Skip leaves the focus alone, since the next key may be U or S.
+  const lead = { autoFocus: turn > 0, returnKeyType: 'done', onSubmitEditing: onSave } as const;
   return (
     <>
       {to === 'project' && (
         <TextField
+          key={turn}
           {...lead}
           label="First action"
           placeholder="What is the very next step?"
@@ -50,6 +54,7 @@ export default function OutcomeForm(props: OutcomeFormProps) {
       )}
       {to === 'waiting' && (
         <WaitingOnField
+          key={turn}
           {...lead}
           value={form.waitingOn ?? item.waitingOn ?? ''}
           error={messageAt(refusal, 'waitingOn')}

@@ -20,6 +20,7 @@ import {
 import { useProcessForm } from '@/stores/capture/processForms';
 import { act } from '@/stores/editing/edits';
 import { dropValues } from '@/stores/editing/typedValue';
+import { focusAtEnd } from '@/utils/focusAtEnd';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -50,6 +51,7 @@ export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelPro
   const titleField = useRef<TextInput>(null);
   const selectedTile = useRef<View>(null);
   const [triedAnyway, setTriedAnyway] = useState(false);
+  const [turn, setTurn] = useState(0);
   const focusOutcome = () => selectedTile.current?.focus();
 
   function conclude(outcome: () => Outcome) {
@@ -65,6 +67,7 @@ export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelPro
     // On a phone a tap leaves the focus in the title, which each form shows with other words.
     title.onBlur();
     changeForm(id, { to: picked });
+    setTurn(turn + 1);
   }
 
   function removeChip(words: string) {
@@ -86,7 +89,7 @@ export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelPro
 
   const onSave = useSubmit(() => conclude(outcomeNow));
   const saveKeys = useSaveKeys(onSave);
-  useKeys({ s: skip, e: () => titleField.current?.focus() });
+  useKeys({ s: skip, e: () => focusAtEnd(titleField.current) });
 
   return (
     <View style={styles.fill} {...saveKeys}>
@@ -146,6 +149,7 @@ export default function ProcessPanel({ item, inbox, takenAway }: ProcessPanelPro
           form={form}
           proposal={proposal}
           refusal={refusal}
+          turn={turn}
           onSave={onSave}
           backToKeys={focusOutcome}
         />
