@@ -51,14 +51,16 @@ async function setDate(scene: Scene, name: string, value: string, keys?: number)
 
 async function tickOff(scene: Scene) {
   const { page, hands, dice, oracle } = scene;
-  const actions = openItems(scene, 'action').filter(({ startDate }) => startDate! <= inDays(0));
-  const first = dice.between(0, 2);
+  await goTo(page, 'Next');
+  await rows(page).nth(3).waitFor();
+  const ids = await rows(page).evaluateAll((all) => all.map((row) => row.dataset.row!));
+  const actions = ids.map((id) => scene.elsewhere.item(id)!);
+  const first = dice.between(0, 1);
   const aimed = [actions[first]!, ...(dice.chance(0.5) ? [actions[first + 2]!] : [])];
   for (const { id, title, repeatRule, dueDate } of aimed) {
     oracle.aim('item', id, FINISHED);
     if (repeatRule) oracle.aimAtNew('item', { title, dueDate: addDaysTo(dueDate!, 7) });
   }
-  await goTo(page, 'Next');
   const circles = aimed.map(({ title }) => checkbox(page, title));
   await (circles[1] ? hands.tapEach(circles) : hands.tapCarelessly(circles[0]!));
 }

@@ -10,6 +10,11 @@ const HESITATION_MS = 550;
 /** Longer than a double tap: the time it takes to see what has come up. */
 const LOOK_MS = 450;
 
+async function pointOn(target: Locator, inset?: number): Promise<Point> {
+  const box = (await target.boundingBox())!;
+  return { x: box.x + (inset ?? box.width / 2), y: box.y + box.height / 2 };
+}
+
 /** Types and taps as a person does: at a place on the screen, whatever is there by then. */
 export class Hands {
   private constructor(
@@ -51,9 +56,9 @@ export class Hands {
 
   /** Quick taps on several things, all aimed at before the first. */
   async tapEach(targets: Locator[]) {
-    const points = [];
-    for (const target of targets) points.push(await this.find(target));
-    await this.tapAt(points);
+    // Finding one may scroll the others, so they are measured only afterwards.
+    for (const target of targets) await this.find(target);
+    await this.tapAt(await Promise.all(targets.map((target) => pointOn(target))));
   }
 
   /** A sideways swipe, to the right if positive, that strays a little up or down. */
@@ -72,8 +77,7 @@ export class Hands {
     await pause(LOOK_MS);
     // Waits until it stands still, in view and uncovered.
     await target.click({ trial: true });
-    const box = (await target.boundingBox())!;
-    return { x: box.x + (inset ?? box.width / 2), y: box.y + box.height / 2 };
+    return pointOn(target, inset);
   }
 
   /** A finger does not wait for the page, so each tap carries its own time and is sent unanswered. */
