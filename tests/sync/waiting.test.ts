@@ -64,7 +64,7 @@ test('In a full account changes wait, a deletion gets through, and then they go'
 
 test('A first sync whose page takes too long is loading, not offline, and shows progress', async () => {
   const a = await openDevice(backend.url);
-  const titles = Array.from({ length: 700 }, (_, n) => `Task ${n}`);
+  const titles = Array.from({ length: 300 }, (_, n) => `Task ${n}`);
   await a.save(...titles.map((title) => createRecord('item', randomUUID(), { title })));
   await a.inStep();
 
@@ -73,7 +73,7 @@ test('A first sync whose page takes too long is loading, not offline, and shows 
   expect(b.engine.status().lastSyncAt).toBeNull();
   const seen = watchStatus(b);
   await reconnect(b);
-  expect([...new Set(seen.map(({ firstSyncCount }) => firstSyncCount))]).toEqual([0, 500, null]);
+  expect([...new Set(seen.map(({ firstSyncCount }) => firstSyncCount))]).toEqual([0, 200, null]);
 
   const { lastSyncAt } = b.engine.status();
   b.goOffline();

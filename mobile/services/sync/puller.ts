@@ -4,8 +4,8 @@ import { askHealth, unlessInterrupted, type SyncClient } from './calls';
 import type { LocalCopy } from './localCopy';
 import { pullTimeout } from './pacing';
 
-/** After a timeout pages are this small, so that a slow link shows progress. */
-const SLOW_PAGE = 500;
+/** After a timeout pages are this small: at 8 KB a second one arrives in time, even uncompressed. */
+const SLOW_PAGE = 200;
 
 /** Takes in the server's changes, by pull or from the stream. */
 export class Puller {
