@@ -54,9 +54,9 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
       if (has(onScreen, typed)) continue;
       if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed)))
         continue;
-      // A record that is back from the trash has its values, unless a purge or a conversion came between.
+      // A record that is back from the trash has its values, unless a purge came between.
       const isLive = records.get(typed.id)?.deleted === false;
-      const mayBeGone = !isLive || ledger.converted.has(typed.id) || ledger.purges > 0;
+      const mayBeGone = !isLive || ledger.purges > 0;
       if (mayBeGone && later.some(({ trashed }) => has(trashed, typed))) continue;
       problems.push(`Lost: ${describe(typed)}`);
     }
@@ -153,7 +153,6 @@ export function findNoise(ledger: Ledger, devices: SimulatedDevice[], final: Cha
       const authors = ledger.deeds.filter(({ typed }) => has(typed, lost));
       // A purged record comes back with its reviver's values, and who typed those is not known.
       if (
-        !ledger.converted.has(lost.id) &&
         !notice.keptOutcome &&
         String(lost.value).startsWith('copied') &&
         authors.length === 0 &&
