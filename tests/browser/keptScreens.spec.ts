@@ -35,6 +35,7 @@ test('a tab is kept as it was left, unseen and deaf meanwhile, and is current on
   await expect(kept.getByText('Renamed')).toHaveCSS('color', 'rgb(255, 255, 255)');
   expect(await kept.evaluate((now, before) => now === before, element)).toBe(true);
   expect((await kept.boundingBox())?.y).toBe(place!.y);
+  await expect(page.getByText('Action 29.')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'New action' })).toHaveCount(0);
 });
 

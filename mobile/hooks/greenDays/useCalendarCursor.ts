@@ -10,9 +10,12 @@ export function useCalendarCursor(today: string): [string, (date: string | null)
   const { month } = useLocalSearchParams<{ month?: string }>();
   const inAddress = () => calendarDate.safeParse(`${month}-01`).data ?? null;
   const [moved, move] = useState(inAddress);
-  // The screen is kept, and this runs each time that it is shown.
+  // The screen is kept, and this runs on each return. It turns back to today while it is hidden.
   const followAddress = useEffectEvent(() => move(inAddress()));
-  useLayoutEffect(() => followAddress(), []);
+  useLayoutEffect(() => {
+    followAddress();
+    return () => move(null);
+  }, []);
   const cursor = moved ?? today;
   const away = cursor.slice(0, 7) === today.slice(0, 7) ? undefined : cursor.slice(0, 7);
 
