@@ -1,6 +1,7 @@
 import { updateRecord } from '@gtd/core/records/edits';
 import { lineOrNull } from '@gtd/core/records/fields';
 import type { Item } from '@gtd/core/records/types';
+import { LIST_NAMES } from '@gtd/core/words';
 import { useState } from 'react';
 import { useAutosave } from '@/hooks/editing/useAutosave';
 import { useItemWords } from '@/hooks/editing/useItemWords';
@@ -18,13 +19,8 @@ interface ItemFormProps {
   elsewhere: string | null;
 }
 
-const TITLES: Record<Item['kind'], string> = {
-  inbox: 'Inbox item',
-  action: 'Action',
-  waiting: 'Waiting for',
-  someday: 'Someday',
-  reference: 'Reference',
-};
+/** One item of a list is called by the list's name, but for these. */
+const TITLES = { ...LIST_NAMES, inbox: 'Inbox item', action: 'Action', waiting: 'Waiting for' };
 
 /** Every field of an item. Each saves as it is changed. */
 export default function ItemForm({ item, elsewhere }: ItemFormProps) {
