@@ -1,5 +1,6 @@
 import { Navigator } from 'expo-router';
 import { Activity, Fragment, useEffect, useState, type ReactNode } from 'react';
+import { useColors } from '@/hooks/shell/useColors';
 import { useSyncStatus } from '@/stores/account/account';
 import { PAGE_LAYER, topLayer } from '@/stores/shell/layers';
 import { TABS } from './places';
@@ -27,6 +28,14 @@ function KeptScreen({ shown, turn, children }: KeptScreenProps) {
     setWasShown(shown);
     // A sheet is open while it is mounted, so a screen that is left under one is built afresh.
     setBuilt(shown || topLayer() === PAGE_LAYER);
+  }
+
+  // React 19.2 brings a changed context to only some readers in a hidden tree.
+  const colors = useColors();
+  const [drawnIn, setDrawnIn] = useState(colors);
+  if (colors !== drawnIn) {
+    setDrawnIn(colors);
+    setBuilt(shown);
   }
 
   useEffect(() => {
