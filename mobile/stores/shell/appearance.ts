@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { create } from 'zustand';
 import { deviceStore } from '@/services/storage/deviceStore';
 
@@ -12,7 +12,11 @@ const useAppearance = create<{ system: Scheme; chosen: Scheme | null }>(() => ({
   chosen: null,
 }));
 
-Appearance.addChangeListener(() => useAppearance.setState({ system: systemScheme() }));
+const followSystem = () => useAppearance.setState({ system: systemScheme() });
+// Chrome skips the event of a media query that was read since it changed, and the router reads
+// Appearance's own as it draws.
+if (Platform.OS === 'web') matchMedia('(prefers-color-scheme: dark)').onchange = followSystem;
+else Appearance.addChangeListener(followSystem);
 
 /** Light or dark: the system's, unless the user chose the other. */
 export const useScheme = () => useAppearance(({ system, chosen }) => chosen ?? system);
