@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServices } from '../../backend/testing/testApp';
 import { onPostgres, TEST_DATABASE_URL } from '../support/postgres';
 import { runSeed } from './simulation/runSeed';
+import { SABOTAGES } from './simulation/sabotage';
 
 const PROMISES = 'nothing typed is lost, devices agree and sync is quiet';
 
@@ -39,4 +41,9 @@ test('A seed tells the same story each time', async () => {
   const [first, second] = [await runSeed(services, 5), await runSeed(services, 5)];
   expect(second.final).toEqual(first.final);
   expect(second.ledger).toEqual(first.ledger);
+});
+
+test('Each sabotage still finds the code that it takes out', () => {
+  const stale = SABOTAGES.filter(({ file, find }) => !readFileSync(file, 'utf8').includes(find));
+  expect(stale).toEqual([]);
 });

@@ -98,7 +98,7 @@ export const SABOTAGES: Sabotage[] = [
   {
     rule: 'A long text merges by line',
     file: 'core/sync/mergeFields.ts',
-    find: 'if (!isLong ||',
+    find: 'if (!isLongText(merging, group) ||',
     put: 'if (true ||',
   },
   {
