@@ -54,9 +54,10 @@ export function findLosses(ledger: Ledger, final: Change[]): string[] {
       if (has(onScreen, typed)) continue;
       if (later.some(({ replaced, dismissed }) => has([...replaced, ...dismissed], typed)))
         continue;
-      // A record that is back from the trash has its values, unless a purge came between.
+      // A record that is back from the trash has its values, unless a purge came between. An item
+      // shares its id here with what it became, which may be deleted while the item lives.
       const isLive = records.get(typed.id)?.deleted === false;
-      const mayBeGone = !isLive || ledger.purges > 0;
+      const mayBeGone = !isLive || ledger.converted.has(typed.id) || ledger.purges > 0;
       if (mayBeGone && later.some(({ trashed }) => has(trashed, typed))) continue;
       problems.push(`Lost: ${describe(typed)}`);
     }
