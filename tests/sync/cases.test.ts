@@ -23,7 +23,7 @@ test.each(['A', 'B'])('Acceptance check 6: the newer edit wins when %s made it',
     expect(device.all('conflict')).toMatchObject([{ recordId: id, losingFields }]);
   }
   expect(a.events).toEqual([]);
-  expect(b.events).toEqual([{ type: 'staleWrite', entity: 'item', id, lostSomething: true }]);
+  expect(b.events).toEqual([{ type: 'staleWrite', entity: 'item', id }]);
 });
 
 test.each(['A', 'B'])('edits of different fields both survive, %s first', async (first) => {
@@ -39,7 +39,7 @@ test.each(['A', 'B'])('edits of different fields both survive, %s first', async 
     expect(device.item(id)).toMatchObject({ notes: 'Ask about the boiler', priority: 3 });
     expect(device.all('conflict')).toEqual([]);
   }
-  expect(order[1]!.events).toMatchObject([{ type: 'staleWrite', lostSomething: false }]);
+  expect(order[1]!.events).toMatchObject([{ type: 'staleWrite' }]);
 });
 
 test('a push whose reply is lost leaves one record and no notice', async () => {

@@ -1,5 +1,4 @@
 import type { Stored } from '@gtd/core/records/types';
-import { missedValues } from '@gtd/core/sync/fieldGroups';
 import type { PushResult } from '@gtd/core/wire/sync';
 import { laterMark } from './checkpoint';
 import type { SyncEvent } from './contract';
@@ -84,13 +83,9 @@ export class Acceptances {
   private confirm(acceptances: Acceptance[]): void {
     const { local, newId, emit } = this.options;
     local.takeConfirmations(acceptances, keepUnknownFields(acceptances, local.outbox, newId));
-    for (const { entry, status, losingFields = {} } of acceptances) {
+    for (const { entry, status } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
-      // A clash in the item's project or appointment shows only as a notice with the entry's id.
-      const lostSomething =
-        Object.keys(missedValues(entry.entity, losingFields)).length > 0 ||
-        local.confirmed.get('conflict', entry.id)?.deleted === false;
-      emit({ type: 'staleWrite', ...refOf(entry), lostSomething });
+      emit({ type: 'staleWrite', ...refOf(entry) });
     }
   }
 }

@@ -65,8 +65,8 @@ export interface SyncStatus {
 /** What the engine tells the app, beside changed records. */
 export type SyncEvent =
   | { type: 'status'; status: SyncStatus }
-  /** A write of this device met another's. `lostSomething` if they clashed. */
-  | { type: 'staleWrite'; entity: Entity; id: string; lostSomething: boolean }
+  /** A write of this device met another's. */
+  | { type: 'staleWrite'; entity: Entity; id: string }
   | { type: 'signedOut'; reason: 'expired' | 'cutOff' | 'gone' | 'accountDeleted' }
   | ReminderMessage;
 

@@ -28,11 +28,10 @@ export const NOTICES_BY_RECORD = defineGroups({
   order: newestFirst,
 });
 
-/** Says in passing when a write of this device clashed with another's, until the returned function is called. */
+/** Says in passing when a write of this device met another's, until the returned function is called. */
 export function announceStaleWrites({ engine }: Account): () => void {
   return engine.subscribe((event) => {
-    if (event.type === 'staleWrite' && event.lostSomething)
-      showToast('note', { message: NOTICE_WORDS });
+    if (event.type === 'staleWrite') showToast('note', { message: NOTICE_WORDS });
   });
 }
 
