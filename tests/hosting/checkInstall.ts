@@ -39,7 +39,7 @@ async function use(folder: string) {
   try {
     const http = httpClient(backend);
     const page = await http.get('/inbox', { headers: { accept: 'text/html' } });
-    const script = await http.get(/src="([^"]+entry[^"]+)"/.exec(page.data)![1]);
+    const script = await http.get(/src="(\/_expo\/[^"]+)"/.exec(page.data)![1]);
     const assets = Array.from(
       script.data.matchAll(/"(\/assets\/[^"]+\.\w+)"/g),
       ([, path]) => path,
