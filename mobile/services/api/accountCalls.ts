@@ -1,23 +1,23 @@
 import { DELETION_WORD, sessionListSchema } from '@gtd/core/wire/accounts';
 import type { DeviceRegistration, LinkRequest, LinkUse } from '@gtd/core/wire/accounts';
 import type { PasswordChange, Tokens } from '@gtd/core/wire/accounts';
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { CLIENT_CODES, unreachable } from './backendError';
-import type { TokenPair } from './http';
+import type { Http, TokenPair } from './http';
 import { exportSchema, readReply, tokensSchema } from './replies';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 
 /** For routes that answer 202 or 204. A 200 is a captive portal's page: the call never arrived. */
-async function send(http: AxiosInstance, path: string, body: object): Promise<void> {
-  const { status } = await http.post(path, body);
+async function send(http: Http, path: string, body: object): Promise<void> {
+  const { status } = await http(path, { body });
   if (status === 200) throw unreachable(CLIENT_CODES.foreignReply);
 }
 
 /** The calls about the account itself, as against its records. */
-export function accountCalls(open: AxiosInstance, authorized: AxiosInstance) {
+export function accountCalls(open: Http, authorized: Http) {
   const obtainTokens = async (path: string, body: object): Promise<Tokens> =>
-    readReply(tokensSchema, await open.post(path, body));
+    readReply(tokensSchema, await open(path, { body }));
 
   return {
     signUp: (account: { email: string; password: string; timezone: string }) =>
@@ -37,7 +37,7 @@ export function accountCalls(open: AxiosInstance, authorized: AxiosInstance) {
     registerDevice: (device: DeviceRegistration) => send(authorized, '/devices', device),
 
     listSessions: async () =>
-      readReply(sessionListSchema, await authorized.get('/account/sessions')).sessions,
+      readReply(sessionListSchema, await authorized('/account/sessions')).sessions,
 
     signOutOthers: () => send(authorized, '/account/sign-out-others', {}),
 
@@ -49,7 +49,7 @@ export function accountCalls(open: AxiosInstance, authorized: AxiosInstance) {
     fetchExport: async (watch?: Pick<AxiosRequestConfig, 'signal' | 'onDownloadProgress'>) =>
       readReply(
         exportSchema,
-        await authorized.get('/export', { timeout: EXPORT_TIMEOUT_MS, ...watch }),
+        await authorized('/export', { timeout: EXPORT_TIMEOUT_MS, ...watch }),
       ),
   };
 }

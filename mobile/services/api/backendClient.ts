@@ -1,19 +1,19 @@
 import { healthSchema, type Health } from '@gtd/core/wire/accounts';
 import type { Page, PullQuery, PushReply, PushRequest } from '@gtd/core/wire/sync';
-import type { CreateAxiosDefaults } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { accountCalls } from './accountCalls';
 import { CLIENT_CODES, unreachable } from './backendError';
-import { createAuthorizedHttp, createPublicHttp, type TokenKeeper } from './http';
+import { createHttp, type TokenKeeper } from './http';
 import { pageSchema, pushReplySchema, readReply } from './replies';
 import { wrapSocket, type Socket, type StreamHandlers, type StreamSocket } from './streamSocket';
 
-const TIMEOUT_MS = { usual: 15_000, health: 8_000 };
+const HEALTH_TIMEOUT_MS = 8000;
 
 export interface BackendClientOptions {
   baseUrl: string;
   tokens: TokenKeeper;
   /** More axios settings, such as an https agent under Node. */
-  http?: CreateAxiosDefaults;
+  http?: AxiosRequestConfig;
   /** Opens a WebSocket, where the platform has none. */
   openSocket?: (url: string) => Socket;
 }
@@ -29,28 +29,22 @@ export type BackendClient = ReturnType<typeof createBackendClient>;
 /** Every call that the app makes to one backend. Each fails only with BackendError. */
 export function createBackendClient(options: BackendClientOptions) {
   const { baseUrl, tokens, openSocket = (url) => new WebSocket(url) } = options;
-  const defaults: CreateAxiosDefaults = {
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS.usual,
-    transitional: { clarifyTimeoutError: true },
-    ...options.http,
-  };
-  const open = createPublicHttp(defaults);
-  const authorized = createAuthorizedHttp(defaults, tokens);
+  const { open, authorized } = createHttp({ baseURL: baseUrl, ...options.http }, tokens);
 
   return {
     /** Throws unless the address answers as this backend. */
     async health(limits?: CallLimits): Promise<Health> {
-      const reply = await open.get('/health', { timeout: TIMEOUT_MS.health, ...limits });
+      const reply = await open('/health', { timeout: HEALTH_TIMEOUT_MS, ...limits });
       return readReply(healthSchema, reply);
     },
 
     ...accountCalls(open, authorized),
 
     async push(request: PushRequest, limits?: CallLimits): Promise<PushReply> {
-      // `post` would merge the settings twice, and every edit waits for this call.
-      const call = { method: 'post', url: '/sync/push', data: request, ...limits };
-      const reply = readReply(pushReplySchema, await authorized.request(call));
+      const reply = readReply(
+        pushReplySchema,
+        await authorized('/sync/push', { body: request, ...limits }),
+      );
       const answersEach = request.entries.every(
         ({ entryId }, index) => reply.results[index]?.entryId === entryId,
       );
@@ -59,10 +53,7 @@ export function createBackendClient(options: BackendClientOptions) {
     },
 
     async pull(query: PullQuery, limits?: CallLimits): Promise<Page> {
-      return readReply(
-        pageSchema,
-        await authorized.get('/sync/pull', { params: query, ...limits }),
-      );
+      return readReply(pageSchema, await authorized('/sync/pull', { params: query, ...limits }));
     },
 
     /** Throws where the platform refuses to open a socket at all. */

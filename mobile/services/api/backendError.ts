@@ -43,18 +43,16 @@ export const sessionExpired = () =>
   });
 
 /** Restates what axios threw, whose errors carry the request's body and token. */
-export function toBackendError(thrown: unknown): BackendError {
-  if (thrown instanceof BackendError) return thrown;
-  if (!isAxiosError(thrown)) return unreachable();
-  // A connection cut in the middle of a good reply has a response too.
-  if (!thrown.response || thrown.response.status < 300) {
-    return unreachable(thrown.code === 'ETIMEDOUT' ? CLIENT_CODES.timedOut : undefined);
-  }
+export const unanswered = (thrown: unknown) =>
+  unreachable(
+    isAxiosError(thrown) && thrown.code === 'ETIMEDOUT' ? CLIENT_CODES.timedOut : undefined,
+  );
 
-  const { status, data, headers } = thrown.response;
-  const error = errorReplySchema.safeParse(data).data?.error ?? {
+/** The failure that a reply with an error status tells of. */
+export function refusalIn(status: number, body: unknown, retryAfter: unknown): BackendError {
+  const error = errorReplySchema.safeParse(body).data?.error ?? {
     code: CLIENT_CODES.foreignReply,
     message: `The backend answered with error ${status}.`,
   };
-  return new BackendError(status, error, Number(headers['retry-after']) * 1000 || undefined);
+  return new BackendError(status, error, Number(retryAfter) * 1000 || undefined);
 }

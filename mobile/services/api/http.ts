@@ -1,6 +1,6 @@
 import { ERROR_CODES } from '@gtd/core/wire/errors';
-import { create, isAxiosError, type AxiosInstance, type CreateAxiosDefaults } from 'axios';
-import { BackendError, CLIENT_CODES, sessionExpired, toBackendError } from './backendError';
+import axios, { Axios, type AxiosRequestConfig } from 'axios';
+import { BackendError, CLIENT_CODES, refusalIn, sessionExpired, unanswered } from './backendError';
 import { readReply, tokensSchema } from './replies';
 
 export interface TokenPair {
@@ -14,38 +14,47 @@ export interface TokenKeeper {
   write(pair: TokenPair): Promise<void>;
 }
 
-const bearer = (accessToken: string) => `Bearer ${accessToken}`;
-const restate = (thrown: unknown) => Promise.reject(toBackendError(thrown));
-
-/** Only a refusal ends the session. Any other failure is marked, so that no entry gets the blame. */
-function renewalFailure(error: BackendError): BackendError {
-  const { status, code, message, retryAfterMs } = error;
-  const isOurs = code !== CLIENT_CODES.foreignReply;
-  if (status === 410 || code === ERROR_CODES.cutOff) return error;
-  if (status === 401 || (isOurs && (status === 400 || status === 403))) return sessionExpired();
-  return new BackendError(status, { code: CLIENT_CODES.renewalFailed, message }, retryAfterMs);
+/** A POST if it has a body, and otherwise a GET. */
+interface Call extends Pick<
+  AxiosRequestConfig,
+  'params' | 'signal' | 'timeout' | 'onDownloadProgress'
+> {
+  body?: object;
 }
 
-/** An axios instance for calls that need no token. It fails only with BackendError. */
-export function createPublicHttp(defaults: CreateAxiosDefaults): AxiosInstance {
-  const http = create(defaults);
-  http.interceptors.response.use(undefined, restate);
-  return http;
-}
+/** Makes a call. It fails only with BackendError. */
+export type Http = (url: string, call?: Call) => Promise<{ status: number; data: unknown }>;
 
-/** An axios instance that sends the access token, and on a 401 renews it and tries once more. */
-export function createAuthorizedHttp(
-  defaults: CreateAxiosDefaults,
-  tokens: TokenKeeper,
-): AxiosInstance {
-  const http = create(defaults);
-  const publicHttp = createPublicHttp(defaults);
+const TIMEOUT_MS = 15_000;
+
+/** The two ways to call a backend. `authorized` sends the access token, and renews it on a 401. */
+export function createHttp(settings: AxiosRequestConfig, tokens: TokenKeeper) {
+  // Not `axios.create`, whose defaults are merged into each call at more cost than the call itself.
+  const http = new Axios({
+    adapter: axios.defaults.adapter,
+    timeout: TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    ...settings,
+  });
   let renewal: Promise<string> | undefined;
 
+  async function send(url: string, { body, ...call }: Call = {}, token?: string) {
+    const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+    if (body) headers['Content-Type'] = 'application/json';
+    const method = body ? 'post' : 'get';
+    const reply = await http
+      .request<string>({ url, method, headers, data: JSON.stringify(body), ...call })
+      .catch((thrown: unknown) => Promise.reject(unanswered(thrown)));
+    const { status } = reply;
+    const data = readJson(reply.data);
+    if (status >= 300) throw refusalIn(status, data, reply.headers['retry-after']);
+    return { status, data };
+  }
+
   async function renew({ refreshToken }: TokenPair): Promise<string> {
-    const reply = await publicHttp
-      .post('/auth/refresh', { refreshToken })
-      .catch((error: BackendError) => Promise.reject(renewalFailure(error)));
+    const reply = await send('/auth/refresh', { body: { refreshToken } }).catch(
+      (error: BackendError) => Promise.reject(renewalFailure(error)),
+    );
     const { user, ...pair } = readReply(tokensSchema, reply);
     // The user may have signed out meanwhile. A pair that can't be stored is no loss, since the old
     // refresh token stays good until its successor is used.
@@ -54,30 +63,39 @@ export function createAuthorizedHttp(
   }
 
   /** A token to replace the refused one. Calls that are refused together share one renewal. */
-  async function tokenAfter(refused: unknown): Promise<string> {
+  async function tokenAfter(refused: string | undefined): Promise<string> {
     const pair = tokens.read();
     if (!pair) throw sessionExpired();
-    if (bearer(pair.accessToken) !== refused) return pair.accessToken;
+    if (pair.accessToken !== refused) return pair.accessToken;
     renewal ??= renew(pair).finally(() => (renewal = undefined));
     return renewal;
   }
 
-  http.interceptors.request.use(
-    (config) => {
-      const pair = tokens.read();
-      if (pair) config.headers.Authorization = bearer(pair.accessToken);
-      return config;
-    },
-    undefined,
-    { synchronous: true },
-  );
+  const open: Http = send;
+  const authorized: Http = (url, call) => {
+    const token = tokens.read()?.accessToken;
+    return send(url, call, token).catch(async (error: BackendError) => {
+      if (error.status !== 401) throw error;
+      return send(url, call, await tokenAfter(token));
+    });
+  };
+  return { open, authorized };
+}
 
-  http.interceptors.response.use(undefined, async (thrown: unknown) => {
-    if (!isAxiosError(thrown) || thrown.response?.status !== 401) return restate(thrown);
-    const { config } = thrown.response;
-    config.headers.Authorization = bearer(await tokenAfter(config.headers.Authorization));
-    return publicHttp.request(config);
-  });
+/** Undefined for a body that is not JSON, such as a captive portal's page. */
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
-  return http;
+/** Only a refusal ends the session. Any other failure is marked, so that no entry gets the blame. */
+function renewalFailure(error: BackendError): BackendError {
+  const { status, code, message, retryAfterMs } = error;
+  const isOurs = code !== CLIENT_CODES.foreignReply;
+  if (status === 410 || code === ERROR_CODES.cutOff) return error;
+  if (status === 401 || (isOurs && (status === 400 || status === 403))) return sessionExpired();
+  return new BackendError(status, { code: CLIENT_CODES.renewalFailed, message }, retryAfterMs);
 }

@@ -14,7 +14,7 @@ axios.defaults.adapter = async (config) => {
   const data = reply instanceof Function ? reply(config.data && JSON.parse(config.data)) : reply;
   if (!data) throw new Error('There is no network.');
   sent.set(config.url, config.data && JSON.parse(config.data));
-  return { status: 200, statusText: 'OK', headers: {}, config, data };
+  return { status: 200, statusText: 'OK', headers: {}, config, data: JSON.stringify(data) };
 };
 Object.assign(globalThis, {
   WebSocket: function noSocket() {
