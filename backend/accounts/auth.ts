@@ -3,6 +3,7 @@ import { ERROR_CODES } from '@gtd/core/wire/errors';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { statement, wanted } from '../database/statements';
 import { accountDeleted, HttpError, unauthorized } from '../http/errors';
 import type { Claims, TokenCodec } from './tokenCodec';
 
@@ -30,18 +31,21 @@ export interface Auth {
   guard(request: FastifyRequest): Promise<void>;
 }
 
+const selectSession = statement<{
+  deletedAt: number | null;
+  id: string | null;
+  cutOffAt: number | null;
+}>(
+  (key) => sql`
+    select "deletedAt", sessions.id, "cutOffAt"
+    from ${wanted(key)} cross join accounts left join sessions on sessions.id = column2
+    where accounts.id = column1
+  `,
+);
+
 /** The state of the account and session that a token names. */
 export async function findSession(db: Database, { sub, sid }: Claims) {
-  // Written out, since every sync call runs it and building the query costs more than running it.
-  const { rows } = await sql<{
-    deletedAt: number | null;
-    id: string | null;
-    cutOffAt: number | null;
-  }>`
-    select "deletedAt", sessions.id, "cutOffAt"
-    from accounts left join sessions on sessions.id = ${sid} where accounts.id = ${sub}
-  `.execute(db);
-  return rows[0];
+  return (await selectSession(db, [[sub, sid]]))[0];
 }
 
 /** Throws unless both are live. It reads them on every call, so a sign-out holds on every node. */

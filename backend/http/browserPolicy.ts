@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import helmet from 'helmet';
 import { isLoopback, type Settings } from '../config/settings';
@@ -24,27 +26,28 @@ export async function applyBrowserPolicy(app: App, settings: Settings): Promise<
   // HSTS binds every port of a host, and forbids clicking past a renewed local certificate.
   const hasRealCertificate = settings.TLS_CERT !== undefined || settings.TRUST_PROXY.length > 0;
   const isPublic = hasRealCertificate && !isLoopback(new URL(settings.PUBLIC_URL).hostname);
-  // Made once: Fastify's plugin for it would parse the policy again on every request.
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: isPublic && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
-
-  // No cookie is ever set, so another page can act only with a token that it already holds.
-  await app.register(cors, {
-    origin: '*',
-    methods: ['GET', 'POST'],
-    exposedHeaders: ['retry-after'],
-    maxAge: 86_400,
-    strictPreflight: false,
-  });
-
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+  // The headers are the same for every reply, so they are worked out once, on a blank one.
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(blank.req, blank, () => {});
+  const headers = {
+    ...blank.getHeaders(),
+    // No cookie is ever set, so another page can act only with a token that it already holds.
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': 'retry-after',
+  };
+  // Only as the reply leaves, by when a push has reached the other devices.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    reply.headers(headers);
     done();
   });
+
+  // In a scope of its own, the plugin sees only the preflight requests.
+  const preflight = { methods: ['GET', 'POST'], maxAge: 86_400, strictPreflight: false };
+  await app.register(async (scope) => scope.register(cors, preflight));
 }

@@ -1,24 +1,28 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { statement, wanted } from '../database/statements';
 import type { SyncTables } from './tables';
-import { values, wanted } from './valuesList';
 
 export type AcceptedEntry = SyncTables['syncEntries'];
 
-/** Those of these entries that were accepted before. */
-export async function findAccepted(db: Database, keys: Omit<AcceptedEntry, 'status'>[]) {
-  if (keys.length === 0) return [];
-  const { rows } = await sql<AcceptedEntry>`
-    select "userId", "entryId", status
-    from ${wanted(keys.map(({ userId, entryId }) => [userId, entryId]))} cross join "syncEntries"
+const selectEntries = statement<AcceptedEntry>(
+  (keys) => sql`
+    select "userId", "entryId", status from ${wanted(keys)} cross join "syncEntries"
     where "userId" = column1 and "entryId" = column2
-  `.execute(db);
-  return rows;
+  `,
+);
+const insertEntries = statement(
+  (rows) => sql`insert into "syncEntries" ("userId", "entryId", status) ${rows}`,
+);
+
+/** Those of these entries that were accepted before. */
+export function findAccepted(db: Database, entries: Omit<AcceptedEntry, 'status'>[]) {
+  const keys = entries.map(({ userId, entryId }) => [userId, entryId]);
+  return selectEntries(db, keys);
 }
 
 /** Remembers entries for good, so that sending one again changes nothing. */
-export async function rememberAccepted(trx: Database, entries: AcceptedEntry[]): Promise<void> {
-  if (entries.length === 0) return;
+export function rememberAccepted(trx: Database, entries: AcceptedEntry[]) {
   const rows = entries.map(({ userId, entryId, status }) => [userId, entryId, status]);
-  await sql`insert into "syncEntries" ("userId", "entryId", status) ${values(rows)}`.execute(trx);
+  return insertEntries(trx, rows);
 }

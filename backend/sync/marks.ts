@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { sql } from 'kysely';
 import type { Database, Dialect } from '../database/database';
+import { statement, wanted } from '../database/statements';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Usage } from './usage';
-import { values, wanted } from './valuesList';
 
 /** A user's latest write: their counter, and the mark that names it. */
 export interface Head {
@@ -15,6 +15,24 @@ export interface Head {
 }
 
 const MARK = /^(\d{1,15})\./;
+
+const takeLocks = statement(
+  (users) => sql`select pg_advisory_xact_lock(hashtextextended(column1, 0)) from ${wanted(users)}`,
+);
+const own = sql`from "syncMarks" where "userId" = column1`;
+// The latest mark and its usage come as one text, since each subquery is another lookup.
+const selectHeads = statement<{ userId: string; latest: string | null; known: string | null }>(
+  (keys) => sql`
+    select column1 as "userId",
+      (select seq || '.' || tag || ' ' || "liveBytes" || ' ' || "trashBytes" ${own}
+        order by seq desc limit 1) as latest,
+      (select seq || '.' || tag ${own} and seq = cast(column2 as bigint)) as known
+    from ${wanted(keys)}
+  `,
+);
+const insertHeads = statement(
+  (rows) => sql`insert into "syncMarks" ("userId", seq, tag, "liveBytes", "trashBytes") ${rows}`,
+);
 
 /** The answer to a device that has seen writes which this server no longer has. */
 export const rewound = () =>
@@ -28,8 +46,8 @@ export const rewound = () =>
 export async function lockUsers(trx: Database, dialect: Dialect, userIds: string[]): Promise<void> {
   if (dialect !== 'postgres') return;
   // Always in one order, so that two transactions can't each wait for the other.
-  const users = wanted(userIds.toSorted().map((userId) => [userId]));
-  await sql`select pg_advisory_xact_lock(hashtextextended(column1, 0)) from ${users}`.execute(trx);
+  const users = userIds.toSorted().map((userId) => [userId]);
+  await takeLocks(trx, users);
 }
 
 /** A user, and the latest mark that one of their devices has seen. */
@@ -41,16 +59,7 @@ interface Caller {
 /** Each caller's head, in order, or the refusal if their mark is not on the way there. */
 export async function readHeads(db: Database, callers: Caller[]) {
   const keys = callers.map(({ userId, mark }) => [userId, MARK.exec(mark ?? '')?.[1] ?? '0']);
-  const own = sql`from "syncMarks" where "userId" = column1`;
-  // The latest mark and its usage come as one text, since each subquery is another lookup.
-  const { rows } = await sql<{ userId: string; latest: string | null; known: string | null }>`
-    select column1 as "userId",
-      (select seq || '.' || tag || ' ' || "liveBytes" || ' ' || "trashBytes" ${own}
-        order by seq desc limit 1) as latest,
-      (select seq || '.' || tag ${own} and seq = cast(column2 as bigint)) as known
-    from ${wanted(keys)}
-  `.execute(db);
-
+  const rows = await selectHeads(db, keys);
   const found = new Map(rows.map((row) => [row.userId, row]));
   return callers.map(({ userId, mark: seen }): Head | HttpError => {
     const { latest, known } = found.get(userId) ?? {};
@@ -69,8 +78,7 @@ export function newHead(userId: string, seq: number, usage: Usage): Head {
 }
 
 /** Adds new heads to their users' histories. */
-export async function writeHeads(trx: Database, heads: Head[]): Promise<void> {
-  if (heads.length === 0) return;
+export function writeHeads(trx: Database, heads: Head[]) {
   const rows = heads.map(({ userId, seq, mark, usage }) => [
     userId,
     seq,
@@ -78,7 +86,5 @@ export async function writeHeads(trx: Database, heads: Head[]): Promise<void> {
     usage.liveBytes,
     usage.trashBytes,
   ]);
-  await sql`insert into "syncMarks" ("userId", seq, tag, "liveBytes", "trashBytes") ${values(rows)}`.execute(
-    trx,
-  );
+  return insertHeads(trx, rows);
 }

@@ -80,12 +80,12 @@ function keysOf(received: Received[], userId: string): Push['keys'] {
 }
 
 function receive(sent: unknown): Received {
-  const { entryId, entity, id } = labelsSchema.parse(sent);
-  const recordKey = entity + id.toLowerCase();
   try {
-    return { entryId, recordKey, entry: parseInput(entrySchema, sent) };
+    const entry = parseInput(entrySchema, sent);
+    return { entryId: (sent as PushEntry).entryId, recordKey: entry.entity + entry.id, entry };
   } catch (error) {
     if (!(error instanceof InvalidInput)) throw error;
-    return { entryId, recordKey, entry: error };
+    const { entryId, entity, id } = labelsSchema.parse(sent);
+    return { entryId, recordKey: entity + id.toLowerCase(), entry: error };
   }
 }

@@ -4,9 +4,9 @@ import type { Entity, Stored } from '@gtd/core/records/types';
 import type { Tracked } from '@gtd/core/sync/history';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { statement, wanted } from '../database/statements';
 import { storedContextKey } from './contextKeys';
 import type { SyncTables } from './tables';
-import { values, wanted } from './valuesList';
 
 export type Row = SyncTables['records'];
 
@@ -37,6 +37,21 @@ const replacements = sql.raw(
     .join(),
 );
 
+const upsertRows = statement(
+  (rows) => sql`
+    insert into records (${columns}) ${rows}
+    on conflict ("userId", entity, id) do update set ${replacements}
+  `,
+);
+const selectRows = statement<FoundRow>(
+  (keys) => sql`
+    select "userId", entity, id, seq, history,
+      case when size <= cast(column4 as integer) then body end as body
+    from ${wanted(keys)} cross join records
+    where "userId" = column1 and entity = column2 and id = column3
+  `,
+);
+
 // Few enough that SQLite's driver keeps the statement prepared.
 const ROWS_PER_STATEMENT = 100;
 
@@ -65,26 +80,18 @@ export function fromRow({ body, history }: Pick<Row, 'body' | 'history'>): Track
 }
 
 /** Reads the rows that exist under these keys, in one statement. */
-export async function findRows(db: Database, keys: RowKey[], maxBytes: number) {
+export function findRows(db: Database, keys: RowKey[], maxBytes: number) {
   const distinct = new Map(
-    keys.map(({ userId, entity, id }) => [userId + entity + id, [userId, entity, id]]),
+    keys.map(({ userId, entity, id }) => [userId + entity + id, [userId, entity, id, maxBytes]]),
   );
-  if (distinct.size === 0) return [];
-  const { rows } = await sql<FoundRow>`
-    select "userId", entity, id, seq, history, case when size <= ${maxBytes} then body end as body
-    from ${wanted([...distinct.values()])} cross join records
-    where "userId" = column1 and entity = column2 and id = column3
-  `.execute(db);
-  return rows;
+  return selectRows(db, [...distinct.values()]);
 }
 
 /** Stores rows, each over the one with its key. */
 export async function writeRows(trx: Database, rows: Row[]): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    await sql`
-      insert into records (${columns}) ${values(batch.map((row) => COLUMNS.map((name) => row[name])))}
-      on conflict ("userId", entity, id) do update set ${replacements}
-    `.execute(trx);
+    const values = batch.map((row) => COLUMNS.map((name) => row[name]));
+    await upsertRows(trx, values);
   }
 }
