@@ -26,7 +26,7 @@ test('On reconnecting, a device pushes, then pulls, then opens the stream', asyn
   a.goOnline();
   await a.inStep();
   const paths = new Set(backend.calls.map(({ path }) => path));
-  expect([...paths]).toEqual(['/sync/push', '/sync/pull', '/sync/stream']);
+  expect([...paths]).toEqual(['/health', '/sync/push', '/sync/pull', '/sync/stream']);
 });
 
 test('Where sockets are blocked it polls, and returns to the stream when it can', async () => {

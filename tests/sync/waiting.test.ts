@@ -16,6 +16,8 @@ function watchStatus({ engine }: NodeDevice) {
 
 test("While the backend can't write, changes wait, others arrive, and it ends by itself", async () => {
   const { a, b, id } = await openPair(backend.url);
+  await b.create('item', { title: 'Before' });
+  await b.inStep();
   b.goOffline();
   await b.create('item', { title: 'Patient' });
   await a.editItem(id, { title: 'From A' });

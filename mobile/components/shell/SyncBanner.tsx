@@ -66,8 +66,8 @@ function BackendBanner() {
   const changes = countOf(pending, 'change');
 
   if (refusal) {
-    const isFull = refusal.code === ERROR_CODES.accountFull;
-    const cause = isFull ? refusal.message : "The backend can't save just now.";
+    const isOutage = refusal.code === ERROR_CODES.unavailable;
+    const cause = isOutage ? "The backend can't save just now." : refusal.message;
     const text = `${cause} ${changes} will be sent as soon as possible.`;
     return (
       <Banner flush icon="hourglass-half" text={text}>

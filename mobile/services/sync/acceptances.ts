@@ -1,22 +1,15 @@
 import type { Stored } from '@gtd/core/records/types';
 import type { PushResult } from '@gtd/core/wire/sync';
-import { laterMark } from './checkpoint';
-import type { SyncEvent } from './contract';
-import { refOf, type OutboxEntry } from './entry';
+import { laterMark } from './confirmedCopy';
+import type { Surroundings } from './engine';
+import { keyOf, refOf, type OutboxEntry } from './entry';
 import type { LocalCopy } from './localCopy';
-import { keepUnknownFields } from './olderBackend';
-import { keyOf } from './tables';
 
 /** The server's answer for an entry that it took, with the record as it then stood. */
-export interface Acceptance extends Pick<PushResult, 'status' | 'losingFields'> {
+export interface Acceptance {
   entry: OutboxEntry;
+  status: PushResult['status'];
   record: Stored;
-}
-
-export interface AcceptancesOptions {
-  local: LocalCopy;
-  newId: () => string;
-  emit: (event: SyncEvent) => void;
 }
 
 /**
@@ -25,23 +18,19 @@ export interface AcceptancesOptions {
  * page is here, or a server restored in between would take the only copy with it.
  */
 export class Acceptances {
-  private readonly waiting = new Map<OutboxEntry, Acceptance & { mark: string }>();
+  /** The entries that wait for the page with their `mark`. */
+  readonly waiting = new Map<OutboxEntry, Acceptance & { mark: string }>();
   private waitingRecords = new Set<string>();
   private caughtUpTo: string | undefined;
 
-  constructor(private readonly options: AcceptancesOptions) {}
-
-  get waitingCount(): number {
-    return this.waiting.size;
-  }
-
-  isWaiting(entry: OutboxEntry): boolean {
-    return this.waiting.has(entry);
-  }
+  constructor(
+    private readonly around: Surroundings,
+    private readonly local: LocalCopy,
+  ) {}
 
   /** Takes what one reply accepted. */
   take(acceptances: Acceptance[], mark: string): void {
-    this.options.local.confirmed.seeMark(mark);
+    this.local.confirmed.seeMark(mark);
     const isCaughtUp = this.covers(mark);
     const ready = acceptances.filter((acceptance) => {
       if (isCaughtUp || !this.needsPage(acceptance)) return true;
@@ -75,17 +64,16 @@ export class Acceptances {
   }
 
   private needsPage({ entry, record, status }: Acceptance): boolean {
-    const held = this.options.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
+    const held = this.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
     if (status === 'conflict' || record.version > held + 1) return true;
     return this.waitingRecords.size > 0 && this.waitingRecords.has(keyOf(refOf(entry)));
   }
 
   private confirm(acceptances: Acceptance[]): void {
-    const { local, newId, emit } = this.options;
-    local.takeConfirmations(acceptances, keepUnknownFields(acceptances, local.outbox, newId));
+    this.local.takeConfirmations(acceptances);
     for (const { entry, status } of acceptances) {
       if (status !== 'conflict' || entry.recover || entry.entity === 'conflict') continue;
-      emit({ type: 'staleWrite', ...refOf(entry) });
+      this.around.emit({ type: 'staleWrite', ...refOf(entry) });
     }
   }
 }

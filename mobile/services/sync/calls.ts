@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gtd/core/time/units';
 import { ERROR_CODES } from '@gtd/core/wire/errors';
 import type { BackendClient } from '../api/backendClient';
 import { BackendError, CLIENT_CODES } from '../api/backendError';
@@ -8,13 +9,12 @@ export type SyncClient = Pick<BackendClient, 'health' | 'push' | 'pull' | 'openS
 
 export type SignOutReason = Extract<SyncEvent, { type: 'signedOut' }>['reason'];
 
-/** Thrown in place of a call's outcome once nobody wants it. */
-export class Interrupted extends Error {}
+export const OUTDATED = { code: 'outdated', message: 'The backend needs updating.' };
 
 /** The call's outcome, unless `signal` fires first. A reply that comes later is never acted on. */
 export function unlessInterrupted<Result>(signal: AbortSignal, call: () => Promise<Result>) {
   return new Promise<Result>((resolve, reject) => {
-    const interrupt = () => reject(new Interrupted());
+    const interrupt = () => reject(new Error('The call was interrupted.'));
     if (signal.aborted) return interrupt();
     signal.addEventListener('abort', interrupt);
     call()
@@ -23,13 +23,15 @@ export function unlessInterrupted<Result>(signal: AbortSignal, call: () => Promi
   });
 }
 
-/** Throws unless the backend answers. */
-export const askHealth = (client: SyncClient, signal: AbortSignal) =>
-  unlessInterrupted(signal, () => client.health({ signal }));
+/** Throws unless the backend answers, and is not 1.0, which drops the fields that it doesn't know. */
+export async function askHealth(client: SyncClient, signal: AbortSignal): Promise<void> {
+  const { version } = await unlessInterrupted(signal, () => client.health({ signal }));
+  if (version.startsWith('1.0.')) throw new BackendError(503, OUTDATED, MINUTE_MS);
+}
 
-/** Whether the backend takes no changes for now: it can't write, or the account is full. */
+/** Whether the backend takes no changes for now: it can't write, is too old, or the account is full. */
 export const isRefusal = ({ code }: BackendError) =>
-  code === ERROR_CODES.unavailable || code === ERROR_CODES.accountFull;
+  code === ERROR_CODES.unavailable || code === OUTDATED.code || code === ERROR_CODES.accountFull;
 
 /** Why this failure ends the session, if it does. */
 export function signOutReason({ status, code }: BackendError): SignOutReason | undefined {

@@ -2,11 +2,16 @@ import { isStub } from '@gtd/core/records/reader';
 import { ENTITIES, isEntity } from '@gtd/core/records/entities';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
-import type { Page } from '@gtd/core/wire/sync';
-import type { StoredFiles, SyncFiles } from './accountStorage';
-import { fromTheStart, laterMark, type Checkpoint } from './checkpoint';
-import { createSlot, RecordLog, type Slot } from './recordLog';
-import { createTables } from './tables';
+import type { Change, Page } from '@gtd/core/wire/sync';
+import type { SyncFiles } from './accountStorage';
+import { createSlot, fromTheStart, RecordLog, type Checkpoint, type Slot } from './recordLog';
+import { createTables } from './view';
+
+/** The later of two marks. A tie keeps `held`: if they differ, sending it reveals the restore. */
+export function laterMark(held: string | undefined, seen: string | undefined): string | undefined {
+  if (!held || !seen) return held ?? seen;
+  return parseInt(seen, 10) > parseInt(held, 10) ? seen : held;
+}
 
 /** The records as the server last gave them. Memory changes at once; `store` brings the disk up. */
 export class ConfirmedCopy {
@@ -15,9 +20,9 @@ export class ConfirmedCopy {
   private slots = createTables<Slot>();
   private unstored: Slot[] = [];
 
-  constructor(files: SyncFiles, stored: StoredFiles) {
+  constructor(files: SyncFiles) {
     this.log = new RecordLog(files);
-    const { slots, checkpoint } = this.log.load(stored);
+    const { slots, checkpoint } = this.log.load();
     for (const slot of slots) {
       if (isEntity(slot.entity) && this.isNews(slot.entity, slot.record)) this.place(slot);
       else this.log.retire(slot);
@@ -31,7 +36,7 @@ export class ConfirmedCopy {
     return this.slots[entity].get(id)?.record;
   }
 
-  all(): { entity: Entity; record: Stored }[] {
+  all(): Change[] {
     return Object.values(this.slots).flatMap((table) => [...table.values()]);
   }
 
@@ -78,7 +83,7 @@ export class ConfirmedCopy {
 
   /** Frees the space of replaced records, for as long as nothing new comes in. */
   async tidy(): Promise<void> {
-    while (this.isStored && this.log.needsFolding) await this.log.fold();
+    while (this.isStored) if (!(await this.log.fold())) return;
   }
 
   /** Empties the copy in memory, with its cursor and mark. */

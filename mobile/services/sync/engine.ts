@@ -2,18 +2,18 @@ import type { Edit } from '@gtd/core/records/edits';
 import type { User } from '@gtd/core/records/types';
 import type { Change } from '@gtd/core/wire/sync';
 import type { KeyValueStore } from '../storage/keyValue';
-import { SyncFiles, type StoredFiles } from './accountStorage';
+import { enginePrefix, SyncFiles } from './accountStorage';
 import type { SyncClient } from './calls';
 import { systemClock, type Clock } from './clock';
 import type { SyncEngine, SyncEvent } from './contract';
 import { Emitter } from './emitter';
 import { entryIdAt } from './entry';
-import { Scheduler } from './scheduler';
 import { LocalCopy } from './localCopy';
 import { versionOfField, versionOfRecord } from './overlay';
 import { startPurging } from './purge';
 import { Recovery } from './recovery';
 import { Saver } from './saver';
+import { Scheduler } from './scheduler';
 import { statusReader } from './status';
 
 /** Added to `versionOf` for each recovery, so that `rebased` recognizes a version from before one. */
@@ -30,36 +30,28 @@ export interface SyncEngineOptions {
   clock?: Clock;
 }
 
-/** Loads one account from storage. It sends nothing until `setConditions` is called. */
-export async function openSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
-  const files = new SyncFiles(options.storage, options.backendUrl, options.user.id);
-  return createEngine(options, files, await files.readAll());
+/** What each part of the engine works with. */
+export interface Surroundings extends Required<SyncEngineOptions> {
+  files: SyncFiles;
+  emit: (event: SyncEvent) => void;
+  /** To be called whenever the status may have changed. */
+  onChange: () => void;
 }
 
-function createEngine(
-  options: SyncEngineOptions,
-  files: SyncFiles,
-  stored: StoredFiles,
-): SyncEngine {
-  const { client, user, deviceId, clock = systemClock } = options;
+/** Loads one account from storage. It sends nothing until `setConditions` is called. */
+export async function openSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
+  const { storage, backendUrl, user, clock = systemClock } = options;
+  const files = new SyncFiles(storage, enginePrefix(backendUrl, user.id));
+  await files.load();
+
   const newId = () => entryIdAt(clock.now(), options.newId());
   const events = new Emitter<SyncEvent>();
   const emit = (event: SyncEvent) => events.emit(event);
-
-  const local = new LocalCopy({ files, stored, user, clock, onChange });
-  const onWritten = () => scheduler.wake();
-  const saver = new Saver({ local, userId: user.id, newId, now: () => clock.now(), onWritten });
-  const recovery = new Recovery({ files, stored, local, saver, newId });
-  const scheduler: Scheduler = new Scheduler({
-    local,
-    recovery,
-    client,
-    clock,
-    deviceId,
-    newId,
-    emit,
-    onChange,
-  });
+  const around: Surroundings = { ...options, clock, newId, files, emit, onChange };
+  const local = new LocalCopy(around);
+  const saver = new Saver(around, local, () => scheduler.wake());
+  const recovery = new Recovery(around, local, saver);
+  const scheduler: Scheduler = new Scheduler(around, local, recovery);
   const stopPurging = startPurging(local, clock);
 
   const readStatus = statusReader(local, scheduler);
@@ -72,8 +64,6 @@ function createEngine(
     if (status !== before) emit({ type: 'status', status });
   }
 
-  const failedEntry = (entryId: string) => local.outbox.failed.find(({ id }) => id === entryId);
-
   // Typing that began before a recovery is based on a version that the server never had.
   function rebased(edit: Edit): Edit {
     if (edit.op !== 'update' || edit.basedOn === undefined) return edit;
@@ -82,6 +72,11 @@ function createEngine(
 
   function assertOpen(): void {
     if (closing) throw new Error('This account is not open here, so nothing was saved.');
+  }
+
+  function failedEntry(entryId: string) {
+    assertOpen();
+    return local.outbox.failed.find(({ id }) => id === entryId);
   }
 
   return {
@@ -107,25 +102,23 @@ function createEngine(
 
     waiting(limit) {
       const found: Change[] = [];
-      for (const queue of local.outbox.queues()) {
-        const [entry] = queue;
+      for (const [entry] of local.outbox.queues.values()) {
         if (!entry || found.length === limit) break;
         const record = local.view.get(entry.entity, entry.entityId);
-        if (record && local.isPending(queue)) found.push({ entity: entry.entity, record });
+        if (record) found.push({ entity: entry.entity, record });
       }
       return found;
     },
 
     async retry(entryId) {
-      assertOpen();
       const entry = failedEntry(entryId);
       if (!entry) return;
-      scheduler.pusher.retry(entry);
+      local.amend(entry, { attempts: 0 });
+      onChange();
       scheduler.wake();
     },
 
     async discard(entryId) {
-      assertOpen();
       const entry = failedEntry(entryId);
       if (!entry) return;
       local.discard(entry);

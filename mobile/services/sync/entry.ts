@@ -5,13 +5,19 @@ import { textBefore } from '@gtd/core/sync/textOrigin';
 import type { WireError } from '@gtd/core/wire/errors';
 import type { PushEntry } from '@gtd/core/wire/sync';
 
+/** Names one record. */
+export interface RecordRef {
+  entity: Entity;
+  id: string;
+}
+
 /** Why an entry's last attempt failed. */
 export interface Failure {
   error: WireError;
   /** The server's verdict on this very entry, as opposed to a fault of the call. */
   rejected: boolean;
   /** The entry is sound, and the backend too old for it. */
-  outdated?: true;
+  outdated?: boolean;
 }
 
 /** One change that waits for the server, as it is stored. */
@@ -42,6 +48,9 @@ export function entryIdAt(now: Date, randomId: string): string {
 
 export const refOf = ({ entity, entityId }: OutboxEntry) => ({ entity, id: entityId });
 
+/** One text for a record's entity and id. */
+export const keyOf = ({ entity, id }: RecordRef) => `${entity}:${id}`;
+
 /** Whether the payload is a record by itself. */
 export const holdsRecord = ({ payload }: OutboxEntry) => 'id' in payload;
 
@@ -57,18 +66,3 @@ export function grownFrom({ origins, payload }: OutboxEntry, field: string): str
 
 /** Whether the entry has used up its attempts. */
 export const hasFailed = (entry: OutboxEntry) => entry.attempts >= LIMITS.attempts;
-
-/** Whether the entry is set aside until the backend is updated. */
-export const awaitsUpdate = (entry: OutboxEntry) => hasFailed(entry) && !!entry.failure?.outdated;
-
-/** Whether changes to the record's other fields go on without it. */
-export const mayBeOvertaken = (entry: OutboxEntry) => awaitsUpdate(entry) && !holdsRecord(entry);
-
-/** Whether a later entry for the same record must not overtake this one. */
-export function precedes(entry: OutboxEntry, later: OutboxEntry): boolean {
-  if (!mayBeOvertaken(entry)) return true;
-  return fieldsSetBy(later).some((name) => fieldsSetBy(entry).includes(name));
-}
-
-/** New values for some members of some entries. */
-export type Amendments = Map<OutboxEntry, Partial<OutboxEntry>>;

@@ -2,18 +2,20 @@ import type { Edit } from '@gtd/core/records/edits';
 import { longTextsOf, textsOf } from '@gtd/core/records/fieldLists';
 import { live, whole } from '@gtd/core/records/reader';
 import { SPANS } from '@gtd/core/records/schemas';
-import type { Entity, Values } from '@gtd/core/records/types';
+import type { Entity, Stored, Values } from '@gtd/core/records/types';
 import { InvalidInput } from '@gtd/core/records/validation';
 import { checkChange, checkNew } from '@gtd/core/records/versions';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { pick, revives, sameValue, withGroups } from '@gtd/core/sync/fieldGroups';
 import { originOf } from '@gtd/core/sync/textOrigin';
-import { grownFrom, holdsRecord, mayBeOvertaken, precedes, type OutboxEntry } from './entry';
+import type { Change } from '@gtd/core/wire/sync';
+import { grownFrom, holdsRecord, type OutboxEntry, type RecordRef } from './entry';
 import { oldestVersion, shownRecord, versionOfField, versionOfRecord } from './overlay';
 import type { Layers } from './overlay';
 
 type Update = Omit<Extract<Edit, { op: 'update' }>, 'op'>;
-type Content = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'changed' | 'origins' | 'replaces'>;
+type Content = Pick<OutboxEntry, 'op' | 'payload' | 'version' | 'changed' | 'origins' | 'recover'>;
+type Moment = Pick<Occasion, 'now' | 'newId'>;
 
 /** Who saves, and when. */
 export interface Occasion {
@@ -26,13 +28,34 @@ export interface Occasion {
 
 /** The Outbox entries that make an edit; none if it changes nothing. Throws InvalidInput. */
 export function entriesFor(edit: Edit, layers: Layers, occasion: Occasion): OutboxEntry[] {
-  const { entity, id: entityId } = edit;
   return contentsFor(edit, layers, occasion).map((content) => {
-    const id = occasion.newId();
-    const entry = { id, entity, entityId, ...content, createdAt: occasion.now, attempts: 0 };
+    const entry = newEntry(edit, content, occasion);
     const earlier = replacedBy(entry, layers.entries, occasion);
     return earlier.length > 0 ? inPlaceOf(earlier, entry, layers) : entry;
   });
+}
+
+/** The entry that offers a whole record as it is. Whatever differs on the server is a clash. */
+export function recoveryEntry({ entity, record }: Change, occasion: Moment): OutboxEntry {
+  const op = record.deleted ? 'delete' : 'upsert';
+  const content = { op, payload: { ...record }, version: 0, recover: true } as const;
+  return newEntry({ entity, id: record.id }, content, occasion);
+}
+
+/**
+ * The entry for a record from an import. It keeps the record's own times, so the server's merge
+ * never lets it beat a newer write, and a value that it does replace waits in a notice.
+ */
+export function importedEntry(change: Change, held: Stored | undefined, occasion: Moment) {
+  const version = held?.version ?? 0;
+  const entry = recoveryEntry({ ...change, record: { ...change.record, version } }, occasion);
+  // A client can make a conflict record only by recovering it.
+  if (whole(held) || change.entity === 'conflict') return entry;
+  return { ...entry, recover: undefined, version, changed: held ? undefined : [] };
+}
+
+function newEntry({ entity, id }: RecordRef, content: Content, { newId, now }: Moment) {
+  return { id: newId(), entity, entityId: id, ...content, createdAt: now, attempts: 0 };
 }
 
 function contentsFor(edit: Edit, layers: Layers, { userId, now }: Occasion): Content[] {
@@ -66,10 +89,7 @@ function update(edit: Update, record: object | undefined, layers: Layers, now: s
   const changed = Object.keys(fields).filter((name) => !sameValue(before[name], after[name]));
   if (before.deleted && !revives(changed)) return [];
 
-  const byVersion = new Map<
-    number,
-    Required<Pick<Content, 'changed'>> & Pick<Content, 'origins'>
-  >();
+  const byVersion = new Map<number, { changed: string[]; origins?: Content['origins'] }>();
   for (const name of changed) {
     const onScreen = versionOfField(layers, name);
     const version = Math.min(basedOn, onScreen);
@@ -101,9 +121,7 @@ function replacedBy(entry: OutboxEntry, queue: readonly OutboxEntry[], { isUnsen
   const [first] = queue;
   if (!first || entry.op === 'delete') return [];
   // The edit may mend what the server refused.
-  if (first.failure?.rejected && !mayBeOvertaken(first)) return queue;
-  const setAside = queue.filter((earlier) => mayBeOvertaken(earlier) && precedes(earlier, entry));
-  if (setAside.length > 0) return setAside;
+  if (first.failure?.rejected) return queue;
 
   const [field, ...others] = entry.changed ?? [];
   if (!field || others.length > 0 || !textsOf(entry.entity).includes(field)) return [];

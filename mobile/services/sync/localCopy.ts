@@ -4,28 +4,19 @@ import { withDefaults } from '@gtd/core/records/versions';
 import { MINUTE_MS } from '@gtd/core/time/units';
 import type { Page } from '@gtd/core/wire/sync';
 import { storageFaultOf, type StorageFault } from '../storage/keyValue';
-import type { StoredFiles, SyncFiles } from './accountStorage';
-import { Alarm, type Clock } from './clock';
+import { Alarm } from './clock';
 import { ConfirmedCopy } from './confirmedCopy';
-import { holdsRecord, mayBeOvertaken, refOf, type Amendments, type OutboxEntry } from './entry';
+import type { Surroundings } from './engine';
+import { holdsRecord, keyOf, refOf, type OutboxEntry, type RecordRef } from './entry';
 import { Outbox } from './outbox';
 import { OutboxFiles } from './outboxFiles';
 import { shownRecord, type Layers } from './overlay';
-import { keyOf, type RecordRef } from './tables';
 import { View } from './view';
 
 const STORE_RETRY_MS = 5000;
 
-const recordsOf = (entries: OutboxEntry[]) =>
-  new Map(entries.map(refOf).map((ref) => [keyOf(ref), ref])).values();
-
-export interface LocalCopyOptions {
-  files: SyncFiles;
-  stored: StoredFiles;
-  /** Shown until the server's own user record arrives. */
-  user: User;
-  clock: Clock;
-  onChange: () => void;
+function recordsOf(entries: Iterable<OutboxEntry>): Iterable<RecordRef> {
+  return new Map([...entries].map(refOf).map((ref) => [keyOf(ref), ref])).values();
 }
 
 /**
@@ -46,22 +37,19 @@ export class LocalCopy {
   private readonly storeAlarm: Alarm;
   private diskWork: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly options: LocalCopyOptions) {
-    const { files, stored, user, clock } = options;
+  constructor(private readonly around: Surroundings) {
+    const { files, user, clock } = around;
     this.user = withDefaults('user', user);
-    this.confirmed = new ConfirmedCopy(files, stored);
-    this.outboxFiles = new OutboxFiles(files, stored, () => this.confirmed.checkpoint.mark);
-    this.confirmed.seeMark(this.outboxFiles.storedMark);
+    this.confirmed = new ConfirmedCopy(files);
+    this.outboxFiles = new OutboxFiles(files, this.confirmed);
     this.outbox.append(this.outboxFiles.entries(), 'maybeSent');
-    this.lastSyncAt = stored<{ at: string }>('lastSync')[0]?.content?.at ?? null;
+    this.lastSyncAt = files.take<{ at: string }>('lastSync')[0]?.content?.at ?? null;
     this.storeAlarm = new Alarm(clock, () => {
       this.store().catch(() => this.storeAlarm.set(STORE_RETRY_MS));
     });
 
-    this.view.refresh(
-      this.confirmed.all().map(({ entity, record }) => ({ entity, id: record.id })),
-    );
-    this.view.refresh(recordsOf([...this.outbox.entries()]));
+    this.view.refresh(this.confirmed.all().map(({ entity, record: { id } }) => ({ entity, id })));
+    this.view.refresh(recordsOf(this.outbox.entries()));
     this.view.refresh([{ entity: 'user', id: user.id }]);
   }
 
@@ -70,16 +58,6 @@ export class LocalCopy {
     const isUser = entity === 'user' && id === this.user.id;
     const confirmed = this.confirmed.get(entity, id) ?? (isUser ? this.user : undefined);
     return { confirmed, entries: this.outbox.entriesFor(ref) };
-  }
-
-  /** Whether an entry awaits a backend update while its record is deleted. Sending it would revive that. */
-  isDormant(entry: OutboxEntry): boolean {
-    return mayBeOvertaken(entry) && !!this.view.get(entry.entity, entry.entityId)?.deleted;
-  }
-
-  /** Whether any of one record's entries is still to be sent. */
-  isPending(queue: readonly OutboxEntry[]): boolean {
-    return queue.some((entry) => !this.isDormant(entry));
   }
 
   /** Shows new entries. They are not sent, and replace nothing, until `markStored`. */
@@ -108,30 +86,28 @@ export class LocalCopy {
     const { confirmed, entries } = this.layersOf(refOf(entry));
     const next = entries[entries.indexOf(entry) + 1];
     if (next && !confirmed && holdsRecord(entry)) {
-      this.amend(new Map([[next, { payload: { ...entry.payload, ...next.payload } }]]));
+      this.amend(next, { payload: { ...entry.payload, ...next.payload } });
     }
     this.remove([entry]);
   }
 
-  amend(amendments: Amendments): void {
-    if (amendments.size === 0) return;
-    for (const [entry, values] of amendments) Object.assign(entry, values);
-    const entries = [...amendments.keys()];
-    this.outbox.listFailed(entries);
-    this.outboxFiles.touch(entries);
+  /** Changes an entry in a way that does not show on screen. */
+  amend(entry: OutboxEntry, values: Partial<OutboxEntry>): void {
+    this.outbox.amend(entry, values);
+    this.outboxFiles.touch(entry);
     this.storeSoon();
-    this.show(entries);
   }
 
-  /** Takes the records that confirm these entries, and removes all but those that `remain`. */
-  takeConfirmations(confirmations: { entry: OutboxEntry; record: Stored }[], remain: Amendments) {
-    const done = confirmations.map(({ entry }) => entry).filter((entry) => !remain.has(entry));
-    this.outbox.remove(done);
-    for (const entry of done) this.accepted.push(entry);
-    for (const { entry, record } of confirmations) this.accept(entry.entity, record);
-    this.amend(remain);
+  /** Replaces accepted entries with the records that confirm them. */
+  takeConfirmations(confirmations: { entry: OutboxEntry; record: Stored }[]): void {
+    const entries = confirmations.map(({ entry }) => entry);
+    this.outbox.remove(entries);
+    for (const { entry, record } of confirmations) {
+      this.accepted.push(entry);
+      this.accept(entry.entity, record);
+    }
     this.storeSoon();
-    this.show(done);
+    this.show(entries);
   }
 
   takePage(page: Page): void {
@@ -147,7 +123,7 @@ export class LocalCopy {
 
   /** The device has every change that the server has. */
   noteInStep(): void {
-    const { clock, files, onChange } = this.options;
+    const { clock, files, onChange } = this.around;
     const now = clock.now();
     if (Math.abs(now.getTime() - Date.parse(this.lastSyncAt ?? '')) < MINUTE_MS) return;
     const at = (this.lastSyncAt = now.toISOString());
@@ -163,7 +139,7 @@ export class LocalCopy {
       .then(() => null, storageFaultOf)
       .then((fault) => {
         this.storageFault = fault;
-        this.options.onChange();
+        this.around.onChange();
       });
     return done;
   }
@@ -175,7 +151,7 @@ export class LocalCopy {
     this.outboxFiles.drop(this.accepted.splice(0, count));
   }
 
-  private storeSoon(): void {
+  storeSoon(): void {
     if (!this.storeAlarm.isSet) this.storeAlarm.set(0);
   }
 
@@ -206,6 +182,6 @@ export class LocalCopy {
 
   private show(entries: OutboxEntry[]): void {
     this.view.refresh(recordsOf(entries));
-    this.options.onChange();
+    this.around.onChange();
   }
 }

@@ -1,21 +1,18 @@
-import { hasFailed, refOf, type OutboxEntry } from './entry';
-import { keyOf, type RecordRef } from './tables';
+import { hasFailed, keyOf, refOf, type OutboxEntry, type RecordRef } from './entry';
 
 /** How far an entry has come. One that was read from disk may have been sent before. */
-export type EntryStage = 'storing' | 'unsent' | 'maybeSent';
+type Stage = 'storing' | 'unsent' | 'maybeSent';
 
 /** The entries that wait for the server, in memory, in the order of sending. */
 export class Outbox {
-  private stages = new Map<OutboxEntry, EntryStage>();
-  private byRecord = new Map<string, OutboxEntry[]>();
-  /** The ids of the entries whose place is taken by one that is being stored. */
-  private readonly beingReplaced = new Set<string>();
-  private readonly failedSet = new Set<OutboxEntry>();
+  /** The entries of each record that has any. */
+  readonly queues = new Map<string, OutboxEntry[]>();
+  private readonly stages = new Map<OutboxEntry, Stage>();
   private failedList: OutboxEntry[] | undefined;
 
-  /** The entries that have used up their attempts. The list is the same object until it changes. */
+  /** The entries that have used up their attempts. The list is found again only after a failure. */
   get failed(): readonly OutboxEntry[] {
-    return (this.failedList ??= [...this.failedSet]);
+    return (this.failedList ??= [...this.entries()].filter(hasFailed));
   }
 
   entries(): Iterable<OutboxEntry> {
@@ -23,70 +20,55 @@ export class Outbox {
   }
 
   entriesFor(ref: RecordRef): readonly OutboxEntry[] {
-    return (this.byRecord.size > 0 && this.byRecord.get(keyOf(ref))) || [];
-  }
-
-  /** The entries of each record that has any. */
-  queues(): Iterable<readonly OutboxEntry[]> {
-    return this.byRecord.values();
-  }
-
-  get recordCount(): number {
-    return this.byRecord.size;
+    return (this.queues.size > 0 && this.queues.get(keyOf(ref))) || [];
   }
 
   /** Undefined once the entry has left the Outbox. */
-  stageOf(entry: OutboxEntry): EntryStage | undefined {
+  stageOf(entry: OutboxEntry): Stage | undefined {
     return this.stages.get(entry);
   }
 
   /** Whether an entry is not on disk yet, or is about to be replaced by one that is being stored. */
   awaitsWrite(entry: OutboxEntry): boolean {
-    return this.stageOf(entry) === 'storing' || this.beingReplaced.has(entry.id);
+    if (this.stageOf(entry) === 'storing') return true;
+    return this.entriesFor(refOf(entry)).some(({ replaces }) => replaces?.includes(entry.id));
   }
 
-  advance(entries: readonly OutboxEntry[], stage: EntryStage): void {
+  advance(entries: readonly OutboxEntry[], stage: Stage): void {
     for (const entry of entries) if (this.stages.has(entry)) this.stages.set(entry, stage);
   }
 
-  append(entries: readonly OutboxEntry[], stage: EntryStage): void {
+  append(entries: readonly OutboxEntry[], stage: Stage): void {
     for (const entry of entries) {
       const key = keyOf(refOf(entry));
-      const queue = this.byRecord.get(key);
+      const queue = this.queues.get(key);
       if (queue) queue.push(entry);
-      else this.byRecord.set(key, [entry]);
+      else this.queues.set(key, [entry]);
       this.stages.set(entry, stage);
-      if (stage === 'storing') entry.replaces?.forEach((id) => this.beingReplaced.add(id));
+      if (entry.failure) this.failedList = undefined;
     }
-    this.listFailed(entries);
   }
 
   prepend(entries: readonly OutboxEntry[]): void {
-    const others = this.stages;
-    this.stages = new Map();
-    this.byRecord = new Map();
+    const others = [...this.stages];
+    this.stages.clear();
+    this.queues.clear();
     this.append(entries, 'maybeSent');
     for (const [entry, stage] of others) this.append([entry], stage);
+  }
+
+  amend(entry: OutboxEntry, values: Partial<OutboxEntry>): void {
+    if (Object.assign(entry, values).failure) this.failedList = undefined;
   }
 
   remove(entries: readonly OutboxEntry[]): void {
     for (const entry of entries) {
       if (!this.stages.delete(entry)) continue;
-      for (const id of [entry.id, ...(entry.replaces ?? [])]) this.beingReplaced.delete(id);
       const key = keyOf(refOf(entry));
-      const queue = this.byRecord.get(key) ?? [];
+      const queue = this.queues.get(key) ?? [];
       queue.splice(queue.indexOf(entry), 1);
-      if (queue.length === 0) this.byRecord.delete(key);
-    }
-    this.listFailed(entries);
-  }
-
-  /** Brings `failed` up to date with what has happened to these entries. */
-  listFailed(entries: readonly OutboxEntry[]): void {
-    for (const entry of entries) {
-      const isFailed = hasFailed(entry) && this.stages.has(entry);
-      if (this.failedSet.delete(entry) || isFailed) this.failedList = undefined;
-      if (isFailed) this.failedSet.add(entry);
+      if (queue.length === 0) this.queues.delete(key);
+      if (entry.failure) this.failedList = undefined;
     }
   }
 }

@@ -1,7 +1,6 @@
 import { isEntity } from '@gtd/core/records/entities';
-import type { StoredFiles, SyncFiles } from './accountStorage';
-import { laterMark } from './checkpoint';
-import { splitIntoFiles, weigh } from './chunks';
+import { splitIntoFiles, weigh, type SyncFiles } from './accountStorage';
+import type { ConfirmedCopy } from './confirmedCopy';
 import type { DamagedValue } from './contract';
 import type { OutboxEntry } from './entry';
 
@@ -23,13 +22,13 @@ const isSound = ({ entries }: OutboxFile) => Array.isArray(entries) && entries.e
 
 /** The Outbox on disk: numbered files in the order of sending, each with whole user actions. */
 export class OutboxFiles {
-  /** The latest mark in the files that were read at start. */
-  readonly storedMark: string | undefined;
   /** Values that can't be read. Their numbers stay taken, so nothing overwrites them. */
   damaged: readonly DamagedValue[] = [];
-  private readonly contents = new Map<number, Set<OutboxEntry>>();
+  /** What each file holds on disk, and the file of each entry that is still wanted. */
+  private readonly contents = new Map<number, OutboxEntry[]>();
   private readonly homes = new Map<OutboxEntry, number>();
   private readonly outdated = new Set<number>();
+  /** Ranges of files whose action was never stored whole. */
   private readonly abandoned = new Map<number, UnfinishedFile>();
   private lowestNewlyOutdated = Infinity;
   private first = 0;
@@ -37,24 +36,23 @@ export class OutboxFiles {
 
   constructor(
     private readonly files: SyncFiles,
-    stored: StoredFiles,
-    private readonly currentMark: () => string | undefined,
+    private readonly confirmed: ConfirmedCopy,
   ) {
-    for (const { number, content } of stored<UnfinishedFile>('unfinished')) {
+    for (const { number, content } of files.take<UnfinishedFile>('unfinished')) {
       // If the mark is damaged, the files count: part of an action is better than none of it.
       const last = content?.last ?? number - 1;
       this.abandoned.set(number, { last });
       this.reserve(number, Math.max(number, last));
     }
     const unfinished = [...this.abandoned];
-    for (const { number, content, text } of stored<OutboxFile>('outbox', isSound)) {
+    for (const { number, content, text } of files.take<OutboxFile>('outbox', isSound)) {
       if (unfinished.some(([first, { last }]) => number >= first && number <= last)) continue;
       this.reserve(number, number);
       if (content) this.adopt(number, content.entries);
       else if (text) this.damaged = [...this.damaged, { number, text }];
       // A key with no value is a removal that iOS was killed in.
       else this.outdate(number);
-      this.storedMark = laterMark(this.storedMark, content?.mark);
+      confirmed.seeMark(content?.mark);
     }
     const replaced = new Set(this.entries().flatMap(({ replaces = [] }) => replaces));
     this.drop(this.entries().filter(({ id }) => replaced.has(id)));
@@ -84,22 +82,17 @@ export class OutboxFiles {
     runs.forEach((run, index) => this.adopt(first + index, run));
   }
 
-  /** Has the next `update` store these entries as they now are. */
-  touch(entries: Iterable<OutboxEntry>): void {
-    for (const entry of entries) {
-      const number = this.homes.get(entry);
-      if (number !== undefined) this.outdate(number);
-    }
+  /** Has the next `update` store this entry as it now is. */
+  touch(entry: OutboxEntry): void {
+    const number = this.homes.get(entry);
+    if (number !== undefined) this.outdate(number);
   }
 
   /** Has the next `update` remove these entries. */
-  drop(entries: Iterable<OutboxEntry>): void {
+  drop(entries: OutboxEntry[]): void {
     for (const entry of entries) {
-      const number = this.homes.get(entry);
-      if (number === undefined) continue;
+      this.touch(entry);
       this.homes.delete(entry);
-      this.contents.get(number)?.delete(entry);
-      this.outdate(number);
     }
   }
 
@@ -125,13 +118,13 @@ export class OutboxFiles {
   }
 
   private async rewrite(number: number): Promise<void> {
-    const entries = [...(this.contents.get(number) ?? [])];
+    const entries = this.contents.get(number)?.filter((entry) => this.homes.has(entry)) ?? [];
     this.outdated.delete(number);
-    if (entries.length === 0) this.contents.delete(number);
+    if (entries.length > 0) this.contents.set(number, entries);
+    else this.contents.delete(number);
     try {
-      await (entries.length > 0
-        ? this.write(number, entries)
-        : this.files.remove('outbox', number));
+      if (entries.length > 0) await this.write(number, entries);
+      else await this.files.remove('outbox', number);
     } catch (error) {
       this.outdate(number);
       throw error;
@@ -147,7 +140,7 @@ export class OutboxFiles {
   }
 
   private write(number: number, entries: OutboxEntry[]): Promise<void> {
-    const content: OutboxFile = { mark: this.currentMark(), entries };
+    const content: OutboxFile = { mark: this.confirmed.checkpoint.mark, entries };
     return this.files.write('outbox', number, content);
   }
 
@@ -162,7 +155,7 @@ export class OutboxFiles {
   }
 
   private adopt(number: number, entries: OutboxEntry[]): void {
-    this.contents.set(number, new Set(entries));
+    this.contents.set(number, entries);
     for (const entry of entries) this.homes.set(entry, number);
   }
 }

@@ -3,14 +3,7 @@ import type { Stored } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
 import { derivedFields } from '@gtd/core/sync/derivedFields';
 import { pick, revives, type Values } from '@gtd/core/sync/fieldGroups';
-import {
-  awaitsUpdate,
-  fieldsSetBy,
-  grownFrom,
-  holdsRecord,
-  precedes,
-  type OutboxEntry,
-} from './entry';
+import { fieldsSetBy, grownFrom, holdsRecord, type OutboxEntry } from './entry';
 
 /** One record as the device knows it: the server's copy, and the entries that wait, in order. */
 export interface Layers {
@@ -28,15 +21,14 @@ function layOver(record: Stored | undefined, entry: OutboxEntry): Stored | undef
     return holdsRecord(entry) ? withDefaults(entity, payload as unknown as Stored) : record;
   }
   const fields = { ...content, ...pick(payload, [...fieldsSetBy(entry), 'updatedAt']) };
-  const isRevived = !awaitsUpdate(entry) && (changed.length === 0 || revives(changed));
+  const isRevived = changed.length === 0 || revives(changed);
   const deleted = op === 'delete' || (content.deleted && !isRevived);
   return { ...fields, ...derivedFields(entity, fields), deleted };
 }
 
 /** The whole record that goes with an entry, from which a server that has purged it refills it. */
 export function wholePayload({ confirmed, entries }: Layers, entry: OutboxEntry): Values {
-  const earlier = entries.slice(0, entries.indexOf(entry)).filter((one) => precedes(one, entry));
-  const payloads = [...earlier, entry].map(({ payload }) => payload);
+  const payloads = entries.slice(0, entries.indexOf(entry) + 1).map(({ payload }) => payload);
   return entry.changed ? Object.assign({}, whole(confirmed), ...payloads) : entry.payload;
 }
 

@@ -1,11 +1,11 @@
 import { LIMITS } from '@gtd/core/limits';
 import { allLive, isStub } from '@gtd/core/records/reader';
-import type { Entity, Stored } from '@gtd/core/records/types';
+import type { Stored } from '@gtd/core/records/types';
 import { toStub } from '@gtd/core/sync/stubs';
 import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
-import { fromTheStart } from './checkpoint';
 import { Alarm, type Clock } from './clock';
 import type { LocalCopy } from './localCopy';
+import { fromTheStart } from './recordLog';
 
 const FIRST_PURGE_MS = 5000;
 
@@ -29,16 +29,15 @@ export function startPurging(local: LocalCopy, clock: Clock): () => void {
 
   function purge(): void {
     const hasExpired = expiry();
-    const entriesOf = (entity: Entity, { id }: Stored) => outbox.entriesFor({ entity, id });
-    const expired = deletedOnes().filter(
-      ({ entity, record }) =>
-        !isStub(record) && hasExpired(record) && !local.isPending(entriesOf(entity, record)),
-    );
-    local.remove(expired.flatMap(({ entity, record }) => entriesOf(entity, record)));
+    const expired = deletedOnes().filter(({ entity, record }) => {
+      const isChanging = outbox.entriesFor({ entity, id: record.id }).length > 0;
+      return !isStub(record) && hasExpired(record) && !isChanging;
+    });
     for (const { entity, record } of expired) confirmed.accept(entity, toStub(entity, record));
     if (expired.length > 0) confirmed.checkpoint = { ...confirmed.checkpoint, hasPurged: true };
     view.refresh(expired.map(({ entity, record }) => ({ entity, id: record.id })));
     confirmed.dropPurgedContent();
+    local.storeSoon();
     alarm.set(HOUR_MS);
   }
 

@@ -1,6 +1,5 @@
-import type { Entity, Stored } from '@gtd/core/records/types';
-import type { StoredFiles, SyncFiles } from './accountStorage';
-import type { OutboxEntry } from './entry';
+import type { Surroundings } from './engine';
+import { recoveryEntry } from './entryFor';
 import type { LocalCopy } from './localCopy';
 import type { Saver } from './saver';
 
@@ -12,14 +11,6 @@ interface RecoveryFile {
   stage?: Stage;
 }
 
-export interface RecoveryOptions {
-  files: SyncFiles;
-  stored: StoredFiles;
-  local: LocalCopy;
-  saver: Saver;
-  newId: () => string;
-}
-
 /**
  * What a device does on learning that the server was restored from a backup: it offers all that it
  * holds again, and starts afresh. Each step can be repeated after a kill or a failed write.
@@ -29,12 +20,16 @@ export class Recovery {
   count: number;
   private stage: Stage | undefined;
 
-  constructor(private readonly options: RecoveryOptions) {
-    const [file] = options.stored<RecoveryFile>('recovery').map(({ content }) => content);
+  constructor(
+    private readonly around: Surroundings,
+    private readonly local: LocalCopy,
+    private readonly saver: Saver,
+  ) {
+    const file = around.files.take<RecoveryFile>('recovery')[0]?.content;
     this.count = file?.count ?? 0;
     this.stage = file?.stage;
     // What is left of the files may be older copies, which must not be offered as current.
-    if (this.stage === 'clear') options.local.confirmed.forget();
+    if (this.stage === 'clear') local.confirmed.forget();
   }
 
   get isDue(): boolean {
@@ -45,7 +40,8 @@ export class Recovery {
    * The name under which the device pushes. It changes with each recovery, so that a request from
    * before, which the restored server gets late, is judged like another device's and not obeyed.
    */
-  senderId(deviceId: string): string {
+  get senderId(): string {
+    const { deviceId } = this.around;
     return this.count > 0 ? `${deviceId}~${this.count}` : deviceId;
   }
 
@@ -56,7 +52,7 @@ export class Recovery {
 
   /** Must finish before anything more is sent or received. */
   run(): Promise<void> {
-    const { local } = this.options;
+    const { local } = this;
     return local.onDisk(async () => {
       if (this.stage === 'queue') {
         await this.enter('queue');
@@ -71,39 +67,26 @@ export class Recovery {
 
   private async enter(stage: Stage | undefined): Promise<void> {
     const file: RecoveryFile = { count: this.count, stage };
-    await this.options.files.write('recovery', 0, file);
+    await this.around.files.write('recovery', 0, file);
     this.stage = stage;
   }
 
   private async queueConfirmed(): Promise<void> {
-    const { confirmed, outbox, outboxFiles } = this.options.local;
-    const entries = confirmed.all().map(({ entity, record }) => this.offer(entity, record));
+    const { confirmed, outbox, outboxFiles } = this.local;
+    const occasion = { newId: this.around.newId, now: this.around.clock.now().toISOString() };
+    const entries = confirmed.all().map((change) => recoveryEntry(change, occasion));
     if (entries.length === 0) return;
     await outboxFiles.add(entries, 'ahead');
     outbox.prepend(entries);
   }
 
   private async forgetVersions(): Promise<void> {
-    const { local, saver } = this.options;
+    const { local, saver } = this;
     for (const entry of local.outbox.entries()) entry.version = 0;
     local.confirmed.forget();
     this.count++;
     await saver.finish();
-    local.outboxFiles.touch(local.outbox.entries());
+    for (const entry of local.outbox.entries()) local.outboxFiles.touch(entry);
     await local.outboxFiles.update();
-  }
-
-  private offer(entity: Entity, record: Stored): OutboxEntry {
-    return {
-      id: this.options.newId(),
-      entity,
-      entityId: record.id,
-      op: record.deleted ? 'delete' : 'upsert',
-      payload: { ...record },
-      version: 0,
-      recover: true,
-      createdAt: record.updatedAt,
-      attempts: 0,
-    };
   }
 }

@@ -3,12 +3,11 @@ import { isEntity } from '@gtd/core/records/entities';
 import { getLive } from '@gtd/core/records/reader';
 import { InvalidInput } from '@gtd/core/records/validation';
 import type { Change } from '@gtd/core/wire/sync';
-import type { OutboxEntry } from './entry';
-import { entriesFor } from './entryFor';
-import { importedEntry } from './importedEntry';
+import type { Surroundings } from './engine';
+import { keyOf, type OutboxEntry } from './entry';
+import { entriesFor, importedEntry, type Occasion } from './entryFor';
 import type { LocalCopy } from './localCopy';
 import { hidesNewerText } from './overlay';
-import { keyOf } from './tables';
 
 interface Group {
   entries: OutboxEntry[];
@@ -16,31 +15,25 @@ interface Group {
   written: Promise<void>;
 }
 
-export interface SaverOptions {
-  local: LocalCopy;
-  userId: string;
-  newId: () => string;
-  now: () => Date;
-  /** Called when a write has ended, well or not. */
-  onWritten: () => void;
-}
-
 /** Turns user actions into stored Outbox entries. Actions saved during a write share the next one. */
 export class Saver {
   private waiting: Group | undefined;
   private lastWrite: Promise<void> | undefined;
 
-  constructor(private readonly options: SaverOptions) {}
+  /** `onWritten` is called when a write has ended, well or not. */
+  constructor(
+    private readonly around: Surroundings,
+    private readonly local: LocalCopy,
+    private readonly onWritten: () => void,
+  ) {}
 
   async save(edits: readonly Edit[]): Promise<void> {
-    const { local, userId, newId, now } = this.options;
-    const isUnsent = (entry: OutboxEntry) => local.outbox.stageOf(entry) !== 'maybeSent';
-    const occasion = { userId, newId, now: now().toISOString(), isUnsent };
+    const occasion = this.occasion();
     for (const edit of edits) this.checkAnswer(edit);
     // An edit builds on those before it, which are not in the Outbox yet.
     const queues = new Map<string, readonly OutboxEntry[]>();
     const entries = edits.flatMap((edit) => {
-      const { confirmed, entries: stored } = local.layersOf(edit);
+      const { confirmed, entries: stored } = this.local.layersOf(edit);
       const entries = queues.get(keyOf(edit)) ?? stored;
       const made = entriesFor(edit, { confirmed, entries }, occasion);
       queues.set(keyOf(edit), [...entries, ...made]);
@@ -50,12 +43,10 @@ export class Saver {
   }
 
   async saveImported(changes: readonly Change[]): Promise<void> {
-    const { local, newId, now } = this.options;
-    const createdAt = now().toISOString();
-    const entries = changes.map((change) => {
-      const held = local.view.get(change.entity, change.record.id);
-      return importedEntry(change, held, { id: newId(), createdAt });
-    });
+    const occasion = this.occasion();
+    const entries = changes.map((change) =>
+      importedEntry(change, this.local.view.get(change.entity, change.record.id), occasion),
+    );
     return this.store(entries);
   }
 
@@ -64,12 +55,18 @@ export class Saver {
     while (this.lastWrite) await this.lastWrite.catch(() => {});
   }
 
+  private occasion(): Occasion {
+    const { user, newId, clock } = this.around;
+    const isUnsent = (entry: OutboxEntry) => this.local.outbox.stageOf(entry) !== 'maybeSent';
+    return { userId: user.id, newId, now: clock.now().toISOString(), isUnsent };
+  }
+
   /**
    * While the text that won is hidden under the user's own, a notice shows the wrong two sides, and
    * either answer could drop the lines that the user chose.
    */
   private checkAnswer({ op, entity, id }: Edit): void {
-    const { local } = this.options;
+    const { local } = this;
     const notice = op === 'delete' && entity === 'conflict' && getLive(local.view, entity, id);
     if (!notice || !isEntity(notice.entity)) return;
     const layers = local.layersOf({ entity: notice.entity, id: notice.recordId });
@@ -84,32 +81,29 @@ export class Saver {
 
     const group = (this.waiting ??= this.startGroup());
     for (const entry of entries) group.entries.push(entry);
-    this.options.local.add(entries);
+    this.local.add(entries);
     return group.written;
   }
 
   // A group fails with the one before it, because its edits may be built on that one's.
   private startGroup(): Group {
-    const { local, onWritten } = this.options;
     const entries: OutboxEntry[] = [];
-    const written: Promise<void> = (this.lastWrite ?? Promise.resolve())
-      .then(() => {
+    const write = async (before: Promise<void> | undefined) => {
+      try {
+        await before;
         this.waiting = undefined;
-        return local.outboxFiles.add(entries, 'behind');
-      })
-      .then(
-        () => {
-          if (this.lastWrite === written) this.lastWrite = undefined;
-          local.markStored(entries);
-          onWritten();
-        },
-        (error: unknown) => {
-          if (this.lastWrite === written) this.lastWrite = this.waiting = undefined;
-          local.remove(entries);
-          onWritten();
-          throw error;
-        },
-      );
+        await this.local.outboxFiles.add(entries, 'behind');
+        if (this.lastWrite === written) this.lastWrite = undefined;
+        this.local.markStored(entries);
+      } catch (error) {
+        if (this.lastWrite === written) this.lastWrite = this.waiting = undefined;
+        this.local.remove(entries);
+        throw error;
+      } finally {
+        this.onWritten();
+      }
+    };
+    const written = write(this.lastWrite);
     this.lastWrite = written;
     return { entries, written };
   }

@@ -2,17 +2,10 @@ import { ERROR_CODES } from '@gtd/core/wire/errors';
 import { CLOSE_CODES, type StreamMessage } from '@gtd/core/wire/sync';
 import { BackendError } from '../api/backendError';
 import { Acceptances } from './acceptances';
-import {
-  askHealth,
-  Interrupted,
-  isRefusal,
-  mayBeEntriesFault,
-  signOutReason,
-  type SignOutReason,
-  type SyncClient,
-} from './calls';
-import type { Clock } from './clock';
-import type { Conditions, SyncEvent, SyncStatus } from './contract';
+import { askHealth, isRefusal, mayBeEntriesFault, signOutReason } from './calls';
+import type { SignOutReason } from './calls';
+import type { Conditions, SyncStatus } from './contract';
+import type { Surroundings } from './engine';
 import type { LocalCopy } from './localCopy';
 import { jittered, pollDelay, reconnectDelay, retryAfter } from './pacing';
 import { Puller } from './puller';
@@ -24,20 +17,9 @@ import { Stream } from './stream';
 const AFTER_FAILED_PUSH: Pause = { ms: 50 };
 const AFTER_FAILED_RECOVERY: Pause = { ms: 5000, firm: true };
 
-export interface SchedulerOptions {
-  local: LocalCopy;
-  recovery: Recovery;
-  client: SyncClient;
-  clock: Clock;
-  deviceId: string;
-  newId: () => string;
-  emit: (event: SyncEvent) => void;
-  onChange: () => void;
-}
-
 /** Decides when to talk to the backend. Each round pushes, pulls, and then listens on the stream. */
 export class Scheduler {
-  state: SyncStatus['link'] = 'connecting';
+  link: SyncStatus['link'] = 'connecting';
   readonly puller: Puller;
   readonly pusher: Pusher;
   private readonly acceptances: Acceptances;
@@ -46,24 +28,28 @@ export class Scheduler {
   private conditions: Conditions = { online: false, foreground: false };
   /** Rounds in a row that did not reach the backend. */
   private failures = 0;
+  /** Whether `/health` has shown that the backend is new enough, since the start or a restore. */
+  private isBackendFit = false;
 
-  constructor(private readonly options: SchedulerOptions) {
-    const { local, client, clock, onChange } = options;
-    const acceptances = (this.acceptances = new Acceptances(options));
+  constructor(
+    private readonly around: Surroundings,
+    private readonly local: LocalCopy,
+    private readonly recovery: Recovery,
+  ) {
+    const { client, clock, onChange } = around;
+    const acceptances = (this.acceptances = new Acceptances(around, local));
     this.rounds = new Rounds(clock, (signal) =>
       this.round(signal).catch((error: unknown) =>
         signal.aborted ? this.offlinePause() : this.onFailure(error),
       ),
     );
     this.puller = new Puller(local, client, ({ mark, more }) => {
-      if (!more && acceptances.catchUp(mark) && local.outbox.recordCount > 0) this.wake();
+      if (!more && acceptances.catchUp(mark) && local.outbox.queues.size > 0) this.wake();
       if (!more) local.noteInStep();
       onChange();
     });
-    this.pusher = new Pusher({ ...options, acceptances, onDue: () => this.wake() });
-    this.stream = new Stream({
-      client,
-      clock,
+    this.pusher = new Pusher(around, local, acceptances, () => this.wake());
+    this.stream = new Stream(around, {
       onOpen: () => this.wake(),
       onMessage: (message) => this.onStreamMessage(message),
       onLost: (wasLive, code) => this.onStreamLost(wasLive, code),
@@ -73,10 +59,10 @@ export class Scheduler {
   setConditions(conditions: Conditions): void {
     const before = this.conditions;
     const { online, foreground } = (this.conditions = conditions);
-    if (!online && (before.online || this.state === 'connecting')) {
+    if (!online && (before.online || this.link === 'connecting')) {
       // Only a hint, since a backend on this machine or network may still answer.
       this.interrupt();
-      this.setState('offline');
+      this.setLink('offline');
       this.rounds.pause(this.offlinePause());
     }
     if (!online && before.online) return;
@@ -85,7 +71,7 @@ export class Scheduler {
       this.failures = 0;
       this.pusher.reprieve();
       this.rounds.run();
-    } else if (online && this.state === 'offline') {
+    } else if (online && this.link === 'offline') {
       this.rounds.run();
     }
   }
@@ -102,39 +88,38 @@ export class Scheduler {
   }
 
   private async round(signal: AbortSignal): Promise<Pause | undefined> {
-    const { local, recovery, deviceId } = this.options;
-    if (recovery.isDue) await recovery.run();
+    if (this.recovery.isDue) await this.recovery.run();
     const pushedAll = await this.pushOutbox(signal);
-    if (signal.aborted) throw new Interrupted();
+    if (signal.aborted) return this.offlinePause();
 
     if (this.stream.state === 'open') {
-      const { cursor, mark } = local.confirmed.checkpoint;
-      this.stream.greet({ deviceId, cursor, mark });
+      const { cursor, mark } = this.local.confirmed.checkpoint;
+      this.stream.greet({ deviceId: this.around.deviceId, cursor, mark });
     } else if (!this.isLive()) {
       if (this.puller.isCursorInDoubt) await this.puller.vouchForCursor(signal);
       const more = await this.puller.pull(signal);
-      if (signal.aborted) throw new Interrupted();
+      if (signal.aborted) return this.offlinePause();
       this.onReached();
       if (more) this.rounds.run();
-      else if (!this.stream.open() && !this.isLive()) this.setState('polling');
+      else if (!this.stream.open() && !this.isLive()) this.setLink('polling');
     }
     if (!pushedAll) return AFTER_FAILED_PUSH;
-    return this.isLive() ? undefined : { ms: pollDelay(this.conditions, this.state) };
+    return this.isLive() ? undefined : { ms: pollDelay(this.conditions, this.link) };
   }
 
   /** Pushes until nothing is due or a push fails, and says whether all went well. */
   private async pushOutbox(signal: AbortSignal): Promise<boolean> {
-    const { local, client } = this.options;
+    const { local } = this;
+    const { client } = this.around;
     let mayBeUnreachable = this.failures > 0 || !this.conditions.online;
     // The first push after being offline may fail because the network is not quite back.
-    let isExcused = this.state === 'offline';
+    let isExcused = this.link === 'offline';
     for (let batch; (batch = this.pusher.nextBatch());) {
-      if (
-        mayBeUnreachable &&
-        batch.entries.some((entry) => local.outbox.stageOf(entry) === 'unsent')
-      ) {
-        // Once pushed, even in vain, an entry can't be replaced by a later draft. So ask first.
+      const hasUnsent = batch.entries.some((entry) => local.outbox.stageOf(entry) === 'unsent');
+      // Once pushed, even in vain, an entry can't be replaced by a later draft.
+      if (!this.isBackendFit || (mayBeUnreachable && hasUnsent)) {
         await askHealth(client, signal);
+        this.isBackendFit = true;
         mayBeUnreachable = false;
         continue;
       }
@@ -144,7 +129,7 @@ export class Scheduler {
       }
       const { mark: sentMark } = local.confirmed.checkpoint;
       try {
-        await this.pusher.send(batch, signal);
+        await this.pusher.send(batch, this.recovery.senderId, signal);
       } catch (error) {
         if (!mayBeEntriesFault(error)) throw error;
         await askHealth(client, signal);
@@ -166,14 +151,13 @@ export class Scheduler {
 
   private onReached(): void {
     this.failures = 0;
-    if (this.state !== 'offline') return;
-    this.setState('connecting');
+    if (this.link !== 'offline') return;
+    this.setLink('connecting');
     if (this.pusher.reprieve()) this.rounds.run();
   }
 
   private onFailure(error: unknown): Pause | undefined {
-    const { local, clock } = this.options;
-    const { conditions } = this;
+    const { local, conditions } = this;
     if (!(error instanceof BackendError)) return AFTER_FAILED_RECOVERY;
     const reason = signOutReason(error);
     if (reason) return void this.signOut(reason);
@@ -188,15 +172,15 @@ export class Scheduler {
     if (error.status === 429) return { ms: retryAfter(error), firm: true };
     if (!isRefusal(error)) this.pusher.refusal = null;
     this.stream.reset();
-    this.setState('offline');
-    return { ms: jittered(backoff, clock.random()), firm: !conditions.online };
+    this.setLink('offline');
+    return { ms: jittered(backoff, this.around.clock.random()), firm: !conditions.online };
   }
 
   private onStreamMessage(message: StreamMessage): void {
-    if (message.type === 'reminder') this.options.emit(message);
-    if (message.type === 'ping' && this.isLive()) this.options.local.noteInStep();
+    if (message.type === 'reminder') this.around.emit(message);
+    if (message.type === 'ping' && this.isLive()) this.local.noteInStep();
     if (message.type !== 'changes') return;
-    this.setState('live');
+    this.setLink('live');
     this.puller.takeFromStream(message);
   }
 
@@ -204,23 +188,24 @@ export class Scheduler {
   private onStreamLost(wasLive: boolean, code?: number): void {
     if (code === CLOSE_CODES.accountDeleted) return this.signOut('accountDeleted');
     if (code === CLOSE_CODES.rewound) return this.onRewound();
-    this.setState(wasLive ? 'connecting' : 'polling');
+    this.setLink(wasLive ? 'connecting' : 'polling');
     if (wasLive) this.pusher.reprieve();
     if (wasLive || code === CLOSE_CODES.unauthorized) this.wake();
   }
 
   private onRewound(): void {
-    this.options.recovery.begin();
+    this.recovery.begin();
     this.acceptances.forget();
+    this.isBackendFit = false;
     this.interrupt();
-    this.setState('connecting');
+    this.setLink('connecting');
     this.rounds.run();
   }
 
   private signOut(reason: SignOutReason): void {
     this.stop();
-    this.options.emit({ type: 'signedOut', reason });
-    this.setState('offline');
+    this.around.emit({ type: 'signedOut', reason });
+    this.setLink('offline');
   }
 
   private interrupt(): void {
@@ -237,8 +222,8 @@ export class Scheduler {
     return this.stream.state === 'live';
   }
 
-  private setState(state: SyncStatus['link']): void {
-    this.state = state;
-    this.options.onChange();
+  private setLink(link: SyncStatus['link']): void {
+    this.link = link;
+    this.around.onChange();
   }
 }

@@ -1,7 +1,7 @@
 import { STREAM_TIMING, type Hello, type StreamMessage } from '@gtd/core/wire/sync';
-import type { StreamSocket } from '../api/streamSocket';
-import { Alarm, type Clock } from './clock';
-import type { SyncClient } from './calls';
+import type { StreamHandlers, StreamSocket } from '../api/streamSocket';
+import { Alarm } from './clock';
+import type { Surroundings } from './engine';
 import { jittered, socketDelay } from './pacing';
 
 const OPENING_MS = 10_000;
@@ -9,11 +9,7 @@ const ECHO_MS = 3000;
 /** A socket that lasts this long has worked, and the next may open without backoff. */
 const STEADY_MS = 5000;
 
-export interface StreamOptions {
-  client: SyncClient;
-  clock: Clock;
-  onOpen: () => void;
-  onMessage: (message: StreamMessage) => void;
+interface Listener extends Omit<StreamHandlers, 'onClose'> {
   /** The socket was closed by the other side, went silent, or never opened. */
   onLost: (wasLive: boolean, code?: number) => void;
 }
@@ -29,10 +25,13 @@ export class Stream {
   private readonly backoff: Alarm;
   private readonly steady: Alarm;
 
-  constructor(private readonly options: StreamOptions) {
-    this.silence = new Alarm(options.clock, () => this.lose());
-    this.backoff = new Alarm(options.clock, () => {});
-    this.steady = new Alarm(options.clock, () => (this.failures = 0));
+  constructor(
+    private readonly around: Surroundings,
+    private readonly listener: Listener,
+  ) {
+    this.silence = new Alarm(around.clock, () => this.lose());
+    this.backoff = new Alarm(around.clock, () => {});
+    this.steady = new Alarm(around.clock, () => (this.failures = 0));
   }
 
   /** Opens a socket, unless there is one or the last failed too recently, and says whether it tried. */
@@ -41,10 +40,10 @@ export class Stream {
     this.state = 'opening';
     this.silence.set(OPENING_MS);
     try {
-      this.socket = this.options.client.openStream({
+      this.socket = this.around.client.openStream({
         onOpen: () => {
           this.state = 'open';
-          this.options.onOpen();
+          this.listener.onOpen();
         },
         onMessage: (message) => this.hear(message),
         onClose: (code) => this.lose(code),
@@ -86,18 +85,17 @@ export class Stream {
     }
     this.echoAwaited = false;
     this.silence.set(STREAM_TIMING.deadAfterMs);
-    this.options.onMessage(message);
+    this.listener.onMessage(message);
   }
 
   private lose(code?: number): void {
-    const { clock, onLost } = this.options;
     const wasLive = this.state === 'live';
     this.close();
     if (this.failures > 0 || !wasLive) {
-      this.backoff.set(jittered(socketDelay(this.failures + 1), clock.random()));
+      this.backoff.set(jittered(socketDelay(this.failures + 1), this.around.clock.random()));
     }
     this.failures++;
-    onLost(wasLive, code);
+    this.listener.onLost(wasLive, code);
   }
 
   private close(): void {

@@ -1,7 +1,14 @@
+import { ENTITIES } from '@gtd/core/records/entities';
 import type { Entity, Stored } from '@gtd/core/records/types';
 import type { RecordChange, RecordView } from './contract';
 import { Emitter } from './emitter';
-import { createTables, type RecordRef } from './tables';
+import type { RecordRef } from './entry';
+
+/** Something for each record, by entity and id. */
+export function createTables<Value>() {
+  const tables = ENTITIES.map((entity) => [entity, new Map()]);
+  return Object.fromEntries(tables) as Record<Entity, Map<string, Value>>;
+}
 
 /** The records on screen, kept ready so that reading them costs nothing. */
 export class View implements RecordView {

@@ -52,7 +52,7 @@ export function answer(more: object) {
 /** Answers the calls that signing in makes. Returns what each is sent, by its path. */
 export function answerSignIn() {
   replies = {
-    '/health': { status: 'ok', service: SERVICE_NAME, version: '1.0.0', region: 'custom' },
+    '/health': { status: 'ok', service: SERVICE_NAME, version: '1.1.0', region: 'custom' },
     '/auth/signin': newAccount(),
     '/auth/magic-link/verify': newAccount(),
   };
