@@ -77,10 +77,11 @@ export class SyncFiles {
   }
 
   /** Hands out what was loaded, by rising number, and each kind once, to free the memory. */
-  take<Content>(kind: FileKind, isSound = (_: Content) => true): StoredFile<Content>[] {
+  take<Content>(kind: FileKind, isSound?: (content: Content) => boolean): StoredFile<Content>[] {
     const files = (this.loaded.get(kind) ?? []) as StoredFile<Content>[];
     this.loaded.delete(kind);
-    for (const file of files) if (file.content && !isSound(file.content)) file.content = undefined;
+    for (const file of files)
+      if (file.content && isSound?.(file.content) === false) file.content = undefined;
     return files.sort((a, b) => a.number - b.number);
   }
 
