@@ -9,22 +9,28 @@ import type { World } from './world';
 
 export type Shown = { id: string; deleted: boolean } & Record<string, unknown>;
 
+export const TEXTS = ['title', 'notes', 'waitingOn'];
+export const DATES = ['startDate', 'dueDate'];
+export const DAILY = { repeatRule: 'FREQ=DAILY', dueDate: '2027-01-11' };
+
 export const byId = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
 
 /** How a person reads a device's screen, types and saves. Each save is written into the ledger. */
 export class Hands {
   constructor(
-    protected readonly world: World,
-    protected readonly ledger: Ledger,
-    protected readonly device: SimulatedDevice,
+    readonly world: World,
+    readonly ledger: Ledger,
+    readonly device: SimulatedDevice,
+    /** The device's place among the others. */
+    readonly seat: number,
   ) {}
 
-  protected valuesOf(id: string, fields: object, names?: string[]) {
+  valuesOf(id: string, fields: object, names?: string[]) {
     return this.ledger.valuesOf(id, fields, names);
   }
 
   /** What a change types and what it overwrites. A line that stays is neither. */
-  protected change(id: string, before: object, fields: object) {
+  change(id: string, before: object, fields: object) {
     const [seen, set] = [this.valuesOf(id, before, Object.keys(fields)), this.valuesOf(id, fields)];
     return {
       typed: set.filter((one) => !has(seen, one)),
@@ -33,7 +39,7 @@ export class Hands {
   }
 
   /** A field's next value: a long text has a line added, retyped or removed, or is written anew. */
-  protected retyped(field: string, value: unknown) {
+  retyped(field: string, value: unknown) {
     const { dice } = this.world;
     const lines = linesOf(value);
     if (!LONG_TEXTS.includes(field) || dice.chance(0.15)) return this.text();
@@ -44,36 +50,36 @@ export class Hands {
       .join('\n');
   }
 
-  protected get ruleInput(): RuleInput {
+  get ruleInput(): RuleInput {
     const { dice, time, server } = this.world;
     const { records } = this.engine;
     const user = getLive(records, 'user', server.userId) ?? this.device.user;
     return { records, user, now: new Date(time.now()).toISOString(), newId: () => dice.uuid() };
   }
 
-  protected get engine() {
+  get engine() {
     return this.device.engine!;
   }
 
-  protected text(kind = 'typed') {
+  text(kind = 'typed') {
     return `${kind} ${this.ledger.next()} on ${this.device.name}`;
   }
 
-  protected shown(entity: Entity, id: string) {
+  shown(entity: Entity, id: string) {
     return whole(this.engine.records.get(entity, id)) as Shown | undefined;
   }
 
-  protected seesNoticeOn(id: string) {
+  seesNoticeOn(id: string) {
     return allLive(this.engine.records, 'conflict').some(({ recordId }) => recordId === id);
   }
 
-  protected isReserved(id: string) {
+  isReserved(id: string) {
     const { solo, divided } = this.ledger;
     return solo.has(id) || divided.has(id) || this.ledger.isShared(id);
   }
 
   /** What a shared item has come to on this screen: itself, its project, or its open instance. */
-  protected sharedRecord(id: string): [Entity, Shown] | undefined {
+  sharedRecord(id: string): [Entity, Shown] | undefined {
     const { records } = this.engine;
     const item = getLive(records, 'item', id);
     const current = item?.status === 'done' ? nextOpenInstance(records, id) : item;
@@ -83,7 +89,7 @@ export class Hands {
     return found && [entity, { ...found }];
   }
 
-  protected anyItem(test = (item: Item) => !item.deleted) {
+  anyItem(test = (item: Item) => !item.deleted) {
     const items = [...this.engine.records.all('item')]
       .flatMap((stored) => whole<'item'>(stored) ?? [])
       .filter((item) => test(item) && !this.isReserved(item.id));
@@ -92,7 +98,7 @@ export class Hands {
     return this.world.dice.pick(few) as unknown as Shown | undefined;
   }
 
-  protected set(entity: Entity, record: Shown, fields: object, more: Edit[] = [], deed = {}) {
+  set(entity: Entity, record: Shown, fields: object, more: Edit[] = [], deed = {}) {
     this.save([updateRecord(entity, record.id, fields), ...more], {
       ...this.change(record.id, record, fields),
       isRedraft: this.engine.versionOf(entity, record.id) > 0 && !this.seesNoticeOn(record.id),
@@ -100,7 +106,7 @@ export class Hands {
     });
   }
 
-  protected save(edits: Edit[], details: Partial<Deed> = {}) {
+  save(edits: Edit[], details: Partial<Deed> = {}) {
     this.world.trace?.(`${this.device.name} saves ${JSON.stringify(edits)}`);
     const deed = this.ledger.begin(this.device.name, details);
     this.engine.save(edits).then(

@@ -1,6 +1,9 @@
 import { DAY_MS, HOUR_MS } from '@gtd/core/time/units';
 import type { Services } from '../../../backend/services';
+import { captureIdea, startShared } from './converting';
 import { SimulatedDevice } from './device';
+import { capture } from './editing';
+import { Hands } from './hands';
 import { Ledger } from './ledger';
 import { findDisagreements, findLosses, findNoise, findStrayLines } from './oracle';
 import { Person } from './person';
@@ -19,15 +22,15 @@ export async function runSeed(services: Services, seed: number, log?: (line: str
   const user = await server.signUp();
   const names = ['A', 'B', 'C', 'D'].slice(0, dice.between(3, 4));
   const devices = names.map((name) => new SimulatedDevice(world, name, user));
-  const people = devices.map((device, seat) => new Person(world, ledger, device, seat));
+  const people = devices.map((device, seat) => new Person(new Hands(world, ledger, device, seat)));
 
   for (const device of devices) await device.start();
   const dividedId = dice.uuid();
   ledger.divided.add(dividedId);
-  people[0]!.capture(dividedId);
-  people[1]!.capture();
-  people[1]!.captureIdea();
-  people[2]!.startShared();
+  capture(people[0]!.hands, dividedId);
+  capture(people[1]!.hands);
+  captureIdea(people[1]!.hands);
+  startShared(people[2]!.hands);
   await server.backUp();
 
   const mishaps = {
