@@ -1,6 +1,7 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
 import { Socket } from 'node:net';
 import cors from '@fastify/cors';
+import { NEXT_PAGE_HEADER } from '@gtd/core/wire/sync';
 import helmet from 'helmet';
 import { isLoopback, type Settings } from '../config/settings';
 import type { App } from './routes';
@@ -38,7 +39,7 @@ export async function applyBrowserPolicy(app: App, settings: Settings): Promise<
     ...blank.getHeaders(),
     // No cookie is ever set, so another page can act only with a token that it already holds.
     'access-control-allow-origin': '*',
-    'access-control-expose-headers': 'retry-after',
+    'access-control-expose-headers': `retry-after, ${NEXT_PAGE_HEADER}`,
   };
   // Only as the reply leaves, by when a push has reached the other devices.
   app.addHook('onSend', (_request, reply, _payload, done) => {

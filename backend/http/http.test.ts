@@ -220,7 +220,7 @@ describe('Browser policy', () => {
     });
     expect((await open('/export', { origin })).headers).toMatchObject({
       'access-control-allow-origin': '*',
-      'access-control-expose-headers': 'retry-after',
+      'access-control-expose-headers': 'retry-after, next-page',
     });
   });
 

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
-const REST_MS = { from: 5, upTo: 100 };
+const REST_MS = { from: 5, upTo: 10 };
 
 /**
  * Runs each account's reads one after another. SQLite answers without yielding, so thirty large

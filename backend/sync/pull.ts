@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import type { Services } from '../services';
 import { readHeads, rewound } from './marks';
-import { pageJson, toPage, type TextPage } from './pages';
+import { toPage, type TextPage } from './pages';
 import type { Row } from './rows';
 
 /** Where a device stands, and how much it wants. */
@@ -20,11 +20,6 @@ const NO_CHANGES = Buffer.alloc(0);
 
 // So few records fit a page however large they are, and need no measuring.
 const ALWAYS_FIT = 2;
-
-/** The reply to a pull, as JSON. */
-export async function pull(source: PageSource, userId: string, position: Position) {
-  return pageJson(await readPage(source, userId, position));
-}
 
 /**
  * The records changed since a cursor. It needs no transaction: it reads the head first and nothing

@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import websocket from '@fastify/websocket';
 import { ACCOUNT_LIMITS, LIMITS } from '@gtd/core/limits';
-import { pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
+import { NEXT_PAGE_HEADER, pullQuerySchema, pushRequestSchema } from '@gtd/core/wire/sync';
 import { accountGate, keepingPlace } from '../http/accountGate';
 import { HttpError } from '../http/errors';
 import { BEARER, type App } from '../http/routes';
 import type { Services } from '../services';
 import { EntryAllowance } from './EntryAllowance';
 import { Feeds } from './Feeds';
-import { pull } from './pull';
+import { pageJson } from './pages';
+import { readPage } from './pull';
 import { push, type Committer } from './push';
 import { PushQueue, TOO_MANY_PUSHES } from './PushQueue';
 import { serveStream } from './stream';
@@ -77,9 +78,10 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     },
     async (request, reply) => {
       const { userId } = request.session;
-      const reading = turns.take(userId, () => pull(services, userId, request.query));
-      const json = await keepingPlace(request, reading);
-      return reply.type('application/json; charset=utf-8').send(json);
+      const reading = turns.take(userId, () => readPage(services, userId, request.query));
+      const page = await keepingPlace(request, reading);
+      if (page.more) reply.header(NEXT_PAGE_HEADER, `${page.cursor} ${page.mark}`);
+      return reply.type('application/json; charset=utf-8').send(pageJson(page));
     },
   );
 

@@ -85,6 +85,9 @@ export interface Page {
   more: boolean;
 }
 
+/** On a pulled page that has `more`: its cursor and mark, with a space between. */
+export const NEXT_PAGE_HEADER = 'next-page';
+
 export interface ReminderMessage {
   type: 'reminder';
   entity: 'item' | 'appointment';

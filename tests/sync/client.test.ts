@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
+import { LIMITS } from '@gtd/core/limits';
+import { createRecord } from '@gtd/core/records/edits';
 import { expect, test } from 'vitest';
 import { BackendError } from '@/services/api/backendError';
 import { PASSWORD } from '../support/nodeDevice';
@@ -47,6 +50,34 @@ test('A call that hangs times out', async () => {
     status: null,
     code: 'timed_out',
   });
+});
+
+test('The next page is asked for ahead, and serves only the very same pull', async () => {
+  const a = await openDevice(backend.url);
+  const item = { title: 'Essay', notes: 'n'.repeat(LIMITS.longText) };
+  const count = Math.ceil(LIMITS.pageBytes / LIMITS.longText) + 1;
+  await a.save(...Array.from({ length: count }, () => createRecord('item', randomUUID(), item)));
+  await a.inStep();
+  async function pullsAfterFirstPage(next: (position: object) => Promise<unknown>) {
+    a.calls.length = 0;
+    const { cursor, mark } = await a.client.pull({});
+    expect(a.calls).toHaveLength(2);
+    expect(await next({ cursor, mark })).toMatchObject({ changes: expect.any(Array) });
+    return a.calls.length - 2;
+  }
+
+  const { pull } = a.client;
+  const { signal } = new AbortController();
+  expect(await pullsAfterFirstPage((position) => pull(position))).toBe(0);
+  expect(await pullsAfterFirstPage((position) => pull({ ...position, mark: '' }))).toBe(1);
+  expect(await pullsAfterFirstPage((position) => pull({ ...position, limit: 1 }))).toBe(1);
+  expect(await pullsAfterFirstPage((position) => pull(position, { signal }))).toBe(1);
+
+  const b = await openDevice(backend.url, { email: a.email });
+  expect(b.all('item')).toHaveLength(count);
+  await expect
+    .poll(() => [...b.storage.values.values()].join().split('Essay').length - 1)
+    .toBe(count);
 });
 
 test('The export arrives, and signing out ends the session', async () => {

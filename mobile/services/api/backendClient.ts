@@ -1,10 +1,11 @@
 import { healthSchema, type Health } from '@gtd/core/wire/accounts';
-import type { Page, PullQuery, PushReply, PushRequest } from '@gtd/core/wire/sync';
+import type { PushReply, PushRequest } from '@gtd/core/wire/sync';
 import type { AxiosRequestConfig } from 'axios';
 import { accountCalls } from './accountCalls';
 import { CLIENT_CODES, unreachable } from './backendError';
-import { createHttp, type TokenKeeper } from './http';
-import { pageSchema, pushReplySchema, readReply } from './replies';
+import { createHttp, type CallLimits, type TokenKeeper } from './http';
+import { pullAhead } from './pullAhead';
+import { pushReplySchema, readReply } from './replies';
 import { wrapSocket, type Socket, type StreamHandlers, type StreamSocket } from './streamSocket';
 
 const HEALTH_TIMEOUT_MS = 8000;
@@ -16,12 +17,6 @@ export interface BackendClientOptions {
   http?: AxiosRequestConfig;
   /** Opens a WebSocket, where the platform has none. */
   openSocket?: (url: string) => Socket;
-}
-
-/** How a caller cuts one call short. */
-export interface CallLimits {
-  signal?: AbortSignal;
-  timeout?: number;
 }
 
 export type BackendClient = ReturnType<typeof createBackendClient>;
@@ -52,9 +47,7 @@ export function createBackendClient(options: BackendClientOptions) {
       return reply;
     },
 
-    async pull(query: PullQuery, limits?: CallLimits): Promise<Page> {
-      return readReply(pageSchema, await authorized('/sync/pull', { params: query, ...limits }));
-    },
+    pull: pullAhead(authorized),
 
     /** Throws where the platform refuses to open a socket at all. */
     openStream: (handlers: StreamHandlers): StreamSocket =>

@@ -1,7 +1,7 @@
 import { ERROR_CODES } from '@gtd/core/wire/errors';
-import axios, { Axios, type AxiosRequestConfig } from 'axios';
+import axios, { Axios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { BackendError, CLIENT_CODES, refusalIn, sessionExpired, unanswered } from './backendError';
-import { readReply, tokensSchema } from './replies';
+import { readJson, readReply, tokensSchema } from './replies';
 
 export interface TokenPair {
   accessToken: string;
@@ -14,16 +14,22 @@ export interface TokenKeeper {
   write(pair: TokenPair): Promise<void>;
 }
 
+/** How a caller cuts one call short. */
+export interface CallLimits {
+  signal?: AbortSignal;
+  timeout?: number;
+}
+
 /** A POST if it has a body, and otherwise a GET. */
 interface Call extends Pick<
   AxiosRequestConfig,
-  'params' | 'signal' | 'timeout' | 'onDownloadProgress'
+  keyof CallLimits | 'params' | 'onDownloadProgress'
 > {
   body?: object;
 }
 
-/** Makes a call. It fails only with BackendError. */
-export type Http = (url: string, call?: Call) => Promise<{ status: number; data: unknown }>;
+/** Makes a call, and gives the reply with its body as text. It fails only with BackendError. */
+export type Http = (url: string, call?: Call) => Promise<AxiosResponse<string>>;
 
 const TIMEOUT_MS = 15_000;
 
@@ -45,10 +51,8 @@ export function createHttp(settings: AxiosRequestConfig, tokens: TokenKeeper) {
     const reply = await http
       .request<string>({ url, method, headers, data: JSON.stringify(body), ...call })
       .catch((thrown: unknown) => Promise.reject(unanswered(thrown)));
-    const { status } = reply;
-    const data = readJson(reply.data);
-    if (status >= 300) throw refusalIn(status, data, reply.headers['retry-after']);
-    return { status, data };
+    if (reply.status < 300) return reply;
+    throw refusalIn(reply.status, readJson(reply.data), reply.headers['retry-after']);
   }
 
   async function renew({ refreshToken }: TokenPair): Promise<string> {
@@ -80,15 +84,6 @@ export function createHttp(settings: AxiosRequestConfig, tokens: TokenKeeper) {
     });
   };
   return { open, authorized };
-}
-
-/** Undefined for a body that is not JSON, such as a captive portal's page. */
-function readJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Only a refusal ends the session. Any other failure is marked, so that no entry gets the blame. */

@@ -57,12 +57,21 @@ export const tokensSchema = z.object({
 
 export const exportSchema = z.looseObject({ formatVersion: z.number() });
 
+/** Undefined for text that is not JSON, such as a captive portal's page. */
+export function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
 /** The reply's body in the expected shape. Any other body did not come from this backend. */
 export function readReply<Schema extends z.ZodType>(
   schema: Schema,
-  reply: { data: unknown },
+  reply: { data: string },
 ): z.output<Schema> {
-  const result = schema.safeParse(reply.data);
+  const result = schema.safeParse(readJson(reply.data));
   if (!result.success) throw unreachable(CLIENT_CODES.foreignReply);
   return result.data;
 }

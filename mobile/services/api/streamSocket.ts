@@ -1,6 +1,6 @@
 import type { Hello, StreamMessage } from '@gtd/core/wire/sync';
 import type { TokenKeeper } from './http';
-import { streamMessageSchema } from './replies';
+import { readJson, streamMessageSchema } from './replies';
 
 /** The part of a WebSocket that the stream uses. */
 export type Socket = Pick<
@@ -50,14 +50,8 @@ export function wrapSocket(
 }
 
 function readMessage(text: string): StreamMessage | undefined {
-  try {
-    const message = JSON.parse(text);
-    // A kind of message that a newer backend has added is only a sign of life.
-    const isNewKind = typeof message.type === 'string' && message.type !== 'changes';
-    return (
-      streamMessageSchema.safeParse(message).data ?? (isNewKind ? { type: 'ping' } : undefined)
-    );
-  } catch {
-    return undefined;
-  }
+  const message = readJson(text) as { type?: unknown } | null | undefined;
+  // A kind of message that a newer backend has added is only a sign of life.
+  const isNewKind = typeof message?.type === 'string' && message.type !== 'changes';
+  return streamMessageSchema.safeParse(message).data ?? (isNewKind ? { type: 'ping' } : undefined);
 }

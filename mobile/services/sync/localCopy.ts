@@ -14,6 +14,8 @@ import { shownRecord, type Layers } from './overlay';
 import { View } from './view';
 
 const STORE_RETRY_MS = 5000;
+/** How long the storing of a page gives way to the pages that follow it. */
+const MORE_PAGES_MS = 250;
 
 function recordsOf(entries: Iterable<OutboxEntry>): Iterable<RecordRef> {
   return new Map([...entries].map(refOf).map((ref) => [keyOf(ref), ref])).values();
@@ -117,8 +119,7 @@ export class LocalCopy {
     }
     this.confirmed.passPage(page);
     this.view.refresh(news);
-    // The next page is asked for first, so this one is stored while the server prepares that one.
-    if (!this.confirmed.isStored) this.storeSoon();
+    if (!this.confirmed.isStored) this.storeSoon(page.more ? MORE_PAGES_MS : 0);
   }
 
   /** The device has every change that the server has. */
@@ -151,8 +152,8 @@ export class LocalCopy {
     this.outboxFiles.drop(this.accepted.splice(0, count));
   }
 
-  storeSoon(): void {
-    if (!this.storeAlarm.isSet) this.storeAlarm.set(0);
+  storeSoon(afterMs = 0): void {
+    if (!this.storeAlarm.isSet) this.storeAlarm.set(afterMs);
   }
 
   /** Stores what it can; the rest will be fetched again. */

@@ -2,7 +2,8 @@ import type { User } from '@gtd/core/records/types';
 import type { Change, Page, PushRequest } from '@gtd/core/wire/sync';
 import type { Services } from '../../../backend/services';
 import { createUserRecord } from '../../../backend/sync/accountRecords';
-import { pull, type Position } from '../../../backend/sync/pull';
+import { pageJson } from '../../../backend/sync/pages';
+import { readPage, type Position } from '../../../backend/sync/pull';
 import { purgeTombstones } from '../../../backend/sync/purge';
 import { push } from '../../../backend/sync/push';
 
@@ -34,7 +35,7 @@ export class SimulatedServer {
   }
 
   async pull(position: Position): Promise<Page> {
-    return JSON.parse(String(await pull(this.services, this.userId, position)));
+    return JSON.parse(String(pageJson(await readPage(this.services, this.userId, position))));
   }
 
   async everything(): Promise<Change[]> {
