@@ -2,7 +2,7 @@ import type { Stored } from '@gtd/core/records/types';
 import type { PushResult } from '@gtd/core/wire/sync';
 import { laterMark } from './confirmedCopy';
 import type { Surroundings } from './engine';
-import { keyOf, refOf, type OutboxEntry } from './entry';
+import { refOf, type OutboxEntry } from './entry';
 import type { LocalCopy } from './localCopy';
 
 /** The server's answer for an entry that it took, with the record as it then stood. */
@@ -20,7 +20,6 @@ export interface Acceptance {
 export class Acceptances {
   /** The entries that wait for the page with their `mark`. */
   readonly waiting = new Map<OutboxEntry, Acceptance & { mark: string }>();
-  private waitingRecords = new Set<string>();
   private caughtUpTo: string | undefined;
 
   constructor(
@@ -35,7 +34,6 @@ export class Acceptances {
     const ready = acceptances.filter((acceptance) => {
       if (isCaughtUp || !this.needsPage(acceptance)) return true;
       this.waiting.set(acceptance.entry, { ...acceptance, mark });
-      this.waitingRecords.add(keyOf(refOf(acceptance.entry)));
       return false;
     });
     this.confirm(ready);
@@ -47,7 +45,6 @@ export class Acceptances {
     const ready = [...this.waiting.values()].filter((waiting) => this.covers(waiting.mark));
     if (ready.length === 0) return false;
     for (const { entry } of ready) this.waiting.delete(entry);
-    this.waitingRecords = new Set([...this.waiting.keys()].map((entry) => keyOf(refOf(entry))));
     this.confirm(ready);
     return true;
   }
@@ -55,7 +52,6 @@ export class Acceptances {
   /** The server has lost what it accepted, so waiting entries are sent again. */
   forget(): void {
     this.waiting.clear();
-    this.waitingRecords.clear();
     this.caughtUpTo = undefined;
   }
 
@@ -66,7 +62,8 @@ export class Acceptances {
   private needsPage({ entry, record, status }: Acceptance): boolean {
     const held = this.local.confirmed.get(entry.entity, entry.entityId)?.version ?? 0;
     if (status === 'conflict' || record.version > held + 1) return true;
-    return this.waitingRecords.size > 0 && this.waitingRecords.has(keyOf(refOf(entry)));
+    // Entries for one record leave in order.
+    return this.local.outbox.entriesFor(refOf(entry)).some((one) => this.waiting.has(one));
   }
 
   private confirm(acceptances: Acceptance[]): void {
