@@ -10,8 +10,7 @@ test('a page that is left in mid-word asks first, and keeps the word', async ({
   const questions: string[] = [];
   page.on('dialog', (dialog) => {
     questions.push(dialog.type());
-    // No person answers before the word is on disk.
-    setTimeout(() => void dialog.accept(), 500);
+    void dialog.accept();
   });
   await goTo(page, 'Next');
   await rowOf(page, 'Plan trip').click();

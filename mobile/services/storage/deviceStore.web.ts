@@ -1,36 +1,44 @@
-import { createAsyncStorage, type AsyncStorage } from 'async-storage-indexeddb';
+import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import { storageFaultOf, type KeyValueStore } from './keyValue';
 
-// AsyncStorage 3 is IndexedDB; the version that Expo pins is localStorage, which is too small.
-// It keeps one connection for each name, even a closed one, in a Map. A boxed name is a new key.
-const connect = () => createAsyncStorage(Object('gtd-organizer'));
-let database = connect();
+type Schema = { entries: { key: string; value: string } };
+
+const connect = () =>
+  openDB<Schema>('gtd-organizer', 1, { upgrade: (fresh) => fresh.createObjectStore('entries') });
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
 
 /** A browser may close the connection at any time, as Safari does in a background tab. */
-async function reopening<Result>(call: (storage: AsyncStorage) => Promise<Result>) {
-  const used = database;
+async function reopening<Result>(call: (database: IDBPDatabase<Schema>) => Promise<Result>) {
+  const used = (connection ??= connect());
   try {
-    return await call(used);
+    return await call(await used);
   } catch (error) {
     if (storageFaultOf(error) === 'full') throw error;
-    if (database === used) database = connect();
-    return call(database);
+    if (connection === used) connection = connect();
+    return call(await connection);
   }
 }
 
+type Entries = IDBPObjectStore<Schema, ['entries'], 'entries', 'readwrite'>;
+
+const write = (change: (entries: Entries) => Promise<unknown>) =>
+  reopening(async (database) => {
+    const transaction = database.transaction('entries', 'readwrite');
+    const changed = change(transaction.store);
+    // Left to itself it commits in a later task, which a closing page may never run.
+    transaction.commit();
+    await Promise.all([changed, transaction.done]);
+  });
+
 /** The browser's durable store. */
 export const deviceStore: KeyValueStore = {
-  get: (key) => reopening((storage) => storage.getItem(key)),
-  async getMany(keys) {
-    const found = await reopening((storage) => storage.getMany(keys));
-    return keys.map((key) => found[key] ?? null);
-  },
-  set: (key, value) => reopening((storage) => storage.setItem(key, value)),
-  remove: (key) =>
-    reopening(async (storage) => {
-      await storage.removeItem(key);
-      // Removal resolves before its commit; a read is queued behind that commit.
-      await storage.getItem(key);
+  get: (key) => reopening(async (database) => (await database.get('entries', key)) ?? null),
+  getMany: (keys) =>
+    reopening((database) => {
+      const { store } = database.transaction('entries');
+      return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
     }),
-  keys: () => reopening((storage) => storage.getAllKeys()),
+  set: (key, value) => write((entries) => entries.put(value, key)),
+  remove: (key) => write((entries) => entries.delete(key)),
+  keys: () => reopening((database) => database.getAllKeys('entries')),
 };

@@ -11,7 +11,7 @@ export interface KeyValueStore {
 export type StorageFault = 'full' | 'unavailable';
 
 /**
- * AsyncStorage passes on only a message: SQLite's, Cocoa's or the browser's. That of Chromium's
+ * It goes by the message, which is all that AsyncStorage passes on from SQLite or Cocoa. That of Chromium's
  * QuotaExceededError is empty.
  */
 export function storageFaultOf(error: unknown): StorageFault {
