@@ -19,7 +19,8 @@ export interface RuleInput {
 
 /** Whether the purge has erased this record's content. */
 export function isStub(record: Stored): record is Stub {
-  return 'purged' in record;
+  // Not `in`, which is several times slower over records of many shapes.
+  return (record as Partial<Stub>).purged !== undefined;
 }
 
 /** The record with its content, even from the trash; undefined for a stub or no record. */

@@ -21,7 +21,9 @@ export function createReminderIndex(records: RecordReader) {
   }
 
   for (const entity of ['item', 'appointment'] as const) {
-    for (const record of records.all(entity)) update(entity, record.id, record);
+    for (const record of records.all(entity)) {
+      if (reminderFor(entity, record)) update(entity, record.id, record);
+    }
   }
 
   return {
