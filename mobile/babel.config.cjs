@@ -1,11 +1,7 @@
 module.exports = (api) => {
-  const forBrowser = api.caller((caller) => caller?.platform === 'web');
-  if (!forBrowser) return { presets: ['babel-preset-expo'] };
-
-  // A browser has no use for the copy of each worklet's source that a phone's UI thread runs.
-  const worklets = { omitNativeOnlyData: true };
+  // Only a phone runs worklets.
+  const onPhone = api.caller((caller) => caller?.platform !== 'web');
   return {
-    presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-    plugins: [['react-native-worklets/plugin', worklets]],
+    presets: [['babel-preset-expo', onPhone ? {} : { worklets: false, reanimated: false }]],
   };
 };

@@ -1,10 +1,11 @@
 import { use, useCallback, useId, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { View } from 'react-native';
 import { ListHold, OnTap } from '@/hooks/lists/useHold';
 import { releaseAfterPause, useHeldList } from '@/stores/shell/heldList';
+import Box, { type BoxProps } from './light/Box';
 
 /** A row, or a part of one, whose controls hold its list still. It keeps its own height meanwhile. */
-export default function HoldingRow({ style, children, ...rest }: ViewProps) {
+export default function HoldingRow({ style, children, ...rest }: BoxProps) {
   const row = useId();
   const frame = useRef<View>(null);
   const hold = use(ListHold);
@@ -15,7 +16,7 @@ export default function HoldingRow({ style, children, ...rest }: ViewProps) {
   }, [hold, row]);
 
   return (
-    <View
+    <Box
       {...rest}
       ref={frame}
       // The pause starts again as a finger comes down, or rows could move before it lifts.
@@ -24,6 +25,6 @@ export default function HoldingRow({ style, children, ...rest }: ViewProps) {
       style={[style, height !== undefined && { height }]}
     >
       <OnTap value={onTap}>{children}</OnTap>
-    </View>
+    </Box>
   );
 }

@@ -1,20 +1,14 @@
-import type { ReactElement, Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListHold, useHold } from '@/hooks/lists/useHold';
-import { SCREENS_DRAWN } from '@/utils/theme';
+import VirtualList, { type VirtualListProps } from './light/VirtualList';
 import { columnStyle } from './Screen';
 import SwipedRows from './swipe/SwipedRows';
 
-type ListProps = Omit<FlatListProps<string>, 'data' | 'renderItem' | 'keyExtractor'>;
-
-interface RecordListProps extends ListProps {
+interface RecordListProps extends Omit<VirtualListProps, 'data' | 'renderItem'> {
   ids: readonly string[];
   /** Draws a memoised row that reads its own record, even a deleted one. Keep its identity stable. */
-  renderRow(row: { item: string }): ReactElement | null;
-  ref?: Ref<FlatList<string>>;
+  renderRow: VirtualListProps['renderItem'];
 }
-
-const idOf = (id: string) => id;
 
 /** A virtualised list of rows, in the page's column. It stands still while the user taps in it. */
 export default function RecordList({ ids, renderRow, ...rest }: RecordListProps) {
@@ -22,11 +16,10 @@ export default function RecordList({ ids, renderRow, ...rest }: RecordListProps)
   return (
     <ListHold value={hold}>
       <SwipedRows>
-        <FlatList
+        <VirtualList
           data={shown}
           renderItem={renderRow}
-          keyExtractor={idOf}
-          {...listProps}
+          contentContainerStyle={listStyle}
           {...rest}
         />
       </SwipedRows>
@@ -38,13 +31,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: 4, paddingBottom: 72 },
 });
 
-/** How every long list draws: about a screenful at first, and little beyond the window. */
-export const listProps = {
-  initialNumToRender: 12,
-  maxToRenderPerBatch: 8,
-  windowSize: SCREENS_DRAWN,
-  // Android would detach a row that the keyboard covers, and close a sheet that the row has open.
-  removeClippedSubviews: false,
-  keyboardShouldPersistTaps: 'handled',
-  contentContainerStyle: [columnStyle, styles.content],
-} satisfies ListProps;
+/** How a list's content lies in its page. */
+export const listStyle = [columnStyle, styles.content];

@@ -1,25 +1,16 @@
-import { use, type Ref } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type {
-  GestureResponderEvent,
-  PressableProps,
-  StyleProp,
-  View,
-  ViewStyle,
-} from 'react-native';
+import { use } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { OnTap } from '@/hooks/lists/useHold';
 import { acceptTap, tapOf } from '@/utils/doubleTap';
 import { runBinding, type KeyBindings } from '@/utils/keys';
-import type { KeyDownProps } from '@/utils/reactNativeWeb';
+import LightPressable, { type LightPressableProps } from './light/LightPressable';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TappableProps extends Omit<LightPressableProps, 'onPress' | 'onKeyDown'> {
   onPress(): void;
-  style?: StyleProp<ViewStyle>;
   /** Keys that act while this has the focus. */
   keys?: KeyBindings;
   /** For a control that is meant to be tapped again and again, such as a calendar's arrow. */
   repeats?: boolean;
-  ref?: Ref<View>;
 }
 
 /**
@@ -43,23 +34,17 @@ export default function Tappable({
     onPress();
   }
 
-  // A browser gives the space bar to buttons alone.
-  const bindings = role === 'button' ? keys : { ' ': onPress, ...keys };
-  const keyProps: KeyDownProps = {
-    onKeyDown: bindings && !rest.disabled ? (press) => runBinding(bindings, press) : undefined,
-  };
   return (
-    <Pressable
+    <LightPressable
       role={role}
       onPress={press}
-      {...keyProps}
+      onKeyDown={keys && ((press) => runBinding(keys, press))}
       {...rest}
-      style={({ pressed }) => [rest.disabled && styles.disabled, style, pressed && styles.pressed]}
+      style={[rest.disabled && styles.disabled, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -42,6 +42,25 @@
         min-height: 0;
         z-index: 0;
       }
+      :where(.scroller) {
+        flex: 1 1 auto;
+        overflow: hidden auto;
+      }
+      :where(.pressable) {
+        margin: 0;
+        padding: 0;
+        align-items: stretch;
+        background-color: transparent;
+        text-decoration: none;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .pressable:active:not(:disabled) {
+        opacity: 0.6;
+      }
+      :where(.pressable:disabled) {
+        cursor: auto;
+      }
       :where(.text) {
         display: inline;
         font: 14px system-ui;
@@ -81,11 +100,22 @@
         touch-action: pan-y pinch-zoom;
         user-select: none;
       }
+      [data-dragging] > :not([data-lifted]) {
+        transition: transform 120ms;
+      }
+      [data-lifted] {
+        z-index: 1;
+      }
+      @media (prefers-reduced-motion) {
+        * {
+          transition: none !important;
+        }
+      }
       textarea {
         field-sizing: content;
       }
       @media (hover: hover) {
-        :is(button, [role='tab'], [role='radio'], [data-card]):not([aria-disabled='true']):hover {
+        :is(button, [data-card]):not([aria-disabled='true']):hover {
           background-image: linear-gradient(#8080801a, #8080801a);
         }
         /* A row is tinted whole, so its main button adds no tint of its own. */

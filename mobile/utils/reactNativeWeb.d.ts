@@ -1,4 +1,4 @@
-import type { KeyPress } from './keys';
+import 'react-native';
 
 // Props that react-native-web adds, and that a phone ignores.
 declare module 'react-native' {
@@ -11,9 +11,6 @@ declare module 'react-native' {
     href?: string;
     hrefAttrs?: { target: string; rel: string };
   }
-  interface PressableStateCallbackType {
-    readonly hovered: boolean;
-  }
   interface TextProps {
     'aria-level'?: number;
   }
@@ -21,9 +18,4 @@ declare module 'react-native' {
     'aria-invalid'?: boolean;
     'aria-describedby'?: string;
   }
-}
-
-/** The browser's key handler, for spreading onto a view. */
-export interface KeyDownProps {
-  onKeyDown?: (press: KeyPress) => void;
 }

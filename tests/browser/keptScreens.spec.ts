@@ -18,12 +18,17 @@ test('a tab is kept as it was left, unseen and deaf meanwhile, and is current on
 
   await goTo(page, 'Inbox');
   await expect(mainRows(page)).toHaveText([/A thought/]);
-  await expect(page.getByText('Action 15.')).toHaveCount(0);
+  await expect(page.getByText('Action 15.')).toBeHidden();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
   // In Next Actions, A opens a field.
   await page.keyboard.press('Escape');
   await page.keyboard.press('a');
   await page.keyboard.press('j');
   await expect(row(page, 'A thought')).toBeFocused();
+  for (let stop = 0; stop < 3; stop++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[data-hidden] :focus')).toHaveCount(0);
+  }
 
   await account.editItem(ids[15]!, { title: 'Action 15. Renamed' });
   await seedInbox(account, 'Another thought');

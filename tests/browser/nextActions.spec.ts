@@ -101,6 +101,53 @@ for (const by of ['touch', 'mouse'] as const) {
   });
 }
 
+test('a long list can be scrolled straight to its end, and keys go on from the row that was left', async ({
+  account,
+  openDevice,
+}) => {
+  await seedActions(
+    account,
+    Array.from({ length: 400 }, (_, at) => `Task ${at}`),
+  );
+  const page = await openDevice();
+  await goTo(page, 'Next');
+  await rowOf(page, 'Task 3').focus();
+
+  await page.mouse.move(600, 400);
+  await page.mouse.wheel(0, 100_000);
+  await expect(checkbox(page, 'Task 399')).toBeInViewport();
+  expect((await titlesOn(page)).length).toBeLessThan(50);
+
+  await page.keyboard.press('j');
+  await expect(rowOf(page, 'Task 4')).toBeFocused();
+  await expect(rowOf(page, 'Task 4')).toBeInViewport();
+});
+
+test('Esc gives up a drag, and an edit from elsewhere waits for the drop', async ({
+  account,
+  openDevice,
+}) => {
+  const [a] = await seedActions(account, ['A', 'B', 'C']);
+  const page = await openDevice();
+  await goTo(page, 'Next');
+  const place = await checkbox(page, 'B').boundingBox();
+
+  await slide(handleOf(page, 'A'), 'mouse', {
+    down: 130,
+    hold: () => page.keyboard.press('Escape'),
+  });
+  await expect.poll(() => checkbox(page, 'B').boundingBox()).toEqual(place);
+  await expectOrder(page, ['A', 'B', 'C']);
+
+  async function changeElsewhere() {
+    await seedAction(account, 'First', { sortOrder: -5000 });
+    await account.editItem(a!, { title: 'A renamed' });
+    await expectOrder(page, ['A renamed', 'B', 'C']);
+  }
+  await slide(handleOf(page, 'A'), 'mouse', { down: 64, hold: changeElsewhere });
+  await expectOrder(page, ['First', 'B', 'A renamed', 'C']);
+});
+
 test('reorder, add, finish, undo and delete by keyboard alone', async ({ account, openDevice }) => {
   await seedActions(account, ['A', 'B', 'C']);
   const page = await openDevice();

@@ -2,6 +2,7 @@ import { DAY_MS } from '@gtd/core/time/units';
 import {
   button,
   expect,
+  mainRows,
   expectAccessible,
   field,
   goTo,
@@ -30,7 +31,7 @@ test('the weekly review goes through its five steps offline, and stamps lastRevi
     });
   }
   const page = await openDevice();
-  const rows = page.getByRole('main').locator('[data-row]');
+  const rows = mainRows(page);
   const step = (name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
 
   await goTo(page, 'Weekly review');

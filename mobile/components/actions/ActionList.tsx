@@ -1,13 +1,14 @@
 import { SCHEDULED } from '@gtd/core/actions/nextActions';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FlatList } from 'react-native-gesture-handler';
 import { IN_NEXT, movePast } from '@/stores/actions/nextActions';
 import { startAdding } from '@/stores/actions/nextActionsView';
 import AboveList from '../AboveList';
+import type { DragState } from '../drag/dragging';
+import DragList from '../drag/DragList';
+import type { ListHandle } from '../light/VirtualList';
 import ActionGroupHeader from './ActionGroupHeader';
 import DraggableAction from './DraggableAction';
-import DragList, { type DragState } from './DragList';
 import ItemRow from './ItemRow';
 import { readLine } from './lines';
 import NewActionField from './NewActionField';
@@ -35,7 +36,7 @@ function drop(line: string, passed: string[], landedOn: string) {
 
 /** The lines of Next Actions. */
 export default memo(function ActionList({ lines, empty }: ActionListProps) {
-  const list = useRef<FlatList<string>>(null);
+  const list = useRef<ListHandle>(null);
 
   // A field opened by key may be far above the row in view.
   const field = lines.findIndex((line) => line.startsWith('field'));
@@ -43,7 +44,8 @@ export default memo(function ActionList({ lines, empty }: ActionListProps) {
   useEffect(() => {
     const isNew = shownField.current !== lines[field];
     shownField.current = lines[field];
-    if (isNew && field > 0) list.current?.scrollToIndex({ index: field - 1, animated: false });
+    if (isNew && field > 0)
+      list.current?.scrollToIndex({ index: field - 1, viewPosition: 0, animated: false });
   }, [lines, field]);
 
   return (

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { moveAction, type ActionOrder } from '@/stores/actions/nextActions';
+import DragHandle from '../drag/DragHandle';
+import type { DragState } from '../drag/dragging';
 import Box from '../light/Box';
-import DragHandle from './DragHandle';
-import type { DragState } from './DragList';
 import ItemRow from './ItemRow';
 
 interface DraggableActionProps extends DragState, ComponentProps<typeof ItemRow> {

@@ -1,9 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAgenda, type AgendaSpan } from '@/hooks/lists/useAgenda';
 import { useToday } from '@/hooks/shell/useToday';
 import { formatDay } from '@/utils/format';
 import EmptyState from '../EmptyState';
 import GroupHeader from '../GroupHeader';
+import Box from '../light/Box';
 import RecordList from '../RecordList';
 import AppointmentRow from './AppointmentRow';
 
@@ -47,9 +49,12 @@ export default function AgendaList({ span, footer }: AgendaListProps) {
     <RecordList
       ids={rows}
       renderRow={renderRow}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={{ marginTop: 16 }}
-      ListEmptyComponent={<EmptyState icon="calendar" {...EMPTY[span]} />}
+      footer={footer && <Box style={styles.footer}>{footer}</Box>}
+      empty={<EmptyState icon="calendar" {...EMPTY[span]} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { marginTop: 16 },
+});

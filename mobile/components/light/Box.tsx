@@ -1,9 +1,11 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-export type BoxProps = Pick<ViewProps, 'style' | 'children'>;
+type Taken = 'style' | 'children' | 'dataSet' | 'onPointerDown' | 'onTouchStart';
 
-/** A View that only lays out. Use it in what is drawn many times, since a browser then needs no hooks for it. */
+export type BoxProps = Pick<ViewProps, Taken> & { ref?: Ref<View> };
+
+/** A View without `onLayout`. Use it in what is drawn many times, since a browser then needs no hooks for it. */
 const Box: ComponentType<BoxProps> = View;
 
 export default Box;

@@ -22,5 +22,5 @@ export default function EntryList({ entries, Row, empty }: EntryListProps) {
     ({ item }: { item: string }) => <EntryRow id={item} Row={Row} />,
     [Row],
   );
-  return <RecordList ids={ids} renderRow={renderRow} ListEmptyComponent={empty} />;
+  return <RecordList ids={ids} renderRow={renderRow} empty={empty} />;
 }

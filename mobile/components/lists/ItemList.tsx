@@ -19,7 +19,7 @@ export default function ItemList({ list }: ItemListProps) {
     <RecordList
       ids={useIds(ITEM_LISTS[list])}
       renderRow={renderRow}
-      ListEmptyComponent={<EmptyState icon={icon} {...empty} />}
+      empty={<EmptyState icon={icon} {...empty} />}
     />
   );
 }

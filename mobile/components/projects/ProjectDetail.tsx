@@ -1,8 +1,6 @@
 import { isStalled, partKey } from '@gtd/core/projects/projects';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FlatList } from 'react-native-gesture-handler';
-import { useShowLast } from '@/hooks/actions/useShowLast';
 import { useEditedRecord } from '@/hooks/editing/useEditedRecord';
 import { useIds } from '@/hooks/records/useRecords';
 import { useWide } from '@/hooks/shell/useWide';
@@ -10,15 +8,18 @@ import { IN_PROJECT, movePast } from '@/stores/actions/nextActions';
 import { closeDetail } from '@/stores/shell/detail';
 import { PROJECT_PARTS } from '@/stores/records/queries';
 import DraggableAction from '../actions/DraggableAction';
-import DragList, { type DragState } from '../actions/DragList';
 import ItemRow from '../actions/ItemRow';
 import Button from '../Button';
 import ActionField from '../capture/ActionField';
+import type { DragState } from '../drag/dragging';
+import DragList from '../drag/DragList';
 import ElsewhereNote from '../ElsewhereNote';
 import GroupHeader from '../GroupHeader';
+import type { ListHandle } from '../light/VirtualList';
 import GoneDetail from '../lists/GoneDetail';
 import Panel from '../Panel';
 import ProjectFields from './ProjectFields';
+import { useShowLast } from './useShowLast';
 
 interface ProjectDetailProps {
   id: string;
@@ -80,7 +81,7 @@ export default function ProjectDetail({ id }: ProjectDetailProps) {
     [showsClosed],
   );
 
-  const list = useRef<FlatList<string>>(null);
+  const list = useRef<ListHandle>(null);
   const newAction = useShowLast(list, lines, isAction);
   const [fieldsOutOfView, setFieldsOutOfView] = useState(false);
 

@@ -13,10 +13,6 @@ const renderRow = ({ item }: { item: string }) => <ProjectCard id={item} />;
 /** Projects as cards. */
 export default function ProjectList({ ids, empty }: ProjectListProps) {
   return (
-    <RecordList
-      ids={ids}
-      renderRow={renderRow}
-      ListEmptyComponent={<EmptyState icon="folder-o" {...empty} />}
-    />
+    <RecordList ids={ids} renderRow={renderRow} empty={<EmptyState icon="folder-o" {...empty} />} />
   );
 }

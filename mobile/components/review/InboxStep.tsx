@@ -12,7 +12,7 @@ export default function InboxStep() {
     <RecordList
       ids={useIds(INBOX)}
       renderRow={renderRow}
-      ListEmptyComponent={<EmptyState icon="inbox" title="Inbox zero" />}
+      empty={<EmptyState icon="inbox" title="Inbox zero" />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Navigator, useGlobalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePreparedLedger } from '@/hooks/greenDays/useGreenDays';
+import { useWarmUp } from '@/hooks/shell/useWarmUp';
 import { useWide } from '@/hooks/shell/useWide';
 import { followAddress } from '@/stores/shell/detail';
 import AccountPrompts from '../auth/AccountPrompts';
@@ -29,7 +29,7 @@ function FollowAddress() {
 
 /** The frame around every screen behind sign-in. */
 export default function AppShell() {
-  usePreparedLedger();
+  useWarmUp();
   const wide = useWide();
   const { left, right, bottom } = useSafeAreaInsets();
   const margins = { paddingLeft: left, paddingRight: right, paddingBottom: wide ? bottom : 0 };

@@ -1,41 +1,37 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState, type CSSProperties } from 'react';
 import { createPortal } from 'react-dom';
 import type { ScreenFrameProps } from './ScreenFrame';
 
-const SLOT = { display: 'contents' };
+const FRAME: CSSProperties = { position: 'absolute', inset: 0, contain: 'strict' };
+const HIDDEN: CSSProperties = { ...FRAME, contentVisibility: 'hidden', zIndex: -1 };
 
-function createFrame() {
+function createScreen() {
   const element = document.createElement('div');
-  element.style.display = SLOT.display;
-
-  // A browser forgets how far an element was scrolled when it leaves the document.
-  const scrolled = new Map<Element, ScrollToOptions>();
-  function remember({ target }: Event) {
-    if (!(target instanceof Element && target.isConnected)) return;
-    scrolled.set(target, { top: target.scrollTop, left: target.scrollLeft });
-  }
-  element.addEventListener('scroll', remember, { capture: true, passive: true });
-
-  function showIn(slot: HTMLElement | null) {
-    slot?.append(element);
-    for (const [scroller, offset] of scrolled) {
-      // Not `scrollTo`, which react-native-web replaces on its scroll views.
-      if (scroller.isConnected) scroller.scroll(offset);
-      else scrolled.delete(scroller);
-    }
-    return () => element.remove();
-  }
-  return { element, showIn };
+  element.style.display = 'contents';
+  return {
+    element,
+    putInto: (frame: HTMLElement | null) => frame?.append(element),
+    /** React hides a screen by `display: none`, which drops its layout. The frame hides it and keeps that. */
+    keepLayout() {
+      if (!CSS.supports('content-visibility', 'hidden')) return;
+      for (const part of element.children) if (part instanceof HTMLElement) part.style.display = '';
+    },
+  };
 }
 
-/** Holds a kept screen. A hidden one is out of the document, so no key, query or screen reader finds it. */
+/** Holds a kept screen, which joins the document on its first visit. No key or screen reader finds a hidden one. */
 export default function ScreenFrame({ shown, children }: ScreenFrameProps) {
-  const [frame] = useState(createFrame);
+  const [{ element, putInto, keepLayout }] = useState(createScreen);
+  const [visited, setVisited] = useState(shown);
+  if (shown && !visited) setVisited(true);
+  useLayoutEffect(keepLayout, [keepLayout, shown]);
+
+  const look = shown ? { style: FRAME } : { style: HIDDEN, 'aria-hidden': true, 'data-hidden': '' };
   return (
     <>
       {/* First, so that the screen is in the document before its effects measure or focus. */}
-      {shown && <div ref={frame.showIn} style={SLOT} />}
-      {createPortal(children, frame.element)}
+      {visited && <div ref={putInto} className="box" {...look} />}
+      {createPortal(children, element)}
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { useLayoutEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useColors } from '@/hooks/shell/useColors';
 import { SIZES } from '@/utils/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
-import { closeSwipe, DIRECT_WIDTH, pull, SLIDE_MS, type SwipeOffer } from './rowSwipe';
+import PulledView from './PulledView';
+import { closeSwipe, DIRECT_WIDTH, type SwipeOffer } from './rowSwipe';
 
 interface SwipeDrawerProps {
   offer: SwipeOffer;
@@ -16,37 +15,25 @@ interface SwipeDrawerProps {
 export default function SwipeDrawer({ offer }: SwipeDrawerProps) {
   const { buttons, width, caption, direct } = offer;
   const colors = useColors();
-  const pulled = useSharedValue(pull.getState().by);
-  useLayoutEffect(
-    () =>
-      pull.subscribe(({ by, slides }) =>
-        pulled.set(slides ? withTiming(by, { duration: SLIDE_MS }) : by),
-      ),
-    [pulled],
-  );
-  const fromRight = useAnimatedStyle(() => ({
-    transform: [{ translateX: width + Math.min(0, pulled.get()) }],
-  }));
-  const fromLeft = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, pulled.get()) - DIRECT_WIDTH }],
-  }));
 
   return (
     <>
       <Pressable aria-hidden tabIndex={-1} onPress={closeSwipe} style={StyleSheet.absoluteFill} />
       {direct && (
-        <Animated.View
+        <PulledView
           aria-hidden
-          style={[styles.end, styles.direct, { backgroundColor: colors.accentFill }, fromLeft]}
+          hiddenBy={-DIRECT_WIDTH}
+          style={[styles.end, styles.direct, { backgroundColor: colors.accentFill }]}
         >
           {direct.icon && <Icon name={direct.icon} size={16} color="onFill" />}
           <AppText variant="label" color="onFill">
             {direct.label}
           </AppText>
-        </Animated.View>
+        </PulledView>
       )}
-      <Animated.View
-        style={[styles.end, styles.drawer, { width, backgroundColor: colors.surface }, fromRight]}
+      <PulledView
+        hiddenBy={width}
+        style={[styles.end, styles.drawer, { width, backgroundColor: colors.surface }]}
       >
         {caption && (
           <AppText variant="caption" color="secondary" style={styles.caption}>
@@ -72,7 +59,7 @@ export default function SwipeDrawer({ offer }: SwipeDrawerProps) {
             )}
           </Tappable>
         ))}
-      </Animated.View>
+      </PulledView>
     </>
   );
 }

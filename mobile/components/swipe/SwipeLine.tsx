@@ -1,11 +1,11 @@
 import { use, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { OnTap } from '@/hooks/lists/useHold';
+import Box, { type BoxProps } from '../light/Box';
 import type { SwipeOffer } from './rowSwipe';
 import SwipeDrawer from './SwipeDrawer';
 import { swipeProps } from './SwipedRows';
 
-interface SwipeLineProps extends ViewProps {
+interface SwipeLineProps extends BoxProps {
   /** Asked when a swipe begins. Without it the row can't be swiped. */
   offer?(): SwipeOffer;
   onMenu?(): void;
@@ -16,9 +16,9 @@ export default function SwipeLine({ offer, onMenu, children, ...rest }: SwipeLin
   const [shown, show] = useState<SwipeOffer | null>(null);
   const hold = use(OnTap);
   return (
-    <View {...rest} {...(offer && swipeProps({ offer, show, hold }, onMenu))}>
+    <Box {...rest} {...(offer && swipeProps({ offer, show, hold }, onMenu))}>
       {children}
       {offer && shown && <SwipeDrawer offer={shown} />}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { BoxProps } from '../light/Box';
 import {
   endSwipe,
   moveSwipe,
@@ -19,7 +20,7 @@ function noteTouch() {
 }
 
 /** The props by which a row takes part. A browser also opens the row's menu on a right click. */
-export const swipeProps: (row: SwipeableRow, onMenu?: () => void) => ViewProps = (row) => ({
+export const swipeProps: (row: SwipeableRow, onMenu?: () => void) => BoxProps = (row) => ({
   onTouchStart: () => void (reached = row),
 });
 

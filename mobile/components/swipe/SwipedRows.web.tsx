@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { PointerEvent as PointerPress, ViewProps } from 'react-native';
+import type { PointerEvent as PointerPress } from 'react-native';
+import type { BoxProps } from '../light/Box';
 import {
   endSwipe,
   moveSwipe,
@@ -8,8 +9,6 @@ import {
   touchRow,
   type SwipeableRow,
 } from './rowSwipe';
-
-// In a browser the gestures of a draggable list would cancel one around it, so the pointer is followed here.
 
 /** Keeps the end of this press from clicking whatever is under it by then. */
 export function ignoreRelease(): void {
@@ -58,7 +57,7 @@ function follow(row: SwipeableRow, { nativeEvent: start }: PointerPress) {
 }
 
 /** The props by which a row takes part, and opens its menu on a right click. */
-export function swipeProps(row: SwipeableRow, onMenu?: () => void): ViewProps {
+export function swipeProps(row: SwipeableRow, onMenu?: () => void): BoxProps {
   function onContextMenu(click: Event) {
     click.preventDefault();
     onMenu?.();

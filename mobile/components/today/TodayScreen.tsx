@@ -62,6 +62,7 @@ function WeekHeader({ count }: { count: number }) {
   );
 }
 
+const top = <Top />;
 const moveAll = <Button look="plain" label="Move all" onPress={openMoveAll} />;
 
 function renderLine({ item }: { item: string }) {
@@ -113,7 +114,7 @@ export default function TodayScreen() {
 
   return (
     <Screen title="Today" subtitle={formatLongDay(today)} scrollsItself>
-      <RecordList ids={lines} renderRow={renderLine} ListHeaderComponent={Top} />
+      <RecordList ids={lines} renderRow={renderLine} header={top} />
     </Screen>
   );
 }

@@ -1,18 +1,14 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
-import { State, type FlatList } from 'react-native-gesture-handler';
+import { State } from 'react-native-gesture-handler';
 import { releaseList } from '@/stores/shell/heldList';
 import { SCREENS_DRAWN, SIZES } from '@/utils/theme';
 import { useDropAtEdge, type DragValues } from './useDropAtEdge';
-import { useRowMeasuring } from './useRowMeasuring';
 
 type ListProps = DraggableFlatListProps<string>;
 
-const IN_BROWSER = Platform.OS === 'web';
-
 /** A phone starts to scroll after 8 to 10, and a tap on a header's button strays by less than this. */
-const DRAG_STARTS_AFTER = IN_BROWSER ? 1 : 4;
+const DRAG_STARTS_AFTER = 4;
 /** From a row's handle to the edge of the page's column. */
 const HANDLE_INSET = 21;
 const QUICK_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4 };
@@ -35,7 +31,7 @@ function pauseAutoScroll({ containerSize, scrollViewSize }: DragValues) {
 }
 
 /**
- * The list turns scrolling off only after a render, which a quick finger outruns. So on a phone its
+ * The list turns scrolling off only after a render, which a quick finger outruns. So its
  * drag gesture is confined to the strip that holds the handles, where it starts ahead of the scroll.
  */
 function handleStrip(listWidth: number) {
@@ -44,12 +40,11 @@ function handleStrip(listWidth: number) {
 }
 
 /**
- * The props that make a DraggableFlatList of distinct texts behave on every platform. `hold` keeps
+ * The props that make a DraggableFlatList of distinct texts behave. `hold` keeps
  * the lines as they are. `drop` saves a move, and says whether the line now stands exactly where it
  * was let go.
  */
 export function useDragList(
-  list: RefObject<FlatList<string> | null>,
   lines: string[],
   hold: () => void,
   drop: (from: number, to: number) => boolean,
@@ -59,7 +54,6 @@ export function useDragList(
   const [screensScrolled, setScreensScrolled] = useState(0);
   const grabbedAt = useRef<number>(null);
   const [remounts, setRemounts] = useState<ReadonlyMap<string, number>>(new Map());
-  const measuring = useRowMeasuring(list);
   const paused = useRef<ReturnType<typeof pauseAutoScroll>>(null);
   useDropAtEdge(values);
 
@@ -82,11 +76,6 @@ export function useDragList(
     setScreensScrolled(Math.ceil(Math.abs(offset - grabbedAt.current) / height));
   }
 
-  function onContentSizeChange(width: number, height: number) {
-    resume(height);
-    measuring.onContentSizeChange?.(width, height);
-  }
-
   const onDragEnd: ListProps['onDragEnd'] = ({ from, to }) => {
     // The list lets go of its row late, or never if nothing moved, and would drop it again.
     values?.activeIndexAnim.set(-1);
@@ -95,7 +84,7 @@ export function useDragList(
     setScreensScrolled(0);
     const inPlace = from < 0 || to < 0 || from === to || drop(from, to);
     releaseList();
-    if (inPlace || IN_BROWSER) return;
+    if (inPlace) return;
 
     // A phone keeps rows where the drag pushed them until they are laid out anew.
     const passed = lines.slice(Math.min(from, to), Math.max(from, to) + 1);
@@ -104,15 +93,11 @@ export function useDragList(
   };
 
   const props = {
-    ...measuring,
-    onContainerLayout(container) {
-      measuring.onContainerLayout?.(container);
-      if (!IN_BROWSER) setWidth(container.layout.width);
-    },
+    onContainerLayout: ({ layout }) => setWidth(layout.width),
     onScrollOffsetChange,
     // The dragged row must stay drawn: it holds the pointer, and its release would be lost with it.
     windowSize: SCREENS_DRAWN + 2 * screensScrolled,
-    onContentSizeChange,
+    onContentSizeChange: (_width, height) => resume(height),
     data: lines,
     keyExtractor: (line) => `${line}#${remounts.get(line) ?? 0}`,
     onDragBegin,
@@ -120,15 +105,12 @@ export function useDragList(
     dragItemOverflow: true,
     onAnimValInit: (given) => setValues((known) => known ?? given),
     activationDistance: DRAG_STARTS_AFTER,
-    dragHitSlop: IN_BROWSER ? undefined : handleStrip(width),
+    dragHitSlop: handleStrip(width),
     animationConfig: QUICK_SPRING,
   } satisfies Partial<ListProps>;
 
   /** A busy phone may hear of a grab after the finger has lifted, and nothing would end that drag. */
-  const isTouching = useCallback(
-    () => IN_BROWSER || values?.panGestureState.value !== State.END,
-    [values],
-  );
+  const isTouching = useCallback(() => values?.panGestureState.value !== State.END, [values]);
 
   return { props, isTouching };
 }

@@ -1,7 +1,7 @@
 import type { GreenLedger } from '@gtd/core/greenDays/GreenLedger';
 import { compareWeeks, type WeekComparison } from '@gtd/core/greenDays/week';
 import { getCalendars, useCalendars, useLocales } from 'expo-localization';
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/stores/account/account';
@@ -42,19 +42,6 @@ export function useWeeks(first: string): WeekComparison {
     () => compareWeeks(state.ledger, account.engine.records, first),
     [state, account, first],
   );
-}
-
-/** Reads the history and loads the calendar just after the first screen has drawn, so that Today and Green Days open at once. */
-export function usePreparedLedger(): void {
-  const account = useAccount();
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      ledgerStoreOf(account).getState().ledger.streaks();
-      // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it during start-up.
-      require('react-native-calendars/src/calendar');
-    }, 300);
-    return () => clearTimeout(timer);
-  }, [account]);
 }
 
 /** The day on which the locale's week starts, with Sunday as 0. Monday where the device can't say. */

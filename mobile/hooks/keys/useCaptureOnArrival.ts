@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 /** The capture field, on the Inbox or in its sheet. */
-export const CAPTURE_FIELD = 'textarea[aria-label="Capture"]';
+export const CAPTURE_FIELD = 'textarea[aria-label="Capture"]:not([data-hidden] *)';
 
 const INBOX_TAB = '[role="tab"][aria-label="Inbox"]';
 

@@ -2,7 +2,9 @@ import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useKeys } from '@/hooks/keys/useKeys';
 
-const allRows = () => [...document.querySelectorAll<HTMLElement>('[data-row]')];
+const allRows = () => [
+  ...document.querySelectorAll<HTMLElement>('[data-row]:not([data-hidden] *)'),
+];
 
 /** Moves the browser's focus into the list. */
 export const focusFirstRow = () => allRows()[0]?.focus();

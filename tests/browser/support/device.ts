@@ -25,7 +25,7 @@ export const button = (page: Pick<Page, 'getByRole'>, name: string) =>
   page.getByRole('button', { name, exact: true });
 
 export const field = (page: Pick<Page, 'getByLabel'>, name: string) =>
-  page.getByLabel(name, { exact: true });
+  page.getByLabel(name, { exact: true }).filter({ visible: true });
 
 export const synced = (page: Page) =>
   expect(button(page, 'Synced')).toBeVisible({ timeout: 60_000 });
@@ -79,7 +79,8 @@ export async function expectAccessible(page: Page) {
 }
 
 /** The drawn rows of every list on the page. */
-export const rows = (page: Pick<Page, 'locator'>) => page.locator('[data-row]');
+export const rows = (page: Pick<Page, 'locator'>) =>
+  page.locator('[data-row]:not([data-hidden] *)');
 
 /** The same, without those in the open detail. */
 export const mainRows = (page: Page) => rows(page.getByRole('main'));

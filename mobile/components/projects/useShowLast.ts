@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import type { FlatList } from 'react-native-gesture-handler';
+import type { ListHandle } from '../light/VirtualList';
 
 const RETRY_MS = 60;
 
@@ -8,7 +8,7 @@ const RETRY_MS = 60;
  * was called. Give the list the returned `onScrollToIndexFailed`.
  */
 export function useShowLast(
-  list: RefObject<FlatList<string> | null>,
+  list: RefObject<ListHandle | null>,
   lines: readonly string[],
   matches: (line: string) => boolean,
 ) {
@@ -31,7 +31,7 @@ export function useShowLast(
 
   return {
     expect: () => void (expected.current = true),
-    // A line has no place until it is drawn, and the list draws on only as it is scrolled.
+    // On a phone a line has no place until it is drawn, and the list draws on only as it is scrolled.
     onScrollToIndexFailed() {
       list.current?.scrollToEnd({ animated: false });
       retry.current = setTimeout(show, RETRY_MS);

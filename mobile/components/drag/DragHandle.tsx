@@ -3,10 +3,11 @@ import { OnTap } from '@/hooks/lists/useHold';
 import { releaseAfterPause } from '@/stores/shell/heldList';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
-import { ROW_CONTROL } from './rowControl';
+import type { DragState } from './dragging';
+import { ROW_CONTROL } from '../actions/rowControl';
 
 interface DragHandleProps {
-  onGrab(): void;
+  onGrab: DragState['onGrab'];
   /** Moves the row one place: -1 is up. */
   onStep(by: number): void;
 }
@@ -18,9 +19,9 @@ const STEPS = [
 
 /** The three bars by which a row is dragged. Arrow keys and a screen reader's actions move it too. */
 export default function DragHandle({ onGrab, onStep }: DragHandleProps) {
-  const onPointerDown = ({ nativeEvent }: PointerEvent) => nativeEvent.button === 0 && onGrab();
+  const onPointerDown = (press: PointerEvent) => press.nativeEvent.button === 0 && onGrab(press);
   // Not onPressIn: a key press starts that too, and nothing would end the drag.
-  const grab = Platform.OS === 'web' ? { onPointerDown } : { onTouchStart: onGrab };
+  const grab = Platform.OS === 'web' ? { onPointerDown } : { onTouchStart: () => onGrab() };
   return (
     // The end of a drag releases the list, and the click that follows must not hold it again.
     <OnTap value={releaseAfterPause}>
