@@ -10,6 +10,7 @@ test('a new user captures on the desktop and processes on the phone', async ({
   const email = `${randomUUID()}@example.com`;
   const [desktop, phone] = [await newDevice(), await newDevice(PHONE)];
   await signIn(desktop, backend.url, email, 'Create account');
+  await expect(field(desktop, 'Capture')).toBeFocused();
   await signIn(phone, backend.url, email);
 
   await capture(desktop, 'Call plumber');

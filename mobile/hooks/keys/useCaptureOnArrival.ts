@@ -1,5 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { useSession } from '@/stores/account/session';
+import { PAGE_LAYER, topLayer } from '@/stores/shell/layers';
 
 /** The capture field, on the Inbox or in its sheet. */
 export const CAPTURE_FIELD = 'textarea[aria-label="Capture"]:not([data-hidden] *)';
@@ -13,8 +15,8 @@ function focusCapture(): boolean {
 }
 
 /**
- * Whoever clicks Inbox and types means to capture, and not to run shortcuts. A finger is left out,
- * since the keyboard would cover the list.
+ * Whoever clicks Inbox or creates an account, and then types, means to capture and not to run
+ * shortcuts. A finger is left out, since the keyboard would cover the list.
  */
 export function useCaptureOnArrival(): void {
   const path = usePathname();
@@ -40,4 +42,11 @@ export function useCaptureOnArrival(): void {
     if (arriving.current && path === '/inbox') focusCapture();
     arriving.current = false;
   }, [path]);
+
+  const isNewAccount = useSession((session) => session.isNewAccount);
+  useEffect(() => {
+    if (!isNewAccount || path !== '/inbox') return;
+    if (matchMedia('(pointer: fine)').matches && topLayer() === PAGE_LAYER) focusCapture();
+    useSession.setState({ isNewAccount: false });
+  }, [isNewAccount, path]);
 }

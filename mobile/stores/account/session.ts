@@ -26,6 +26,8 @@ interface SessionState {
   ended: { reason: SignOutReason; email: string } | null;
   /** Set after a magic link that removed the password, or that was sent for a forgotten one. */
   wantsNewPassword: boolean;
+  /** Set from the creation of an account until its Inbox has been shown. */
+  isNewAccount: boolean;
 }
 
 /** Who is signed in, and to which backend. */
@@ -35,6 +37,7 @@ export const useSession = create<SessionState>(() => ({
   backend: null,
   ended: null,
   wantsNewPassword: false,
+  isNewAccount: false,
 }));
 
 let lastStep: Promise<unknown> = Promise.resolve();

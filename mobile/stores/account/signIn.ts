@@ -62,6 +62,7 @@ export async function createAccount(backend: Backend, typed: Credentials): Promi
   const timezone = getCalendars()[0]?.timeZone ?? undefined;
   const details = parseInput(signUpSchema, { ...typed, timezone });
   await enter(backend, createPublicClient(backend.url).signUp(details));
+  useSession.setState({ isNewAccount: true });
 }
 
 /** Asks for a magic link. */
