@@ -1,6 +1,7 @@
 import { seedActions } from './support/actionRows';
 import { button, expect, goTo, mainRows, PHONE, row, test } from './support/fixtures';
 import { seedInbox } from './support/inbox';
+import { slide } from './support/slide';
 
 test('a tab is kept as it was left, unseen and deaf meanwhile, and is current on return', async ({
   account,
@@ -51,8 +52,20 @@ test('a tab is kept as it was left, unseen and deaf meanwhile, and is current on
   await expect(fact).toHaveCSS('color', 'rgb(102, 102, 102)');
 });
 
-test('a tab that is left under a sheet comes back without it', async ({ openDevice }) => {
+test('a tab that is left under a sheet or a drawer comes back without it', async ({
+  account,
+  openDevice,
+}) => {
+  await seedActions(account, ['Mend the bike']);
   const page = await openDevice(PHONE);
+  await goTo(page, 'Next');
+  await slide(row(page, 'Mend the bike'), 'touch', { right: -150 });
+  await expect(button(page, 'Next week')).toBeVisible();
+  await goTo(page, 'Today');
+  await goTo(page, 'Next');
+  await expect(row(page, 'Mend the bike')).toBeVisible();
+  await expect(button(page, 'Next week')).toHaveCount(0);
+
   await goTo(page, 'Green Days');
   const day = page.locator('[aria-current=date]');
   await day.tap();

@@ -8,6 +8,7 @@ import {
   startSwipe,
   SWIPE_SLOP,
   touchRow,
+  useCloseOnLeaving,
   type SwipeableRow,
 } from './rowSwipe';
 
@@ -29,6 +30,7 @@ export function ignoreRelease(): void {}
 
 /** Takes the sideways swipes of a whole list, for the row that each began on. */
 export default function SwipedRows({ children }: { children: ReactNode }) {
+  useCloseOnLeaving();
   const pan = useMemo(
     () =>
       Gesture.Pan()

@@ -7,6 +7,7 @@ import {
   startSwipe,
   SWIPE_SLOP,
   touchRow,
+  useCloseOnLeaving,
   type SwipeableRow,
 } from './rowSwipe';
 
@@ -71,5 +72,6 @@ export function swipeProps(row: SwipeableRow, onMenu?: () => void): BoxProps {
 
 /** A browser's list needs nothing around it. */
 export default function SwipedRows({ children }: { children: ReactNode }) {
+  useCloseOnLeaving();
   return children;
 }

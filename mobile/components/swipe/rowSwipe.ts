@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { createStore } from 'zustand';
 import { isDragging } from '@/stores/shell/heldList';
 import type { Hue } from '@/utils/theme';
@@ -99,3 +100,6 @@ export function closeSwipe(): void {
   moving = false;
   pull.setState({ by: 0, slides: false });
 }
+
+/** Closes the drawer when a list is left, or a kept screen would still show it on the next visit. */
+export const useCloseOnLeaving = () => useEffect(() => closeSwipe, []);
