@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { topOfGroup } from '@/stores/actions/nextActions';
-import { stopAdding } from '@/stores/actions/nextActionsView';
+import { noteFieldDrawn, stopAdding, useIsNewField } from '@/stores/actions/nextActionsView';
 import { runBinding, type KeyPress } from '@/utils/keys';
 import ActionField from '../capture/ActionField';
 
@@ -14,11 +15,13 @@ const closeOnEscape = {
 
 /** The field under a group's header, which adds actions straight into that group. */
 export default function NewActionField({ groupKey }: NewActionFieldProps) {
+  const isNew = useIsNewField();
+  useEffect(noteFieldDrawn, [isNew]);
   return (
     <View style={styles.field} {...closeOnEscape}>
       <ActionField
         draftKey={`newAction:${groupKey}`}
-        autoFocus
+        autoFocus={isNew}
         filing={(input) => topOfGroup(input, groupKey)}
       />
     </View>

@@ -47,7 +47,7 @@ export function followDrag({ target, pointerId, clientY: startY }: Press): Promi
   const scroller = content && content.parentElement;
   if (!scroller) return Promise.resolve(null);
   // The list goes on drawing the row with the focus, however far it is scrolled.
-  target.closest('button')?.focus({ preventScroll: true });
+  target.closest('button')?.focus({ preventScroll: true, focusVisible: false });
   cell.dataset.lifted = content.dataset.dragging = '';
 
   const grip = startY - cell.getBoundingClientRect().top;

@@ -1,7 +1,9 @@
 import { Fragment, memo, startTransition, useEffect, useImperativeHandle } from 'react';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
+import { isField } from '@/hooks/keys/typingGuard';
 import { domElement } from './domElement';
+import { readPlace, restorePlace, type ListPlace } from './listPlace';
 import { RowWindow, type Span } from './rowWindow';
 import type { VirtualListProps } from './VirtualList';
 
@@ -21,6 +23,8 @@ const Row = memo(function Row({ line, renderItem }: RowProps) {
 const Room = ({ height }: { height: number }) =>
   height > 0 && <div style={{ height, flexShrink: 0, overflowAnchor: 'none' }} />;
 
+const scrollToBottom = (view: HTMLElement) => view.scroll(0, view.scrollHeight);
+
 /** What is in view, and as much again above and below. */
 function spanOf(scroller: HTMLElement, header: HTMLElement): Span {
   const top = Math.round((scroller.scrollTop - header.offsetHeight) / STEP) * STEP;
@@ -39,9 +43,13 @@ export default function VirtualList(props: VirtualListProps) {
   const [rowWindow] = useState(() => new RowWindow());
   const [span, setSpan] = useState<Span>({ from: 0, to: window.innerHeight - AROUND_LIST });
   const [aim, setAim] = useState<{ index: number; viewPosition: number } | null>(null);
+  const drawn = useRef(data);
+  const place = useRef<ListPlace>(null);
 
   const [follow] = useState(() => () => {
     if (!scroller.current || !top.current) return;
+    place.current = readPlace(scroller.current, drawn.current);
+    rowWindow.see(place.current.seen.keys());
     const next = spanOf(scroller.current, top.current);
     setSpan((last) => (last.from === next.from && last.to === next.to ? last : next));
   });
@@ -65,10 +73,21 @@ export default function VirtualList(props: VirtualListProps) {
 
   useImperativeHandle(ref, () => ({
     props: { data },
-    scrollToOffset: ({ offset }) => scroller.current?.scroll(0, offset),
+    scrollToOffset({ offset }) {
+      scroller.current?.scroll(0, offset);
+      follow();
+    },
     scrollToEnd: () => setAim({ index: data.length - 1, viewPosition: 1 }),
     scrollToIndex: setAim,
   }));
+
+  useLayoutEffect(() => {
+    if (data === drawn.current) return;
+    drawn.current = data;
+    if (!scroller.current || !place.current) return;
+    restorePlace(scroller.current, data, place.current);
+    follow();
+  }, [data, follow]);
 
   useLayoutEffect(() => {
     const view = scroller.current;
@@ -80,9 +99,21 @@ export default function VirtualList(props: VirtualListProps) {
     setAim(null);
   }, [aim, follow]);
 
-  function onScroll() {
+  function onScroll({ currentTarget: view }: { currentTarget: HTMLElement }) {
+    const { scrollTop, scrollHeight, clientHeight } = view;
     flushSync(follow);
-    onScrollOffsetChange?.(scroller.current?.scrollTop ?? 0);
+    // The last rows may turn out taller than was guessed.
+    if (scrollTop > 0 && scrollHeight - scrollTop - clientHeight < 1) scrollToBottom(view);
+    onScrollOffsetChange?.(view.scrollTop);
+  }
+
+  /** The browser would glide to where the end was, before the rows on the way had their real heights. */
+  function jumpOnEnd(press: KeyboardEvent<HTMLElement>) {
+    const { key, target, currentTarget: view } = press;
+    // A row's sheet sends its keys here too.
+    if (key !== 'End' || isField(target) || !view.contains(target as Node)) return;
+    press.preventDefault();
+    scrollToBottom(view);
   }
 
   const { rows, roomAfter } = rowWindow.draw(data, span, aim?.index);
@@ -112,7 +143,7 @@ export default function VirtualList(props: VirtualListProps) {
     </>
   );
   return (
-    <div ref={scroller} className="box scroller" onScroll={onScroll}>
+    <div ref={scroller} className="box scroller" onScroll={onScroll} onKeyDown={jumpOnEnd}>
       {domElement('div', 'box', { style: props.contentContainerStyle, children })}
     </div>
   );

@@ -20,6 +20,7 @@ export interface Span {
 export class RowWindow {
   private readonly heights = new Map<string, number>();
   private kept: string | undefined;
+  private seen = new Set<string>();
 
   measure(line: string, height: number): void {
     this.heights.set(line, height);
@@ -30,7 +31,12 @@ export class RowWindow {
     this.kept = line;
   }
 
-  /** The rows within a span, the kept ones and the `wanted` one, and the room after the last of them. */
+  /** Keeps the rows in view drawn, however many lines come or go above them. */
+  see(lines: Iterable<string>): void {
+    this.seen = new Set(lines);
+  }
+
+  /** The rows within a span, the seen and kept ones and the `wanted` one, and the room after the last of them. */
   draw(lines: readonly string[], { from, to }: Span, wanted?: number) {
     const kept = this.kept === undefined ? -1 : lines.indexOf(this.kept);
     const isKept = (index: number) => kept >= 0 && Math.abs(index - kept) <= NEIGHBOURS;
@@ -38,7 +44,8 @@ export class RowWindow {
     let [top, room] = [0, 0];
     lines.forEach((line, index) => {
       const height = this.heights.get(line) ?? USUAL_HEIGHT;
-      if ((top + height >= from && top < to) || isKept(index) || index === wanted) {
+      const inSpan = top + height >= from && top < to;
+      if (inSpan || this.seen.has(line) || isKept(index) || index === wanted) {
         rows.push({ line, index, roomBefore: room });
         room = 0;
       } else room += height;

@@ -9,6 +9,9 @@ const allRows = () => [
 /** Moves the browser's focus into the list. */
 export const focusFirstRow = () => allRows()[0]?.focus();
 
+const topOf = (element: Element | null) => element?.getBoundingClientRect().top ?? 0;
+const isScrolledPast = (row: HTMLElement) => topOf(row) < topOf(row.closest('.scroller'));
+
 /** The row that has the focus, on its main button or on a control beside that. */
 const focusedRow = (rows: HTMLElement[]) =>
   rows.findIndex((row) => row.parentElement?.contains(document.activeElement));
@@ -24,7 +27,7 @@ export function useRowFocus(): void {
   function step(by: number) {
     const rows = allRows();
     const from = focusedRow(rows);
-    const row = rows[from < 0 ? 0 : from + by];
+    const row = from < 0 ? rows.find((other) => !isScrolledPast(other)) : rows[from + by];
     row?.focus({ preventScroll: true });
     row?.scrollIntoView({ block: 'nearest' });
   }

@@ -31,7 +31,10 @@ export function setGroupFilter(key: string): void {
   if (key) setCollapsed(key, false);
 }
 
-const useAdding = create<{ key: string | null }>(() => ({ key: null }));
+const useAdding = create<{ key: string | null; isNew: boolean }>(() => ({
+  key: null,
+  isNew: false,
+}));
 
 /** The key of the group whose field for a new action is open. */
 export const useAddingTo = () => useAdding(({ key }) => key);
@@ -39,7 +42,14 @@ export const useAddingTo = () => useAdding(({ key }) => key);
 /** Opens a group's field for a new action, in place of any other. */
 export function startAdding(key: string): void {
   setCollapsed(key, false);
-  useAdding.setState({ key });
+  useAdding.setState({ key, isNew: true });
+}
+
+/** Whether the open field has yet to be drawn. A list draws it afresh each time that it scrolls near. */
+export const useIsNewField = () => useAdding(({ isNew }) => isNew);
+
+export function noteFieldDrawn(): void {
+  useAdding.setState({ isNew: false });
 }
 
 export function stopAdding(): void {
