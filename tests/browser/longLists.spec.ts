@@ -1,9 +1,12 @@
 import { createRecord, deleteRecord } from '@gtd/core/records/edits';
 import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { launchOptions } from '../support/chromium';
 import { handleOf, seedActions } from './support/actionRows';
 import { button, expect, field, goTo, row, test } from './support/fixtures';
 import { slide } from './support/slide';
+
+test.use({ launchOptions: { ...launchOptions, ignoreDefaultArgs: ['--hide-scrollbars'] } });
 
 /** Every other row is taller than the list guesses. */
 const titleAt = (at: number) => `Action ${at}.${at % 2 ? '' : ' with many words'.repeat(8)}`;
@@ -37,6 +40,23 @@ test('a long list keeps its place, and keys and fields work far down in it', asy
   const page = await openDevice();
   const { keyboard } = page;
   await goTo(page, 'Next');
+
+  await test.step("the scrollbar's thumb keeps up with the mouse", async () => {
+    await expect(row(page, 'Action 0.')).toBeVisible();
+    const { x, y, width, height } = (await scroller(page).boundingBox())!;
+    await page.mouse.move(x + width - 7, y + 24);
+    await page.mouse.down();
+    for (let down = 24; down <= height; down += 40) {
+      await page.mouse.move(x + width - 7, y + down + 30);
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    await page.mouse.up();
+    await expect(row(page, 'Action 299.')).toBeInViewport({ ratio: 1 });
+    // End, below, is to meet rows that have never been drawn.
+    await page.reload();
+    await expect(row(page, 'Action 0.')).toBeVisible();
+  });
+
   await scrollTo(page, 8000);
   const first = await firstInView(page);
   const top = await topOf(first);

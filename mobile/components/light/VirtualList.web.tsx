@@ -1,10 +1,10 @@
 import { Fragment, memo, startTransition, useEffect, useImperativeHandle } from 'react';
-import { useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
-import { isField } from '@/hooks/keys/typingGuard';
 import { domElement } from './domElement';
 import { readPlace, restorePlace, type ListPlace } from './listPlace';
 import { RowWindow, type Span } from './rowWindow';
+import { isAtEnd, isSteadied, jumpOnEndKey, scrollToEnd, steadyScrollbar } from './scrollToEnd';
 import type { VirtualListProps } from './VirtualList';
 
 /** About how much of the window a screen's bars and title take. */
@@ -22,8 +22,6 @@ const Row = memo(function Row({ line, renderItem }: RowProps) {
 
 const Room = ({ height }: { height: number }) =>
   height > 0 && <div style={{ height, flexShrink: 0, overflowAnchor: 'none' }} />;
-
-const scrollToBottom = (view: HTMLElement) => view.scroll(0, view.scrollHeight);
 
 /** What is in view, and as much again above and below. */
 function spanOf(scroller: HTMLElement, header: HTMLElement): Span {
@@ -58,7 +56,7 @@ export default function VirtualList(props: VirtualListProps) {
     const sizes = new ResizeObserver((entries) => {
       for (const { target, contentRect } of entries) {
         const line = target.getAttribute('data-line');
-        if (line !== null) rowWindow.measure(line, contentRect.height);
+        if (line !== null && !isSteadied(target)) rowWindow.measure(line, contentRect.height);
       }
       // The rows out of view can wait for a key that is typed meanwhile.
       startTransition(follow);
@@ -100,20 +98,11 @@ export default function VirtualList(props: VirtualListProps) {
   }, [aim, follow]);
 
   function onScroll({ currentTarget: view }: { currentTarget: HTMLElement }) {
-    const { scrollTop, scrollHeight, clientHeight } = view;
+    const wasAtEnd = isAtEnd(view);
     flushSync(follow);
     // The last rows may turn out taller than was guessed.
-    if (scrollTop > 0 && scrollHeight - scrollTop - clientHeight < 1) scrollToBottom(view);
+    if (wasAtEnd) scrollToEnd(view);
     onScrollOffsetChange?.(view.scrollTop);
-  }
-
-  /** The browser would glide to where the end was, before the rows on the way had their real heights. */
-  function jumpOnEnd(press: KeyboardEvent<HTMLElement>) {
-    const { key, target, currentTarget: view } = press;
-    // A row's sheet sends its keys here too.
-    if (key !== 'End' || isField(target) || !view.contains(target as Node)) return;
-    press.preventDefault();
-    scrollToBottom(view);
   }
 
   const { rows, roomAfter } = rowWindow.draw(data, span, aim?.index);
@@ -143,7 +132,13 @@ export default function VirtualList(props: VirtualListProps) {
     </>
   );
   return (
-    <div ref={scroller} className="box scroller" onScroll={onScroll} onKeyDown={jumpOnEnd}>
+    <div
+      ref={scroller}
+      className="box scroller"
+      onScroll={onScroll}
+      onKeyDown={jumpOnEndKey}
+      onPointerDown={steadyScrollbar}
+    >
       {domElement('div', 'box', { style: props.contentContainerStyle, children })}
     </div>
   );
