@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
-const REST_MS = { from: 5, upTo: 10 };
+const REST_MS = { from: 5, whenAlone: 10, upTo: 100 };
 
 /**
  * Runs each account's reads one after another. SQLite answers without yielding, so thirty large
@@ -19,7 +19,8 @@ export class Turns {
     const result = this.last.get(userId)?.then(start) ?? start();
     const over: Promise<void> = Promise.allSettled([result]).then(async () => {
       // Another account's call needs several turns of the event loop, and gets them during this rest.
-      const restMs = Math.min(performance.now() - startedAt, REST_MS.upTo);
+      const most = this.last.get(userId) === over ? REST_MS.whenAlone : REST_MS.upTo;
+      const restMs = Math.min(performance.now() - startedAt, most);
       await (restMs < REST_MS.from ? nextTurn() : sleep(restMs));
       if (this.last.get(userId) === over) this.last.delete(userId);
     });
