@@ -17,8 +17,6 @@ const PUSHES_PER_GROUP = 100;
 const GROUPS_AT_ONCE = { sqlite: 1, postgres: 3 };
 // The next group starts early only when one takes this long, since many small groups cost more.
 const PATIENCE_MS = 25;
-// After this long without a commit, no other push is likely to be waiting on a socket.
-const QUIET_MS = 5;
 
 /**
  * Commits pushes in groups. A push never waits for company: a group is whatever arrived while the
@@ -32,7 +30,6 @@ export class PushQueue {
   /** The running group that the next one waits for. */
   private awaited: Waiting[] | undefined;
   private scheduled = false;
-  private lastEndedAt = -Infinity;
 
   constructor(private readonly services: Pick<Services, 'db' | 'dialect' | 'settings'>) {}
 
@@ -49,12 +46,11 @@ export class PushQueue {
     });
   }
 
-  // On a busy server at the end of this turn of the event loop, when every socket that was ready has been read.
+  // At the end of this turn of the event loop, when every socket that was ready has been read.
   private schedule() {
     if (this.scheduled || this.waiting.size === 0) return;
     this.scheduled = true;
-    const isQuiet = this.groups === 0 && performance.now() - this.lastEndedAt > QUIET_MS;
-    (isQuiet ? queueMicrotask : setImmediate)(() => {
+    setImmediate(() => {
       this.scheduled = false;
       const hasRoom = this.groups < GROUPS_AT_ONCE[this.services.dialect];
       if (hasRoom && !this.awaited) void this.run(this.takeGroup());
@@ -91,7 +87,6 @@ export class PushQueue {
     clearTimeout(patience);
     for (const { push } of group) this.busyUsers.delete(push.sender.userId);
     this.groups--;
-    this.lastEndedAt = performance.now();
     letNextStart();
   }
 

@@ -16,10 +16,11 @@ export class Turns {
       startedAt = performance.now();
       return work();
     }
-    const result = this.last.get(userId)?.then(start) ?? start();
+    const before = this.last.get(userId);
+    const result = before?.then(start) ?? start();
     const over: Promise<void> = Promise.allSettled([result]).then(async () => {
       // Another account's call needs several turns of the event loop, and gets them during this rest.
-      const most = this.last.get(userId) === over ? REST_MS.whenAlone : REST_MS.upTo;
+      const most = !before && this.last.get(userId) === over ? REST_MS.whenAlone : REST_MS.upTo;
       const restMs = Math.min(performance.now() - startedAt, most);
       await (restMs < REST_MS.from ? nextTurn() : sleep(restMs));
       if (this.last.get(userId) === over) this.last.delete(userId);

@@ -78,10 +78,13 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
     },
     async (request, reply) => {
       const { userId } = request.session;
-      const reading = turns.take(userId, () => readPage(services, userId, request.query));
-      const page = await keepingPlace(request, reading);
-      if (page.more) reply.header(NEXT_PAGE_HEADER, `${page.cursor} ${page.mark}`);
-      return reply.type('application/json; charset=utf-8').send(pageJson(page));
+      const reading = turns.take(userId, async () => {
+        const page = await readPage(services, userId, request.query);
+        if (page.more) reply.header(NEXT_PAGE_HEADER, `${page.cursor} ${page.mark}`);
+        return pageJson(page);
+      });
+      const json = await keepingPlace(request, reading);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 
