@@ -88,7 +88,8 @@ export function describeStep(step: Step): string {
     return `the change to ${days > 1 ? `${days} days` : 'a day'}`;
   }
   const moved = step.changes.filter((change) => changedFields(change).includes('dueDate')).length;
-  if (moved > 1) return `moving ${moved.toLocaleString('en-US')} actions`;
+  if (moved > 1)
+    return `moving ${subjectWords(subject)} and ${(moved - 1).toLocaleString('en-US')} more`;
   return `${verbFor(subject, step)} ${subjectWords(subject)}`;
 }
 

@@ -78,6 +78,7 @@ test('a swipe and a tap postpone one action, and two taps move eight', async ({
   await button(page, 'Undo').tap();
   await expect.poll(dueDates).toEqual(Array(8).fill(day(-2)));
   await page.getByRole('button', { name: 'Redo' }).tap();
+  await expect(page.getByText('Redone: moving “Late 0” and 7 more', { exact: true })).toBeVisible();
   await expectOrder(page, ['Call Ann']);
 
   await slide(rowOf(page, 'Call Ann'), 'touch', { right: -120, down: 5, flick: true });
