@@ -1,4 +1,4 @@
-import { memo, use, useCallback, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import type { PointerEvent } from 'react-native';
 import { ListHold } from '@/hooks/lists/useHold';
 import { releaseList } from '@/stores/shell/heldList';
@@ -11,7 +11,7 @@ interface DragLineProps extends Pick<DragListProps, 'renderLine' | 'onDrop'> {
   list: DragListProps['ref'];
 }
 
-const DragLine = memo(function DragLine({ line, list, renderLine, onDrop }: DragLineProps) {
+function DragLine({ line, list, renderLine, onDrop }: DragLineProps) {
   const hold = use(ListHold);
   const [lifted, setLifted] = useState(false);
 
@@ -28,7 +28,7 @@ const DragLine = memo(function DragLine({ line, list, renderLine, onDrop }: Drag
   }
 
   return renderLine(line, { lifted, onGrab: (press) => void (press && !lifted && drag(press)) });
-});
+}
 
 /**
  * A plain list until a row is grabbed. The phone's list animates every row, which in a browser

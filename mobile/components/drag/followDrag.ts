@@ -1,4 +1,5 @@
 // A drag in a browser. It moves the elements that `VirtualList` draws, and React hears only of its end.
+import { preventFling } from '@/utils/preventFling';
 
 interface Press {
   target?: unknown;
@@ -91,9 +92,7 @@ export function followDrag({ target, pointerId, clientY: startY }: Press): Promi
     });
     listen('pointerup', () => end(true));
     listen('pointercancel', () => end(false));
-    // After a fast drag a browser flings on unseen, and spends the next tap on stopping that.
-    const preventFling = (touch: Event) => touch.cancelable && touch.preventDefault();
-    addEventListener('touchmove', preventFling, { ...options, passive: false });
+    preventFling(listening.signal);
     // Any key releases the list, whose rows may then move.
     addEventListener('keydown', () => end(false), options);
   });

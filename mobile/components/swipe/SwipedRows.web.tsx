@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PointerEvent as PointerPress } from 'react-native';
+import { preventFling } from '@/utils/preventFling';
 import type { BoxProps } from '../light/Box';
 import {
   endSwipe,
@@ -52,9 +53,7 @@ function follow(row: SwipeableRow, { nativeEvent: start }: PointerPress) {
   window.addEventListener('pointermove', move, options);
   window.addEventListener('pointerup', end, options);
   window.addEventListener('pointercancel', end, options);
-  // After a fast swipe a browser flings on unseen, and spends the next tap on stopping that.
-  const preventFling = (touch: Event) => swiping && touch.cancelable && touch.preventDefault();
-  window.addEventListener('touchmove', preventFling, options);
+  preventFling(listening.signal, () => swiping);
 }
 
 /** The props by which a row takes part, and opens its menu on a right click. */
