@@ -1,7 +1,8 @@
 import { ERROR_CODES } from '@gtd/core/wire/errors';
 import axios, { Axios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { readJson } from '../readJson';
 import { BackendError, CLIENT_CODES, refusalIn, sessionExpired, unanswered } from './backendError';
-import { readJson, readReply, tokensSchema } from './replies';
+import { readReply, tokensSchema } from './replies';
 
 export interface TokenPair {
   accessToken: string;

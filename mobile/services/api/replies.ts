@@ -3,6 +3,7 @@ import type { Stored, User } from '@gtd/core/records/types';
 import { wireErrorSchema } from '@gtd/core/wire/errors';
 import type { Change } from '@gtd/core/wire/sync';
 import * as z from 'zod';
+import { readJson } from '../readJson';
 import { CLIENT_CODES, unreachable } from './backendError';
 
 // Only what the engine relies on is checked in a record: the server has validated its fields, and
@@ -56,15 +57,6 @@ export const tokensSchema = z.object({
 });
 
 export const exportSchema = z.looseObject({ formatVersion: z.number() });
-
-/** Undefined for text that is not JSON, such as a captive portal's page. */
-export function readJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** The reply's body in the expected shape. Any other body did not come from this backend. */
 export function readReply<Schema extends z.ZodType>(

@@ -1,6 +1,7 @@
 import type { Hello, StreamMessage } from '@gtd/core/wire/sync';
+import { readJson } from '../readJson';
 import type { TokenKeeper } from './http';
-import { readJson, streamMessageSchema } from './replies';
+import { streamMessageSchema } from './replies';
 
 /** The part of a WebSocket that the stream uses. */
 export type Socket = Pick<

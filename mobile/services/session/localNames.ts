@@ -1,4 +1,5 @@
 import type { ProcessForm } from '@gtd/core/process/proposal';
+import { readJson } from '../readJson';
 
 // The texts that a device keeps for one account, and never syncs. A name is one of the kinds below,
 // alone or followed by a colon and more. No other compiles, so a new draft can't be left undeclared.
@@ -52,9 +53,5 @@ export const holdsWords = (name: string, text: string) =>
 
 /** What was stored as JSON; null if nothing was, or if the app was killed between its parts. */
 export function fromJson<Value>(text: string): Value | null {
-  try {
-    return text ? (JSON.parse(text) as Value) : null;
-  } catch {
-    return null;
-  }
+  return text ? ((readJson(text) as Value | undefined) ?? null) : null;
 }

@@ -1,3 +1,4 @@
+import { readJson } from '../readJson';
 import type { KeyValueStore } from '../storage/keyValue';
 
 /** Every stored value carries it. Format 1 differs only in that its entries hold whole records. */
@@ -96,12 +97,7 @@ export class SyncFiles {
 }
 
 function parse(text: string): unknown {
-  let content: { format?: unknown } | null;
-  try {
-    content = JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  const content = readJson(text) as { format?: unknown } | null | undefined;
   if (typeof content?.format !== 'number') return undefined;
   if (content.format <= FORMAT) return content;
   throw new Error(
