@@ -5,7 +5,7 @@ import { createEventBus } from '../events/eventBus';
 import type { Logger } from 'pino';
 import type { Storage, Tables } from './database';
 import { QueuedSqliteDialect } from './sqliteDialect';
-import { logEmptier } from './sqliteLog';
+import { logKeeper } from './sqliteLog';
 import { scrubSqlite } from './sqliteScrub';
 
 const WATCH_MS = 1000;
@@ -32,12 +32,12 @@ export function openSqlite(path: string, log: Logger): Storage {
   const dataVersion = file.prepare('pragma data_version').pluck();
   let seen = dataVersion.get();
   let failing = false;
-  const emptyLogIfIdle = logEmptier(file);
+  const tendLog = logKeeper(file);
   const watch = setInterval(() => {
     const previous = seen;
     try {
       seen = dataVersion.get();
-      emptyLogIfIdle();
+      tendLog();
       failing = false;
     } catch (err) {
       if (!failing) log.warn({ err }, 'The database could not be read or checkpointed');
