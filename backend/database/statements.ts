@@ -1,6 +1,7 @@
 import { CompiledQuery, ExpressionWrapper, PrimitiveValueListNode, sql, ValuesNode } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
 import type { Database } from './database';
+import { DirectAdapter } from './sqliteDialect';
 
 // Longer lists are rare, and their texts large.
 const MOST_ROWS_KEPT = 100;
@@ -27,7 +28,13 @@ export function statement<Result = never>(
       if (rows.length <= MOST_ROWS_KEPT) kept[rows.length] = query;
       byDialect.set(adapter, kept);
     }
-    const filled = { ...query, parameters: rows.flat() };
+    // A loop, since `flat` takes ten times as long.
+    const parameters: unknown[] = [];
+    for (const row of rows) parameters.push(...row);
+    if (adapter instanceof DirectAdapter && adapter.isFreeFor(db)) {
+      return adapter.run(query.sql, parameters) as Result[];
+    }
+    const filled = { ...query, parameters };
     return (await executor.provideConnection((one) => one.executeQuery<Result>(filled))).rows;
   };
 }
