@@ -40,6 +40,8 @@ export async function buildApp(services: Services, tls?: ServerOptions): Promise
   const serverOptions = { ...tls, keepAliveTimeout: KEEP_ALIVE_MS };
   const app = Fastify({
     loggerInstance,
+    // A call logs one line at most, so it needs no logger of its own to tie lines together.
+    childLoggerFactory: (logger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     trustProxy: TRUST_PROXY.length > 0 && TRUST_PROXY,

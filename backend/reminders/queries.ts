@@ -33,6 +33,7 @@ export async function trackReminders(
     const dueAt = at === null ? -Infinity : Date.parse(at);
     moved.set(entity + after.id, { userId, entity, id: after.id, dueAt });
   }
+  if (moved.size === 0) return;
 
   for (const entity of ['item', 'appointment'] as const) {
     const reminders = [...moved.values()].filter((reminder) => reminder.entity === entity);

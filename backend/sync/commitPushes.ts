@@ -3,7 +3,6 @@ import { live } from '@gtd/core/records/reader';
 import { InvalidInput } from '@gtd/core/records/validation';
 import type { PushEntry } from '@gtd/core/wire/sync';
 import type { Settings } from '../config/settings';
-import type { Database } from '../database/database';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { findAccepted, rememberAccepted, type AcceptedEntry } from './acceptedEntries';
@@ -32,6 +31,13 @@ export interface Commit {
   accepted: AcceptedEntry[];
 }
 
+/** What a group's pushes leave to be written together. */
+interface Unwritten {
+  accepted: AcceptedEntry[];
+  rows: Row[];
+  heads: Head[];
+}
+
 /**
  * Applies pushes of different users in one transaction, and gives each one's commit or refusal.
  * They share every statement, so a push costs less the more of them arrive together.
@@ -51,7 +57,8 @@ export function commitPushes(
     const stored = await findRows(trx, keys, SMALL_RECORD_BYTES);
 
     const rules = { settings, deadline: performance.now() + TURN_MS };
-    const verdicts = [];
+    const verdicts: (Commit | HttpError)[] = [];
+    const unwritten: Unwritten = { accepted: [], rows: [], heads: [] };
     for (const [index, push] of pushes.entries()) {
       const isOwn = ({ userId }: { userId: string }) => userId === push.sender.userId;
       const head = heads[index] ?? accountDeleted();
@@ -62,30 +69,18 @@ export function commitPushes(
       const workspace = new Workspace(trx, head, push.sender.now);
       workspace.load(push.keys, stored.filter(isOwn));
       const applied = await applyEntries(workspace, push, replayed.filter(isOwn), rules);
-      verdicts.push({ before: head, ...applied, ...(await workspace.finish()) });
+      const { rows, after, page } = await workspace.finish();
+      verdicts.push({ before: head, after, page, ...applied });
+      unwritten.accepted.push(...applied.accepted);
+      unwritten.rows.push(...rows);
+      if (after !== head) unwritten.heads.push(after);
     }
 
-    await store(
-      trx,
-      verdicts.flatMap((verdict) => (verdict instanceof HttpError ? [] : verdict)),
-    );
+    await rememberAccepted(trx, unwritten.accepted);
+    await writeRows(trx, unwritten.rows);
+    await writeHeads(trx, unwritten.heads);
     return verdicts;
   });
-}
-
-async function store(trx: Database, done: (Commit & { rows: Row[] })[]) {
-  await rememberAccepted(
-    trx,
-    done.flatMap(({ accepted }) => accepted),
-  );
-  await writeRows(
-    trx,
-    done.flatMap(({ rows }) => rows),
-  );
-  await writeHeads(
-    trx,
-    done.flatMap(({ before, after }) => (after === before ? [] : after)),
-  );
 }
 
 async function applyEntries(

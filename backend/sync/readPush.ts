@@ -72,11 +72,12 @@ export function restOf(
 }
 
 function keysOf(received: Received[], userId: string): Push['keys'] {
-  return received.flatMap(({ entry }) =>
-    entry instanceof InvalidInput
-      ? []
-      : { userId, entity: entry.entity, id: entry.id, entryId: entry.entryId },
-  );
+  const keys: Push['keys'] = [];
+  for (const { entry } of received) {
+    if (entry instanceof InvalidInput) continue;
+    keys.push({ userId, entity: entry.entity, id: entry.id, entryId: entry.entryId });
+  }
+  return keys;
 }
 
 function receive(sent: unknown): Received {

@@ -25,8 +25,8 @@ export async function syncRoutes(app: App, services: Services): Promise<void> {
   const turns = new Turns();
   const committer: Committer = async (one) => {
     const commit = await queue.commit(one);
-    allowance.spend(one.sender.userId, commit.accepted.length);
     feeds.deliver(commit, one.sender.device);
+    allowance.spend(one.sender.userId, commit.accepted.length);
     // A push that needs a third transaction leaves the server to the others for a moment.
     if (one.progress && commit.count < one.entries.length) await sleep(LONG_PUSH_REST_MS);
     return commit;
