@@ -74,6 +74,23 @@ test("A socket that does not echo the device's own push is given up long before 
   await b.until(() => titlesOn(b).includes('Not heard'));
 });
 
+const page = { type: 'changes', changes: [], cursor: '999', mark: '999.a', more: false };
+
+test.each([
+  'not JSON',
+  'null',
+  ...[{ cursor: 999 }, { mark: null }, { more: 'no' }, { changes: {} }, { changes: [null] }].map(
+    (fault) => JSON.stringify({ ...page, ...fault }),
+  ),
+])('A socket that brings %s is given up, and nothing is skipped', async (text) => {
+  const { a, b, id } = await openPair(backend.url);
+  const { socket } = b;
+  socket!.emit('message', Buffer.from(text), false);
+  expect(socket!.readyState).toBe(socket!.CLOSING);
+  await a.editItem(id, { title: 'After it' });
+  await b.until(() => b.item(id)!.title === 'After it');
+});
+
 test('A backend that answers while the platform says offline is still used', async () => {
   const { a, b, id } = await openPair(backend.url);
   const { socket } = b;

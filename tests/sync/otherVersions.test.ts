@@ -113,6 +113,21 @@ test.each([
   expect(pulls.mock.calls[0]![0].cursor).toBeDefined();
 });
 
+test("A newer backend's kinds of message and of record are passed over", async () => {
+  const { a, id } = await openPair(backend.url);
+  const { socket } = a;
+  const page = await a.client.pull({});
+  const changes = [
+    { entity: 'laterKind', record: { id: randomUUID(), version: 1 } },
+    { entity: 'item', record: { ...a.item(id), title: 'Behind it', version: 99 } },
+  ];
+  for (const message of [{ type: 'laterKind' }, { type: 'changes', ...page, changes }]) {
+    socket!.emit('message', Buffer.from(JSON.stringify(message)), false);
+  }
+  expect(a.item(id)).toMatchObject({ title: 'Behind it' });
+  expect(socket!.readyState).toBe(socket!.OPEN);
+});
+
 test('Older records get their defaults, and later values block no edit', async () => {
   const { a, id } = await openPair(backend.url);
   a.goOffline();

@@ -1,9 +1,8 @@
 import { healthSchema, type Health } from '@gtd/core/wire/accounts';
 import type { PushReply, PushRequest } from '@gtd/core/wire/sync';
-import type { AxiosRequestConfig } from 'axios';
 import { accountCalls } from './accountCalls';
 import { CLIENT_CODES, unreachable } from './backendError';
-import { createHttp, type CallLimits, type TokenKeeper } from './http';
+import { createHttp, type CallLimits, type HttpSettings, type TokenKeeper } from './http';
 import { pullAhead } from './pullAhead';
 import { pushReplySchema, readReply } from './replies';
 import { wrapSocket, type Socket, type StreamHandlers, type StreamSocket } from './streamSocket';
@@ -14,7 +13,7 @@ export interface BackendClientOptions {
   baseUrl: string;
   tokens: TokenKeeper;
   /** More axios settings, such as an https agent under Node. */
-  http?: AxiosRequestConfig;
+  http?: HttpSettings;
   /** Opens a WebSocket, where the platform has none. */
   openSocket?: (url: string) => Socket;
 }

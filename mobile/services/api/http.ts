@@ -1,5 +1,5 @@
 import { ERROR_CODES } from '@gtd/core/wire/errors';
-import axios, { Axios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { AxiosHeaders, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { readJson } from '../readJson';
 import { BackendError, CLIENT_CODES, refusalIn, sessionExpired, unanswered } from './backendError';
 import { readReply, tokensSchema } from './replies';
@@ -33,25 +33,34 @@ interface Call extends Pick<
 export type Http = (url: string, call?: Call) => Promise<AxiosResponse<string>>;
 
 const TIMEOUT_MS = 15_000;
+const transitional = { clarifyTimeoutError: true };
+
+/** Where calls go, and by what means. */
+export type HttpSettings = Omit<AxiosRequestConfig, 'headers'>;
 
 /** The two ways to call a backend. `authorized` sends the access token, and renews it on a 401. */
-export function createHttp(settings: AxiosRequestConfig, tokens: TokenKeeper) {
-  // Not `axios.create`, whose defaults are merged into each call at more cost than the call itself.
-  const http = new Axios({
-    adapter: axios.defaults.adapter,
-    timeout: TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-    ...settings,
-  });
+export function createHttp(settings: HttpSettings, tokens: TokenKeeper) {
+  // The adapter alone: no call needs the merging and transforms that `axios.request` spends time on.
+  const adapter = axios.getAdapter(settings.adapter ?? axios.defaults.adapter);
   let renewal: Promise<string> | undefined;
 
-  async function send(url: string, { body, ...call }: Call = {}, token?: string) {
-    const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
-    if (body) headers['Content-Type'] = 'application/json';
-    const method = body ? 'post' : 'get';
-    const reply = await http
-      .request<string>({ url, method, headers, data: JSON.stringify(body), ...call })
-      .catch((thrown: unknown) => Promise.reject(unanswered(thrown)));
+  async function send(url: string, call: Call = {}, token?: string) {
+    const { body, params, signal, timeout = TIMEOUT_MS, onDownloadProgress } = call;
+    const headers = new AxiosHeaders();
+    if (token) headers.set('Authorization', `Bearer ${token}`);
+    if (body) headers.set('Content-Type', 'application/json');
+    const reply: AxiosResponse<string> = await adapter({
+      method: body ? 'post' : 'get',
+      url,
+      params,
+      headers,
+      data: JSON.stringify(body),
+      signal,
+      timeout,
+      onDownloadProgress,
+      transitional,
+      ...settings,
+    }).catch((thrown: unknown) => Promise.reject(unanswered(thrown)));
     if (reply.status < 300) return reply;
     throw refusalIn(reply.status, readJson(reply.data), reply.headers['retry-after']);
   }

@@ -1,7 +1,6 @@
-import { ENTITIES } from '@gtd/core/records/schemas';
 import type { Stored, User } from '@gtd/core/records/types';
 import { wireErrorSchema } from '@gtd/core/wire/errors';
-import type { Change } from '@gtd/core/wire/sync';
+import type { Change, Page } from '@gtd/core/wire/sync';
 import * as z from 'zod';
 import { readJson } from '../readJson';
 import { CLIENT_CODES, unreachable } from './backendError';
@@ -14,17 +13,15 @@ function isRecord(value: unknown): boolean {
 }
 
 const isChange = (value: unknown) => isRecord((value as Partial<Change> | null)?.record);
-const KNOWN_ENTITIES = new Set<string>(ENTITIES);
 
-export const pageSchema = z.object({
-  changes: z
-    .custom<Change[]>((changes) => Array.isArray(changes) && changes.every(isChange))
-    // A newer backend may have more kinds of record.
-    .transform((changes) => changes.filter(({ entity }) => KNOWN_ENTITIES.has(entity))),
-  cursor: z.string(),
-  mark: z.string(),
-  more: z.boolean(),
-});
+/** Whether a value is a page. One from a newer backend may hold kinds of record unknown here. */
+export function isPage(value: unknown): value is Page {
+  const { changes, cursor, mark, more } = (value ?? {}) as Partial<Page>;
+  const hasPlace = typeof cursor === 'string' && typeof mark === 'string';
+  return hasPlace && typeof more === 'boolean' && Array.isArray(changes) && changes.every(isChange);
+}
+
+export const pageSchema = z.custom<Page>(isPage);
 
 export const pushReplySchema = z.object({
   mark: z.string(),
@@ -39,16 +36,12 @@ export const pushReplySchema = z.object({
   ),
 });
 
-export const streamMessageSchema = z.discriminatedUnion('type', [
-  pageSchema.extend({ type: z.literal('changes') }),
-  z.object({
-    type: z.literal('reminder'),
-    entity: z.enum(['item', 'appointment']),
-    id: z.string(),
-    at: z.string(),
-  }),
-  z.object({ type: z.literal('ping') }),
-]);
+export const reminderSchema = z.object({
+  type: z.literal('reminder'),
+  entity: z.enum(['item', 'appointment']),
+  id: z.string(),
+  at: z.string(),
+});
 
 export const tokensSchema = z.object({
   accessToken: z.string(),

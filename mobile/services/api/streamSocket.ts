@@ -1,7 +1,7 @@
 import type { Hello, StreamMessage } from '@gtd/core/wire/sync';
 import { readJson } from '../readJson';
 import type { TokenKeeper } from './http';
-import { streamMessageSchema } from './replies';
+import { isPage, reminderSchema } from './replies';
 
 /** The part of a WebSocket that the stream uses. */
 export type Socket = Pick<
@@ -51,8 +51,9 @@ export function wrapSocket(
 }
 
 function readMessage(text: string): StreamMessage | undefined {
-  const message = readJson(text) as { type?: unknown } | null | undefined;
+  const message = readJson(text) as StreamMessage | null | undefined;
+  if (typeof message?.type !== 'string') return undefined;
+  if (message.type === 'changes') return isPage(message) ? message : undefined;
   // A kind of message that a newer backend has added is only a sign of life.
-  const isNewKind = typeof message?.type === 'string' && message.type !== 'changes';
-  return streamMessageSchema.safeParse(message).data ?? (isNewKind ? { type: 'ping' } : undefined);
+  return reminderSchema.safeParse(message).data ?? { type: 'ping' };
 }

@@ -1,3 +1,4 @@
+import { isEntity } from '@gtd/core/records/entities';
 import { isStub, whole } from '@gtd/core/records/reader';
 import type { Entity, Stored, User } from '@gtd/core/records/types';
 import { withDefaults } from '@gtd/core/records/versions';
@@ -18,7 +19,9 @@ const STORE_RETRY_MS = 5000;
 const MORE_PAGES_MS = 250;
 
 function recordsOf(entries: Iterable<OutboxEntry>): Iterable<RecordRef> {
-  return new Map([...entries].map(refOf).map((ref) => [keyOf(ref), ref])).values();
+  const refs = new Map<string, RecordRef>();
+  for (const entry of entries) refs.set(keyOf(refOf(entry)), refOf(entry));
+  return refs.values();
 }
 
 /**
@@ -115,7 +118,8 @@ export class LocalCopy {
   takePage(page: Page): void {
     const news: RecordRef[] = [];
     for (const { entity, record } of page.changes) {
-      if (this.accept(entity, record)) news.push({ entity, id: record.id });
+      // A newer backend may have more kinds of record.
+      if (isEntity(entity) && this.accept(entity, record)) news.push({ entity, id: record.id });
     }
     this.confirmed.passPage(page);
     this.view.refresh(news);
