@@ -45,7 +45,11 @@ export const isLaterField = (entity: Entity, name: string) =>
 
 /** The fields of a record that a later release added. This one passes them on untouched. */
 export function laterFields(entity: Entity, record: object): Values {
-  return Object.fromEntries(Object.entries(record).filter(([name]) => isLaterField(entity, name)));
+  const later: Values = {};
+  for (const name of Object.keys(record)) {
+    if (isLaterField(entity, name)) later[name] = (record as Values)[name];
+  }
+  return later;
 }
 
 /** Whether the next instance of a repeating action gets this field's value. Later fields are kept. */

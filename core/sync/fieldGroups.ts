@@ -15,16 +15,28 @@ export const fieldGroups = perEntity((rows): readonly Group[] => {
   return [...groups.values()];
 });
 
+const placesOf = perEntity((rows, entity): ReadonlyMap<string, number> => {
+  const placeOf = (name: string) => fieldGroups(entity).findIndex((group) => group.includes(name));
+  return new Map(rows.map(([name]) => [name, placeOf(name)]));
+});
+
 /** The groups that hold any of the named fields. A field from a later release stands alone. */
 export function groupsOf(entity: Entity, names: readonly string[]): Group[] {
-  const known = fieldGroups(entity).filter((group) => group.some((name) => names.includes(name)));
-  const later = [...new Set(names)].filter((name) => isLaterField(entity, name));
-  return [...known, ...later.map((name) => [name])];
+  const isNamed: boolean[] = [];
+  const later: Group[] = [];
+  for (const name of new Set(names)) {
+    const place = placesOf(entity).get(name);
+    if (place !== undefined) isNamed[place] = true;
+    else if (isLaterField(entity, name)) later.push([name]);
+  }
+  return [...fieldGroups(entity).filter((_, place) => isNamed[place]), ...later];
 }
 
 /** The writable fields among `names`, with those that travel with them. */
 export function withGroups(entity: Entity, names: readonly string[]): string[] {
-  return groupsOf(entity, names).flat();
+  const all: string[] = [];
+  for (const group of groupsOf(entity, names)) all.push(...group);
+  return all;
 }
 
 /** Whether setting these fields brings a deleted record back. A move within its list does not. */
@@ -47,5 +59,7 @@ export function sameValue(a: unknown, b: unknown): boolean {
 
 /** The named fields of a record. */
 export function pick(values: Values, names: readonly string[]): Values {
-  return Object.fromEntries(names.map((name) => [name, values[name]]));
+  const picked: Values = {};
+  for (const name of names) picked[name] = values[name];
+  return picked;
 }

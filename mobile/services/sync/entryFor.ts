@@ -89,12 +89,12 @@ function update(edit: Update, record: object | undefined, layers: Layers, now: s
   const changed = Object.keys(fields).filter((name) => !sameValue(before[name], after[name]));
   if (before.deleted && !revives(changed)) return [];
 
-  const byVersion = new Map<number, { changed: string[]; origins?: Content['origins'] }>();
+  const parts: (Content & { changed: string[] })[] = [];
   for (const name of changed) {
     const onScreen = versionOfField(layers, name);
     const version = Math.min(basedOn, onScreen);
-    const part = byVersion.get(version) ?? { changed: [] };
-    byVersion.set(version, part);
+    let part = parts.find((earlier) => earlier.version === version);
+    if (!part) parts.push((part = { op: 'upsert', payload: {}, version, changed: [] }));
     part.changed.push(name);
     // An origin is sent only if it is certain: a wrong one removes the other device's lines.
     const begun = grewFrom?.[name] ?? (version === onScreen ? before[name] : undefined);
@@ -102,10 +102,10 @@ function update(edit: Update, record: object | undefined, layers: Layers, now: s
       part.origins = { ...part.origins, [name]: originOf(begun, String(after[name])) };
     }
   }
-  return [...byVersion].map(([version, part]) => {
-    const payload = { ...checkedWith(entity, part.changed, after), deleted: false, updatedAt: now };
-    return { op: 'upsert', payload, version, ...part };
-  });
+  for (const part of parts) {
+    part.payload = { deleted: false, updatedAt: now, ...checkedWith(entity, part.changed, after) };
+  }
+  return parts;
 }
 
 /** The changed fields, with those that keep them valid whatever else changes meanwhile. */

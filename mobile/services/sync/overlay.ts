@@ -23,7 +23,7 @@ function layOver(record: Stored | undefined, entry: OutboxEntry): Stored | undef
   const fields = { ...content, ...pick(payload, [...fieldsSetBy(entry), 'updatedAt']) };
   const isRevived = changed.length === 0 || revives(changed);
   const deleted = op === 'delete' || (content.deleted && !isRevived);
-  return { ...fields, ...derivedFields(entity, fields), deleted };
+  return Object.assign(fields, derivedFields(entity, fields), { deleted });
 }
 
 /** The whole record that goes with an entry, from which a server that has purged it refills it. */

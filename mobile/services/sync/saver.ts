@@ -32,14 +32,16 @@ export class Saver {
     for (const edit of edits) this.checkAnswer(edit);
     // An edit builds on those before it, which are not in the Outbox yet.
     const queues = new Map<string, readonly OutboxEntry[]>();
-    const entries = edits.flatMap((edit) => {
+    const all: OutboxEntry[] = [];
+    for (const edit of edits) {
+      const key = keyOf(edit);
       const { confirmed, entries: stored } = this.local.layersOf(edit);
-      const entries = queues.get(keyOf(edit)) ?? stored;
+      const entries = queues.get(key) ?? stored;
       const made = entriesFor(edit, { confirmed, entries }, occasion);
-      queues.set(keyOf(edit), [...entries, ...made]);
-      return made;
-    });
-    return this.store(entries);
+      queues.set(key, [...entries, ...made]);
+      all.push(...made);
+    }
+    return this.store(all);
   }
 
   async saveImported(changes: readonly Change[]): Promise<void> {

@@ -180,7 +180,7 @@ export class Scheduler {
     if (message.type === 'reminder') this.around.emit(message);
     if (message.type === 'ping' && this.isLive()) this.local.noteInStep();
     if (message.type !== 'changes') return;
-    this.setLink('live');
+    if (this.link !== 'live') this.setLink('live');
     this.puller.takeFromStream(message);
   }
 
