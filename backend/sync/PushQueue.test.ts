@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { onPostgres, TEST_DATABASE_URL } from '../../tests/support/postgres';
 import { create, openAccount } from '../../tests/support/wireAccount';
-import { describeEachDatabase } from '../testing/eachDatabase';
+import { describeEachDatabase, openTestApp } from '../testing/eachDatabase';
 import { eraseUserRecords } from './accountRecords';
+import { lockUsers } from './marks';
 import { PushQueue } from './PushQueue';
 import { readPush } from './readPush';
 
@@ -53,3 +55,30 @@ describeEachDatabase('The push queue', (open) => {
     }
   });
 });
+
+test.skipIf(!TEST_DATABASE_URL)(
+  onPostgres('A group that waits for a lock stops no other, even if it took the last place'),
+  async () => {
+    const server = await openTestApp({ database: 'postgres' });
+    const { db } = server.services;
+    const [free, ...locked] = await Promise.all([1, 2, 3, 4].map(() => openAccount(server)));
+    const queue = new PushQueue(server.services);
+    const waitingForLocks = sql`
+      select pid from pg_stat_activity where datname = current_database() and wait_event = 'advisory'
+    `;
+    const releases = [];
+    for (const account of locked) {
+      const holder = await db.startTransaction().execute();
+      await lockUsers(holder, 'postgres', [account.user.id]);
+      const commit = queue.commit(pushBy(account, 'Held up'));
+      releases.push(() => Promise.all([holder.commit().execute(), commit]));
+      await expect
+        .poll(async () => (await waitingForLocks.execute(db)).rows, { timeout: 20_000 })
+        .toHaveLength(releases.length);
+    }
+    await releases[0]();
+    await releases[1]();
+    expect(await queue.commit(pushBy(free, 'Not held up'))).toMatchObject({ count: 1 });
+    await releases[2]();
+  },
+);

@@ -52,12 +52,12 @@ export class PushQueue {
     this.scheduled = true;
     setImmediate(() => {
       this.scheduled = false;
-      if (this.hasRoom() && !this.awaited) void this.run(this.takeGroup());
+      if (this.groups < this.groupsAtOnce && !this.awaited) void this.run(this.takeGroup());
     });
   }
 
-  private hasRoom(): boolean {
-    return this.groups < GROUPS_AT_ONCE[this.services.dialect];
+  private get groupsAtOnce(): number {
+    return GROUPS_AT_ONCE[this.services.dialect];
   }
 
   private takeGroup(): Waiting[] {
@@ -85,7 +85,7 @@ export class PushQueue {
     };
     this.groups++;
     this.awaited = group;
-    const patience = this.hasRoom() ? setTimeout(letNextStart, PATIENCE_MS) : undefined;
+    const patience = this.groupsAtOnce > 1 ? setTimeout(letNextStart, PATIENCE_MS) : undefined;
     await this.settle(group);
     clearTimeout(patience);
     for (const { push } of group) this.busyUsers.delete(push.sender.userId);
