@@ -19,6 +19,21 @@ async function exported(page: Page) {
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
 }
 
+test('Sync status names what is waiting, and when it last synced', async ({ openDevice }) => {
+  const page = await openDevice();
+  await goTo(page, 'Settings');
+  await synced(page);
+  await setOffline(page, true);
+  await addContext(page, 'Garden');
+  const waiting = page.getByRole('list', { name: 'Waiting changes' });
+  await expect(waiting.getByRole('listitem')).toHaveText([/^Context: @?Garden$/]);
+  await expect(page.getByText('Last synced').locator('..')).toContainText(/\d:\d\d/);
+
+  await setOffline(page, false);
+  await expect(waiting).toBeHidden();
+  await expect(page.getByText('Waiting to be sent').locator('..')).toContainText('Nothing');
+});
+
 test('Acceptance check 12: deletion', async ({ account, openDevice }) => {
   await account.create('item', { title: 'Call plumber' });
   const [phone, desktop] = await Promise.all([openDevice(PHONE), openDevice()]);
