@@ -36,7 +36,10 @@ const TIMEOUT_MS = 15_000;
 const transitional = { clarifyTimeoutError: true };
 
 /** Where calls go, and by what means. */
-export type HttpSettings = Omit<AxiosRequestConfig, 'headers'>;
+export type HttpSettings = Pick<
+  AxiosRequestConfig,
+  'baseURL' | 'adapter' | 'httpsAgent' | 'proxy' | 'maxRedirects'
+>;
 
 /** The two ways to call a backend. `authorized` sends the access token, and renews it on a 401. */
 export function createHttp(settings: HttpSettings, tokens: TokenKeeper) {
