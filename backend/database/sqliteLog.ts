@@ -20,7 +20,7 @@ export const emptyLog = (file: Sqlite.Database) => checkpoint(file, 'truncate');
 /**
  * Returns what to call every second. Once writes pause, it makes the main file the whole database.
  * The log keeps its size while someone may still be at work, since a commit that has to grow a file
- * waits nearly twice as long for the disk. Then it is emptied, so that it can't damage a restored one.
+ * waits longer for the disk. Then it is emptied, so that it can't damage a restored one.
  */
 export function logKeeper(file: Sqlite.Database): () => void {
   const totalChanges = file.prepare('select total_changes()').pluck();
