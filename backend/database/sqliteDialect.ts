@@ -82,8 +82,8 @@ class QueuedDriver extends SqliteDriver {
   }
 
   // On a full disk SQLite has rolled back by itself, and a second rollback's error would hide why.
-  override async rollbackTransaction(connection: DatabaseConnection) {
-    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  override async rollbackTransaction() {
+    if (this.file.inTransaction) this.database.prepare('rollback').run([]);
   }
 }
 

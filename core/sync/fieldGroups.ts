@@ -15,6 +15,9 @@ export const fieldGroups = perEntity((rows): readonly Group[] => {
   return [...groups.values()];
 });
 
+// Every edit runs these look-ups several times, so they loop where `flat` or `fromEntries` is slower.
+
+/** For each field, the index of its group in `fieldGroups`. */
 const placesOf = perEntity((rows, entity): ReadonlyMap<string, number> => {
   const placeOf = (name: string) => fieldGroups(entity).findIndex((group) => group.includes(name));
   return new Map(rows.map(([name]) => [name, placeOf(name)]));
